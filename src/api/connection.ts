@@ -1,0 +1,4 @@
+export interface Connection {
+  /** Asks the phone, never a server. */
+  isOnline(): Promise<boolean>;
+}

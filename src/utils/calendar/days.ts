@@ -1,0 +1,47 @@
+import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { formatISO } from 'date-fns/formatISO';
+import { isValid } from 'date-fns/isValid';
+import { parseISO } from 'date-fns/parseISO';
+import * as v from 'valibot';
+
+/** 'YYYY-MM-DD': the same day in every time zone. Days compare correctly with `<` and `>`. */
+export type CalendarDay = string;
+
+export const calendarDaySchema = v.pipe(
+  v.string(),
+  v.isoDate(),
+  v.check(day => isValid(parseISO(day))),
+);
+
+/** The day that the phone's own calendar shows at this instant. */
+export function dayOf(instant: Date): CalendarDay {
+  return formatISO(instant, { representation: 'date' });
+}
+
+/** Local noon, which no clock change skips or repeats. */
+export function noonOn(day: CalendarDay): Date {
+  return parseISO(`${day}T12:00`);
+}
+
+export function plusDays(day: CalendarDay, days: number): CalendarDay {
+  return dayOf(addDays(noonOn(day), days));
+}
+
+/** 31 August plus six months is the last day of February. */
+export function plusMonths(day: CalendarDay, months: number): CalendarDay {
+  return dayOf(addMonths(noonOn(day), months));
+}
+
+export function daysBetween(from: CalendarDay, to: CalendarDay): number {
+  return differenceInCalendarDays(noonOn(to), noonOn(from));
+}
+
+export function endOfYear(day: CalendarDay): CalendarDay {
+  return `${day.slice(0, 4)}-12-31`;
+}
+
+export function earlierOf(one: CalendarDay, other: CalendarDay): CalendarDay {
+  return one < other ? one : other;
+}
