@@ -1,0 +1,36 @@
+import table from '../../../assets/data/airlines.json';
+
+export type AirlineLink = {
+  url: string;
+  kind: 'CLAIM_FORM' | 'RIGHTS_PAGE' | 'CONTACT_PAGE';
+  /** The day on which a source records opening this very link. */
+  checkedOn: string | null;
+  alternateUrl: string | null;
+};
+
+export type Airline = {
+  iata: string;
+  icao: string;
+  name: string;
+  legalName: string | null;
+  licenceCountry: string;
+  aliases: string[];
+  /** The IATA code of the airline whose link to use. Its legal name and country do not apply. */
+  claimsHandledBy: string | null;
+  link: AirlineLink | null;
+  website: string | null;
+  email: string | null;
+  /** True when the airline is known not to process emailed claims. False means unknown. */
+  emailRefused: boolean;
+  /** Lines joined by "\n", without the company's name. */
+  address: string | null;
+};
+
+/** Every airline, the likeliest first and a brand before its subsidiaries. */
+export function allAirlines(): Airline[] {
+  return table as Airline[];
+}
+
+export function findAirline(iata: string): Airline | undefined {
+  return allAirlines().find(airline => airline.iata === iata);
+}
