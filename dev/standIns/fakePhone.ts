@@ -1,0 +1,104 @@
+import { addDays } from 'date-fns/addDays';
+import { nanoid } from 'nanoid/non-secure';
+import type { Services } from '../../src/api/services';
+import { FakeDatePicker } from './DatePicker';
+import { createFakeDevice } from './device';
+import { createMemoryDisk, folderOf, type Disk } from './disk';
+import { armFault } from './faults';
+import { createOutbox } from './outbox';
+import { createPhoneState, type PurchaseChoice } from './phoneState';
+import { createFakePickers } from './pickers';
+import { createFakePurchases } from './purchases';
+import { createFakeReceipts } from './receipts';
+import { createFakeReminders } from './reminders';
+import { createFakeStorage } from './storage';
+import { createFakeWebPage } from './WebPage';
+
+export type FakePhoneOptions = {
+  /** Stops the clock at this instant, until `advanceDays`. Without it the real time runs. */
+  now?: Date;
+  languages?: string[];
+  disk?: Disk;
+};
+
+export type FakePhone = ReturnType<typeof createFakePhone>;
+
+/**
+ * A stand-in for every service, with controls to steer them and records of what the app did.
+ * Rendering the app again on the same fake phone is a restart.
+ */
+export function createFakePhone(options: FakePhoneOptions = {}) {
+  const { now, languages = ['en'], disk = createMemoryDisk() } = options;
+  const state = createPhoneState(disk);
+  const appFolder = folderOf(disk, 'app');
+  const clock = { now: () => addDays(now ?? new Date(), state.getState().daysAhead) };
+  const outbox = createOutbox(state);
+  const device = createFakeDevice(languages, () => outbox.add({ kind: 'SETTINGS' }));
+  const pickers = createFakePickers();
+  const purchases = createFakePurchases(state);
+  const reminders = createFakeReminders(state, clock);
+
+  const services: Services = {
+    clipboard: outbox.clipboard,
+    clock,
+    connection: { isOnline: async () => state.getState().online },
+    device: device.service,
+    documents: { pick: pickers.pickDocument, writeForSharing: outbox.writeToCache },
+    ids: { next: () => nanoid() },
+    links: outbox.links,
+    pdf: { make: (html, fileName) => outbox.writeToCache(fileName, html) },
+    photos: { pick: pickers.pickPhoto },
+    purchases: purchases.service,
+    receipts: createFakeReceipts(state, folderOf(appFolder, 'receipts')),
+    reminders: reminders.service,
+    sharing: outbox.sharing,
+    storage: createFakeStorage(state, folderOf(appFolder, 'storage')),
+    DatePicker: FakeDatePicker,
+    WebPage: createFakeWebPage(state),
+  };
+
+  return {
+    services,
+    state,
+    outbox: outbox.store,
+    ...outbox.records,
+    notifications: () => state.getState().delivered,
+
+    /** Delivers what fell due, then returns to the app. A negative count sets the clock back. */
+    advanceDays(days: number): void {
+      state.setState({ daysAhead: state.getState().daysAhead + days });
+      reminders.deliverDue();
+      device.returnToForeground();
+    },
+    /** What the person answers when asked. After that, it is a trip to the phone's settings. */
+    setNotificationAnswer(notificationAnswer: 'GRANTED' | 'DENIED'): void {
+      state.setState({ notificationAnswer });
+      if (state.getState().notificationsAsked) {
+        device.returnToForeground();
+      }
+    },
+    /** Forgets the app's data, notifications and permission. The store account stays. */
+    async reinstall(): Promise<void> {
+      state.setState({ notificationsAsked: false, scheduled: [], delivered: [] });
+      await appFolder.remove(appFolder.keys());
+    },
+    returnToForeground: device.returnToForeground,
+    tapNotification: reminders.tapNotification,
+
+    setLanguages: device.setLanguages,
+    setOnline: (online: boolean) => state.setState({ online }),
+    setMailApp: (hasMailApp: boolean) => state.setState({ hasMailApp }),
+    setWebPageFails: (webPageFails: boolean) => state.setState({ webPageFails }),
+    setNextPhoto: pickers.setNextPhoto,
+    setNextDocument: pickers.setNextDocument,
+
+    setPurchaseOutcome: (purchaseOutcome: PurchaseChoice) => state.setState({ purchaseOutcome }),
+    completePendingPurchase: purchases.completePendingPurchase,
+    emptyStoreAccount: () => state.setState({ storeAccount: 'EMPTY' }),
+
+    failNextWrite: () => armFault(state, 'WRITE'),
+    failNextRead: () => armFault(state, 'READ'),
+    failNextReceiptWrite: () => armFault(state, 'RECEIPT_WRITE'),
+    failNextSchedule: () => armFault(state, 'SCHEDULE'),
+  };
+}
