@@ -1,0 +1,46 @@
+import { flushSync } from 'react-dom';
+import { createRoot } from 'react-dom/client';
+import type { Services } from '../src/api/services';
+import { App } from '../src/App';
+import { openBrowserDisk } from './preview/browserDisk';
+import { chooseFile } from './preview/browserFiles';
+import { Controls } from './preview/Controls';
+import { loadFonts } from './preview/fonts';
+import { loadSampleClaims } from './sampleClaims';
+import { createFakePhone } from './standIns/fakePhone';
+
+const [disk] = await Promise.all([openBrowserDisk(), loadFonts()]);
+const languages = navigator.languages.map(tag => new Intl.Locale(tag).language);
+const phone = createFakePhone({ disk, languages });
+const services: Services = {
+  ...phone.services,
+  documents: { ...phone.services.documents, pick: chooseFile },
+};
+
+const appRoot = createRoot(document.getElementById('root')!);
+const startApp = () => appRoot.render(<App services={services} />);
+
+async function restartApp(whileClosed?: () => Promise<unknown>): Promise<void> {
+  flushSync(() => appRoot.render(null));
+  try {
+    await whileClosed?.();
+  } finally {
+    startApp();
+  }
+}
+
+// The body is the phone's frame (see frame.css), so the controls go beside it.
+const panel = document.createElement('aside');
+panel.id = 'controls';
+panel.ariaLabel = 'Preview controls';
+document.body.after(panel);
+createRoot(panel).render(
+  <Controls
+    phone={phone}
+    onRestart={() => restartApp()}
+    onReinstall={() => restartApp(phone.reinstall)}
+    onLoadSamples={() => restartApp(() => loadSampleClaims(services))}
+  />,
+);
+
+startApp();

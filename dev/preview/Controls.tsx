@@ -1,0 +1,37 @@
+import type { FakePhone } from '../standIns/fakePhone';
+import { ClockSection } from './ClockSection';
+import { NotificationsSection } from './NotificationsSection';
+import { OutboxSection } from './OutboxSection';
+import { Section } from './Section';
+import { StoreSection } from './StoreSection';
+import { TroubleSection } from './TroubleSection';
+
+type Props = {
+  phone: FakePhone;
+  onLoadSamples(): void;
+  onRestart(): void;
+  onReinstall(): void;
+};
+
+export function Controls({ phone, onLoadSamples, onRestart, onReinstall }: Props) {
+  return (
+    <>
+      <header>
+        <h1>Preview controls</h1>
+        <p>The app runs on a pretend phone. Nothing is sent or charged.</p>
+      </header>
+      <Section title="App">
+        <div className="row">
+          <button onClick={onLoadSamples}>Load sample claims</button>
+          <button onClick={onRestart}>Restart</button>
+          <button onClick={onReinstall}>Reinstall</button>
+        </div>
+      </Section>
+      <ClockSection phone={phone} />
+      <TroubleSection phone={phone} />
+      <StoreSection phone={phone} />
+      <NotificationsSection phone={phone} />
+      <OutboxSection phone={phone} />
+    </>
+  );
+}
