@@ -44,6 +44,14 @@ export const OVERRIDES: Record<string, Partial<Airport>> = {
 
   CDT: { icao: 'LECH' },
   SRP: { icao: 'ENSO' },
+
+  // Both packages still place these at the city's former airport.
+  AWA: { lat: 7.1006, lon: 38.3965 },
+  BCU: { lat: 10.4828, lon: 9.744 },
+  CRZ: { lat: 38.9307, lon: 63.564 },
+  GWD: { lat: 25.2967, lon: 62.4988, icao: 'OPGW' },
+  HET: { lat: 40.48, lon: 111.573 },
+  ZHA: { lat: 21.48, lon: 110.59 },
 };
 
 /** Codes that booking sites use for all the airports of a city. */
