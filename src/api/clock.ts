@@ -1,3 +1,7 @@
 export interface Clock {
   now(): Date;
 }
+
+export const clock: Clock = {
+  now: () => new Date(),
+};

@@ -1,6 +1,24 @@
+import { Linking } from 'react-native';
+
 export interface Links {
   /** Opens a web address in the phone's browser. */
   openInBrowser(url: string): Promise<void>;
   /** Opens a `mailto:` link. False when no mail app takes it. */
   openMail(mailtoUrl: string): Promise<boolean>;
 }
+
+export const links: Links = {
+  async openInBrowser(url) {
+    await Linking.openURL(url);
+  },
+
+  async openMail(mailtoUrl) {
+    try {
+      if (!(await Linking.canOpenURL(mailtoUrl))) return false;
+      await Linking.openURL(mailtoUrl);
+      return true;
+    } catch {
+      return false;
+    }
+  },
+};

@@ -1,3 +1,6 @@
+import { Dirs, FileSystem } from 'react-native-file-access';
+import { launchCamera, launchImageLibrary, type OptionsCommon } from 'react-native-image-picker';
+
 export type PhotoSource = 'CAMERA' | 'LIBRARY';
 
 export type PhotoOutcome =
@@ -10,3 +13,45 @@ export interface PhotoPicker {
   /** One JPEG or PNG picture, scaled down to a size at which a receipt is still legible. */
   pick(source: PhotoSource): Promise<PhotoOutcome>;
 }
+
+const OPTIONS: OptionsCommon = {
+  mediaType: 'photo',
+  maxWidth: 1600,
+  maxHeight: 1600,
+  quality: 0.7,
+  includeBase64: true,
+  // Turns HEIC into JPEG.
+  assetRepresentationMode: 'compatible',
+};
+
+/** How the two formats begin in base64. The type that the picker reports is only a guess. */
+const JPEG_OR_PNG = /^(\/9j\/|iVBORw0KGgo)/;
+
+/** On Android the picker leaves a full-size copy in the cache, besides the one that it reports. */
+const UNREPORTED_COPY_PREFIX = 'rn_image_picker_lib_temp_';
+
+async function removeTemporaryCopies(reportedUri: string): Promise<void> {
+  await FileSystem.unlink(reportedUri);
+  for (const name of await FileSystem.ls(Dirs.CacheDir)) {
+    if (name.startsWith(UNREPORTED_COPY_PREFIX))
+      await FileSystem.unlink(`${Dirs.CacheDir}/${name}`);
+  }
+}
+
+export const photos: PhotoPicker = {
+  async pick(source) {
+    const launch = source === 'CAMERA' ? launchCamera : launchImageLibrary;
+    const { didCancel, errorCode, errorMessage, assets } = await launch(OPTIONS);
+    if (didCancel) return { status: 'CANCELLED' };
+    if (errorCode === 'permission') return { status: 'NOT_ALLOWED' };
+    if (errorCode === 'camera_unavailable') return { status: 'NO_CAMERA' };
+
+    const { uri, base64 } = assets?.[0] ?? {};
+    if (!uri || !base64) throw new Error(errorMessage ?? 'The picker returned no picture.');
+    await removeTemporaryCopies(uri).catch(() => {
+      // Not worth losing the photo for: the phone empties these folders in time.
+    });
+    if (!JPEG_OR_PNG.test(base64)) throw new Error('The picture is neither a JPEG nor a PNG.');
+    return { status: 'PICKED', base64 };
+  },
+};

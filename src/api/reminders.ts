@@ -1,3 +1,13 @@
+import notifee, {
+  AlarmType,
+  AndroidStyle,
+  AuthorizationStatus,
+  TriggerType,
+  type NotificationSettings,
+} from 'react-native-notify-kit';
+import { reminderDataOf, type ReminderData } from './reminderData';
+import { onReminderTap } from './reminderTaps';
+
 export type NotificationPermission = 'GRANTED' | 'DENIED' | 'NOT_ASKED';
 
 export type ReminderMessage = {
@@ -26,3 +36,60 @@ export interface ReminderScheduler {
    */
   onOpen(listener: (claimId: string) => void): () => void;
 }
+
+const CHANNEL_ID = 'reminders';
+
+async function permissionOf(settings: NotificationSettings): Promise<NotificationPermission> {
+  // Only iOS says this. Android says DENIED until the person has agreed.
+  if (settings.authorizationStatus === AuthorizationStatus.NOT_DETERMINED) return 'NOT_ASKED';
+  if (settings.authorizationStatus === AuthorizationStatus.DENIED) return 'DENIED';
+  return (await notifee.isChannelBlocked(CHANNEL_ID)) ? 'DENIED' : 'GRANTED';
+}
+
+export const reminders: ReminderScheduler = {
+  async schedule(claimId, at, { kind, title, body, channelName }) {
+    const data: ReminderData = { claimId, kind, at: at.toISOString() };
+    // Creating the channel again only renames it, so its name follows the app's language.
+    await notifee.createChannel({ id: CHANNEL_ID, name: channelName });
+    await notifee.createTriggerNotification(
+      {
+        id: `${claimId}:${kind}`,
+        title,
+        body,
+        data,
+        android: {
+          channelId: CHANNEL_ID,
+          smallIcon: 'ic_notification',
+          style: { type: AndroidStyle.BIGTEXT, text: body },
+          pressAction: { id: 'default', launchActivity: 'default' },
+        },
+      },
+      {
+        type: TriggerType.TIMESTAMP,
+        timestamp: at.getTime(),
+        // Inexact, so it needs no permission, and it still fires while the phone dozes.
+        alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },
+      },
+    );
+  },
+
+  async cancel(claimId) {
+    const ids = await notifee.getTriggerNotificationIds();
+    await notifee.cancelTriggerNotifications(ids.filter(id => id.startsWith(`${claimId}:`)));
+  },
+
+  async pending() {
+    const scheduled = await notifee.getTriggerNotifications();
+    return scheduled.flatMap(({ notification }) => {
+      const data = reminderDataOf(notification);
+      return data ? [{ ...data, at: new Date(data.at), body: notification.body ?? '' }] : [];
+    });
+  },
+
+  permissionStatus: () => notifee.getNotificationSettings().then(permissionOf),
+
+  requestPermission: () =>
+    notifee.requestPermission({ badge: false, carPlay: false }).then(permissionOf),
+
+  onOpen: onReminderTap,
+};

@@ -1,0 +1,58 @@
+import { pick } from '@react-native-documents/picker';
+import { Dirs, FileSystem } from 'react-native-file-access';
+import { documents } from './documents';
+
+jest.mock('react-native-file-access', () =>
+  jest.requireActual('react-native-file-access/jest/mock'),
+);
+jest.mock('@react-native-documents/picker', () => ({
+  pick: jest.fn(),
+  types: { allFiles: '*/*' },
+  errorCodes: { OPERATION_CANCELED: 'OPERATION_CANCELED' },
+  isErrorWithCode: (error: object) => 'code' in error,
+}));
+
+const uri = 'content://downloads/7';
+
+beforeEach(async () => {
+  jest.clearAllMocks();
+  await FileSystem.writeFile(uri, '{"claims":[]}');
+  (pick as jest.Mock).mockResolvedValue([{ uri, size: 13 }]);
+});
+
+test('gives the size of a picked file without reading it', async () => {
+  expect((await documents.pick())?.bytes).toBe(13);
+  expect(FileSystem.readFile).not.toHaveBeenCalled();
+});
+
+test('reads the file when asked', async () => {
+  const file = await documents.pick();
+  expect(await file?.readText()).toBe('{"claims":[]}');
+});
+
+test('a file of unknown size is not refused as too large', async () => {
+  (pick as jest.Mock).mockResolvedValue([{ uri, size: null }]);
+  expect((await documents.pick())?.bytes).toBe(0);
+});
+
+test('closing the picker gives null', async () => {
+  (pick as jest.Mock).mockRejectedValue({ code: 'OPERATION_CANCELED' });
+  expect(await documents.pick()).toBeNull();
+});
+
+test('any other error of the picker is passed on', async () => {
+  (pick as jest.Mock).mockRejectedValue({ code: 'UNABLE_TO_OPEN_FILE_TYPE' });
+  await expect(documents.pick()).rejects.toEqual({ code: 'UNABLE_TO_OPEN_FILE_TYPE' });
+});
+
+test('writes a file for sharing into the cache', async () => {
+  const path = await documents.writeForSharing('backup.json', 'Müller');
+  expect(path).toBe(`${Dirs.CacheDir}/backup.json`);
+  expect(FileSystem.writeFile).toHaveBeenCalledWith(path, 'Müller', 'utf8');
+});
+
+test('a slash in the name makes no folder', async () => {
+  expect(await documents.writeForSharing('261/2004.json', '')).toBe(
+    `${Dirs.CacheDir}/261-2004.json`,
+  );
+});

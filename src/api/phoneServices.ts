@@ -1,0 +1,36 @@
+import { clipboard } from './clipboard';
+import { clock } from './clock';
+import { createConnection } from './connection';
+import { DatePicker } from './DatePicker';
+import { device } from './device';
+import { documents } from './documents';
+import { ids } from './ids';
+import { links } from './links';
+import { pdf } from './pdf';
+import { photos } from './photos';
+import { createPurchases } from './purchases';
+import { receipts } from './receipts';
+import { reminders } from './reminders';
+import type { Services } from './services';
+import { sharing } from './sharing';
+import { storage } from './storage';
+import { WebPage } from './WebPage';
+
+export const phoneServices: Services = {
+  clipboard,
+  clock,
+  connection: createConnection(),
+  device,
+  documents,
+  ids,
+  links,
+  pdf,
+  photos,
+  purchases: createPurchases(),
+  receipts,
+  reminders,
+  sharing,
+  storage,
+  DatePicker,
+  WebPage,
+};
