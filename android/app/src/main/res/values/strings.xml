@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">LandedLate</string>
+    <string name="app_name">Landed Late</string>
 </resources>

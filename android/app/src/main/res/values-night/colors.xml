@@ -1,0 +1,4 @@
+<resources>
+    <color name="background">#0C1424</color>
+    <color name="accent">#FFB627</color>
+</resources>
