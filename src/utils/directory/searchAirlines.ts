@@ -4,7 +4,7 @@ import { allAirlines, type Airline } from './airlines';
 const FILLER_WORDS = ['airline', 'airlines', 'airways'];
 
 /** An ICAO or IATA airline code and then a number: "EZY8901", "ba 117", "U2 8901A". */
-const FLIGHT_NUMBER = /^([A-Z]{3}|[A-Z0-9]{2})[\s-]*\d{1,4}[A-Z]?$/;
+const FLIGHT_NUMBER = /\b([A-Z]{3}|[A-Z0-9]{2})[\s-]*\d{1,4}[A-Z]?$/;
 
 let search: Search<Airline> | undefined;
 

@@ -10,7 +10,7 @@ const FILLER_WORDS = plainWords(
 const OTHER_COUNTRY_NAMES: Record<string, string> = {
   AE: 'UAE',
   CZ: 'Czech Republic',
-  GB: 'UK Great Britain',
+  GB: 'UK Great Britain England Scotland Wales',
   TR: 'Turkey',
   US: 'USA',
 };
@@ -42,10 +42,16 @@ export function createAirportSearch(): Search<Airport> {
   );
 }
 
-function codesOf({ iata, icao, cityCode, formerCodes = [] }: Airport): string[] {
-  return [iata, icao].concat(cityCode ?? [], formerCodes);
+function codesOf({ iata, icao, cityCode, formerCodes }: Airport): string[] {
+  const codes = [iata, icao];
+  if (cityCode) codes.push(cityCode);
+  if (formerCodes) codes.push(...formerCodes);
+  return codes;
 }
 
-function namesOf({ city, name, cityNames = {}, aliases = [] }: Airport): string[] {
-  return [...new Set([city, name].concat(Object.values(cityNames), aliases))];
+function namesOf({ city, name, cityNames, aliases }: Airport): string[] {
+  const names = name === city ? [city] : [city, name];
+  if (cityNames) names.push(...new Set(Object.values(cityNames)));
+  if (aliases) names.push(...aliases);
+  return names;
 }

@@ -1,101 +1,84 @@
-import { rankOf, type Entry } from './ranking';
-import { otherSpelling, plainWords } from './spelling';
-import { correctionsOf } from './typos';
+import { toEntry, withoutFiller, type Description } from './entry';
+import { rankOf, type Reading } from './ranking';
+import { plainWords } from './spelling';
+import { createCorrector } from './typos';
 import { createWordIndex, type WordIndex } from './wordIndex';
-
-export type Description = {
-  /** Matched only in full. */
-  codes: string[];
-  /** The main name first. */
-  names: string[];
-  /** Plain words that narrow a search but rank below any name, such as an airport's country. */
-  keywords?: string[];
-};
 
 /** Gives the best matches first, and none for an empty query. */
 export type Search<T> = (query: string) => T[];
 
-type Index<T> = WordIndex<Entry<T>>;
-
 const MAX_RESULTS = 8;
+
+/** More than any name has. It keeps a pasted paragraph from being searched for typos. */
+const MAX_WORDS = 10;
+
+/** A word that matches only this far down the list may well be a typo: "bangok", "valenca". */
+const UNLIKELY_POSITION = 1000;
 
 /**
  * Makes a search over `items`, which come likeliest first. It is indexed on first use.
- * `fillerWords`, such as "airport", are ignored in names and queries alike.
+ * `fillerWords`, such as "airport", may be typed or left out.
  */
 export function createSearch<T>(
   items: T[],
   describe: (item: T) => Description,
   fillerWords: string[] = [],
 ): Search<T> {
-  let index: Index<T> | undefined;
-
-  function wordsOf(text: string): string[] {
-    const words = plainWords(text);
-    const telling = words.filter(word => !fillerWords.includes(word));
-    return telling.length > 0 ? telling : words;
-  }
-
-  function toEntry(item: T, position: number): Entry<T> {
-    const { codes, names, keywords = [] } = describe(item);
-    const spellings = [...names, ...names.flatMap(name => otherSpelling(name) ?? [])].map(wordsOf);
-    return {
-      item,
-      position,
-      codes: codes.map(code => code.toLowerCase()),
-      names: spellings.map(words => words.join('')),
-      nameWords: spellings.flat(),
-      keywords,
-    };
-  }
-
-  /** "heathrow airp" is on its way to "heathrow airport". */
-  function withoutHalfTypedFiller(words: string[]): string[][] {
-    const last = words[words.length - 1] ?? '';
-    const isFiller = words.length > 1 && fillerWords.some(filler => filler.startsWith(last));
-    return isFiller ? [words.slice(0, -1)] : [];
-  }
+  let index: WordIndex | undefined;
 
   return query => {
-    const words = wordsOf(query);
+    const words = withoutFiller(plainWords(query), fillerWords).slice(0, MAX_WORDS);
     if (words.length === 0) return [];
-    index ??= createWordIndex(items.map(toEntry), entry =>
-      entry.codes.concat(entry.names, entry.nameWords, entry.keywords),
-    );
-
-    let found = bestMatches(index, [words]);
-    if (found.length === 0) found = bestMatches(index, withoutHalfTypedFiller(words));
-    if (found.length === 0) found = bestMatches(index, withOneTypoCorrected(index, words));
-    return found;
+    index ??= createWordIndex(items.map((item, at) => toEntry(describe(item), at, fillerWords)));
+    return findPositions(index, words, fillerWords)
+      .map(position => items[position])
+      .filter(item => item !== undefined);
   };
 }
 
-/** Each reading is a list of words. An item takes the rank of the reading that suits it best. */
-function bestMatches<T>(index: Index<T>, readings: string[][]): T[] {
-  const ranks = new Map<T, number>();
-  for (const words of readings) {
-    const joined = words.join('');
-    const longest = words.reduce((a, b) => (b.length > a.length ? b : a));
-    const candidates =
-      words.length > 1 ? index.find(longest).concat(index.find(joined)) : index.find(joined);
-    for (const entry of candidates) {
-      const rank = rankOf(entry, words, joined) ?? Infinity;
-      if (rank < (ranks.get(entry.item) ?? Infinity)) ranks.set(entry.item, rank);
+function findPositions(index: WordIndex, words: string[], fillerWords: string[]): number[] {
+  const asTyped = { words, joined: words.join(''), corrected: false };
+  const found = bestPositions(index, [asTyped]);
+  if (found.length === 0 && endsInFiller(words, fillerWords)) {
+    return findPositions(index, words.slice(0, -1), fillerWords);
+  }
+  const isUnlikely = words.length === 1 && found.every(position => position >= UNLIKELY_POSITION);
+  if (found.length > 0 && !isUnlikely) return found;
+  return bestPositions(index, [asTyped, ...correctedReadings(index, words)]);
+}
+
+/** Each item takes the rank of the reading that suits it best. */
+function bestPositions(index: WordIndex, readings: Reading[]): number[] {
+  const ranks = new Map<number, number>();
+  for (const reading of readings) {
+    const longest = reading.words.reduce((a, b) => (b.length > a.length ? b : a));
+    for (const entry of [...new Set([longest, reading.joined])].flatMap(index.find)) {
+      const rank = rankOf(entry, reading);
+      if (rank < (ranks.get(entry.position) ?? Infinity)) ranks.set(entry.position, rank);
     }
   }
   return [...ranks]
     .sort((a, b) => a[1] - b[1])
     .slice(0, MAX_RESULTS)
-    .map(([item]) => item);
+    .map(([position]) => position);
 }
 
-function withOneTypoCorrected<T>(index: Index<T>, words: string[]): string[][] {
-  const readings = words.flatMap(typed =>
-    correctionsOf(typed, index.has).map(meant =>
-      words.map(word => (word === typed ? meant : word)),
-    ),
+/** Half typed or mistyped: "heathrow airp", "heathrow airprot". */
+function endsInFiller(words: string[], fillerWords: string[]): boolean {
+  if (words.length < 2) return false;
+  const last = words[words.length - 1] ?? '';
+  const isHalfTyped = fillerWords.some(filler => filler.startsWith(last));
+  return isHalfTyped || createCorrector(fillerWords)(last).length > 0;
+}
+
+function correctedReadings(index: WordIndex, typedWords: string[]): Reading[] {
+  const readings = typedWords.flatMap(typed =>
+    index.correct(typed).map(meant => {
+      const words = typedWords.map(word => (word === typed ? meant : word));
+      return { words, joined: words.join(''), corrected: true };
+    }),
   );
-  if (words.length === 1) return readings;
+  if (typedWords.length === 1) return readings;
   // "nwe york": a word too short to correct alone can be corrected as part of the whole name.
-  return [...readings, ...withOneTypoCorrected(index, [words.join('')])];
+  return [...readings, ...correctedReadings(index, [typedWords.join('')])];
 }

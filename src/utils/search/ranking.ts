@@ -1,40 +1,41 @@
-/** An item as the search sees it. All its text is lower-case and plain. */
-export type Entry<T> = {
-  item: T;
-  /** The item's place in the list, where the likeliest comes first. */
-  position: number;
-  codes: string[];
-  /** Each name with its spaces closed up, so that "easy jet" is easyJet. The main name is first. */
-  names: string[];
-  nameWords: string[];
-  keywords: string[];
-};
+import type { Entry } from './entry';
+
+/** One way to read a query: as typed, or with a typo corrected. */
+export type Reading = { words: string[]; joined: string; corrected: boolean };
 
 /**
  * A weaker kind of match multiplies an item's position. So "ven" gives Venice before the busier
- * Athens Venizelos, while "gat" still gives London Gatwick before the airstrip at Gatokae.
+ * Athens Venizelos, while "gat" still gives London Gatwick before a distant airstrip.
  */
-const HANDICAP = { mainName: 1, otherWords: 8, keywords: 40 };
+const HANDICAP = { mainName: 1, otherWords: 8, keywords: 40, typoInWholeName: 8, typoInPart: 50 };
 
 /** Added to each position, so that a handicap also moves the very first items. */
 const POSITION_OFFSET = 20;
 
-/** Lower is better, and undefined is no match. A whole code or name beats every partial match. */
-export function rankOf<T>(entry: Entry<T>, words: string[], joined: string): number | undefined {
+/** Lower is better, and Infinity is no match. A code or whole name, typed right, beats the rest. */
+export function rankOf(entry: Entry, reading: Reading): number {
   const position = entry.position + POSITION_OFFSET;
-  if (entry.codes.includes(joined) || entry.names.includes(joined)) return -1 / position;
-  if (entry.names[0]?.startsWith(joined)) return position * HANDICAP.mainName;
+  const isWholeName = entry.names.includes(reading.joined);
+  if (reading.corrected) {
+    return isWholeName
+      ? position * HANDICAP.typoInWholeName
+      : position * HANDICAP.typoInPart * partialHandicap(entry, reading);
+  }
+  if (isWholeName || entry.codes.includes(reading.joined)) return -1 / position;
+  return position * partialHandicap(entry, reading);
+}
+
+function partialHandicap(entry: Entry, { words, joined }: Reading): number {
+  if (entry.names[0]?.startsWith(joined)) return HANDICAP.mainName;
+  if (anyStartsWith(entry.names, joined)) return HANDICAP.otherWords;
 
   const unmatched = words.filter(
     word => !anyStartsWith(entry.nameWords, word) && !entry.codes.includes(word),
   );
-  if (unmatched.length === 0 || anyStartsWith(entry.names, joined)) {
-    return position * HANDICAP.otherWords;
-  }
-  if (unmatched.every(word => anyStartsWith(entry.keywords, word))) {
-    return position * HANDICAP.keywords;
-  }
-  return undefined;
+  if (unmatched.length === 0) return HANDICAP.otherWords;
+  return unmatched.every(word => anyStartsWith(entry.keywords, word))
+    ? HANDICAP.keywords
+    : Infinity;
 }
 
 function anyStartsWith(words: string[], start: string): boolean {

@@ -15,25 +15,31 @@ const PLAIN_LETTERS: Record<string, string> = {
 /** How German and Nordic letters are written on a keyboard that lacks them. */
 const TWO_LETTER_FORMS: Record<string, string> = { ä: 'ae', ö: 'oe', ü: 'ue', ø: 'oe', å: 'aa' };
 
-const ALREADY_PLAIN = /^[a-z]+( [a-z]+)*$/;
+const HAS_ONE_SPELLING = /^(?!saint |st )[a-z ]+$/;
 
 /** Lower-case words without accents or punctuation: "Łódź–Lublinek" gives lodz and lublinek. */
 export function plainWords(text: string): string[] {
-  const lowerCase = text.toLowerCase();
-  if (ALREADY_PLAIN.test(lowerCase)) return lowerCase.split(' ');
-  return lowerCase
+  return text
+    .toLowerCase()
     .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .replace(/[^a-z0-9 ]/g, character => PLAIN_LETTERS[character] ?? ' ')
+    .replace(/[^a-z0-9 ]/g, plainCharacter)
     .split(' ')
     .filter(word => word !== '');
 }
 
-/** The second way to type a name, if it has one: Muenchen for München, St for Saint and back. */
-export function otherSpelling(name: string): string | undefined {
+/** The plain words of each way to type a name: München is also Muenchen, and St also Saint. */
+export function spellingsOf(name: string): string[][] {
   const lowerCase = name.toLowerCase();
-  if (lowerCase.startsWith('saint')) return lowerCase.replace('saint', 'st');
-  if (/^st\b/.test(lowerCase)) return lowerCase.replace('st', 'saint');
-  const spelledOut = lowerCase.replace(/[äöüøå]/g, letter => TWO_LETTER_FORMS[letter] ?? letter);
-  return spelledOut === lowerCase ? undefined : spelledOut;
+  // Most names have one plain spelling, and skipping the rest for them speeds up indexing.
+  if (HAS_ONE_SPELLING.test(lowerCase)) return [lowerCase.split(' ')];
+
+  const other = lowerCase
+    .replace(/[äöüøå]/g, letter => TWO_LETTER_FORMS[letter] ?? letter)
+    .replace(/^(saint|st)\b/, word => (word === 'st' ? 'saint' : 'st'));
+  return other === lowerCase ? [plainWords(name)] : [plainWords(name), plainWords(other)];
+}
+
+function plainCharacter(character: string): string {
+  const isAccent = character >= '\u0300' && character <= '\u036f';
+  return isAccent ? '' : (PLAIN_LETTERS[character] ?? ' ');
 }

@@ -1,38 +1,40 @@
-/** Finds values by the start of any word that they were filed under. */
-export type WordIndex<T> = {
-  has(start: string): boolean;
-  /** A value comes once for each of its words that starts this way. */
-  find(start: string): T[];
+import type { Entry } from './entry';
+import { createCorrector, type Corrector } from './typos';
+
+export type WordIndex = {
+  /** The entries with a word or code that starts this way. */
+  find(start: string): Entry[];
+  /** Corrects to names and keywords. Codes are too alike to be corrected. */
+  correct: Corrector;
 };
 
-export function createWordIndex<T>(values: T[], wordsOf: (value: T) => string[]): WordIndex<T> {
-  const valuesByWord = new Map<string, T[]>();
-  for (const value of values) {
-    for (const word of wordsOf(value)) {
-      const filed = valuesByWord.get(word);
-      if (!filed) valuesByWord.set(word, [value]);
-      else if (filed[filed.length - 1] !== value) filed.push(value);
-    }
-  }
-  const words = [...valuesByWord.keys()].sort();
+/** The matches for up to this many letters are kept, and longer queries narrow them down. */
+const GROUP_LETTERS = 3;
 
-  return {
-    has: start => words[countBefore(words, start)]?.startsWith(start) ?? false,
-    find: start =>
-      words
-        .slice(countBefore(words, start), countBefore(words, `${start}\uffff`))
-        .flatMap(word => valuesByWord.get(word) ?? []),
-  };
+/** Each part is built when a query first needs it, which keeps the first keystroke quick. */
+export function createWordIndex(entries: Entry[]): WordIndex {
+  const groups = new Map<string, Entry[]>();
+  let corrector: Corrector | undefined;
+
+  function find(start: string): Entry[] {
+    if (start === '') return entries;
+    if (start.length > GROUP_LETTERS) {
+      return withWordStarting(start, find(start.slice(0, GROUP_LETTERS)));
+    }
+    const group = groups.get(start) ?? withWordStarting(start, find(start.slice(0, -1)));
+    groups.set(start, group);
+    return group;
+  }
+
+  function correct(typed: string): string[] {
+    corrector ??= createCorrector(entries.flatMap(entry => entry.nameWords.concat(entry.keywords)));
+    return corrector(typed);
+  }
+
+  return { find, correct };
 }
 
-/** Binary search: how many of the sorted words come before `target`. */
-function countBefore(sortedWords: string[], target: string): number {
-  let low = 0;
-  let high = sortedWords.length;
-  while (low < high) {
-    const middle = (low + high) >> 1;
-    if ((sortedWords[middle] ?? '') < target) low = middle + 1;
-    else high = middle;
-  }
-  return low;
+function withWordStarting(start: string, entries: Entry[]): Entry[] {
+  const afterSpace = ` ${start}`;
+  return entries.filter(entry => entry.text.includes(afterSpace));
 }
