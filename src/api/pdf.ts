@@ -1,7 +1,7 @@
 import { Platform } from 'react-native';
 import { FileSystem } from 'react-native-file-access';
 import { generatePDF } from 'react-native-html-to-pdf';
-import { oneAtATime } from './oneAtATime';
+import { createQueue } from '../utils/queue';
 import { shareablePath } from './shareablePath';
 
 export interface PdfMaker {
@@ -37,7 +37,9 @@ async function print(html: string, fileName: string): Promise<string> {
   return path;
 }
 
+const inTurn = createQueue();
+
 export const pdf: PdfMaker = {
   // Android refuses a second conversion, and iOS forgets the first.
-  make: oneAtATime(print),
+  make: (html, fileName) => inTurn(() => print(html, fileName)),
 };

@@ -1,5 +1,5 @@
 import { Dirs, FileSystem } from 'react-native-file-access';
-import { oneAtATime } from './oneAtATime';
+import { createQueue } from '../utils/queue';
 
 /** Receipt photos in the app's own folder, known by name because the folder can move. */
 export interface ReceiptFiles {
@@ -25,12 +25,15 @@ function pathOf(name: string): string {
   return `${FOLDER}/${name}`;
 }
 
+const inTurn = createQueue();
+
 export const receipts: ReceiptFiles = {
-  write: oneAtATime(async (name, base64) => {
-    const path = pathOf(name);
-    await FileSystem.writeFile(`${FOLDER}/${UNFINISHED}`, base64, 'base64');
-    await FileSystem.mv(`${FOLDER}/${UNFINISHED}`, path);
-  }),
+  write: (name, base64) =>
+    inTurn(async () => {
+      const path = pathOf(name);
+      await FileSystem.writeFile(`${FOLDER}/${UNFINISHED}`, base64, 'base64');
+      await FileSystem.mv(`${FOLDER}/${UNFINISHED}`, path);
+    }),
 
   async read(name) {
     const path = pathOf(name);
