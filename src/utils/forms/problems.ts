@@ -1,0 +1,30 @@
+import { mixed, ValidationError, type Schema } from 'yup';
+import type problemTexts from '../../../assets/locales/en/problems.json';
+
+/** What is wrong with a field. The message for each is in the locale files. */
+export type Problem = keyof typeof problemTexts;
+
+/** By field path, in the order that the schema lists the fields. */
+export type Problems = Partial<Record<string, Problem>>;
+
+export function problemsIn(schema: Schema, values: object): Problems {
+  try {
+    schema.validateSync(values, { abortEarly: false, strict: true });
+    return {};
+  } catch (error) {
+    if (!ValidationError.isError(error)) throw error;
+    const problems: Problems = {};
+    for (const { path = '', message } of error.inner) problems[path] ??= message as Problem;
+    return problems;
+  }
+}
+
+/** A field whose rule depends on the other answers in the form. */
+export function fieldRule<Values>(findProblem: (values: Values) => Problem | false | undefined) {
+  return mixed()
+    .nullable()
+    .test((_, context) => {
+      const message = findProblem(context.parent);
+      return message ? context.createError({ message }) : true;
+    });
+}

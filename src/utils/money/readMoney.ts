@@ -1,0 +1,95 @@
+import type { Language } from '../i18n/languages';
+import type { Reading } from '../forms/reading';
+import { decimalsOf, isCurrency, majorUnitsOf, moneyOf, type Money } from './money';
+
+export type MoneyProblem =
+  | 'amountMissing'
+  | 'amountUnreadable'
+  | 'amountAmbiguous'
+  | 'amountZero'
+  | 'amountTooLarge'
+  | 'currencyUnclear';
+
+/** An amount field: what was typed, and the currency chosen beside it. */
+export type TypedMoney = { text: string; currency: string };
+
+const LARGEST_AMOUNT = 999_999_999;
+
+/** The currencies that a sign or a word can stand for. */
+const SIGNS = new Map([
+  ['€', ['EUR']],
+  ['EURO', ['EUR']],
+  ['EUROS', ['EUR']],
+  ['£', ['GBP']],
+  ['POUNDS', ['GBP']],
+  ['$', ['USD', 'CAD', 'AUD', 'NZD', 'MXN', 'SGD', 'HKD']],
+  ['US$', ['USD']],
+  ['¥', ['JPY', 'CNY']],
+  ['KR', ['SEK', 'NOK', 'DKK', 'ISK']],
+  ['ZŁ', ['PLN']],
+  ['KČ', ['CZK']],
+  ['FT', ['HUF']],
+  ['₺', ['TRY']],
+]);
+
+/** Reads "12,50", "1,200.50" or "€ 12.5". A currency typed with the amount beats the chosen one. */
+export function readMoney(typed: TypedMoney, language: Language): Reading<Money, MoneyProblem> {
+  const text = typed.text.trim().replace(/[.,][-–]/, '');
+  if (text === '') return { problem: 'amountMissing' };
+
+  const parts = /^([^\d.,-]*)([.,]?\d[\d.,'’\s]*)([^\d.,-]*)$/.exec(text);
+  if (!parts) return { problem: 'amountUnreadable' };
+  const [, before = '', figure = '', after = ''] = parts;
+
+  const currency = currencyOf((before + after).trim().toUpperCase(), typed.currency);
+  if (!currency) return { problem: 'currencyUnclear' };
+
+  const { value, problem } = readFigure(figure.trim(), decimalsOf(currency), language);
+  if (problem) return { problem };
+  if (value === 0) return { problem: 'amountZero' };
+  if (value > LARGEST_AMOUNT) return { problem: 'amountTooLarge' };
+  return { value: moneyOf(value, currency) };
+}
+
+/** The text that `readMoney` reads back as this amount. */
+export function asTyped(amount: Money, language: Language): TypedMoney {
+  const units = majorUnitsOf(amount);
+  const figure = units.toFixed(Number.isInteger(units) ? 0 : decimalsOf(amount.currency));
+  return { text: figure.replace('.', decimalMarkOf(language)), currency: amount.currency };
+}
+
+function decimalMarkOf(language: Language): string {
+  return language === 'en' ? '.' : ',';
+}
+
+function currencyOf(sign: string, chosen: string): string | undefined {
+  if (sign === '') return chosen;
+  if (isCurrency(sign)) return sign;
+  const candidates = SIGNS.get(sign) ?? [];
+  return candidates.length === 1 ? candidates[0] : candidates.find(code => code === chosen);
+}
+
+function readFigure(
+  typed: string,
+  decimals: number,
+  language: Language,
+): Reading<number, MoneyProblem> {
+  const figure = typed.replace(/\s*([.,])\s*/g, '$1').replace(/[\s'’]+/g, ' ');
+
+  // "1.200" is a thousand in German and about one in English, so only the reader's own way counts.
+  const loneMark = /^[1-9]\d{0,2}([.,])\d{3}$/.exec(figure)?.[1];
+  if (loneMark) {
+    const isDecimalMark = loneMark === decimalMarkOf(language) && decimals > 0;
+    if (isDecimalMark !== (decimals === 3)) return { problem: 'amountAmbiguous' };
+    return { value: Number(figure.replace(loneMark, isDecimalMark ? '.' : '')) };
+  }
+
+  const parts = /^([1-9]\d{0,2}([., ])\d{3}(?:\2\d{3})*|\d*)(?:([.,])(\d*))?$/.exec(figure);
+  if (!parts) return { problem: 'amountUnreadable' };
+  const [, whole = '', groupMark, decimalMark, fraction = ''] = parts;
+  const tooPrecise = fraction.replace(/0+$/, '').length > decimals;
+  if (tooPrecise || (groupMark && groupMark === decimalMark)) {
+    return { problem: 'amountUnreadable' };
+  }
+  return { value: Number(`0${whole.replace(/\D/g, '')}.${fraction}`) };
+}

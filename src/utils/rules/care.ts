@@ -1,0 +1,35 @@
+import type { FlightFacts } from './facts';
+import { RULE_SETS } from './ruleSets';
+import { isCovered, type Basis, type CoveredVerdict, type Verdict } from './verdict';
+
+/**
+ * Whether the airline had to look after, reroute or refund the passenger. It does whatever the
+ * cause. After a delay it depends on the wait to leave, which only the passenger can tell us.
+ */
+export function careOwed({ disruption }: FlightFacts, basis: Basis): 'YES' | 'NO' | 'ASK_WAIT' {
+  switch (disruption.type) {
+    case 'CANCEL':
+      return 'YES';
+    case 'DENIED':
+      return disruption.justified ? 'NO' : 'YES';
+    case 'DOWNGRADE':
+      return 'NO';
+    case 'DELAY':
+      if (disruption.divertedNearby) return 'YES';
+      if (disruption.waitMinutes === undefined) return 'ASK_WAIT';
+      return disruption.waitMinutes >= careStartsAtMinutes(basis) ? 'YES' : 'NO';
+  }
+}
+
+export function careStartsAtMinutes({ ruleSet, band }: Basis): number {
+  return RULE_SETS[ruleSet].care.fromWaitMinutes[band];
+}
+
+/** Claiming costs alone is worth offering when the fixed sum is not due, or is a long shot. */
+export function suitsCostsOnly(verdict: CoveredVerdict): boolean {
+  return !verdict.eligible || verdict.strength === 'WEAK';
+}
+
+export function canClaimCostsOnly(facts: FlightFacts, verdict: Verdict): boolean {
+  return isCovered(verdict) && suitsCostsOnly(verdict) && careOwed(facts, verdict) === 'YES';
+}

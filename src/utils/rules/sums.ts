@@ -1,0 +1,82 @@
+import { moneyOf, percentOf, type Money } from '../money/money';
+import type { Disruption, Reroute } from './facts';
+import type { Journey } from './journey';
+import { BAND_ENDS_KM, DOWNGRADE_PERCENT, type Band, type RuleSet } from './ruleSets';
+import { FRENCH_OVERSEAS_DEPARTMENTS, isFrenchOverseas, isInEurope } from './territories';
+import type { Reduction } from './verdict';
+
+/** Airlines use other coordinates than ours, so a distance this near an edge may be disputed. */
+const BAND_EDGE_MARGIN_KM = 10;
+
+export function bandOf(disruption: Disruption, journey: Journey, rules: RuleSet): Band {
+  if (journey.distanceKm <= BAND_ENDS_KM.B1) return 'B1';
+  if (journey.distanceKm <= BAND_ENDS_KM.B2) return 'B2';
+  return isCapped(disruption, journey, rules) ? 'B2' : 'B3';
+}
+
+export function fullSum(band: Band, { sums }: RuleSet): Money {
+  return moneyOf(sums.byBand[band], sums.currency);
+}
+
+export function sumPerPassenger(disruption: Disruption, band: Band, rules: RuleSet): Money {
+  if (disruption.type === 'DOWNGRADE') return percentOf(disruption.fare, DOWNGRADE_PERCENT[band]);
+  const percentOff = reductionOf(disruption, band, rules)?.percent ?? 0;
+  return percentOf(fullSum(band, rules), 100 - percentOff);
+}
+
+export function sumAcrossBandEdge(
+  disruption: Disruption,
+  journey: Journey,
+  rules: RuleSet,
+): Money | null {
+  const edge = Object.values(BAND_ENDS_KM).find(
+    end => Math.abs(journey.distanceKm - end) <= BAND_EDGE_MARGIN_KM,
+  );
+  if (edge === undefined) return null;
+
+  const distanceKm = journey.distanceKm <= edge ? edge + 1 : edge;
+  const otherBand = bandOf(disruption, { ...journey, distanceKm }, rules);
+  if (otherBand === bandOf(disruption, journey, rules)) return null;
+  return sumPerPassenger(disruption, otherBand, rules);
+}
+
+export function reductionOf(disruption: Disruption, band: Band, rules: RuleSet): Reduction | null {
+  if (disruption.type === 'DOWNGRADE') return null;
+  if (disruption.type === 'DELAY') {
+    const isShort =
+      band === 'B3' && disruption.delayMinutes <= rules.delay.topBandHalvedUpToMinutes;
+    return isShort ? halving('SHORT_DELAY', rules) : null;
+  }
+
+  const { reroute } = disruption;
+  if (!reroute) return null;
+  const earlierCut = disruption.type === 'CANCEL' ? cutForLeavingEarlier(reroute, rules) : null;
+  return earlierCut ?? cutForArrivingPromptly(reroute, band, rules);
+}
+
+function isCapped(disruption: Disruption, { from, to }: Journey, rules: RuleSet): boolean {
+  const ends = [from.countryCode, to.countryCode];
+  const linksEuropeToOverseasFrance =
+    ends.some(end => FRENCH_OVERSEAS_DEPARTMENTS.includes(end)) && !ends.every(isFrenchOverseas);
+  if (disruption.type === 'DOWNGRADE' && linksEuropeToOverseasFrance) return false;
+  return rules.sums.capInEurope && ends.every(isInEurope);
+}
+
+function halving(code: Reduction['code'], rules: RuleSet): Reduction {
+  return { code, percent: 50, article: rules.halving.article };
+}
+
+function cutForLeavingEarlier(reroute: Reroute, rules: RuleSet): Reduction | null {
+  const rule = rules.earlierReplacement;
+  if (!rule || !reroute.taken || reroute.departsEarlyMinutes <= rule.overMinutes) return null;
+  const cut = rule.cuts.find(({ underMinutes }) => reroute.departsEarlyMinutes < underMinutes);
+  return cut ? { code: 'EARLIER_REPLACEMENT', percent: cut.percent, article: rule.article } : null;
+}
+
+/** Azurair: a replacement that lands before the booked time is never a ground for halving. */
+function cutForArrivingPromptly(reroute: Reroute, band: Band, rules: RuleSet): Reduction | null {
+  const limit = rules.halving.replacementLateUpToMinutes[band];
+  const late = reroute.arrivesLateMinutes;
+  const isPrompt = limit !== undefined && late >= 0 && late <= limit;
+  return isPrompt ? halving('PROMPT_REPLACEMENT', rules) : null;
+}

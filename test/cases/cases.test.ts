@@ -1,0 +1,9 @@
+import { checkFlight } from '../../src/utils/rules/checkFlight';
+import amendedAndDowngraded from './amendedAndDowngraded.json';
+import flights from './flights.json';
+
+test.each([...flights, ...amendedAndDowngraded])('$id ($basis)', ({ facts, today, expected }) => {
+  const verdict = checkFlight(facts, today);
+
+  expect({ ...verdict, weak: verdict.strength === 'WEAK' }).toMatchObject(expected);
+});
