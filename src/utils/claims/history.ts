@@ -1,0 +1,67 @@
+import type { CalendarDay } from '../calendar/days';
+import type { Claim } from './claim';
+import type { ClaimEvent, EventOf, Happening, LetterKind, Status } from './events';
+
+type History = Pick<Claim, 'events'>;
+
+export function statusOf({ events }: History): Status {
+  return events.at(-1)?.to ?? 'DRAFT';
+}
+
+export function isOpen(claim: History): boolean {
+  const status = statusOf(claim);
+  return status !== 'PAID' && status !== 'CLOSED';
+}
+
+/** What happened, oldest first, without the steps that were undone. */
+export function standingEvents({ events }: History): ClaimEvent[] {
+  const undone = events.flatMap(({ what }) => (what.type === 'UNDONE' ? what.eventIds : []));
+  return events.filter(({ id, what }) => what.type !== 'UNDONE' && !undone.includes(id));
+}
+
+export function eventsOf<Type extends Happening['type']>(
+  claim: History,
+  ...types: Type[]
+): EventOf<Type>[] {
+  return standingEvents(claim).filter((event): event is EventOf<Type> =>
+    types.some(type => type === event.what.type),
+  );
+}
+
+export function lastEventOf<Type extends Happening['type']>(
+  claim: History,
+  ...types: Type[]
+): EventOf<Type> | undefined {
+  return eventsOf(claim, ...types).at(-1);
+}
+
+export function sentLetters(claim: History, ...kinds: LetterKind[]): EventOf<'LETTER_SENT'>[] {
+  return eventsOf(claim, 'LETTER_SENT').filter(({ what }) => kinds.includes(what.kind));
+}
+
+export function demandSentOn(claim: History): CalendarDay | undefined {
+  return sentLetters(claim, 'DEMAND', 'SHORT_DEMAND')[0]?.on;
+}
+
+export function repliesOf(claim: History) {
+  return eventsOf(claim, 'REFUSED', 'OFFERED', 'AGREED', 'PAYMENT');
+}
+
+export function wasReferred(claim: History): boolean {
+  return standingEvents(claim).some(event => event.to === 'REFERRED');
+}
+
+/** The turns taken by the passenger, the airline and whoever decides between them. */
+export function movesOf(claim: History): ClaimEvent[] {
+  return standingEvents(claim).filter(({ what }) => {
+    if (what.type === 'LETTER_SENT') return what.kind !== 'AUTHORISATION';
+    return ['REFUSED', 'OFFERED', 'AGREED', 'PAYMENT', 'REFERRED', 'DECIDED'].includes(what.type);
+  });
+}
+
+/** The passenger's own latest step. A chase falling due is the calendar's doing, not theirs. */
+export function undoableEvent(claim: History): ClaimEvent | undefined {
+  return standingEvents(claim)
+    .filter(({ what }) => what.type !== 'CREATED' && what.type !== 'CHASE_DUE')
+    .at(-1);
+}

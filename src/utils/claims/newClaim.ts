@@ -1,0 +1,57 @@
+import { contactFor, type AirlineContact } from '../directory/airlineContact';
+import { airportOf } from '../directory/airports';
+import type { Route } from '../rules/facts';
+import type { CheckedFlight, Claim, Details, Place } from './claim';
+import type { Stamp } from './events';
+import { record } from './transitions';
+
+/** What the passenger has told us by the time they create a claim. */
+export type ClaimDraft = {
+  /** Chosen before saving, so that saving twice makes one claim. */
+  id: string;
+  flight: CheckedFlight;
+  details: Details;
+  contact: AirlineContact;
+};
+
+export function newClaim(draft: ClaimDraft, isFreeClaim: boolean, stamp: Stamp): Claim {
+  const { id, flight, details, contact } = draft;
+  const claim: Claim = {
+    id,
+    revisions: [stamp.id],
+    createdOn: stamp.on,
+    createdAt: stamp.at,
+    updatedAt: stamp.at,
+    isFreeClaim,
+    ...flight,
+    places: placesOf(flight.facts),
+    details,
+    contact,
+    letterLanguage: null,
+    costs: [],
+    events: [],
+  };
+  return record(claim, { type: 'CREATED' }, stamp);
+}
+
+/** The passenger's corrections to the address stay, unless the claim is now against another airline. */
+export function withFlight(claim: Claim, flight: CheckedFlight): Claim {
+  const before = claim.verdict.airline;
+  const after = flight.verdict.airline;
+  const isSameAirline = before.iata === after.iata && before.name === after.name;
+  return {
+    ...claim,
+    ...flight,
+    places: placesOf(flight.facts),
+    contact: isSameAirline ? claim.contact : contactFor(after),
+  };
+}
+
+export function placesOf({ from, via, to }: Route): Claim['places'] {
+  return { from: placeOf(from), via: via.map(placeOf), to: placeOf(to) };
+}
+
+function placeOf(code: string): Place {
+  const { iata, city, cityNames } = airportOf(code);
+  return { iata, city, cityNames };
+}

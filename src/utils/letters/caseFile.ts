@@ -1,0 +1,89 @@
+import type { Claim } from '../claims/claim';
+import { describeEvent, noteOf } from '../claims/describe';
+import { eventsOf } from '../claims/history';
+import { lines, paragraph, type Block, type Printable } from '../documents/document';
+import { briefFor, type Brief, type LetterOptions } from './brief';
+import { chronology } from './parts/chronology';
+import { describeCost, itemisedCosts } from './parts/costs';
+import { entitlement } from './parts/entitlement';
+import { reasonGiven } from './parts/excuse';
+import { whatHappened } from './parts/facts';
+import { journeyNames, references } from './parts/heading';
+import { account } from './parts/payment';
+
+/** Base64 by receipt name. Null where the file is missing. */
+export type ReceiptPhotos = Map<string, string | null>;
+
+const PAGE_BREAK: Block = { type: 'pageBreak' };
+
+/** Everything that an adjudicator or a court needs, in one document. */
+export function caseFile(claim: Claim, photos: ReceiptPhotos, options: LetterOptions): Printable {
+  const brief = briefFor(claim, 'COMPLAINT', options);
+  const { rules, words, t } = brief;
+  const subject = t('letters.caseFile.subject', journeyNames(brief));
+  const { passengerNames, address } = claim.details;
+  const claimant = [passengerNames[0], ...address.split('\n')].filter(Boolean).join(', ');
+
+  const blocks: Block[] = [
+    { type: 'title', text: subject },
+    ...lines(
+      t('letters.caseFile.claimant', { claimant }),
+      t('letters.caseFile.airline', { airline: claim.contact.legalName }),
+      t('letters.caseFile.law', { law: t(`law.names.${rules.id}`) }),
+      t('letters.caseFile.preparedOn', { date: words.longDay(options.date) }),
+    ),
+    ...references(brief),
+    ...section(t('letters.caseFile.summary'), [
+      ...whatHappened(brief),
+      ...paragraph(reasonGiven(brief)),
+      ...entitlement(brief),
+      ...account(brief),
+    ]),
+    ...section(t('letters.caseFile.chronology'), chronology(brief)),
+    ...section(t('letters.caseFile.replies'), replies(brief)),
+    ...section(t('letters.caseFile.costs'), claim.costs.length > 0 ? itemisedCosts(brief) : []),
+    { type: 'footnote', text: t('letters.notice') },
+    ...lettersAsSent(brief),
+    ...onNewPage(section(t('letters.caseFile.receipts'), receipts(brief, photos))),
+  ];
+  return { language: options.language, subject, blocks };
+}
+
+function replies({ claim, words, t }: Brief): Block[] {
+  return eventsOf(claim, 'REFUSED', 'OFFERED', 'AGREED', 'PAYMENT', 'DECIDED').flatMap(reply =>
+    lines(
+      t('letters.chronology.entry', {
+        date: words.longDay(reply.on),
+        event: describeEvent(words, reply),
+      }),
+      noteOf(reply) && t('letters.caseFile.note', { note: noteOf(reply) }),
+    ),
+  );
+}
+
+function lettersAsSent({ claim, words, t }: Brief): Block[] {
+  return eventsOf(claim, 'LETTER_SENT').flatMap(({ what, on }, index) => {
+    const heading = t('letters.caseFile.letter', { number: index + 1, date: words.longDay(on) });
+    return onNewPage(section(heading, what.letter.blocks));
+  });
+}
+
+function receipts({ claim, words, t }: Brief, photos: ReceiptPhotos): Block[] {
+  return claim.costs.flatMap(cost =>
+    cost.receipts.flatMap((name): Block[] => {
+      const caption = describeCost(words, cost);
+      const base64 = photos.get(name);
+      return base64
+        ? [{ type: 'photo', base64, caption }]
+        : lines(caption, t('letters.caseFile.receiptMissing'));
+    }),
+  );
+}
+
+function section(heading: string, blocks: Block[]): Block[] {
+  return blocks.length > 0 ? [{ type: 'heading', text: heading }, ...blocks] : [];
+}
+
+function onNewPage(blocks: Block[]): Block[] {
+  return blocks.length > 0 ? [PAGE_BREAK, ...blocks] : [];
+}

@@ -1,0 +1,48 @@
+import { namesOnClaim } from '../../claims/details';
+import { lines, type TextBlock } from '../../documents/document';
+import { textsIn } from '../../i18n/texts';
+import type { Words } from '../../i18n/words';
+import type { Brief } from '../brief';
+
+/** The values that name the journey in any sentence. */
+export function journeyNames({ claim, words }: Brief) {
+  return {
+    flight: claim.flightNumber,
+    from: words.airport(claim.places.from),
+    to: words.airport(claim.places.to),
+    date: words.longDay(claim.facts.flightDate),
+  };
+}
+
+export function sender({ claim: { details } }: Brief): TextBlock[] {
+  return lines(details.passengerNames[0], details.address);
+}
+
+export function airlineAddress({ claim: { contact }, words, t }: Brief): TextBlock[] {
+  return lines(
+    contact.legalName,
+    contact.careOf && t('letters.heading.careOf', { airline: contact.careOf }),
+    withCountryTranslated(contact.address, words),
+  );
+}
+
+export function references(brief: Brief, names = namesOnClaim(brief.claim)): TextBlock[] {
+  const { claim, words, t, count } = brief;
+  const { bookingRef, caseNumber } = claim.details;
+  const unnamed = count - names.length;
+  return lines(
+    t('letters.heading.bookingRef', { reference: bookingRef }),
+    caseNumber && t('letters.heading.caseNumber', { reference: caseNumber }),
+    unnamed > 0
+      ? t('letters.heading.passengersAndOthers', { names: names.join(', '), count: unnamed })
+      : t('letters.heading.passengers', { names: words.list(names), count }),
+  );
+}
+
+/** The bundled addresses end in the country's English name. */
+function withCountryTranslated(address: string, words: Words): string {
+  const addressLines = address.split('\n');
+  const [code] =
+    Object.entries(textsIn('en').countries).find(([, name]) => name === addressLines.at(-1)) ?? [];
+  return code ? [...addressLines.slice(0, -1), words.country(code)].join('\n') : address;
+}

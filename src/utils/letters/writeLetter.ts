@@ -1,0 +1,56 @@
+import type { Claim } from '../claims/claim';
+import { forumName } from '../claims/describe';
+import type { LetterKind } from '../claims/events';
+import { forumFor } from '../claims/forum';
+import { lines, paragraph, type Letter, type TextBlock } from '../documents/document';
+import { briefFor, type Brief, type LetterOptions } from './brief';
+import { demand, shortDemand } from './demand';
+import { authorisation, complaint, finalNotice, letterBeforeAction } from './escalation';
+import { airlineAddress, journeyNames, references, sender } from './parts/heading';
+import { chaseAgreed, claimBalance, declineOffer, rebuttal } from './replies';
+
+const BODIES = {
+  DEMAND: demand,
+  REBUTTAL: rebuttal,
+  DECLINE_OFFER: declineOffer,
+  CHASE_AGREED: chaseAgreed,
+  BALANCE: claimBalance,
+  FINAL_NOTICE: finalNotice,
+  COMPLAINT: complaint,
+  BEFORE_ACTION: letterBeforeAction,
+};
+
+/** Any of the letters that `availableLetters` lists for the claim. */
+export function writeLetter(claim: Claim, kind: LetterKind, options: LetterOptions): Letter {
+  const brief = briefFor(claim, kind, options);
+  const { words, t } = brief;
+  const subject = t(`letters.kinds.${kind}.subject`, journeyNames(brief));
+  if (kind === 'SHORT_DEMAND') return shortDemand(brief, subject);
+
+  const head: TextBlock[] = [{ type: 'title', text: subject }, ...references(brief)];
+  const blocks: TextBlock[] =
+    kind === 'AUTHORISATION'
+      ? [...head, ...authorisation(brief)]
+      : [
+          ...sender(brief),
+          ...(kind === 'COMPLAINT' ? forumAddress(brief) : airlineAddress(brief)),
+          ...lines(words.longDay(options.date)),
+          ...head,
+          ...paragraph(t('letters.salutation')),
+          ...BODIES[kind](brief),
+          ...paragraph(t('letters.closing')),
+          { type: 'signature', lines: [claim.details.passengerNames[0]] },
+        ];
+
+  return {
+    language: options.language,
+    subject,
+    blocks: [...blocks, { type: 'footnote', text: t('letters.notice') }],
+  };
+}
+
+function forumAddress({ claim, words, t }: Brief): TextBlock[] {
+  const forum = forumFor(claim);
+  const regulator = t(`regulators.${claim.verdict.regulatorId}.name`);
+  return lines(forum ? forumName(words, claim, forum) : regulator);
+}
