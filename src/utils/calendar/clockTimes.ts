@@ -1,0 +1,36 @@
+import moment from 'moment-timezone/builds/moment-timezone-with-data-1970-2030';
+import type { CalendarDay } from './days';
+
+const MINUTE = 60_000;
+const DAY = 24 * 60 * MINUTE;
+
+/** Reads "21:25", "2125", "21.25", "21h25" or "9:25 pm" as "21:25". */
+export function readTime(typed: string): string | undefined {
+  const text = typed.toLowerCase().replace(/\s/g, '');
+  const parts = /^(\d{1,2})(?:[:.,h]?(\d{2}))?(?:([ap])\.?m\.?|h|uhr)?$/.exec(text);
+  if (!parts) return undefined;
+
+  const [, typedHour, minute = '00', half] = parts;
+  let hour = Number(typedHour);
+  if (half) {
+    if (hour < 1 || hour > 12) return undefined;
+    hour = (hour % 12) + (half === 'p' ? 12 : 0);
+  }
+  if (hour > 23 || Number(minute) > 59) return undefined;
+  return `${String(hour).padStart(2, '0')}:${minute}`;
+}
+
+/**
+ * When an airport's clocks showed this time, in minutes since 1970. There are two answers on the
+ * night the clocks go back, and none for the hour that they skip.
+ */
+export function momentsShowing(day: CalendarDay, time: string, timeZone: string): number[] {
+  const zone = moment.tz.zone(timeZone);
+  if (!zone) throw new Error(`Unknown time zone ${timeZone}`);
+
+  const asIfUtc = Date.parse(`${day}T${time}:00Z`);
+  const offsetsAround = new Set([zone.utcOffset(asIfUtc - DAY), zone.utcOffset(asIfUtc + DAY)]);
+  return [...offsetsAround]
+    .filter(offset => zone.utcOffset(asIfUtc + offset * MINUTE) === offset)
+    .map(offset => asIfUtc / MINUTE + offset);
+}

@@ -1,0 +1,13 @@
+import type { Reading } from '../forms/reading';
+import { oneLine } from '../forms/text';
+
+/** Reads "ba 117", "BA-0117" or "BAW117" as "BA 117" or "BAW 117". */
+export function readFlightNumber(
+  typed: string,
+): Reading<string, 'flightNumberMissing' | 'flightNumberUnreadable'> {
+  const text = oneLine(typed).toUpperCase().replace(/[ -]/g, '');
+  if (text === '') return { problem: 'flightNumberMissing' };
+
+  const [, code, number] = /^([A-Z]{2,3}|[A-Z]\d|\d[A-Z])(\d{1,4})$/.exec(text) ?? [];
+  return code ? { value: `${code} ${Number(number)}` } : { problem: 'flightNumberUnreadable' };
+}
