@@ -1,0 +1,77 @@
+import type { PendingReminder } from '../api/reminders';
+import type { Claim } from '../utils/claims/claim';
+import { remindersFor } from '../utils/claims/reminders';
+import { wordsFor } from '../utils/i18n/words';
+import { present } from '../utils/present';
+import type { Core } from './core';
+import { appLanguage, canEscalate, type AppState } from './state';
+
+/** Android holds 50 and iOS 64. The soonest are set, and the rest follow at a later launch. */
+const MOST_REMINDERS = 50;
+
+/**
+ * Makes the phone's reminders match the saved claims. It never throws, because the save that came
+ * before it stands. After one claim changed, only it and those already set compete for a place.
+ */
+export async function syncReminders({ services, store }: Core, changedId?: string): Promise<void> {
+  const { reminders, clock } = services;
+  try {
+    const permission = await reminders.permissionStatus();
+    const pending = await reminders.pending();
+    const state = store.getState();
+
+    const ids = changedId ? new Set([changedId, ...pending.map(claimIdOf)]) : state.claims.keys();
+    const claims = present([...ids].map(id => state.claims.get(id)));
+    const wanted = permission === 'GRANTED' ? soonestReminders(state, claims, clock.now()) : [];
+
+    const wantedKeys = new Set(wanted.map(keyOf));
+    const pendingKeys = new Set(pending.map(keyOf));
+    const stale = new Set(pending.filter(one => !wantedKeys.has(keyOf(one))).map(claimIdOf));
+    const missing = wanted.filter(one => stale.has(one.claimId) || !pendingKeys.has(keyOf(one)));
+
+    for (const claimId of stale) await reminders.cancel(claimId);
+    for (const { claimId, at, ...message } of missing)
+      await reminders.schedule(claimId, at, message);
+    store.setState({ permission, remindersUnset: changedId ? state.remindersUnset : false });
+  } catch {
+    store.setState({ remindersUnset: true });
+  }
+}
+
+/** It never throws either. Whatever came of the question, the sync reads the permission anew. */
+export async function askToRemind(core: Core): Promise<void> {
+  await Promise.allSettled([core.services.reminders.requestPermission()]);
+  await core.inTurn(() => syncReminders(core));
+}
+
+function soonestReminders(state: AppState, claims: Claim[], now: Date) {
+  const words = wordsFor(appLanguage(state));
+  return claims
+    .filter(claim => canEscalate(state, claim))
+    .flatMap(claim =>
+      remindersFor(claim, state.settings.intervalDays).map(reminder => ({ claim, ...reminder })),
+    )
+    .filter(({ at }) => at > now)
+    .sort((one, other) => one.at.getTime() - other.at.getTime())
+    .slice(0, MOST_REMINDERS)
+    .map(({ claim, kind, at, day }) => ({
+      claimId: claim.id,
+      kind,
+      at,
+      title: words.t(`reminders.${kind}.title`),
+      body: words.t(`reminders.${kind}.body`, {
+        airline: claim.verdict.airline.name,
+        flight: claim.flightNumber,
+        date: words.day(day),
+      }),
+      channelName: words.t('reminders.channel'),
+    }));
+}
+
+function claimIdOf({ claimId }: PendingReminder): string {
+  return claimId;
+}
+
+function keyOf({ claimId, kind, at, body }: PendingReminder): string {
+  return `${claimId} ${kind} ${at.getTime()} ${body}`;
+}

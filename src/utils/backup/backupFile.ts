@@ -1,0 +1,69 @@
+import * as v from 'valibot';
+import { claimSchema, type Claim } from '../claims/claim';
+import { receiptNameSchema, receiptsOf } from '../claims/costs';
+import type { Reading } from '../forms/reading';
+
+// Hermes has it, but React Native's types leave it out.
+declare const TextEncoder: new () => { encode(text: string): Uint8Array };
+
+const APP = 'landed-late';
+const BACKUP_FORMAT = 1;
+
+export const LARGEST_BACKUP_BYTES = 100_000_000;
+
+/** Export stops short of the limit, so that a file still imports after being re-indented. */
+const LARGEST_EXPORT_BYTES = 95_000_000;
+
+/** More than a receipt's name and the punctuation around it. */
+const BYTES_AROUND_A_RECEIPT = 100;
+
+const headerSchema = v.object({ app: v.literal(APP), format: v.number() });
+
+const contentsSchema = v.object({
+  claims: v.pipe(
+    v.array(claimSchema),
+    v.check(claims => new Set(claims.map(claim => claim.id)).size === claims.length),
+  ),
+  receipts: v.record(
+    receiptNameSchema,
+    v.pipe(
+      v.string(),
+      v.check(base64 => base64.length % 4 === 0 && !/[^A-Za-z0-9+/=]/.test(base64)),
+    ),
+  ),
+});
+export type Backup = v.InferOutput<typeof contentsSchema>;
+
+export type BackupProblem = 'TOO_LARGE' | 'NOT_A_BACKUP' | 'CUT_OFF' | 'NEWER' | 'DAMAGED';
+
+export function writeBackup(backup: Backup): string {
+  return JSON.stringify({ app: APP, format: BACKUP_FORMAT, ...backup });
+}
+
+/** Checks the whole file. `trim` also drops a byte order mark. */
+export function readBackup(text: string): Reading<Backup, BackupProblem> {
+  if (text.length > LARGEST_BACKUP_BYTES) return { problem: 'TOO_LARGE' };
+
+  let json: unknown;
+  try {
+    json = JSON.parse(text.trim());
+  } catch {
+    return { problem: text.slice(0, 100).includes(`"${APP}"`) ? 'CUT_OFF' : 'NOT_A_BACKUP' };
+  }
+  if (!v.is(headerSchema, json)) return { problem: 'NOT_A_BACKUP' };
+  if (json.format > BACKUP_FORMAT) return { problem: 'NEWER' };
+
+  const contents = v.safeParse(contentsSchema, json, { abortEarly: true });
+  return contents.success ? { value: contents.output } : { problem: 'DAMAGED' };
+}
+
+/** At least what this claim adds to a backup. Base64 makes four bytes of every three. */
+export function bytesInBackup(claim: Claim, receiptSizes: Map<string, number>): number {
+  return receiptsOf(claim.costs)
+    .map(name => Math.ceil((receiptSizes.get(name) ?? 0) / 3) * 4 + BYTES_AROUND_A_RECEIPT)
+    .reduce((sum, bytes) => sum + bytes, new TextEncoder().encode(JSON.stringify(claim)).length);
+}
+
+export function fitsInOneBackup(bytes: number): boolean {
+  return bytes <= LARGEST_EXPORT_BYTES;
+}
