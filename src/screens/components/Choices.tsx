@@ -1,0 +1,155 @@
+import { StyleSheet, View } from 'react-native';
+import { useWords } from '../../store/hooks';
+import { useColors } from '../theme/colors';
+import { radius, space } from '../theme/metrics';
+import { Field, type FieldProps } from './Field';
+import { Icon, type IconName } from './Icon';
+import { Inline, Stack } from './Layout';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export type Option<Value> = { value: Value; label: string; detail?: string; icon?: IconName };
+
+type Props<Value> = {
+  /** Names the group for a screen reader. */
+  label: string;
+  options: Option<Value>[];
+  value: Value | null;
+  onChange(value: Value): void;
+};
+
+/** One of several, each on its own card. */
+export function Choices<Value>({ label, options, value, onChange }: Props<Value>) {
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.cards}>
+      {options.map(option => (
+        <ChoiceCard
+          key={option.label}
+          {...option}
+          role="radio"
+          checked={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </View>
+  );
+}
+
+export function ChoiceField<Value>({ hint, problem, ...choices }: Props<Value> & FieldProps) {
+  return (
+    <Field label={choices.label} hint={hint} problem={problem}>
+      <Choices {...choices} />
+    </Field>
+  );
+}
+
+/** One of a few short answers, side by side. */
+export function ChipField<const Value>({
+  options,
+  value,
+  onChange,
+  ...field
+}: Props<Value> & FieldProps) {
+  const colors = useColors();
+  return (
+    <Field {...field}>
+      <View role="radiogroup" aria-label={field.label} style={styles.chips}>
+        {options.map(option => {
+          const checked = option.value === value;
+          return (
+            <Touchable
+              key={option.label}
+              role="radio"
+              aria-label={option.label}
+              aria-checked={checked}
+              onPress={() => onChange(option.value)}
+              style={[
+                styles.chip,
+                {
+                  backgroundColor: colors.card,
+                  borderColor: checked ? colors.primary : colors.line,
+                },
+              ]}
+            >
+              {checked && <Icon name="check" color="primary" size={18} />}
+              <Text variant={checked ? 'smallStrong' : 'small'} centred>
+                {option.label}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </Field>
+  );
+}
+
+export function YesNoField(props: Omit<Props<boolean>, 'options'> & FieldProps) {
+  const { t } = useWords();
+  const options = [
+    { value: true, label: t('common.yes') },
+    { value: false, label: t('common.no') },
+  ];
+  return <ChipField {...props} options={options} />;
+}
+
+const MARKS = {
+  radio: { on: 'radiobox-marked', off: 'radiobox-blank' },
+  checkbox: { on: 'checkbox-marked', off: 'checkbox-blank-outline' },
+} as const;
+
+type CardProps = Omit<Option<unknown>, 'value'> & {
+  role: keyof typeof MARKS;
+  checked: boolean;
+  onPress(): void;
+};
+
+export function ChoiceCard({ role, label, detail, icon, checked, onPress }: CardProps) {
+  const colors = useColors();
+  return (
+    <Touchable
+      role={role}
+      aria-label={label}
+      accessibilityHint={detail}
+      aria-checked={checked}
+      onPress={onPress}
+      style={[
+        styles.card,
+        { backgroundColor: colors.card, borderColor: checked ? colors.primary : colors.card },
+      ]}
+    >
+      <Inline>
+        {icon && <Icon name={icon} size={26} />}
+        <Stack fill>
+          <Text variant={detail ? 'strong' : 'body'}>{label}</Text>
+          {detail && (
+            <Text variant="caption" color="muted">
+              {detail}
+            </Text>
+          )}
+        </Stack>
+        <Icon
+          name={MARKS[role][checked ? 'on' : 'off']}
+          color={checked ? 'primary' : 'muted'}
+          size={22}
+        />
+      </Inline>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  cards: { gap: space.s },
+  card: { padding: space.m, paddingLeft: space.l, borderWidth: 2, borderRadius: radius.card },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s },
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    flexGrow: 1,
+    gap: space.xs,
+    minWidth: '30%',
+    maxWidth: '100%',
+    paddingHorizontal: space.s,
+    borderWidth: 2,
+    borderRadius: radius.control,
+  },
+});

@@ -1,0 +1,130 @@
+import { useEffect, useRef, useState, type ComponentRef, type ReactNode } from 'react';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { useWords } from '../../store/hooks';
+import type { Problem } from '../../utils/forms/problems';
+import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useColors } from '../theme/colors';
+import { BUTTON_HEIGHT, fonts, radius, space, typeScale } from '../theme/metrics';
+import { Icon, type IconName } from './Icon';
+import { Inline, Stack } from './Layout';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export type FieldProps = { label: string; hint?: string; problem?: Problem };
+
+/** A label and hint above a control, and its problem beneath. */
+export function Field({ label, hint, problem, children }: FieldProps & { children: ReactNode }) {
+  return (
+    <Stack gap="s">
+      <Stack>
+        <Text variant="strong">{label}</Text>
+        {hint && (
+          <Text variant="caption" color="muted">
+            {hint}
+          </Text>
+        )}
+      </Stack>
+      {children}
+      {problem && <ProblemText problem={problem} />}
+    </Stack>
+  );
+}
+
+function ProblemText({ problem }: { problem: Problem }) {
+  const text = useWords().t(`problems.${problem}`);
+  useAnnouncement(text);
+  return (
+    <Inline top gap="xs">
+      <Icon name="alert-circle" color="danger" size={18} />
+      <Text role="alert" variant="captionStrong" color="danger">
+        {text}
+      </Text>
+    </Inline>
+  );
+}
+
+export type InputProps = Omit<TextInputProps, 'onBlur'> & {
+  /** Takes the keyboard when this turns true, which saves a tap on the next field. */
+  focusNow?: boolean;
+  onBlur?(): void;
+};
+
+export function Input({ focusNow, onBlur, multiline, ...rest }: InputProps) {
+  const colors = useColors();
+  const input = useRef<ComponentRef<typeof TextInput>>(null);
+  const [isFocused, setIsFocused] = useState(false);
+
+  useEffect(() => {
+    if (focusNow) input.current?.focus();
+  }, [focusNow]);
+
+  return (
+    <TextInput
+      ref={input}
+      autoCorrect={false}
+      multiline={multiline}
+      returnKeyType={multiline ? undefined : 'done'}
+      placeholderTextColor={colors.muted}
+      onFocus={() => setIsFocused(true)}
+      onBlur={() => {
+        setIsFocused(false);
+        onBlur?.();
+      }}
+      style={[
+        styles.box,
+        styles.input,
+        multiline && styles.multiline,
+        { color: colors.text, backgroundColor: colors.card, borderColor: colors.outline },
+        isFocused && [
+          styles.focused,
+          { borderColor: colors.primary, outlineColor: colors.primary },
+        ],
+      ]}
+      {...rest}
+    />
+  );
+}
+
+export function TextField({ label, hint, problem, ...input }: FieldProps & InputProps) {
+  return (
+    <Field label={label} hint={hint} problem={problem}>
+      <Input aria-label={label} {...input} />
+    </Field>
+  );
+}
+
+type PickerProps = {
+  label: string;
+  /** Null shows the placeholder. */
+  value: string | null;
+  placeholder?: string;
+  icon: IconName;
+  onPress(): void;
+};
+
+/** Looks like an input, but opens something to choose from. */
+export function PickerBox({ label, value, placeholder, icon, onPress }: PickerProps) {
+  const colors = useColors();
+  return (
+    <Touchable
+      aria-label={value ? `${label}, ${value}` : label}
+      onPress={onPress}
+      style={[styles.box, { backgroundColor: colors.card, borderColor: colors.outline }]}
+    >
+      <Inline gap="s">
+        <Text color={value ? 'text' : 'muted'} style={styles.pickerText}>
+          {value ?? placeholder}
+        </Text>
+        <Icon name={icon} color="muted" size={20} />
+      </Inline>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: { minHeight: BUTTON_HEIGHT, padding: space.m, borderWidth: 1, borderRadius: radius.control },
+  input: { fontFamily: fonts.regular, fontSize: typeScale.body.fontSize },
+  multiline: { minHeight: 2.5 * BUTTON_HEIGHT, textAlignVertical: 'top' },
+  focused: { outlineWidth: 1, outlineStyle: 'solid' },
+  pickerText: { flexGrow: 1 },
+});

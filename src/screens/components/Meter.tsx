@@ -1,0 +1,25 @@
+import { StyleSheet, View } from 'react-native';
+import { useColors, type ColorName } from '../theme/colors';
+import { radius, space } from '../theme/metrics';
+
+type Props = { filled: number; outOf: number; color: ColorName };
+
+/** A row of bars. It repeats what the words beside it say, so screen readers skip it. */
+export function Meter({ filled, outOf, color }: Props) {
+  const colors = useColors();
+  return (
+    <View aria-hidden style={styles.meter}>
+      {Array.from({ length: outOf }, (_, index) => (
+        <View
+          key={index}
+          style={[styles.bar, { backgroundColor: colors[index < filled ? color : 'line'] }]}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  meter: { flexDirection: 'row', gap: space.xs },
+  bar: { flexGrow: 1, minWidth: space.xl, height: 5, borderRadius: radius.pill },
+});

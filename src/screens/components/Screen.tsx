@@ -1,0 +1,69 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useWords } from '../../store/hooks';
+import { useColors } from '../theme/colors';
+import { space } from '../theme/metrics';
+import { IconButton } from './Button';
+import { Stack } from './Layout';
+import { Alert, type Message } from './Notice';
+import { Scroller } from './Scroller';
+import { Heading } from './Text';
+
+/** Keeps its content clear of the status bar, the home bar and the keyboard. */
+export function SafeFrame({ children }: { children: ReactNode }) {
+  const colors = useColors();
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  return (
+    <View style={[styles.fill, { backgroundColor: colors.background, paddingBottom: bottom }]}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.fill, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
+      >
+        {children}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+type Props = {
+  title: string;
+  /** A button at the end of the title bar. */
+  action?: ReactNode;
+  /** How the last action went. It shows above the footer, wherever the page is scrolled to. */
+  message?: Message | null;
+  footer?: ReactNode;
+  /** Off for content that scrolls by itself. */
+  scrolls?: boolean;
+  children: ReactNode;
+};
+
+export function Screen({ title, action, message, footer, scrolls = true, children }: Props) {
+  const { t } = useWords();
+  const navigation = useNavigation();
+  return (
+    <SafeFrame>
+      <View style={styles.titleBar}>
+        <IconButton icon="arrow-left" label={t('common.back')} onPress={navigation.goBack} />
+        <Stack fill>
+          <Heading>{title}</Heading>
+        </Stack>
+        {action}
+      </View>
+      {scrolls ? <Scroller>{children}</Scroller> : <Stack fill>{children}</Stack>}
+      {(message || footer) && (
+        <View style={styles.footer}>
+          {message && <Alert {...message} />}
+          {footer}
+        </View>
+      )}
+    </SafeFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  titleBar: { flexDirection: 'row', alignItems: 'center', gap: space.xs, padding: space.xs },
+  footer: { gap: space.s, padding: space.l, paddingTop: space.s },
+});
