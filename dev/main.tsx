@@ -6,7 +6,7 @@ import { openBrowserDisk } from './preview/browserDisk';
 import { chooseFile } from './preview/browserFiles';
 import { Controls } from './preview/Controls';
 import { loadFonts } from './preview/fonts';
-import { loadSampleClaims } from './sampleClaims';
+import { loadSampleClaims } from './samples/sampleClaims';
 import { createFakePhone } from './standIns/fakePhone';
 
 const [disk] = await Promise.all([openBrowserDisk(), loadFonts()]);

@@ -26,6 +26,9 @@ export function TroubleSection({ phone }: { phone: FakePhone }) {
         <button disabled={writeWillFail} onClick={phone.failNextWrite}>
           Fail the next write
         </button>
+        <button disabled={state.armedFaults.includes('READ')} onClick={phone.failNextRead}>
+          Fail the next read
+        </button>
         {writeWillFail && <p>The next write will fail.</p>}
       </div>
     </Section>

@@ -1,0 +1,95 @@
+import type { Services } from '../../src/api/services';
+import { encode } from '../../src/store/savedFormat';
+import { dayOf, plusDays, type CalendarDay } from '../../src/utils/calendar/days';
+import type { Claim } from '../../src/utils/claims/claim';
+import { moneyOf } from '../../src/utils/money/money';
+import { TEST_TOKEN } from '../standIns/purchases';
+import sampleReceipt from '../standIns/sampleReceipt.json';
+import { buildClaim, carrier, cost, lateBy, payment, withHistory } from './buildClaim';
+
+const RECEIPT = 'sample-receipt.jpg';
+
+/** Saves a claim at each stage of its life, and the unlock that several claims need. */
+export async function loadSampleClaims({ clock, receipts, storage }: Services): Promise<void> {
+  const now = clock.now();
+  const unlock = { token: TEST_TOKEN, purchasedAt: now.toISOString() };
+  await receipts.write(RECEIPT, sampleReceipt.pngBase64);
+  await storage.setMany(
+    encode({ claims: sampleClaims(dayOf(now)), entitlement: { freeClaimUsed: true, unlock } }),
+  );
+}
+
+export function sampleClaims(today: CalendarDay): Claim[] {
+  const ago = (days: number) => plusDays(today, -days);
+
+  const toChase = buildClaim(
+    {
+      from: 'DUB',
+      to: 'ATH',
+      airline: carrier('EI'),
+      flightDate: ago(18),
+      passengers: 3,
+      disruption: lateBy(250),
+    },
+    {
+      flightNumber: 'EI 440',
+      details: {
+        passengerNames: ['Niamh Byrne', 'Tom Byrne', 'Aoife Byrne'],
+        address: '12 Sample Road\nDublin 8',
+      },
+    },
+  );
+  const waiting = buildClaim(
+    {
+      from: 'LHR',
+      to: 'JFK',
+      airline: carrier('BA'),
+      flightDate: ago(20),
+      reason: 'CREW',
+      disruption: lateBy(310),
+    },
+    { flightNumber: 'BA 117' },
+  );
+  const refused = buildClaim(
+    {
+      from: 'FAO',
+      to: 'LPL',
+      airline: carrier('U2'),
+      flightDate: ago(60),
+      passengers: 2,
+      disruption: { type: 'CANCEL', noticeDays: 0, reroute: null },
+    },
+    {
+      flightNumber: 'EZY 3366',
+      details: { passengerNames: ['Sam Okafor', 'Jo Okafor'], caseNumber: '18822043' },
+      costs: [
+        cost('MEALS', moneyOf(12.5, 'EUR'), { paidOn: ago(60), receipts: [RECEIPT] }),
+        cost('HOTEL', moneyOf(138, 'EUR'), { description: 'one night in Faro' }),
+        cost('REPLACEMENT', moneyOf(412, 'GBP')),
+      ],
+    },
+  );
+  const draft = buildClaim({
+    from: 'MUC',
+    to: 'LIS',
+    airline: carrier('LH'),
+    flightDate: ago(90),
+    reason: 'WEATHER',
+  });
+  const paid = buildClaim({ flightDate: ago(158) });
+
+  return [
+    withHistory(toChase, [ago(14), 'DEMAND']),
+    withHistory(waiting, [ago(4), 'DEMAND']),
+    withHistory(
+      refused,
+      [ago(55), 'DEMAND'],
+      [
+        ago(2),
+        { type: 'REFUSED', ground: 'LIGHTNING', note: 'The aircraft was struck by lightning.' },
+      ],
+    ),
+    draft,
+    withHistory(paid, [ago(150), 'DEMAND'], [ago(101), payment(moneyOf(250, 'EUR'))]),
+  ].map(claim => ({ ...claim, id: `sample-${claim.facts.from}`, isFreeClaim: false }));
+}

@@ -1,0 +1,87 @@
+import { ScrollView, StyleSheet } from 'react-native';
+import { useWords } from '../../store/hooks';
+import type { Claim } from '../../utils/claims/claim';
+import { namesOnClaim } from '../../utils/claims/details';
+import type { LetterKind } from '../../utils/claims/events';
+import { toText } from '../../utils/documents/toText';
+import { availableLetters } from '../../utils/letters/availability';
+import { writeLetter } from '../../utils/letters/writeLetter';
+import { present } from '../../utils/present';
+import { Icon } from '../components/Icon';
+import { Text } from '../components/Text';
+import { Touchable } from '../components/Touchable';
+import { useCurrentLetter } from '../hooks/useCurrentLetter';
+import { useLetterOptions } from '../hooks/useLetterOptions';
+import { useSending } from '../hooks/useSending';
+import type { Task } from '../hooks/useTask';
+import { useUnlockGate } from '../hooks/useUnlockGate';
+import { useColors } from '../theme/colors';
+import { radius, space } from '../theme/metrics';
+
+type Props = { claim: Claim; kind?: LetterKind; task: Task };
+
+/** One button for each thing that an airline's form asks for. */
+export function CopyBar({ claim, kind, task }: Props) {
+  const words = useWords();
+  const { t } = words;
+  const { card } = useColors();
+  const { copy } = useSending(claim, task);
+  const options = useLetterOptions(claim);
+  const gate = useUnlockGate(claim);
+  const current = useCurrentLetter(claim);
+
+  const draft = (of: LetterKind) => ({ kind: of, write: () => writeLetter(claim, of, options) });
+  const main = kind ? draft(kind) : current;
+  const offersShort =
+    main?.kind === 'DEMAND' &&
+    gate.allowsLetter('SHORT_DEMAND') &&
+    availableLetters(claim).includes('SHORT_DEMAND');
+  const letters = present([main, offersShort && draft('SHORT_DEMAND')]);
+
+  const { bookingRef, caseNumber, address } = claim.details;
+  const items = [
+    { label: t('details.bookingRef'), text: bookingRef },
+    { label: t('check.flight.number'), text: claim.flightNumber.replace(' ', '') },
+    ...letters.map(letter => ({
+      label: t(`letters.kinds.${letter.kind}.name`),
+      text: toText(letter.write()),
+    })),
+    ...namesOnClaim(claim).map(name => ({ label: name, text: name })),
+    { label: words.day(claim.facts.flightDate), text: words.day(claim.facts.flightDate) },
+    { label: t('claim.facts.caseNumber'), text: caseNumber },
+    { label: t('airlinePage.address'), text: address },
+  ].filter(item => item.text !== '');
+
+  return (
+    <ScrollView
+      role="toolbar"
+      horizontal
+      keyboardShouldPersistTaps="always"
+      showsHorizontalScrollIndicator={false}
+      contentContainerStyle={styles.bar}
+    >
+      {items.map(({ label, text }, index) => (
+        <Touchable
+          key={index}
+          aria-label={t('airlinePage.copy', { label })}
+          onPress={() => copy(text)}
+          style={[styles.chip, { backgroundColor: card }]}
+        >
+          <Icon name="content-copy" size={18} />
+          <Text variant="smallStrong">{label}</Text>
+        </Touchable>
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { gap: space.s },
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.s,
+    paddingHorizontal: space.m,
+    borderRadius: radius.pill,
+  },
+});

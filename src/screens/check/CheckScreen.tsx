@@ -1,0 +1,105 @@
+import { useState, type ComponentType } from 'react';
+import { Keyboard } from 'react-native';
+import { useAppState, useToday, useWords } from '../../store/hooks';
+import { NO_ANSWERS, type Answers } from '../../utils/check/answers';
+import { answersFromClaim } from '../../utils/check/answersFromClaim';
+import { factsFromAnswers } from '../../utils/check/factsFromAnswers';
+import { readFlightNumber } from '../../utils/check/flightNumber';
+import { STEPS, stepSchema, type Step } from '../../utils/check/stepSchemas';
+import { answered } from '../../utils/forms/reading';
+import { Button, IconButton } from '../components/Button';
+import { DiscardSheet } from '../components/FormScreen';
+import { Stack } from '../components/Layout';
+import { Screen } from '../components/Screen';
+import { Scroller } from '../components/Scroller';
+import { Text } from '../components/Text';
+import { useForm } from '../hooks/useForm';
+import type { ScreenProps } from '../navigation/routes';
+import { useBackGuard } from '../navigation/useBackGuard';
+import { DetailsStep } from './DetailsStep';
+import { FlightStep } from './FlightStep';
+import { ReasonStep } from './ReasonStep';
+import { RouteStep } from './RouteStep';
+import { Progress, type StepProps } from './StepFrame';
+import { TroubleStep } from './TroubleStep';
+
+const STEP_VIEWS: Record<Step, ComponentType<StepProps>> = {
+  route: RouteStep,
+  flight: FlightStep,
+  trouble: TroubleStep,
+  details: DetailsStep,
+  reason: ReasonStep,
+};
+
+export function CheckScreen({ navigation, route }: ScreenProps<'Check'>) {
+  const { claimId } = route.params;
+  const { t, language } = useWords();
+  const claim = useAppState(state => (claimId ? state.claims.get(claimId) : undefined));
+  const [step, setStep] = useState<Step>('route');
+  const [isAskingToDiscard, setIsAskingToDiscard] = useState(false);
+
+  const index = STEPS.indexOf(step);
+  const previous = STEPS[index - 1];
+  const next = STEPS[index + 1];
+
+  const form = useForm({
+    initialValues: claim ? answersFromClaim(claim, language) : NO_ANSWERS,
+    schema: stepSchema(step, useToday(), language),
+    onSubmit: answers => (next ? setStep(next) : showResult(answers)),
+  });
+
+  function showResult(answers: Answers) {
+    const flight = {
+      facts: factsFromAnswers(answers, language),
+      flightNumber: answered(readFlightNumber(answers.flightNumber).value),
+    };
+    if (claimId) navigation.navigate('EditedResult', { ...flight, claimId });
+    else navigation.navigate('Result', flight);
+  }
+
+  function leave() {
+    if (claimId) navigation.popTo('Claim', { claimId });
+    else navigation.popTo('Home');
+  }
+
+  function close() {
+    Keyboard.dismiss();
+    if (form.isChanged) setIsAskingToDiscard(true);
+    else leave();
+  }
+
+  useBackGuard(form.isChanged || index > 0, () => (previous ? setStep(previous) : close()));
+
+  const StepView = STEP_VIEWS[step];
+  return (
+    <Screen
+      scrolls={false}
+      title={t('check.step', { step: index + 1, steps: STEPS.length })}
+      action={<IconButton icon="close" label={t('check.close')} onPress={close} />}
+      footer={
+        <>
+          {form.firstProblem && (
+            <Text aria-live="polite" variant="caption" color="muted" centred>
+              {t(`problems.${form.firstProblem}`)}
+            </Text>
+          )}
+          <Button
+            label={t(next ? 'check.next' : 'check.seeResult')}
+            disabled={form.firstProblem !== undefined}
+            onPress={form.submit}
+          />
+        </>
+      }
+    >
+      <Progress done={index + 1} />
+      <Scroller key={step}>
+        <Stack gap="xl">
+          <StepView form={form} />
+        </Stack>
+      </Scroller>
+      {isAskingToDiscard && (
+        <DiscardSheet onDiscard={leave} onClose={() => setIsAskingToDiscard(false)} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,109 @@
+import { useWords } from '../../store/hooks';
+import { daysOf, readGap, type Gap } from '../../utils/check/gap';
+import { delayEndsWhen, gapSetting, type GapName } from '../../utils/check/questions';
+import { routeToCheck } from '../../utils/check/trip';
+import { placesOf } from '../../utils/claims/newClaim';
+import { LinkButton } from '../components/Button';
+import { ChipField } from '../components/Choices';
+import { Field, Input, type InputProps } from '../components/Field';
+import { Inline, Stack } from '../components/Layout';
+import { Alert } from '../components/Notice';
+import { Text } from '../components/Text';
+import { ClockField } from './ClockField';
+import type { StepProps } from './StepFrame';
+
+/** Asks how early or late something was: as hours and minutes, or from two clock times. */
+export function GapField({ name, form }: StepProps & { name: GapName }) {
+  const words = useWords();
+  const { t } = words;
+  const gap = form.values[name];
+  const setting = gapSetting(form.values, name);
+  const { problem, onBlur } = form.field(name);
+  const change = (fields: Partial<Gap>) => form.change({ [name]: { ...gap, ...fields } });
+
+  const places = placesOf(routeToCheck(form.values));
+  const city = words.city(name === 'replacementDeparture' ? places.from : places.to);
+  const texts = `check.gap.${name === 'delay' ? delayEndsWhen(form.values) : name}` as const;
+  const days = daysOf(gap, setting);
+  const minutesLater = readGap(gap, setting).value?.minutesLater;
+  const clock = { timeZone: setting.timeZone, flightDate: setting.flightDate, onBlur };
+
+  return (
+    <Stack gap="s">
+      <Field
+        label={t(`${texts}.label`, { city })}
+        hint={gap.byClock ? t('check.gap.localTime', { city }) : t(`${texts}.hint`)}
+        // The second time is still to come when the first is left, and the footer already asks for it.
+        problem={problem === 'timeMissing' ? undefined : problem}
+      >
+        {gap.byClock ? (
+          <>
+            <ClockField
+              {...clock}
+              label={t(`${texts}.due`)}
+              value={gap.due}
+              day={days.due}
+              onChange={due => change({ due })}
+            />
+            <ClockField
+              {...clock}
+              label={t(`${texts}.actual`)}
+              value={gap.actual}
+              day={days.actual}
+              onChange={actual => change({ actual })}
+            />
+          </>
+        ) : (
+          <Inline top>
+            <NumberInput
+              label={t('check.gap.hours')}
+              value={gap.hours}
+              autoFocus={name === 'delay' && gap.hours === '' && gap.minutes === ''}
+              onChangeText={hours => change({ hours })}
+              onBlur={gap.hours ? onBlur : undefined}
+            />
+            <NumberInput
+              label={t('check.gap.minutes')}
+              value={gap.minutes}
+              onChangeText={minutes => change({ minutes })}
+              onBlur={onBlur}
+            />
+          </Inline>
+        )}
+      </Field>
+      {!gap.byClock && !setting.only && (
+        <ChipField
+          label={t('check.gap.direction')}
+          value={gap.direction}
+          options={[
+            { value: 'LATER', label: t('check.gap.LATER') },
+            { value: 'EARLIER', label: t('check.gap.EARLIER') },
+          ]}
+          onChange={direction => change({ direction })}
+        />
+      )}
+      {gap.byClock && minutesLater !== undefined && (
+        <Alert
+          tone="info"
+          text={t(minutesLater < 0 ? 'check.gap.workedEarly' : 'check.gap.workedLate', {
+            gap: words.duration(Math.abs(minutesLater)),
+          })}
+        />
+      )}
+      <LinkButton
+        icon={gap.byClock ? 'keyboard-outline' : 'calculator-variant-outline'}
+        label={t(gap.byClock ? 'check.gap.typeInstead' : 'check.gap.workItOut')}
+        onPress={() => change({ byClock: !gap.byClock })}
+      />
+    </Stack>
+  );
+}
+
+function NumberInput({ label, ...input }: InputProps & { label: string }) {
+  return (
+    <Stack fill gap="xs">
+      <Text variant="small">{label}</Text>
+      <Input aria-label={label} inputMode="numeric" maxLength={8} {...input} />
+    </Stack>
+  );
+}

@@ -1,0 +1,113 @@
+import { useEffect, useState } from 'react';
+import { useWords } from '../../store/hooks';
+import { MOST_CONNECTIONS } from '../../utils/check/answers';
+import { hasSeparateTickets } from '../../utils/check/trip';
+import { airportOf } from '../../utils/directory/airports';
+import { searchAirports } from '../../utils/directory/searchAirports';
+import { IconButton, LinkButton } from '../components/Button';
+import { ChoiceField } from '../components/Choices';
+import { Inline, Stack } from '../components/Layout';
+import { RowGroup } from '../components/Row';
+import { Text } from '../components/Text';
+import { AirportField } from './AirportField';
+import { LegField } from './LegField';
+import { StepHeading, type StepProps } from './StepFrame';
+
+export function RouteStep({ form }: StepProps) {
+  const { t } = useWords();
+  const { values, problems, change } = form;
+  const { from, to, via } = values;
+
+  // The first search builds the index. Doing it while the screen slides in spares the first key.
+  useEffect(() => {
+    const timer = setTimeout(() => searchAirports('LHR'), 50);
+    return () => clearTimeout(timer);
+  }, []);
+
+  return (
+    <>
+      <StepHeading title={t('check.route.title')} subtitle={t('check.route.subtitle')} />
+      <AirportField
+        label={t('check.route.from')}
+        value={from}
+        focusNow={!from}
+        onChange={iata => change({ from: iata })}
+      />
+      <AirportField
+        label={t('check.route.to')}
+        value={to}
+        problem={to ? problems.to : undefined}
+        focusNow={Boolean(from) && !to}
+        onChange={iata => change({ to: iata })}
+      />
+      {from && to && <Connections form={form} />}
+      {from && to && via.length > 0 && (
+        <ChoiceField
+          label={t('check.route.booking')}
+          value={values.oneBooking}
+          options={[
+            {
+              value: true,
+              label: t('check.route.oneBooking'),
+              detail: t('check.route.oneBookingDetail'),
+            },
+            {
+              value: false,
+              label: t('check.route.separate'),
+              detail: t('check.route.separateDetail'),
+            },
+          ]}
+          onChange={oneBooking => change({ oneBooking })}
+        />
+      )}
+      {from && to && hasSeparateTickets(values) && (
+        <LegField label={t('check.whichLeg')} form={form} />
+      )}
+    </>
+  );
+}
+
+function Connections({ form }: StepProps) {
+  const words = useWords();
+  const { t } = words;
+  const { via } = form.values;
+  const [isAdding, setIsAdding] = useState(false);
+
+  function setStops(stops: string[]) {
+    setIsAdding(false);
+    form.change({ via: stops, leg: null, laterAirlines: [] });
+  }
+
+  return (
+    <Stack gap="s">
+      {via.map((iata, index) => {
+        const airport = words.airport(airportOf(iata));
+        return (
+          <RowGroup key={index}>
+            <Inline>
+              <Stack fill>
+                <Text>{t('check.route.via', { airport })}</Text>
+              </Stack>
+              <IconButton
+                icon="close"
+                label={t('check.route.removeVia', { airport })}
+                onPress={() => setStops(via.filter((_, other) => other !== index))}
+              />
+            </Inline>
+          </RowGroup>
+        );
+      })}
+      {isAdding && (
+        <AirportField
+          focusNow
+          label={t('check.route.connection')}
+          value={null}
+          onChange={iata => iata && setStops([...via, iata])}
+        />
+      )}
+      {!isAdding && via.length < MOST_CONNECTIONS && (
+        <LinkButton icon="plus" label={t('check.route.addVia')} onPress={() => setIsAdding(true)} />
+      )}
+    </Stack>
+  );
+}

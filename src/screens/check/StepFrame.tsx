@@ -1,0 +1,49 @@
+import { StyleSheet, View } from 'react-native';
+import { useWords } from '../../store/hooks';
+import type { Answers } from '../../utils/check/answers';
+import { readFlightNumber } from '../../utils/check/flightNumber';
+import { STEPS } from '../../utils/check/stepSchemas';
+import { routeToCheck } from '../../utils/check/trip';
+import { placesOf } from '../../utils/claims/newClaim';
+import { answered } from '../../utils/forms/reading';
+import { Stack } from '../components/Layout';
+import { Meter } from '../components/Meter';
+import { Heading, Text } from '../components/Text';
+import { useAnnouncement } from '../hooks/useAnnouncement';
+import type { Form } from '../hooks/useForm';
+import { space } from '../theme/metrics';
+
+export type StepProps = { form: Form<Answers> };
+
+export function Progress({ done }: { done: number }) {
+  return (
+    <View style={styles.progress}>
+      <Meter filled={done} outOf={STEPS.length} color="primary" />
+    </View>
+  );
+}
+
+export function StepHeading({ title, subtitle }: { title: string; subtitle: string }) {
+  useAnnouncement(title);
+  return (
+    <Stack gap="xs">
+      <Heading variant="title">{title}</Heading>
+      <Text color="muted">{subtitle}</Text>
+    </Stack>
+  );
+}
+
+/** From the third step on, the heading names the flight. */
+export function FlightHeading({ title, answers }: { title: string; answers: Answers }) {
+  const words = useWords();
+  const parts = [
+    readFlightNumber(answers.flightNumber).value,
+    words.route(placesOf(routeToCheck(answers))),
+    words.day(answered(answers.flightDate)),
+  ];
+  return <StepHeading title={title} subtitle={parts.join(' · ')} />;
+}
+
+const styles = StyleSheet.create({
+  progress: { padding: space.l, paddingTop: space.xs },
+});

@@ -1,0 +1,87 @@
+import { useNavigation } from '@react-navigation/native';
+import { useWords } from '../../store/hooks';
+import type { Claim } from '../../utils/claims/claim';
+import { claimableKinds, totalOf } from '../../utils/claims/costs';
+import { eventsOf, statusOf } from '../../utils/claims/history';
+import { AirlinePageLink } from '../airlinePage/AirlinePageLink';
+import { Row, RowGroup } from '../components/Row';
+import { useCurrentLetter } from '../hooks/useCurrentLetter';
+import { useSending } from '../hooks/useSending';
+import type { Task } from '../hooks/useTask';
+import { useUnlockGate } from '../hooks/useUnlockGate';
+
+export function ClaimActions({ claim, task }: { claim: Claim; task: Task }) {
+  const words = useWords();
+  const { t } = words;
+  const navigation = useNavigation();
+  const gate = useUnlockGate(claim);
+  const sending = useSending(claim, task);
+  const letter = useCurrentLetter(claim);
+
+  const { id: claimId, contact, costs } = claim;
+  const lettersSent = eventsOf(claim, 'LETTER_SENT').length;
+  const takesCosts = costs.length > 0 || claimableKinds(claim.facts, claim.verdict).length > 0;
+
+  return (
+    <>
+      <RowGroup>
+        <Row
+          icon="file-document-outline"
+          label={t('sending.letters')}
+          value={
+            lettersSent > 0 ? t('claim.actions.lettersSent', { count: lettersSent }) : undefined
+          }
+          onPress={() => navigation.navigate('Letters', { claimId })}
+        />
+        {statusOf(claim) !== 'PAID' && (
+          <Row
+            icon="message-reply-text-outline"
+            label={t('reply.title')}
+            onPress={() => navigation.navigate('Replies', { claimId })}
+          />
+        )}
+        {takesCosts && (
+          <Row
+            icon="receipt-text-outline"
+            label={t('costs.title')}
+            value={words.sums(totalOf(costs)) || t('claim.actions.noneYet')}
+            onPress={() => navigation.navigate('Costs', { claimId })}
+          />
+        )}
+        <AirlinePageLink claim={claim} task={task} />
+        {letter && (
+          <Row
+            icon="email-outline"
+            label={t('claim.actions.email')}
+            detail={
+              contact.emailRefused
+                ? t('sending.emailRefused')
+                : contact.email || t('claim.actions.noEmail')
+            }
+            onPress={() => sending.email(letter.kind, letter.write())}
+          />
+        )}
+      </RowGroup>
+      <RowGroup>
+        <Row
+          icon="airplane"
+          label={t('claim.facts.title')}
+          onPress={() => navigation.navigate('Facts', { claimId })}
+        />
+        <Row
+          icon="scale-balance"
+          label={t('forum.title')}
+          detail={t('claim.actions.forumDetail')}
+          onPress={() => gate.openScreen('Forum')}
+        />
+        <Row
+          icon="folder-outline"
+          label={t('letters.caseFile.name')}
+          detail={t('claim.actions.caseFileDetail')}
+          trailingIcon="export-variant"
+          onPress={() => gate.ifAllowed(sending.shareCaseFile)}
+        />
+      </RowGroup>
+    </>
+  );
+}

@@ -1,0 +1,82 @@
+import { useState } from 'react';
+import { useWords } from '../../store/hooks';
+import type { DetailsForm } from '../../utils/claims/details';
+import type { AirlineContact } from '../../utils/directory/airlineContact';
+import { present } from '../../utils/present';
+import { LinkButton } from '../components/Button';
+import { TextField } from '../components/Field';
+import { Text } from '../components/Text';
+import { Topic } from '../components/Topic';
+import type { Form } from '../hooks/useForm';
+
+type Props = { form: Form<DetailsForm> };
+
+export function PassengerFields({ form }: Props) {
+  const { t } = useWords();
+  return (
+    <>
+      <TextField
+        {...form.textField('claimant')}
+        label={t('details.claimant')}
+        hint={t('details.claimantHint')}
+        autoCapitalize="words"
+        autoComplete="name"
+      />
+      {form.values.companions.map((_, index) => (
+        <TextField
+          key={index}
+          {...form.textField(`companions[${index}]`)}
+          label={t('details.companion', { number: index + 2 })}
+          autoCapitalize="words"
+          autoComplete="off"
+        />
+      ))}
+      <TextField
+        {...form.textField('bookingRef')}
+        label={t('details.bookingRef')}
+        hint={t('details.bookingRefHint')}
+        autoCapitalize="characters"
+      />
+      <TextField
+        {...form.textField('address')}
+        multiline
+        label={t('details.address')}
+        autoCapitalize="words"
+        autoComplete="street-address"
+      />
+    </>
+  );
+}
+
+export function AddresseeFields({ form, contact }: Props & { contact: AirlineContact }) {
+  const { t } = useWords();
+  const [isEditing, setIsEditing] = useState(contact.address === '');
+  const careOf = contact.careOf && t('letters.heading.careOf', { airline: contact.careOf });
+
+  return (
+    <Topic icon="email-outline" title={t('details.addressee')}>
+      <Text variant="small">{present([contact.legalName, careOf]).join('\n')}</Text>
+      {isEditing ? (
+        <>
+          <TextField
+            {...form.textField('airlineAddress')}
+            multiline
+            label={t('details.airlineAddress')}
+            hint={contact.address ? undefined : t('details.noAddress')}
+            autoComplete="off"
+          />
+          <TextField
+            {...form.textField('airlineEmail')}
+            label={t('details.airlineEmail')}
+            hint={contact.email ? undefined : t('details.noEmail')}
+            inputMode="email"
+            autoCapitalize="none"
+            autoComplete="off"
+          />
+        </>
+      ) : (
+        <LinkButton label={t('details.editAddressee')} onPress={() => setIsEditing(true)} />
+      )}
+    </Topic>
+  );
+}

@@ -1,0 +1,63 @@
+import { useActions, useWords } from '../../store/hooks';
+import { lengthInAForm } from '../../utils/documents/toText';
+import { LANGUAGE_OPTIONS } from '../../utils/i18n/languages';
+import { FORM_LIMIT } from '../../utils/letters/demand';
+import { writeLetter } from '../../utils/letters/writeLetter';
+import { AirlinePageLink } from '../airlinePage/AirlinePageLink';
+import { ChoiceRow } from '../components/ChoiceRow';
+import { Notice } from '../components/Notice';
+import { RowGroup } from '../components/Row';
+import { Screen } from '../components/Screen';
+import { useLetterOptions } from '../hooks/useLetterOptions';
+import { useTask } from '../hooks/useTask';
+import type { ClaimScreenProps } from '../navigation/routes';
+import { MarkSent } from './MarkSent';
+import { Paper } from './Paper';
+import { SendBar } from './SendBar';
+
+export function LetterScreen({ claim, route }: ClaimScreenProps<'Letter'>) {
+  const { kind } = route.params;
+  const words = useWords();
+  const { t } = words;
+  const { editClaim } = useActions();
+  const task = useTask();
+  const letter = writeLetter(claim, kind, useLetterOptions(claim));
+  const goesToTheAirline = kind !== 'COMPLAINT' && kind !== 'AUTHORISATION';
+
+  return (
+    <Screen
+      title={t(`letters.kinds.${kind}.name`)}
+      message={task.message}
+      footer={
+        <>
+          <SendBar claim={claim} kind={kind} letter={letter} task={task} />
+          <MarkSent claim={claim} kind={kind} task={task} />
+        </>
+      }
+    >
+      <RowGroup>
+        {goesToTheAirline && <AirlinePageLink claim={claim} task={task} kind={kind} />}
+        <ChoiceRow
+          icon="translate"
+          label={t('sending.language')}
+          value={letter.language}
+          options={LANGUAGE_OPTIONS}
+          onChange={letterLanguage => task.save(() => editClaim(claim.id, { letterLanguage }))}
+        />
+      </RowGroup>
+      {goesToTheAirline && claim.contact.emailRefused && (
+        <Notice tone="warning" text={t('sending.emailRefused')} />
+      )}
+      {kind === 'SHORT_DEMAND' && (
+        <Notice
+          tone="info"
+          text={t('sending.characters', {
+            length: words.number(lengthInAForm(letter)),
+            limit: words.number(FORM_LIMIT),
+          })}
+        />
+      )}
+      <Paper letter={letter} />
+    </Screen>
+  );
+}

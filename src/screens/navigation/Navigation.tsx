@@ -1,0 +1,107 @@
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect, useState } from 'react';
+import { useActions, useServices } from '../../store/hooks';
+import { AirlinePageScreen } from '../airlinePage/AirlinePageScreen';
+import { BackupScreen } from '../backup/BackupScreen';
+import { ChooseClaimsScreen } from '../backup/ChooseClaimsScreen';
+import { CheckScreen } from '../check/CheckScreen';
+import { ClaimScreen } from '../claim/ClaimScreen';
+import { FactsScreen } from '../claim/FactsScreen';
+import { CostScreen } from '../costs/CostScreen';
+import { CostsScreen } from '../costs/CostsScreen';
+import { DetailsScreen } from '../details/DetailsScreen';
+import { EditDetailsScreen } from '../details/EditDetailsScreen';
+import { ForumScreen } from '../forum/ForumScreen';
+import { GuideScreen } from '../guide/GuideScreen';
+import { HomeScreen } from '../home/HomeScreen';
+import { LetterScreen } from '../letters/LetterScreen';
+import { LettersScreen } from '../letters/LettersScreen';
+import { SentLetterScreen } from '../letters/SentLetterScreen';
+import { PaywallScreen } from '../paywall/PaywallScreen';
+import { RefusalScreen } from '../reply/RefusalScreen';
+import { RepliesScreen } from '../reply/RepliesScreen';
+import { ReplyScreen } from '../reply/ReplyScreen';
+import { EditedResultScreen } from '../result/EditedResultScreen';
+import { ResultScreen } from '../result/ResultScreen';
+import { AboutScreen } from '../settings/AboutScreen';
+import { SettingsScreen } from '../settings/SettingsScreen';
+import { useColors, useIsDark } from '../theme/colors';
+import type { Routes } from './routes';
+import { ScreenBoundary } from './ScreenBoundary';
+import { withClaim } from './withClaim';
+
+const Stack = createNativeStackNavigator<Routes>();
+
+const Claim = withClaim<'Claim'>(ClaimScreen);
+const Facts = withClaim<'Facts'>(FactsScreen);
+const EditedResult = withClaim<'EditedResult'>(EditedResultScreen);
+const EditDetails = withClaim<'EditDetails'>(EditDetailsScreen);
+const Letters = withClaim<'Letters'>(LettersScreen);
+const Letter = withClaim<'Letter'>(LetterScreen);
+const SentLetter = withClaim<'SentLetter'>(SentLetterScreen);
+const Replies = withClaim<'Replies'>(RepliesScreen);
+const Reply = withClaim<'Reply'>(ReplyScreen);
+const Refusal = withClaim<'Refusal'>(RefusalScreen);
+const Costs = withClaim<'Costs'>(CostsScreen);
+const Cost = withClaim<'Cost'>(CostScreen);
+const Forum = withClaim<'Forum'>(ForumScreen);
+const AirlinePage = withClaim<'AirlinePage'>(AirlinePageScreen);
+
+export function Navigation() {
+  const { reminders } = useServices();
+  const actions = useActions();
+  const { background } = useColors();
+  const dark = useIsDark();
+  const navigation = useNavigationContainerRef<Routes>();
+  const [isReady, setIsReady] = useState(false);
+
+  useEffect(() => {
+    if (!isReady) return;
+    return reminders.onOpen(claimId => navigation.navigate('Claim', { claimId }));
+  }, [isReady, navigation, reminders]);
+
+  return (
+    <NavigationContainer
+      ref={navigation}
+      theme={{ ...DefaultTheme, dark, colors: { ...DefaultTheme.colors, background } }}
+      documentTitle={{ enabled: false }}
+      onReady={() => setIsReady(true)}
+      onStateChange={actions.refreshIfNewDay}
+    >
+      <Stack.Navigator
+        screenOptions={{ headerShown: false, freezeOnBlur: true }}
+        screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
+      >
+        <Stack.Screen name="Home" component={HomeScreen} />
+        <Stack.Screen name="Check" component={CheckScreen} />
+        <Stack.Screen name="Result" component={ResultScreen} />
+        <Stack.Screen name="Details" component={DetailsScreen} />
+        <Stack.Screen name="Claim" component={Claim} />
+        <Stack.Screen name="Facts" component={Facts} />
+        <Stack.Screen name="EditedResult" component={EditedResult} />
+        <Stack.Screen name="EditDetails" component={EditDetails} />
+        <Stack.Screen name="Letters" component={Letters} />
+        <Stack.Screen name="Letter" component={Letter} />
+        <Stack.Screen name="SentLetter" component={SentLetter} />
+        <Stack.Screen name="Replies" component={Replies} />
+        <Stack.Screen name="Reply" component={Reply} />
+        <Stack.Screen name="Refusal" component={Refusal} />
+        <Stack.Screen name="Costs" component={Costs} />
+        <Stack.Screen name="Cost" component={Cost} />
+        <Stack.Screen name="Forum" component={Forum} />
+        <Stack.Screen name="AirlinePage" component={AirlinePage} />
+        <Stack.Screen name="Guide" component={GuideScreen} />
+        <Stack.Screen name="Paywall" component={PaywallScreen} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="Backup" component={BackupScreen} />
+        <Stack.Screen name="ChooseClaims" component={ChooseClaimsScreen} />
+        <Stack.Screen name="About" component={AboutScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,58 @@
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+import type { SizedClaim } from '../../store/backupActions';
+import type { CheckedFlight, Claim } from '../../utils/claims/claim';
+import type { LetterKind } from '../../utils/claims/events';
+import type { ReplyKind } from '../../utils/claims/replyForm';
+import type { FlightFacts } from '../../utils/rules/facts';
+
+type OfClaim = { claimId: string };
+type AnsweredFlight = { facts: FlightFacts; flightNumber: string };
+
+export type ClaimRoutes = {
+  Claim: OfClaim;
+  Facts: OfClaim;
+  EditedResult: OfClaim & AnsweredFlight;
+  EditDetails: OfClaim;
+  Letters: OfClaim;
+  Letter: OfClaim & { kind: LetterKind };
+  SentLetter: OfClaim & { eventId: string };
+  Replies: OfClaim;
+  Reply: OfClaim & { kind: ReplyKind };
+  Refusal: OfClaim;
+  Costs: OfClaim;
+  Cost: OfClaim & { costId?: string };
+  Forum: OfClaim;
+  /** `kind` is the letter that the passenger came to paste. */
+  AirlinePage: OfClaim & { kind?: LetterKind };
+};
+
+export type Routes = ClaimRoutes & {
+  Home: undefined;
+  /** With a `claimId`, the wizard edits that claim. */
+  Check: Partial<OfClaim>;
+  Result: AnsweredFlight;
+  Details: { flight: CheckedFlight };
+  Guide: undefined;
+  Paywall: undefined;
+  Settings: undefined;
+  Backup: undefined;
+  ChooseClaims: { claims: SizedClaim[] };
+  About: { topic: 'legal' | 'privacy' | 'credits' };
+};
+
+export type StackNavigation = NativeStackNavigationProp<Routes>;
+
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
+
+export type ClaimScreenProps<Name extends keyof ClaimRoutes> = ScreenProps<Name> & { claim: Claim };
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- How React Navigation learns the routes.
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends Routes {}
+  }
+}

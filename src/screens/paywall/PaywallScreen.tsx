@@ -1,0 +1,84 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useEffect, useState } from 'react';
+import { useAppState, useServices, useWords } from '../../store/hooks';
+import { isUnlocked } from '../../store/state';
+import { Button, LinkButton } from '../components/Button';
+import { Hero } from '../components/Hero';
+import { Card, Stack } from '../components/Layout';
+import { Notice, Point } from '../components/Notice';
+import { Screen } from '../components/Screen';
+import { Heading, Text } from '../components/Text';
+import { usePurchase } from '../hooks/usePurchase';
+import { useTask } from '../hooks/useTask';
+import type { ScreenProps } from '../navigation/routes';
+
+export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>) {
+  const { t } = useWords();
+  const task = useTask();
+  const { buy, restore } = usePurchase(task);
+  const { price, askAgain } = usePrice();
+  const unlocked = useAppState(isUnlocked);
+
+  useFocusEffect(
+    useCallback(() => {
+      if (unlocked) navigation.goBack();
+    }, [navigation, unlocked]),
+  );
+
+  return (
+    <Screen
+      title={t('paywall.title')}
+      message={task.message}
+      footer={
+        <>
+          <Button
+            look="accent"
+            label={price ? t('paywall.buyFor', { price }) : t('paywall.buy')}
+            busy={task.busy}
+            onPress={buy}
+          />
+          <LinkButton centred label={t('paywall.restore')} onPress={restore} />
+        </>
+      }
+    >
+      <Hero>
+        <Heading variant="heading" color="onHero">
+          {t('paywall.headline')}
+        </Heading>
+        <Stack>
+          {price && (
+            <Text variant="display" color="accent">
+              {price}
+            </Text>
+          )}
+          <Text color="onHero">{t('paywall.once')}</Text>
+        </Stack>
+      </Hero>
+      {price === null && (
+        <Notice tone="info" text={t('paywall.noPrice')}>
+          <LinkButton label={t('common.tryAgain')} onPress={askAgain} />
+        </Notice>
+      )}
+      <Card>
+        <Point tone="good" text={t('paywall.benefits.claims')} />
+        <Point tone="good" text={t('paywall.benefits.letters')} />
+        <Point tone="good" text={t('paywall.benefits.reminders')} />
+        <Point tone="good" text={t('paywall.benefits.noShare')} />
+      </Card>
+      <Text variant="caption" color="muted" centred>
+        {t('paywall.stillFree')}
+      </Text>
+    </Screen>
+  );
+}
+
+/** Undefined until the store answers, and null when it cannot. */
+function usePrice() {
+  const { purchases } = useServices();
+  const [price, setPrice] = useState<string | null>();
+  const ask = useCallback(() => {
+    purchases.getPrice().then(setPrice);
+  }, [purchases]);
+  useEffect(ask, [ask]);
+  return { price, askAgain: ask };
+}

@@ -1,0 +1,82 @@
+import { useWords } from '../../store/hooks';
+import { placesOf } from '../../utils/claims/newClaim';
+import type { Words } from '../../utils/i18n/words';
+import { citeAuthority } from '../../utils/law/cite';
+import { present } from '../../utils/present';
+import { airlineAtFault, type FlightFacts } from '../../utils/rules/facts';
+import { noticeTierFor, RULE_SETS } from '../../utils/rules/ruleSets';
+import { isCovered, type Verdict } from '../../utils/rules/verdict';
+import { Stack } from '../components/Layout';
+import { Point } from '../components/Notice';
+import { Heading, Text } from '../components/Text';
+import { Ticket } from '../components/Ticket';
+import { Topic } from '../components/Topic';
+import { GuideLink } from '../guide/GuideLink';
+import { useAnnouncement } from '../hooks/useAnnouncement';
+
+type Props = { facts: FlightFacts; verdict: Verdict & { eligible: false } };
+
+export function NothingDue(props: Props) {
+  const words = useWords();
+  const title = words.t(`result.failures.${props.verdict.failed}.title`);
+  const body = explain(props, words);
+  const source = citeAuthority(words, props.verdict);
+  useAnnouncement(`${title}. ${body}`);
+
+  return (
+    <Ticket look="hero" places={placesOf(props.facts)}>
+      <Stack gap="s">
+        <Heading variant="code" color="onHero">
+          {title}
+        </Heading>
+        <Text color="onHero">{body}</Text>
+        {source && (
+          <Text variant="caption" color="onHeroMuted">
+            {source}
+          </Text>
+        )}
+      </Stack>
+    </Ticket>
+  );
+}
+
+export function StillDue({ facts, verdict }: Props) {
+  const { t } = useWords();
+  const { type } = facts.disruption;
+  const isOutOfTime = verdict.failed === 'TIME_LIMIT';
+  const hints = present([
+    isOutOfTime && t('result.stillDue.earlierAction'),
+    !isOutOfTime && !isCovered(verdict) && t('result.stillDue.localLaw'),
+    verdict.failed === 'JUSTIFIED_REFUSAL' && t('result.stillDue.taxes'),
+    isCovered(verdict) && type === 'CANCEL' && t('result.stillDue.refundOrFlight'),
+    verdict.failed === 'DID_NOT_TRAVEL' && t('result.stillDue.refundAfterFiveHours'),
+    !isOutOfTime &&
+      verdict.failed !== 'US_DOMESTIC' &&
+      type === 'DELAY' &&
+      t('result.stillDue.montreal'),
+    t('result.stillDue.insurance'),
+  ]);
+  return (
+    <>
+      <Topic icon="lightbulb-outline" title={t('result.stillDue.title')}>
+        {hints.map(hint => (
+          <Point key={hint} tone="info" text={hint} />
+        ))}
+      </Topic>
+      <GuideLink />
+    </>
+  );
+}
+
+function explain({ facts, verdict }: Props, words: Words): string {
+  const { disruption } = facts;
+  const rules = isCovered(verdict) && RULE_SETS[verdict.ruleSet];
+  const tier = rules && disruption.type === 'CANCEL' && noticeTierFor(rules, disruption.noticeDays);
+  return words.t(`result.failures.${verdict.failed}.body`, {
+    airline: airlineAtFault(facts).name,
+    delay: disruption.type === 'DELAY' && words.duration(disruption.delayMinutes),
+    limit: rules && words.duration(rules.delay.fromMinutes),
+    early: tier && words.duration(tier.earlyByAtMostMinutes),
+    late: tier && words.duration(tier.lateByUnderMinutes),
+  });
+}

@@ -1,0 +1,25 @@
+import { useWords } from '../../store/hooks';
+import type { Regime } from '../../utils/rules/facts';
+import type { EligibleVerdict } from '../../utils/rules/verdict';
+import { Button } from '../components/Button';
+import { Text } from '../components/Text';
+import { Topic } from '../components/Topic';
+
+type Props = { other: NonNullable<EligibleVerdict['otherLaw']>; onSwitch(regime: Regime): void };
+
+export function OtherLawCard({ other: { regime, total }, onSwitch }: Props) {
+  const words = useWords();
+  const { t } = words;
+  return (
+    <Topic icon="scale-balance" title={t(`result.otherLaw.${regime}.title`)}>
+      <Text variant="small">
+        {t(`result.otherLaw.${regime}.body`, { sum: words.money(total) })}
+      </Text>
+      <Button
+        label={t(`result.otherLaw.${regime}.switch`)}
+        look="secondary"
+        onPress={() => onSwitch(regime)}
+      />
+    </Topic>
+  );
+}

@@ -1,0 +1,53 @@
+import { useState } from 'react';
+import { useAppState, useToday, useWords } from '../../store/hooks';
+import { canCreateClaim } from '../../store/state';
+import type { CheckedFlight } from '../../utils/claims/claim';
+import { canClaimCostsOnly } from '../../utils/rules/care';
+import { checkFlight } from '../../utils/rules/checkFlight';
+import type { FlightFacts } from '../../utils/rules/facts';
+import { isCovered } from '../../utils/rules/verdict';
+import { Button } from '../components/Button';
+import { Screen } from '../components/Screen';
+import type { ScreenProps } from '../navigation/routes';
+import { VerdictView } from './VerdictView';
+
+export function ResultScreen({ navigation, route }: ScreenProps<'Result'>) {
+  const { t } = useWords();
+  const canCreate = useAppState(canCreateClaim);
+  const preferredLaw = useAppState(state => state.settings.preferredLaw ?? undefined);
+  const [facts, setFacts] = useState<FlightFacts>({ ...route.params.facts, preferredLaw });
+  const verdict = checkFlight(facts, useToday());
+
+  function createClaim({ costsOnly }: Pick<CheckedFlight, 'costsOnly'>) {
+    if (!isCovered(verdict)) return;
+    const flight = { facts, flightNumber: route.params.flightNumber, verdict, costsOnly };
+    if (canCreate) navigation.navigate('Details', { flight });
+    else navigation.navigate('Paywall');
+  }
+
+  const offersCosts = canClaimCostsOnly(facts, verdict);
+  return (
+    <Screen
+      title={t('result.title')}
+      footer={
+        <>
+          {verdict.eligible && (
+            <Button label={t('result.create')} onPress={() => createClaim({ costsOnly: false })} />
+          )}
+          {offersCosts && (
+            <Button
+              label={t('result.costsOnly')}
+              look={verdict.eligible ? 'secondary' : 'primary'}
+              onPress={() => createClaim({ costsOnly: true })}
+            />
+          )}
+          {!verdict.eligible && !offersCosts && (
+            <Button label={t('common.done')} onPress={() => navigation.popTo('Home')} />
+          )}
+        </>
+      }
+    >
+      <VerdictView facts={facts} verdict={verdict} onChange={setFacts} />
+    </Screen>
+  );
+}
