@@ -1,0 +1,66 @@
+import type { Locator } from 'playwright-core';
+import type { Language } from '../../src/utils/i18n/languages';
+import { wordsFor } from '../../src/utils/i18n/words';
+import type { PreviewPage } from './preview';
+
+/** Uses the app in the preview as a person would, by what the controls say. */
+export function travellerOn({ app, controls, page }: PreviewPage, language: Language) {
+  const { t } = wordsFor(language);
+
+  const control = (name: string): Locator =>
+    app
+      .locator(`[aria-label=${quoted(name)}]:visible, [aria-label^=${quoted(`${name},`)}]:visible`)
+      .last();
+
+  async function tap(...names: string[]) {
+    for (const name of names) await control(name).click();
+  }
+
+  const type = (label: string, text: string) => control(label).fill(text);
+
+  async function search(label: string, query: string) {
+    await type(label, query);
+    await page.keyboard.press('Enter');
+  }
+
+  async function pickDay(label: string, day: string) {
+    await tap(label);
+    await type('YYYY-MM-DD', day);
+    await app.getByRole('button', { name: t('common.done'), exact: true }).click();
+  }
+
+  async function enterRoute(from: string, to: string) {
+    await tap(t('home.check'));
+    await search(t('check.route.from'), from);
+    await search(t('check.route.to'), to);
+  }
+
+  async function enterFlight(airline: string, number: string, day: string) {
+    await search(t('check.flight.airline'), airline);
+    await type(t('check.flight.number'), number);
+    await pickDay(t('check.flight.date'), day);
+  }
+
+  return {
+    t,
+    tap,
+    type,
+    search,
+    pickDay,
+    enterRoute,
+    enterFlight,
+    next: () => tap(t('check.next')),
+    back: () => tap(t('common.back')),
+    see: (text: string) => app.getByText(text).filter({ visible: true }).first().waitFor(),
+    /** The preview's own controls, which are below the fold on a narrow page. */
+    pressControl: (name: string) =>
+      controls.getByRole('button', { name, exact: true }).dispatchEvent('click'),
+    toggleControl: (name: string) => controls.getByLabel(name).dispatchEvent('click'),
+  };
+}
+
+export type Traveller = ReturnType<typeof travellerOn>;
+
+function quoted(text: string): string {
+  return JSON.stringify(text);
+}
