@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useWords } from '../../store/hooks';
 import type { Claim } from '../../utils/claims/claim';
 import { claimableKinds, totalOf } from '../../utils/claims/costs';
-import { eventsOf, statusOf } from '../../utils/claims/history';
+import { eventsOf, isOpen, statusOf } from '../../utils/claims/history';
 import { AirlinePageLink } from '../airlinePage/AirlinePageLink';
 import { Row, RowGroup } from '../components/Row';
 import { useCurrentLetter } from '../hooks/useCurrentLetter';
@@ -49,7 +49,7 @@ export function ClaimActions({ claim, task }: { claim: Claim; task: Task }) {
           />
         )}
         <AirlinePageLink claim={claim} task={task} />
-        {letter && (
+        {letter && isOpen(claim) && (
           <Row
             icon="email-outline"
             label={t('claim.actions.email')}
@@ -68,12 +68,14 @@ export function ClaimActions({ claim, task }: { claim: Claim; task: Task }) {
           label={t('claim.facts.title')}
           onPress={() => navigation.navigate('Facts', { claimId })}
         />
-        <Row
-          icon="scale-balance"
-          label={t('forum.title')}
-          detail={t('claim.actions.forumDetail')}
-          onPress={() => gate.openScreen('Forum')}
-        />
+        {isOpen(claim) && (
+          <Row
+            icon="scale-balance"
+            label={t('forum.title')}
+            detail={t('claim.actions.forumDetail')}
+            onPress={() => gate.openScreen('Forum')}
+          />
+        )}
         <Row
           icon="folder-outline"
           label={t('letters.caseFile.name')}

@@ -114,12 +114,17 @@ function isDoubtful({ verdict }: Claim, ...codes: Finding['code'][]): boolean {
   return findings.some(({ code, rating }) => codes.includes(code) && rating !== 'STRONG');
 }
 
-function namedCause({ facts }: Claim, ground: Reason): Assessment {
+function namedCause(claim: Claim, ground: Reason): Assessment {
+  const { facts } = claim;
   const repeatsKnockOn = ground === 'KNOCK_ON' && facts.reason === 'KNOCK_ON';
   const cause = repeatsKnockOn ? rootCauseOf(facts) : ground;
-  // We cannot judge a reason that is on none of our lists.
-  const holds = ground === 'OTHER' ? 'MAYBE' : HOLDS_BY_RATING[CAUSES[cause].rating];
-  return { holds, answer: 'CAUSE', cause, points: CAUSES[cause].points };
+  const { rating, points } = CAUSES[cause];
+
+  // We cannot judge an unlisted reason, nor trust a good excuse that replaces a bad one.
+  const before = earlierStory(claim, ground);
+  const cameLate = rating === 'WEAK' && before && CAUSES[before].rating === 'STRONG';
+  const holds = ground === 'OTHER' || cameLate ? 'MAYBE' : HOLDS_BY_RATING[rating];
+  return { holds, answer: 'CAUSE', cause, points };
 }
 
 function unexplained({ facts }: Claim, ground: Ground): Assessment {

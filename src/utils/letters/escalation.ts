@@ -107,13 +107,22 @@ function storySoFar({ claim, words, t }: Brief): string[] {
 }
 
 function whyTheAirlineIsWrong(brief: Brief): TextBlock[] {
-  const { claim, date, point } = brief;
+  const { claim, date, t, point } = brief;
   if (!isCompensationOpen(claim) || !causeMatters(claim.facts.disruption.type)) return [];
-  const refusal = lastEventOf(claim, 'REFUSED');
-  const { points } = refusal
-    ? assessRefusal(claim, refusal.what.ground, date)
-    : CAUSES[rootCauseOf(claim.facts)];
-  return paragraph(reasonGiven(brief), burdenOfProof(brief), ...points.map(point));
+  const ground = lastEventOf(claim, 'REFUSED')?.what.ground;
+  const points = new Set([
+    ...CAUSES[rootCauseOf(claim.facts)].points,
+    ...(ground ? assessRefusal(claim, ground, date).points : []),
+  ]);
+  return paragraph(
+    reasonGiven(brief),
+    ground &&
+      ground !== 'NONE' &&
+      ground !== 'OTHER' &&
+      t('letters.complaint.refusal', { reason: t(`grounds.${ground}.phrase`) }),
+    burdenOfProof(brief),
+    ...[...points].map(point),
+  );
 }
 
 /** Asks a body only for what it has the power to do. */

@@ -20,6 +20,7 @@ export function rebuttal(brief: Brief): TextBlock[] {
   const refusedOn = words.longDay(on);
 
   return [
+    ...whatHappened(brief),
     ...paragraph(
       what.ground === 'NONE' || what.ground === 'OTHER'
         ? t(`letters.rebuttal.refused.${what.ground}`, { date: refusedOn })
@@ -29,7 +30,6 @@ export function rebuttal(brief: Brief): TextBlock[] {
           }),
       t(assessment.holds === 'NO' ? 'letters.rebuttal.disagree' : 'letters.rebuttal.reconsider'),
     ),
-    ...whatHappened(brief),
     ...paragraph(
       before && t('letters.rebuttal.changedStory', { reason: t(`grounds.${before}.phrase`) }),
     ),

@@ -33,7 +33,7 @@ export function unpaidCosts(brief: Brief, pointsMade: Point[] = []): TextBlock[]
 export function itemisedCosts({ claim: { costs }, words, t }: Brief): TextBlock[] {
   return [
     ...list(...costs.map(cost => describeCost(words, cost))),
-    ...paragraph(t('letters.costs.total', { sum: words.sums(totalOf(costs)) })),
+    ...paragraph(costs.length > 1 && t('letters.costs.total', { sum: words.sums(totalOf(costs)) })),
   ];
 }
 
