@@ -1,0 +1,79 @@
+import { act, fireEvent, render, screen, userEvent } from '@testing-library/react-native';
+import { createFakePhone } from '../../dev/standIns/fakePhone';
+import { App } from '../../src/App';
+import { encode } from '../../src/store/savedFormat';
+
+/** A phone whose clock stands at ten in the morning, holding these claims. */
+export async function phoneWith({
+  today = '2027-01-08',
+  claims = [],
+  unlocked = false,
+  languages = ['en'],
+} = {}) {
+  const now = new Date(`${today}T10:00`);
+  const phone = createFakePhone({ now, languages });
+  if (claims.length > 0 || unlocked) {
+    const unlock = unlocked ? { token: 'paid', purchasedAt: now.toISOString() } : null;
+    const entitlement = { freeClaimUsed: claims.length > 0, unlock };
+    await phone.services.storage.setMany(encode({ claims, entitlement }));
+  }
+  return phone;
+}
+
+export async function launch(phone) {
+  await render(<App services={phone.services} />);
+  await settle();
+  return phone;
+}
+
+export async function openApp(options = {}) {
+  return launch(await phoneWith(options));
+}
+
+export async function restart(phone) {
+  await screen.unmount();
+  await launch(phone);
+}
+
+/** Does something to the phone, such as moving its clock, and lets the app respond. */
+export async function onPhone(change) {
+  await act(async () => {
+    await change();
+  });
+  await settle();
+}
+
+export function settle() {
+  return act(() => new Promise(resolve => setImmediate(resolve)));
+}
+
+/** A control by its name, or by the start of it: "Letters" finds "Letters, 1 sent". */
+export function control(name) {
+  const pattern = typeof name === 'string' ? new RegExp(`^${escaped(name)}(,|$)`) : name;
+  return screen.getAllByRole(/button|radio|checkbox/, { name: pattern }).at(-1);
+}
+
+export async function tap(...names) {
+  for (const name of names) {
+    await fireEvent.press(control(name));
+    await settle();
+  }
+}
+
+/** Replaces whatever the field holds. Of two fields with one label, it takes the lower. */
+export async function type(label, text) {
+  await userEvent.paste(screen.getAllByLabelText(label).at(-1), text);
+  await settle();
+}
+
+/** Every text on the screen in front, one to a line. */
+export function shown() {
+  return screen
+    .getAllByText(/./)
+    .map(text => text.children.join(''))
+    .join('\n');
+}
+
+function escaped(text) {
+  return text.replace(/[.*+?^${}()|[\]\\]/g, '\\$&').replace(/\s/g, '\\s');
+}
