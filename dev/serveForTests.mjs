@@ -1,7 +1,7 @@
 // Serves the preview to the process that forked this one, until that process lets go.
 import { mkdtempSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
-import { createServer } from 'vite';
+import { build, createServer, preview } from 'vite';
 
 // With an empty cache, Vite looks for every dependency before it serves one. With an old cache it
 // would meet new dependencies late, and reload the page in the middle of a test.
@@ -9,11 +9,19 @@ const cacheDir = mkdtempSync(join(import.meta.dirname, '../node_modules/.vite-te
 process.once('exit', () => rmSync(cacheDir, { recursive: true, force: true }));
 process.once('disconnect', () => process.exit());
 
-const server = await createServer({
+const config = {
   configFile: join(import.meta.dirname, 'vite.config.mts'),
   cacheDir,
   logLevel: 'error',
+  build: { outDir: cacheDir },
+  preview: { port: 0 },
   server: { port: 0, watch: null },
-});
-await server.listen();
-process.send(server.resolvedUrls.local[0]);
+};
+
+async function serve() {
+  if (process.env.NODE_ENV !== 'production') return (await createServer(config)).listen();
+  await build(config);
+  return preview(config);
+}
+
+process.send((await serve()).resolvedUrls.local[0]);

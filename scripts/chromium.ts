@@ -17,10 +17,10 @@ function findOnPath(program: string): string | undefined {
 }
 
 /** Starts the browser that the CHROMIUM environment variable names, or else `chromium` on PATH. */
-export async function launchChromium(): Promise<Browser> {
+export async function launchChromium(extraFlags: string[] = []): Promise<Browser> {
   const executablePath = process.env.CHROMIUM || findOnPath('chromium');
   if (!executablePath) {
     throw new Error('Chromium was not found. Install it, or set CHROMIUM to its executable.');
   }
-  return chromium.launch({ executablePath, args: FLAGS });
+  return chromium.launch({ executablePath, args: [...FLAGS, ...extraFlags] });
 }

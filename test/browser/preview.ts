@@ -35,13 +35,16 @@ export type Preview = {
 /** The first page waits for Vite to bundle the dependencies. */
 const LOAD_TIMEOUT_MS = 120_000;
 
-/** Starts Chromium, and the preview on a free local port. */
-export async function startPreview(): Promise<Preview> {
-  const browser = await launchChromium();
+/**
+ * Starts Chromium, and the preview on a free local port. `likeARelease` gives a production build
+ * and an interpreter without a compiler, as on a phone.
+ */
+export async function startPreview({ likeARelease = false } = {}): Promise<Preview> {
+  const browser = await launchChromium(likeARelease ? ['--js-flags=--jitless'] : []);
   // Vite is an ES module that Jest cannot load, so it gets a process of its own.
   const server = fork(join(__dirname, '../../dev/serveForTests.mjs'), {
     execArgv: [],
-    env: { ...process.env, NODE_ENV: 'development' },
+    env: { ...process.env, NODE_ENV: likeARelease ? 'production' : 'development' },
   });
 
   async function stop(): Promise<void> {

@@ -43,6 +43,7 @@ export function travellerOn({ app, controls, page }: PreviewPage, language: Lang
 
   return {
     t,
+    control,
     tap,
     type,
     search,
