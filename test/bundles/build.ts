@@ -9,6 +9,7 @@ type Platform = (typeof PLATFORMS)[number];
 export type Bundle = {
   /** Every file in the bundle, relative to the project. */
   sources: string[];
+  code: string;
   bytecodeBytes: number;
 };
 
@@ -54,6 +55,7 @@ export async function buildReleaseBundle(platform: Platform): Promise<Bundle> {
     sources: sections
       .flatMap(section => section.map.sources)
       .map(path => relative('.', path).replaceAll(sep, '/')),
+    code: readFileSync(`${folder}/main.js`, 'utf8'),
     bytecodeBytes: statSync(`${folder}/main.hbc`).size,
   };
 }

@@ -39,6 +39,11 @@ for (const platform of PLATFORMS) {
       );
     });
 
+    test('loads the airport table only where it is used, so not at launch', () => {
+      assert.match(bundle.code, /require\(_dependencyMap\[\d+\]\)\.airportOf/);
+      assert.doesNotMatch(bundle.code, /_airports\.(airportOf|allAirports|findAirport)/);
+    });
+
     test('compiles to less than 6 MB of Hermes bytecode', context => {
       context.diagnostic(`${(bundle.bytecodeBytes / 1e6).toFixed(2)} MB`);
       assert.ok(bundle.bytecodeBytes < BYTECODE_LIMIT);
