@@ -8,14 +8,16 @@ const url = 'https://airline.example/claim';
 
 async function open() {
   const reports: string[] = [];
+  const onHistory = jest.fn();
   await render(
     <WebPage
       url={url}
       onLoaded={() => reports.push('loaded')}
       onFailed={() => reports.push('failed')}
+      onHistory={onHistory}
     />,
   );
-  return { webView: (WebView as jest.Mock).mock.lastCall[0], reports };
+  return { webView: (WebView as jest.Mock).mock.lastCall[0], reports, onHistory };
 }
 
 test("opens the address and keeps none of the airline's cookies", async () => {
@@ -28,6 +30,20 @@ test('a page loads although one of its images does not', async () => {
   webView.onLoadSubResourceError?.({ nativeEvent: { url: 'https://airline.example/logo.png' } });
   webView.onLoad();
   expect(reports).toEqual(['loaded']);
+});
+
+test('the first page has no earlier one to go back to', async () => {
+  const { webView, onHistory } = await open();
+  webView.onNavigationStateChange({ canGoBack: false });
+  expect(onHistory).toHaveBeenCalledWith(null);
+});
+
+test('a followed link comes with the way back', async () => {
+  const { webView, onHistory } = await open();
+  webView.ref.current = { goBack: jest.fn() };
+  webView.onNavigationStateChange({ canGoBack: true });
+  onHistory.mock.lastCall[0].goBack();
+  expect(webView.ref.current.goBack).toHaveBeenCalled();
 });
 
 test.each([

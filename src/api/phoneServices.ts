@@ -26,7 +26,7 @@ export const phoneServices: Services = {
   links,
   pdf,
   photos,
-  purchases: createPurchases(),
+  purchases: createPurchases(device),
   receipts,
   reminders,
   sharing,

@@ -15,6 +15,7 @@ const pending: iap.Purchase = { ...paid, purchaseState: 'pending' };
 
 const saveUnlock = jest.fn();
 const remove = jest.fn();
+const device = { onForeground: jest.fn() };
 const idle = () => new Promise(setImmediate);
 const report = (purchase: iap.Purchase) =>
   store.purchaseUpdatedListener.mock.lastCall?.[0](purchase);
@@ -23,6 +24,7 @@ const reportError = (code: string) =>
 
 beforeEach(() => {
   jest.resetAllMocks();
+  device.onForeground.mockReturnValue(remove);
   jest.spyOn(iap, 'purchaseUpdatedListener').mockReturnValue({ remove });
   jest.spyOn(iap, 'purchaseErrorListener').mockReturnValue({ remove });
   jest.spyOn(iap, 'initConnection').mockResolvedValue(true);
@@ -34,7 +36,7 @@ beforeEach(() => {
 });
 
 async function launch() {
-  const purchases = createPurchases();
+  const purchases = createPurchases(device);
   purchases.start(saveUnlock);
   await idle();
   return purchases;
@@ -125,6 +127,13 @@ describe('with nobody waiting', () => {
     expect(store.finishTransaction).toHaveBeenCalledTimes(1);
   });
 
+  test('Google Play is asked again when the app returns to the foreground', async () => {
+    await launch();
+    store.getAvailablePurchases.mockResolvedValue([{ ...paid, isAcknowledgedAndroid: false }]);
+    await device.onForeground.mock.lastCall[0]();
+    expect(saveUnlock).toHaveBeenCalledWith('token');
+  });
+
   test('launching never starts a restore, which on iOS asks for a password', async () => {
     await launch();
     expect(store.restorePurchases).not.toHaveBeenCalled();
@@ -136,10 +145,10 @@ describe('with nobody waiting', () => {
     expect(saveUnlock).not.toHaveBeenCalled();
   });
 
-  test('stopping removes both listeners', () => {
-    const stop = createPurchases().start(saveUnlock);
+  test('stopping removes every listener', () => {
+    const stop = createPurchases(device).start(saveUnlock);
     stop();
-    expect(remove).toHaveBeenCalledTimes(2);
+    expect(remove).toHaveBeenCalledTimes(3);
   });
 });
 

@@ -11,6 +11,7 @@ import {
   restorePurchases,
   type Purchase,
 } from 'react-native-iap';
+import type { Device } from './device';
 
 export type PurchaseOutcome =
   | { status: 'UNLOCKED' }
@@ -91,7 +92,7 @@ function leaveForNextLaunch(): void {
   // The store goes on reporting a purchase until it is finished, so there is nothing to keep.
 }
 
-export function createPurchases(): PurchaseService {
+export function createPurchases(device: Pick<Device, 'onForeground'>): PurchaseService {
   let saveUnlock: SaveUnlock = () => Promise.reject(new Error('Purchases were not started.'));
   let waitingBuyer: ((answer: StoreAnswer) => void) | undefined;
   let buying: Promise<PurchaseOutcome> | undefined;
@@ -115,7 +116,7 @@ export function createPurchases(): PurchaseService {
     waitingBuyer = undefined;
   }
 
-  /** iOS replays what was paid while the app was closed. Google Play has to be asked. */
+  /** iOS replays what was paid while the app was away. Google Play has to be asked. */
   async function settleUnacknowledged(): Promise<void> {
     const owned = await withStore(getAvailablePurchases);
     for (const purchase of owned.filter(isUnlock)) {
@@ -150,8 +151,12 @@ export function createPurchases(): PurchaseService {
         { dedupeTransactionIOS: false },
       );
       const errors = purchaseErrorListener(error => hear({ error }));
-      settleUnacknowledged().catch(leaveForNextLaunch);
+      // Google refunds a purchase left unfinished for three days, and a launch may be weeks off.
+      const catchUp = () => settleUnacknowledged().catch(leaveForNextLaunch);
+      const stopCatchingUp = device.onForeground(catchUp);
+      catchUp();
       return () => {
+        stopCatchingUp();
         updates.remove();
         errors.remove();
       };

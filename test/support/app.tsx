@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen, userEvent } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { createFakePhone } from '../../dev/standIns/fakePhone';
 import { App } from '../../src/App';
 import { encode } from '../../src/store/savedFormat';
@@ -28,6 +29,13 @@ export async function launch(phone) {
 
 export async function openApp(options = {}) {
   return launch(await phoneWith(options));
+}
+
+/** Opens the app on a phone that holds this one claim, and taps its card. */
+export async function openClaim(claim, options = {}) {
+  const phone = await openApp({ ...options, claims: [claim] });
+  await tap(new RegExp(escaped(claim.flightNumber)));
+  return phone;
 }
 
 export async function restart(phone) {
@@ -72,6 +80,14 @@ export function shown() {
     .getAllByText(/./)
     .map(text => text.children.join(''))
     .join('\n');
+}
+
+/** What a screen reader was given to speak while this was done. */
+export async function spokenDuring(action) {
+  const announce = jest.mocked(AccessibilityInfo.announceForAccessibilityWithOptions);
+  announce.mockClear();
+  await action();
+  return announce.mock.calls.map(([text]) => text);
 }
 
 function escaped(text) {

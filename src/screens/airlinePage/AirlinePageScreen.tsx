@@ -1,21 +1,25 @@
 import { useState } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import type { PageHistory } from '../../api/WebPage';
 import { useServices, useWords } from '../../store/hooks';
 import { Button, IconButton } from '../components/Button';
 import { EmptyState } from '../components/EmptyState';
+import { AskBeforeLeaving } from '../components/FormScreen';
 import { Screen } from '../components/Screen';
 import { Scroller } from '../components/Scroller';
+import { Spinner } from '../components/Spinner';
 import { useTask } from '../hooks/useTask';
 import type { ClaimScreenProps } from '../navigation/routes';
 import { Gone } from '../navigation/withClaim';
-import { useColors } from '../theme/colors';
 import { CopyBar } from './CopyBar';
+import { PreviousPageButton } from './PreviousPageButton';
+import { useHasTyped } from './useHasTyped';
 
 export function AirlinePageScreen({ claim, route }: ClaimScreenProps<'AirlinePage'>) {
   const { t } = useWords();
   const { WebPage, links } = useServices();
-  const { muted } = useColors();
   const task = useTask();
+  const hasTyped = useHasTyped();
+  const [history, setHistory] = useState<PageHistory | null>(null);
   const [phase, setPhase] = useState<'LOADING' | 'LOADED' | 'FAILED'>('LOADING');
   const { link } = claim.contact;
   const [url, setUrl] = useState(link?.url);
@@ -30,16 +34,24 @@ export function AirlinePageScreen({ claim, route }: ClaimScreenProps<'AirlinePag
       setPhase('LOADING');
     });
 
+  function fail() {
+    setPhase('FAILED');
+    setHistory(null);
+  }
+
   return (
     <Screen
       scrolls={false}
       title={claim.verdict.airline.name}
       action={
-        <IconButton
-          icon="open-in-new"
-          label={t('airlinePage.openInBrowser')}
-          onPress={openInBrowser}
-        />
+        <>
+          {history && <PreviousPageButton history={history} />}
+          <IconButton
+            icon="open-in-new"
+            label={t('airlinePage.openInBrowser')}
+            onPress={openInBrowser}
+          />
+        </>
       }
       message={task.message}
       footer={<CopyBar claim={claim} kind={route.params.kind} task={task} />}
@@ -65,21 +77,12 @@ export function AirlinePageScreen({ claim, route }: ClaimScreenProps<'AirlinePag
         <WebPage
           url={url}
           onLoaded={() => setPhase(current => (current === 'FAILED' ? current : 'LOADED'))}
-          onFailed={() => setPhase('FAILED')}
+          onFailed={fail}
+          onHistory={setHistory}
         />
       )}
-      {phase === 'LOADING' && (
-        <ActivityIndicator
-          aria-label={t('common.loading')}
-          size="large"
-          color={muted}
-          style={styles.spinner}
-        />
-      )}
+      {phase === 'LOADING' && <Spinner />}
+      <AskBeforeLeaving when={hasTyped && phase !== 'FAILED'} wording="airlinePage" />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  spinner: { position: 'absolute', top: '45%', alignSelf: 'center' },
-});

@@ -64,7 +64,7 @@ export function CopyBar({ claim, kind, task }: Props) {
         <Touchable
           key={index}
           aria-label={t('airlinePage.copy', { label })}
-          onPress={() => copy(text)}
+          onPress={() => copy(text, t('airlinePage.copied', { label }))}
           style={[styles.chip, { backgroundColor: card }]}
         >
           <Icon name="content-copy" size={18} />

@@ -37,7 +37,7 @@ export function ClaimMenu({ claim, task, onClose }: Props) {
     undo: () => actions.undoLastStep(claimId),
     async delete() {
       await actions.deleteClaim(claimId);
-      navigation.popTo('Home');
+      if (navigation.isFocused()) navigation.goBack();
     },
   };
 

@@ -7,10 +7,11 @@ import {
   useToday,
   useWords,
 } from '../../store/hooks';
-import { daysBetween } from '../../utils/calendar/days';
+import { dayOf, daysBetween } from '../../utils/calendar/days';
 import type { Claim } from '../../utils/claims/claim';
-import { chaseDay, currentDeadline } from '../../utils/claims/dates';
+import { currentDeadline } from '../../utils/claims/dates';
 import { isOpen } from '../../utils/claims/history';
+import { remindersFor } from '../../utils/claims/reminders';
 import { DEADLINE_IS_NEAR_DAYS } from '../../utils/rules/ruleSets';
 import { LinkButton } from '../components/Button';
 import { Notice } from '../components/Notice';
@@ -51,11 +52,14 @@ function ReminderNotice({ claim }: Props) {
   const permission = useAppState(state => state.permission);
   const { askToRemind } = useActions();
   const today = useToday();
-  const day = chaseDay(claim, useIntervalDays());
-  if (!day || day <= today) return null;
+  const reminder = remindersFor(claim, useIntervalDays()).find(
+    ({ kind, at }) => (kind === 'CHASE' || kind === 'DEADLINE') && dayOf(at) > today,
+  );
+  if (!reminder) return null;
 
-  const date = words.nearDay(day, today);
+  const date = words.nearDay(dayOf(reminder.at), today);
   if (!isAllowed) {
+    if (reminder.kind !== 'CHASE') return null;
     return (
       <Notice tone="info" text={t('claim.remindersLocked', { date })}>
         <LinkButton

@@ -149,6 +149,7 @@ const styles = StyleSheet.create({
     minWidth: '30%',
     maxWidth: '100%',
     paddingHorizontal: space.s,
+    paddingVertical: space.xs,
     borderWidth: 2,
     borderRadius: radius.control,
   },

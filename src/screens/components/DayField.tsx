@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useServices, useToday, useWords } from '../../store/hooks';
@@ -30,6 +31,7 @@ export function DayPicker({ label, value, opensOn, earliest, latest, onChange }:
   const colors = useColors();
   const dark = useIsDark();
   const today = useToday();
+  const isInFront = useIsFocused();
   const [isOpen, setIsOpen] = useState(false);
 
   return (
@@ -44,7 +46,7 @@ export function DayPicker({ label, value, opensOn, earliest, latest, onChange }:
           setIsOpen(true);
         }}
       />
-      {isOpen && (
+      {isOpen && isInFront && (
         <DatePicker
           value={value ?? opensOn ?? today}
           // A phone whose clock was set back can put the earliest day after the latest.

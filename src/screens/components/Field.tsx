@@ -4,9 +4,10 @@ import { useWords } from '../../store/hooks';
 import type { Problem } from '../../utils/forms/problems';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useColors } from '../theme/colors';
-import { BUTTON_HEIGHT, fonts, radius, space, typeScale } from '../theme/metrics';
+import { BUTTON_HEIGHT, fonts, largestScale, radius, space, typeScale } from '../theme/metrics';
 import { Icon, type IconName } from './Icon';
 import { Inline, Stack } from './Layout';
+import { useKeepInView } from './Scroller';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -50,7 +51,9 @@ export type InputProps = Omit<TextInputProps, 'onBlur'> & {
 };
 
 export function Input({ focusNow, onBlur, multiline, ...rest }: InputProps) {
+  const { t } = useWords();
   const colors = useColors();
+  const keepInView = useKeepInView();
   const input = useRef<ComponentRef<typeof TextInput>>(null);
   const [isFocused, setIsFocused] = useState(false);
 
@@ -64,10 +67,17 @@ export function Input({ focusNow, onBlur, multiline, ...rest }: InputProps) {
       autoCorrect={false}
       multiline={multiline}
       returnKeyType={multiline ? undefined : 'done'}
+      // iOS's number pads have no return key, and the button added in its place is in English.
+      inputAccessoryViewButtonLabel={t('common.done')}
+      maxFontSizeMultiplier={largestScale(typeScale.body)}
       placeholderTextColor={colors.muted}
-      onFocus={() => setIsFocused(true)}
+      onFocus={() => {
+        setIsFocused(true);
+        keepInView(input.current);
+      }}
       onBlur={() => {
         setIsFocused(false);
+        keepInView(null);
         onBlur?.();
       }}
       style={[
@@ -109,14 +119,14 @@ export function PickerBox({ label, value, placeholder, icon, onPress }: PickerPr
     <Touchable
       aria-label={value ? `${label}, ${value}` : label}
       onPress={onPress}
-      style={[styles.box, { backgroundColor: colors.card, borderColor: colors.outline }]}
+      style={[
+        styles.box,
+        styles.picker,
+        { backgroundColor: colors.card, borderColor: colors.outline },
+      ]}
     >
-      <Inline gap="s">
-        <Text color={value ? 'text' : 'muted'} style={styles.pickerText}>
-          {value ?? placeholder}
-        </Text>
-        <Icon name={icon} color="muted" size={20} />
-      </Inline>
+      <Text color={value ? 'text' : 'muted'}>{value ?? placeholder}</Text>
+      <Icon name={icon} color="muted" size={20} />
     </Touchable>
   );
 }
@@ -126,5 +136,11 @@ const styles = StyleSheet.create({
   input: { fontFamily: fonts.regular, fontSize: typeScale.body.fontSize },
   multiline: { minHeight: 2.5 * BUTTON_HEIGHT, textAlignVertical: 'top' },
   focused: { outlineWidth: 1, outlineStyle: 'solid' },
-  pickerText: { flexGrow: 1 },
+  // On a phone, a child with `flexGrow` would widen the box until nothing fits beside it.
+  picker: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: space.s,
+  },
 });

@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
 import { useWords } from '../../store/hooks';
 import type { Form } from '../hooks/useForm';
 import type { Task } from '../hooks/useTask';
@@ -22,8 +23,12 @@ type Props<Values extends object> = {
 export function FormScreen<Values extends object>(props: Props<Values>) {
   const { title, submitLabel, form, task, action, children } = props;
   const { t } = useWords();
-  const [question, setQuestion] = useState<{ leave(): void } | null>(null);
-  useBackGuard(form.isChanged, leave => setQuestion({ leave }));
+
+  function submit() {
+    // It would hide the fields that need mending.
+    Keyboard.dismiss();
+    form.submit();
+  }
 
   const needsMending: Message | null =
     form.wasTurnedDown && form.firstProblem
@@ -35,21 +40,40 @@ export function FormScreen<Values extends object>(props: Props<Values>) {
       title={title}
       action={action}
       message={needsMending ?? task.message}
-      footer={<Button label={submitLabel} busy={task.busy} onPress={form.submit} />}
+      footer={<Button label={submitLabel} busy={task.busy} onPress={submit} />}
     >
       <Stack gap="xl">{children}</Stack>
-      {question && <DiscardSheet onDiscard={question.leave} onClose={() => setQuestion(null)} />}
+      <AskBeforeLeaving when={form.isChanged} />
     </Screen>
   );
 }
 
-export function DiscardSheet({ onDiscard, onClose }: { onDiscard(): void; onClose(): void }) {
+/** Which file's `discard` texts put the question. */
+type Wording = { wording?: 'common' | 'airlinePage' };
+
+export function AskBeforeLeaving({ when, wording }: Wording & { when: boolean }) {
+  const [question, setQuestion] = useState<{ leave(): void } | null>(null);
+  useBackGuard(when, leave => setQuestion({ leave }));
+  return (
+    question && (
+      <DiscardSheet
+        wording={wording}
+        onDiscard={question.leave}
+        onClose={() => setQuestion(null)}
+      />
+    )
+  );
+}
+
+type DiscardProps = Wording & { onDiscard(): void; onClose(): void };
+
+export function DiscardSheet({ wording = 'common', onDiscard, onClose }: DiscardProps) {
   const { t } = useWords();
   return (
     <QuestionSheet
       destructive
-      title={t('common.discard.title')}
-      body={t('common.discard.body')}
+      title={t(`${wording}.discard.title`)}
+      body={t(`${wording}.discard.body`)}
       confirmLabel={t('common.discard.confirm')}
       cancelLabel={t('common.discard.cancel')}
       onConfirm={() => {

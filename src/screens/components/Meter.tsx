@@ -20,6 +20,7 @@ export function Meter({ filled, outOf, color }: Props) {
 }
 
 const styles = StyleSheet.create({
-  meter: { flexDirection: 'row', gap: space.xs },
-  bar: { flexGrow: 1, minWidth: space.xl, height: 5, borderRadius: radius.pill },
+  // Without a height of its own, a phone would stretch the row across the line that it shares.
+  meter: { flexDirection: 'row', gap: space.xs, height: 5 },
+  bar: { flexGrow: 1, minWidth: space.xl, borderRadius: radius.pill },
 });

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWords } from '../../store/hooks';
 import { useColors } from '../theme/colors';
@@ -54,7 +54,11 @@ export function Screen({ title, action, message, footer, scrolls = true, childre
       {scrolls ? <Scroller>{children}</Scroller> : <Stack fill>{children}</Stack>}
       {(message || footer) && (
         <View style={styles.footer}>
-          {message && <Alert {...message} />}
+          {message && (
+            <ScrollView alwaysBounceVertical={false}>
+              <Alert {...message} />
+            </ScrollView>
+          )}
           {footer}
         </View>
       )}
@@ -65,5 +69,6 @@ export function Screen({ title, action, message, footer, scrolls = true, childre
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   titleBar: { flexDirection: 'row', alignItems: 'center', gap: space.xs, padding: space.xs },
-  footer: { gap: space.s, padding: space.l, paddingTop: space.s },
+  // In large text a long message scrolls, rather than push the buttons off the screen.
+  footer: { flexShrink: 1, gap: space.s, padding: space.l, paddingTop: space.s },
 });

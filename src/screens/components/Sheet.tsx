@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, type ReactNode } from 'react';
+import { Keyboard, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWords } from '../../store/hooks';
 import { useColors } from '../theme/colors';
@@ -7,20 +8,28 @@ import { radius, space } from '../theme/metrics';
 import { Button } from './Button';
 import { Heading, Text } from './Text';
 
-/** Covers the screen for as long as it is mounted. iOS shows only one at a time. */
+/** Covers its screen for as long as it is mounted. iOS shows only one at a time. */
 export function Sheet({ onClose, children }: { onClose(): void; children: ReactNode }) {
   const { t } = useWords();
   const colors = useColors();
   const { bottom } = useSafeAreaInsets();
+  const isInFront = useIsFocused();
+
+  useEffect(() => Keyboard.dismiss(), []);
+
   return (
     <Modal
+      visible={isInFront}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"
       onRequestClose={onClose}
     >
-      <View style={[styles.fill, { backgroundColor: colors.backdrop }]}>
+      <View
+        style={[styles.fill, { backgroundColor: colors.backdrop }]}
+        onAccessibilityEscape={onClose}
+      >
         <Pressable
           role="button"
           aria-label={t('common.dismiss')}

@@ -1,9 +1,6 @@
 import { Text as NativeText, type TextProps } from 'react-native';
 import { useColors, type ColorName } from '../theme/colors';
-import { typeScale } from '../theme/metrics';
-
-/** Body text doubles with the phone's setting. Headings stop here, where a word still fits a line. */
-const LARGEST_SCALED_SIZE = 36;
+import { largestScale, typeScale } from '../theme/metrics';
 
 type Props = TextProps & { variant?: keyof typeof typeScale; color?: ColorName; centred?: boolean };
 
@@ -12,7 +9,7 @@ export function Text({ variant = 'body', color = 'text', centred, style, ...rest
   const type = typeScale[variant];
   return (
     <NativeText
-      maxFontSizeMultiplier={Math.max(1, LARGEST_SCALED_SIZE / type.fontSize)}
+      maxFontSizeMultiplier={largestScale(type)}
       style={[
         type,
         { color: colors[color], flexShrink: 1 },

@@ -113,6 +113,7 @@ const styles = StyleSheet.create({
     maxWidth: '90%',
     minHeight: FLOATING_BUTTON_HEIGHT,
     paddingHorizontal: space.xl,
+    paddingVertical: space.s,
     borderRadius: radius.pill,
     boxShadow: '0 4px 12px #0C142440',
   },

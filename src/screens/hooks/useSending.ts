@@ -24,10 +24,10 @@ export function useSending(claim: Claim, task: Task) {
   }
 
   return {
-    copy: (text: string) =>
+    copy: (text: string, confirmation: string = t('sending.copied')) =>
       task.run(async () => {
         clipboard.copy(text);
-        return { tone: 'good', text: t('sending.copied') };
+        return { tone: 'good', text: confirmation };
       }),
 
     email: (kind: LetterKind, letter: Letter) =>

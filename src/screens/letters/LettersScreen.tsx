@@ -45,6 +45,7 @@ export function LettersScreen({ claim, navigation }: ClaimScreenProps<'Letters'>
                 icon="file-document-outline"
                 label={t(`letters.kinds.${kind}.name`)}
                 detail={t(`letters.kinds.${kind}.purpose`)}
+                value={gate.allowsLetter(kind) ? undefined : t('sending.locked')}
                 trailingIcon={gate.allowsLetter(kind) ? undefined : 'lock-outline'}
                 onPress={() => gate.openLetter(kind)}
               />

@@ -1,10 +1,11 @@
-import { ActivityIndicator, StatusBar, StyleSheet } from 'react-native';
+import { StatusBar } from 'react-native';
 import { useActions, useAppState, useWords } from '../../store/hooks';
 import { Button } from '../components/Button';
 import { EmptyState } from '../components/EmptyState';
 import { SafeFrame } from '../components/Screen';
 import { Scroller } from '../components/Scroller';
-import { useColors, useIsDark } from '../theme/colors';
+import { Spinner } from '../components/Spinner';
+import { useIsDark } from '../theme/colors';
 import { Navigation } from './Navigation';
 
 /** No screen opens until the saved records are read, so an unreadable phone never looks empty. */
@@ -22,15 +23,9 @@ export function Launch() {
 }
 
 function Loading() {
-  const { t } = useWords();
-  const { muted } = useColors();
   return (
     <SafeFrame>
-      <ActivityIndicator
-        aria-label={t('common.loading')}
-        color={muted}
-        style={StyleSheet.absoluteFill}
-      />
+      <Spinner />
     </SafeFrame>
   );
 }

@@ -31,6 +31,7 @@ import { ResultScreen } from '../result/ResultScreen';
 import { AboutScreen } from '../settings/AboutScreen';
 import { SettingsScreen } from '../settings/SettingsScreen';
 import { useColors, useIsDark } from '../theme/colors';
+import { openFromReminder } from './openFromReminder';
 import type { Routes } from './routes';
 import { ScreenBoundary } from './ScreenBoundary';
 import { withClaim } from './withClaim';
@@ -62,7 +63,7 @@ export function Navigation() {
 
   useEffect(() => {
     if (!isReady) return;
-    return reminders.onOpen(claimId => navigation.navigate('Claim', { claimId }));
+    return reminders.onOpen(claimId => openFromReminder(navigation, claimId));
   }, [isReady, navigation, reminders]);
 
   return (

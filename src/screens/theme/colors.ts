@@ -1,6 +1,6 @@
 import { useColorScheme } from 'react-native';
 
-const light = {
+export const light = {
   background: '#F6F4EF',
   card: '#FFFFFF',
   line: '#DDD9CF',
@@ -26,7 +26,7 @@ const light = {
   mutedGround: '#ECE9E1',
 };
 
-const dark: typeof light = {
+export const dark: typeof light = {
   background: '#0C1424',
   card: '#17233B',
   line: '#2C3A57',

@@ -23,3 +23,10 @@ export const typeScale = {
   captionStrong: { fontFamily: fonts.semiBold, fontSize: 13, lineHeight: 18 },
   caption: { fontFamily: fonts.regular, fontSize: 13, lineHeight: 18 },
 };
+
+/** Body text doubles with the phone's setting. Headings stop here, where a word still fits a line. */
+const LARGEST_SCALED_SIZE = 36;
+
+export function largestScale({ fontSize }: { fontSize: number }): number {
+  return Math.max(1, LARGEST_SCALED_SIZE / fontSize);
+}

@@ -1,0 +1,169 @@
+import { buildClaim, payment, withHistory } from '../../../dev/samples/buildClaim';
+import { control, openClaim, shown, spokenDuring, tap, type } from '../../../test/support/app';
+import { passenger } from '../../../test/support/passenger';
+import { moneyOf } from '../../utils/money/money';
+
+const draft = buildClaim();
+const sent = withHistory(draft, ['2027-01-04', 'DEMAND']);
+const overdue = withHistory(draft, ['2026-12-01', 'DEMAND']);
+
+describe('marking a letter sent', () => {
+  test('leaves the claim waiting fourteen days for the reply', async () => {
+    await openClaim(draft);
+
+    await passenger.markSent();
+
+    expect(shown()).toContain('€250\nSent');
+    expect(shown()).toContain('Iberia has until 22 Jan');
+  });
+
+  test('on an earlier day puts that day on the timeline', async () => {
+    await openClaim(draft);
+
+    await tap('Mark as sent');
+    await passenger.pickDay('Day sent', '2027-01-02');
+    await tap('Save');
+
+    expect(shown()).toContain('Letter sent\n2 Jan');
+  });
+
+  test.each([
+    ['before the flight', '2026-11-13'],
+    ['still to come', '2027-01-09'],
+  ])('is not possible on a day %s', async (_when, day) => {
+    await openClaim(draft);
+
+    await tap('Mark as sent', 'Day sent');
+    await type('YYYY-MM-DD', day);
+
+    expect(control('Done')).toBeDisabled();
+  });
+
+  test('can be cancelled', async () => {
+    await openClaim(draft);
+
+    await tap('Mark as sent', 'Cancel');
+
+    expect(shown()).toContain('€250\nDraft');
+  });
+
+  test('from the letter returns to the claim and announces its next step', async () => {
+    await openClaim(draft);
+    await tap('Read the letter');
+
+    expect(await spokenDuring(passenger.markSent)).toEqual(['Wait for the reply']);
+  });
+});
+
+describe('recording a reply', () => {
+  test.each([
+    ['250', 'You were paid'],
+    ['100', '€150 is still open'],
+  ])('a payment of €%s says "%s"', async (amount, outcome) => {
+    await openClaim(sent);
+
+    await tap('Record a reply', 'They paid');
+    await type('Amount', amount);
+    await tap('Save');
+
+    expect(shown()).toContain(outcome);
+  });
+
+  test('a refusal leads to answering it', async () => {
+    await openClaim(sent);
+
+    await tap('Record a reply', 'They refused', /^Technical/, 'Save');
+
+    expect(shown()).toContain('€250\nRefused');
+    expect(shown()).toContain('Next step\nAnswer the refusal');
+  });
+
+  test('an offer stands beside what is still owed', async () => {
+    await openClaim(sent);
+
+    await tap('Record a reply', 'They made an offer', 'A voucher');
+    await type('Amount', '100');
+    await tap('Save');
+
+    expect(shown()).toContain('Still owed\n€250\nAirline offered a voucher for €100');
+  });
+});
+
+describe('escalating', () => {
+  test('silence leads to a final notice, and sending it escalates the claim', async () => {
+    await openClaim(overdue);
+
+    await tap('Read the final notice');
+    await passenger.markSent();
+
+    expect(shown()).toContain('€250\nEscalated');
+  });
+
+  test('an unanswered final notice leads to the regulator of the departure country', async () => {
+    await openClaim(withHistory(overdue, ['2026-12-16', 'FINAL_NOTICE']));
+
+    await tap('See how to refer it');
+
+    expect(shown()).toMatch(/Spain\n.*AESA/);
+  });
+
+  test('Mark referred leaves the claim waiting for the outcome', async () => {
+    await openClaim(overdue);
+
+    await tap('Take it further', 'Mark referred', 'Save');
+
+    expect(shown()).toContain('€250\nReferred');
+    expect(shown()).toContain('Next step\nWait for the outcome');
+  });
+});
+
+describe('the menu', () => {
+  test('closes a claim', async () => {
+    await openClaim(sent);
+
+    await tap('More actions', 'Close claim');
+
+    expect(shown()).toContain('You closed this claim');
+  });
+
+  test('reopens a claim in the state that it had', async () => {
+    await openClaim(withHistory(sent, ['2027-01-05', { type: 'CLOSED' }]));
+
+    await tap('More actions', 'Reopen claim');
+
+    expect(shown()).toContain('€250\nSent');
+  });
+
+  test('names the step before undoing it', async () => {
+    await openClaim(sent);
+
+    await tap('More actions', 'Undo the last step');
+
+    expect(shown()).toContain('“Letter sent” will be taken off the claim.');
+  });
+
+  test('undoes a payment recorded by mistake', async () => {
+    await openClaim(withHistory(sent, ['2027-01-05', payment(moneyOf(250, 'EUR'))]));
+
+    await tap('More actions', 'Undo the last step', 'Undo');
+
+    expect(shown()).toContain('€250\nSent');
+    expect(shown()).not.toContain('received');
+  });
+
+  test('has nothing to undo on a new claim', async () => {
+    await openClaim(draft);
+
+    await tap('More actions');
+
+    expect(shown()).not.toContain('Undo the last step');
+  });
+
+  test('keeps the claim when deleting is cancelled', async () => {
+    await openClaim(sent);
+
+    await tap('More actions', 'Delete claim', 'Cancel', 'Back');
+
+    expect(shown()).toContain('€250 waiting');
+  });
+});
