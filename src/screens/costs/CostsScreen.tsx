@@ -1,4 +1,5 @@
 import { useWords } from '../../store/hooks';
+import { balanceOf } from '../../utils/claims/balances';
 import { claimableKinds, totalOf, type Cost, type CostKind } from '../../utils/claims/costs';
 import { isOpen } from '../../utils/claims/history';
 import { present } from '../../utils/present';
@@ -25,6 +26,7 @@ export function CostsScreen({ claim, navigation }: ClaimScreenProps<'Costs'>) {
   const { t } = words;
   const { id: claimId, costs } = claim;
   const canAdd = claimableKinds(claim.facts, claim.verdict).length > 0;
+  const repaid = words.sums(balanceOf(claim, 'COSTS').received);
 
   const detailOf = ({ description, paidOn, receipts }: Cost) =>
     present([
@@ -49,6 +51,7 @@ export function CostsScreen({ claim, navigation }: ClaimScreenProps<'Costs'>) {
       }
     >
       {!isOpen(claim) && <Notice tone="info" text={t('costs.claimEnded')} />}
+      {repaid ? <Notice tone="info" text={t('costs.repaid', { sum: repaid })} /> : null}
       {costs.length === 0 ? (
         <EmptyState
           icon="receipt-text-outline"

@@ -1,7 +1,13 @@
 import { useServices, useToday, useWords } from '../../store/hooks';
 import type { Claim } from '../../utils/claims/claim';
 import { forumName } from '../../utils/claims/describe';
-import { forumClosesOn, forumOpensOn, forumWait, type Forum } from '../../utils/claims/forum';
+import {
+  forumClosesOn,
+  forumOpensOn,
+  forumWait,
+  forumWindows,
+  type Forum,
+} from '../../utils/claims/forum';
 import { wasReferred } from '../../utils/claims/history';
 import { regulatorOf, UK_MEMBER_LIST_URL } from '../../utils/directory/regulators';
 import { availableLetters } from '../../utils/letters/availability';
@@ -63,7 +69,6 @@ function ForumDates({ claim, forum }: { claim: Claim; forum: Forum }) {
   const { count, unit } = forumWait(claim, forum);
   const opensOn = forumOpensOn(claim, forum);
   const closesOn = forumClosesOn(claim, forum);
-  const { window } = forum;
 
   return (
     <Stack gap="s">
@@ -72,10 +77,13 @@ function ForumDates({ claim, forum }: { claim: Claim; forum: Forum }) {
       <Text variant="caption" color="muted">
         {t(`forum.wait.${unit}`, { count })}
       </Text>
-      {!closesOn && (window?.from === 'DEMAND' || window?.from === 'REFUSAL') && (
-        <Text variant="caption" color="muted">
-          {t(`forum.window.${window.from}`, { months: window.months })}
-        </Text>
+      {forumWindows(claim, forum).map(
+        ({ from, months }) =>
+          (from === 'DEMAND' || from === 'REFUSAL') && (
+            <Text key={from} variant="caption" color="muted">
+              {t(`forum.window.${from}`, { months })}
+            </Text>
+          ),
       )}
       {closesOn && closesOn < today && !wasReferred(claim) && (
         <Notice tone="warning" text={t('forum.closed')} />

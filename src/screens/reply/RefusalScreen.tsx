@@ -1,6 +1,7 @@
 import { useToday, useWords } from '../../store/hooks';
+import { earlierStory } from '../../utils/claims/changedStory';
 import { lastEventOf } from '../../utils/claims/history';
-import { assessRefusal, earlierStory, type Holds } from '../../utils/claims/refusals';
+import { assessRefusal, type Holds } from '../../utils/claims/refusals';
 import { causeAuthority } from '../../utils/law/causes';
 import { citeAuthority, statePoint } from '../../utils/law/cite';
 import { RULE_SETS } from '../../utils/rules/ruleSets';

@@ -2,7 +2,7 @@ import { remaining, totalByCurrency, type Money } from '../money/money';
 import type { CheckedFlight, Claim } from './claim';
 import { totalOf } from './costs';
 import { BALANCE_KINDS, type BalanceKind } from './events';
-import { eventsOf, isOpen } from './history';
+import { eventsOf, isOpen, lastEventOf } from './history';
 
 /** Each list holds one total for each currency. */
 export type Balance = { claimed: Money[]; received: Money[]; open: Money[] };
@@ -51,11 +51,18 @@ export function overallTotals(claims: Claim[]): { waiting: Money[]; paid: Money[
   };
 }
 
-/** The sum that the airline last agreed to, less what it has paid since. */
+/** The sum that the airline last agreed to, less what it has paid of that since. */
 export function agreedAndUnpaid(claim: Claim): Money[] {
-  let unpaid: Money[] = [];
-  for (const { what } of eventsOf(claim, 'AGREED', 'PAYMENT')) {
-    unpaid = what.type === 'AGREED' ? [what.amount] : remaining(unpaid, what.clears);
-  }
-  return unpaid;
+  const agreement = lastEventOf(claim, 'AGREED');
+  if (!agreement) return [];
+
+  const agreed = agreement.what.amount;
+  const isTheCompensation = compensationOf(claim).some(
+    sum => sum.currency === agreed.currency && sum.minorUnits === agreed.minorUnits,
+  );
+  const paidSince = eventsOf(claim, 'PAYMENT')
+    .filter(payment => claim.events.indexOf(payment) > claim.events.indexOf(agreement))
+    .filter(({ what }) => !isTheCompensation || what.towards === 'COMPENSATION')
+    .map(({ what }) => what.clears.find(sum => sum.currency === agreed.currency) ?? what.amount);
+  return remaining([agreed], paidSince);
 }

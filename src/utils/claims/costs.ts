@@ -10,7 +10,7 @@ import type { Basis } from '../rules/verdict';
 const COST_KINDS = ['MEALS', 'HOTEL', 'TRANSPORT', 'REPLACEMENT', 'REFUND'] as const;
 export type CostKind = (typeof COST_KINDS)[number];
 
-export const CARE_KINDS: CostKind[] = ['MEALS', 'HOTEL', 'TRANSPORT'];
+const CARE_KINDS: CostKind[] = ['MEALS', 'HOTEL', 'TRANSPORT'];
 
 /** A bare name, so that no saved or imported claim can point outside the receipts folder. */
 export const receiptNameSchema = v.pipe(v.string(), v.regex(/^[\w-]{1,64}\.jpg$/));
@@ -28,6 +28,10 @@ export type Cost = v.InferOutput<typeof costSchema>;
 
 export function totalOf(costs: Cost[]): Money[] {
   return totalByCurrency(costs.map(cost => cost.amount));
+}
+
+export function includesCare(costs: Cost[]): boolean {
+  return costs.some(cost => CARE_KINDS.includes(cost.kind));
 }
 
 export function receiptsOf(costs: Cost[]): string[] {

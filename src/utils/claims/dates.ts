@@ -1,8 +1,9 @@
 import { plusDays, type CalendarDay } from '../calendar/days';
 import { RULE_SETS } from '../rules/ruleSets';
+import { isCompensationOpen } from './balances';
 import type { Claim } from './claim';
 import type { LetterKind, Status } from './events';
-import { demandSentOn, isOpen, movesOf, repliesOf, statusOf } from './history';
+import { firstLetterOn, isOpen, lastEventOf, movesOf, statusOf } from './history';
 
 const BEFORE_ACTION_DAYS = 14;
 
@@ -34,15 +35,18 @@ export function statusToShow(claim: Claim, today: CalendarDay, intervalDays: num
   return day && day <= today ? 'CHASE_DUE' : 'SENT';
 }
 
-/** A reply shows that the airline has the claim, even if it was made outside the app. */
+/**
+ * A refusal or an agreement shows that the airline has the claim, even if it was made outside the
+ * app. An offer or a payment does not, since either can come unasked.
+ */
 export function hasReachedAirline(claim: Claim): boolean {
-  return demandSentOn(claim) !== undefined || repliesOf(claim).length > 0;
+  return Boolean(firstLetterOn(claim) ?? lastEventOf(claim, 'REFUSED', 'AGREED'));
 }
 
 /** The day to ask the airline by. Once it has been asked, the day to go to court by. */
 export function currentDeadline(claim: Claim): CalendarDay {
   const { verdict } = claim;
-  const stillToAsk = verdict.eligible && !claim.costsOnly && !hasReachedAirline(claim);
+  const stillToAsk = verdict.eligible && isCompensationOpen(claim) && !hasReachedAirline(claim);
   return stillToAsk ? verdict.deadline : verdict.courtDeadline;
 }
 

@@ -14,7 +14,7 @@ import { majorUnitsOf } from '../money/money';
 import { RULE_SETS } from '../rules/ruleSets';
 import { outstanding } from './balances';
 import type { Claim } from './claim';
-import { demandSentOn, eventsOf, repliesOf } from './history';
+import { eventsOf, firstLetterOn, repliesOf, wasReferred } from './history';
 
 const USUAL_WAIT: Period = { count: 2, unit: 'MONTHS' };
 const UK_SCHEME_WINDOW: ComplaintWindow = { months: 12, from: 'REFUSAL' };
@@ -57,23 +57,37 @@ export function forumWait({ verdict }: Claim, forum: Forum): Period {
 
 /** After a refusal, or once the airline has had its time. Null until the airline is asked. */
 export function forumOpensOn(claim: Claim, forum: Forum): CalendarDay | null {
-  const sentOn = demandSentOn(claim);
+  const sentOn = firstLetterOn(claim);
   return earliest([refusedOn(claim), sentOn && after(sentOn, forumWait(claim, forum))]);
 }
 
-/** Null where no window is known, or where it has not started to run. */
-export function forumClosesOn(claim: Claim, forum: Forum): CalendarDay | null {
-  const { nationalBody } = RULE_SETS[claim.verdict.ruleSet];
+/** The forum's own window, and the one that the amended regulation sets for national bodies. */
+export function forumWindows({ verdict }: Claim, forum: Forum): ComplaintWindow[] {
+  const { nationalBody } = RULE_SETS[verdict.ruleSet];
   const windows = forum.window ? [forum.window] : [];
   if (nationalBody && forum.kind === 'REGULATOR') {
     windows.push({ months: nationalBody.monthsAfterRefusal, from: 'REFUSAL' });
   }
+  return windows;
+}
+
+/** Null where no window is known, or where it has not started to run. */
+export function forumClosesOn(claim: Claim, forum: Forum): CalendarDay | null {
   return earliest(
-    windows.map(({ from, months }) => {
+    forumWindows(claim, forum).map(({ from, months }) => {
       const start = windowStart(claim, from);
       return start && plusMonths(start, months);
     }),
   );
+}
+
+/** The forum, if it has not had the case yet and would still take it on this day or later. */
+export function forumStillOpen(claim: Claim, day: CalendarDay): Forum | null {
+  const forum = forumFor(claim);
+  if (!forum || wasReferred(claim)) return null;
+  const opensOn = forumOpensOn(claim, forum) ?? day;
+  const closesOn = forumClosesOn(claim, forum);
+  return closesOn && (closesOn < day || closesOn < opensOn) ? null : forum;
 }
 
 function ukForum({ verdict: { airline } }: Claim, caa: Regulator): Forum {
@@ -114,7 +128,7 @@ function windowStart(claim: Claim, from: ComplaintWindow['from']): CalendarDay |
 
 /** A reply older than any letter means a claim made outside the app, at worst on the day itself. */
 function firstAskedOn(claim: Claim): CalendarDay | undefined {
-  const sentOn = demandSentOn(claim);
+  const sentOn = firstLetterOn(claim);
   const [firstReply] = repliesOf(claim);
   const wasAskedElsewhere = firstReply && (!sentOn || firstReply.on < sentOn);
   return wasAskedElsewhere ? claim.facts.flightDate : sentOn;

@@ -43,6 +43,11 @@ export function demandSentOn(claim: History): CalendarDay | undefined {
   return sentLetters(claim, 'DEMAND', 'SHORT_DEMAND')[0]?.on;
 }
 
+/** Any letter that asks for the money: the first may be the answer to an offer, not a demand. */
+export function firstLetterOn(claim: History): CalendarDay | undefined {
+  return movesOf(claim).find(({ what }) => what.type === 'LETTER_SENT')?.on;
+}
+
 export function repliesOf(claim: History) {
   return eventsOf(claim, 'REFUSED', 'OFFERED', 'AGREED', 'PAYMENT');
 }

@@ -1,10 +1,10 @@
 import type { CalendarDay } from '../calendar/days';
-import { outstanding, received } from './balances';
+import { isCompensationOpen, outstanding, received } from './balances';
 import type { Claim } from './claim';
 import { chaseDay } from './dates';
-import type { ClaimEvent, LetterKind } from './events';
-import { forumFor, forumClosesOn, forumOpensOn } from './forum';
-import { lastEventOf, movesOf, sentLetters, statusOf, wasReferred } from './history';
+import type { ClaimEvent, Ground, LetterKind } from './events';
+import { forumFor, forumOpensOn, forumStillOpen } from './forum';
+import { eventsOf, lastEventOf, movesOf, sentLetters, statusOf, wasReferred } from './history';
 
 export type NextStep =
   | { kind: 'AWAIT_REPLY' | 'AWAIT_PAYMENT' | 'AWAIT_FORUM'; until: CalendarDay }
@@ -58,13 +58,15 @@ export function nextStep(claim: Claim, today: CalendarDay, intervalDays: number)
   }
   switch (move.what.type) {
     case 'REFUSED':
-      return { kind: 'ANSWER_REFUSAL' };
+      return isWorthAnswering(claim, move.what.ground)
+        ? { kind: 'ANSWER_REFUSAL' }
+        : escalation(claim, move, today);
     case 'OFFERED':
       return { kind: 'ANSWER_OFFER' };
     case 'AGREED':
       return { kind: 'CHASE_AGREED' };
     case 'PAYMENT':
-      return { kind: 'CLAIM_BALANCE' };
+      return { kind: awaitsDecision(claim) ? 'AWAIT_DECISION' : 'CLAIM_BALANCE' };
     case 'DECIDED':
       return { kind: move.what.won ? 'ENFORCE_DECISION' : 'WEIGH_LOSS' };
     default:
@@ -72,34 +74,48 @@ export function nextStep(claim: Claim, today: CalendarDay, intervalDays: number)
   }
 }
 
-/** The latest move, except that repaid costs do not hide a refusal or offer still unanswered. */
+/** The latest move, except that repaid costs hide no refusal, offer or demand still to be sent. */
 function moveToAnswer(claim: Claim): ClaimEvent | undefined {
   const moves = movesOf(claim);
   const earlier = moves
     .filter(({ what }) => what.type !== 'PAYMENT' || what.towards !== 'COSTS')
     .at(-1);
+  if (!earlier && isCompensationOpen(claim)) return undefined;
   const needsAnswer = earlier?.what.type === 'REFUSED' || earlier?.what.type === 'OFFERED';
   return needsAnswer ? earlier : moves.at(-1);
 }
 
-/** The airline has let its time pass. Each rung is tried once: final notice, forum, court. */
+/** Each ground is answered once, and none after the claim has gone beyond the airline. */
+function isWorthAnswering(claim: Claim, ground: Ground): boolean {
+  if (wasReferred(claim) || sentLetters(claim, 'BEFORE_ACTION').length > 0) return false;
+  const rebuttal = sentLetters(claim, 'REBUTTAL').at(-1);
+  if (!rebuttal) return true;
+  const answered = eventsOf(claim, 'REFUSED')
+    .filter(refusal => claim.events.indexOf(refusal) < claim.events.indexOf(rebuttal))
+    .map(refusal => refusal.what.ground);
+  return ground !== 'NONE' && !answered.includes(ground);
+}
+
+/** A report to a regulator that only fines leads to no decision. */
+function awaitsDecision(claim: Claim): boolean {
+  return wasReferred(claim) && forumFor(claim) !== null && !lastEventOf(claim, 'DECIDED');
+}
+
+/** The airline has had its turn. Each rung is tried once: final notice, forum, court. */
 function escalation(claim: Claim, lastMove: ClaimEvent, today: CalendarDay): NextStep {
-  const isDecided = lastEventOf(claim, 'DECIDED') !== undefined;
   const { what } = lastMove;
   if (what.type === 'LETTER_SENT' && what.kind === 'BEFORE_ACTION') return { kind: 'COURT' };
-  if (wasReferred(claim) && !isDecided) return { kind: 'AWAIT_DECISION' };
+  if (awaitsDecision(claim)) return { kind: 'AWAIT_DECISION' };
   if (sentLetters(claim, 'BEFORE_ACTION').length > 0) return { kind: 'COURT' };
-  if (isDecided) return { kind: 'BEFORE_ACTION' };
+  if (wasReferred(claim)) return { kind: 'BEFORE_ACTION' };
 
   // A rebuttal already names the forum, so it does the work of a final notice.
   if (sentLetters(claim, 'FINAL_NOTICE', 'REBUTTAL').length === 0) {
     return { kind: 'FINAL_NOTICE', since: lastMove.on };
   }
 
-  const forum = forumFor(claim);
-  const closesOn = forum && forumClosesOn(claim, forum);
-  if (!forum || (closesOn && today > closesOn)) return { kind: 'BEFORE_ACTION' };
-
+  const forum = forumStillOpen(claim, today);
+  if (!forum) return { kind: 'BEFORE_ACTION' };
   const until = forumOpensOn(claim, forum);
   return until && today < until ? { kind: 'AWAIT_FORUM', until } : { kind: 'GO_TO_FORUM' };
 }

@@ -1,14 +1,16 @@
 import type { CalendarDay } from '../calendar/days';
 import { present } from '../present';
-import { causeMatters, CAUSES } from '../law/causes';
-import type { Point } from '../law/points';
-import { REASONS, rootCauseOf, type Reason } from '../rules/facts';
+import { causeMatters, CAUSES, pointsOnTheCause } from '../law/causes';
+import { connectionPoints, denialPoint, type Point } from '../law/points';
+import { rootCauseOf, type DeniedBoarding, type Reason } from '../rules/facts';
 import { RULE_SETS } from '../rules/ruleSets';
 import type { Finding, Strength } from '../rules/verdict';
 import { isCompensationOpen } from './balances';
+import { earlierStory } from './changedStory';
 import type { Claim } from './claim';
+import { includesCare } from './costs';
 import type { Ground } from './events';
-import { demandSentOn, eventsOf, repliesOf } from './history';
+import { eventsOf, firstLetterOn } from './history';
 
 /** Taxiing can take this long, so a nearer call turns on the airline's own records. */
 const CLOSE_CALL_MINUTES = 15;
@@ -27,9 +29,11 @@ type Answer =
   | 'UNEXPLAINED'
   | 'COSTS_STAND_ALONE'
   | 'NO_DEFENCE'
+  | 'NAME_THE_PROVISION'
   | 'REASONABLE_GROUNDS'
   | 'DOORS_OPEN'
   | 'PARKED'
+  | 'TRANSFER'
   | 'NOT_A_DELAY'
   | 'NOTICE_MUST_ARRIVE'
   | 'BOOKED_TIME'
@@ -37,6 +41,7 @@ type Answer =
   | 'OPERATOR'
   | 'WHOLE_JOURNEY'
   | 'IN_TIME'
+  | 'ASKED_IN_TIME'
   | 'TOLD_LATE'
   | 'OUT_OF_TIME'
   | 'BOOKING_IS_ENOUGH';
@@ -45,8 +50,11 @@ export type Assessment = { holds: Holds; points: Point[] } & (
   { answer: Answer } | { answer: 'CAUSE'; cause: Reason }
 );
 
+/** Grounds on which boarding can be refused without any liability, if the airline proves them. */
+const MAY_JUSTIFY_DENIAL: Ground[] = ['SECURITY', 'PASSENGER', 'OTHER'];
+
 export function assessRefusal(claim: Claim, ground: Ground, today: CalendarDay): Assessment {
-  const { type } = claim.facts.disruption;
+  const { disruption } = claim.facts;
   switch (ground) {
     case 'OTHER_AIRLINE':
       return wrongAirline(claim);
@@ -55,19 +63,23 @@ export function assessRefusal(claim: Claim, ground: Ground, today: CalendarDay):
     case 'TOO_LATE':
       return tooLate(claim, today);
     case 'NO_BOARDING_PASS':
-      return type === 'DELAY'
+      return disruption.type === 'DELAY' && disruption.travelled
         ? fails('BOOKING_IS_ENOUGH', 'NO_BOARDING_PASS')
         : fails('BOOKING_IS_ENOUGH');
   }
 
-  // The remaining grounds can only ever defeat the fixed sum.
-  if (!isCompensationOpen(claim)) return fails('COSTS_STAND_ALONE', 'CARE_WHATEVER_THE_CAUSE');
-  if (!causeMatters(type)) return noDefence(claim, ground);
+  if (disruption.type === 'DENIED' && !disruption.volunteered) return denial(disruption, ground);
+  if (!isCompensationOpen(claim)) {
+    const points: Point[] = includesCare(claim.costs) ? ['CARE_WHATEVER_THE_CAUSE'] : [];
+    return noCauseExcuses(ground, 'COSTS_STAND_ALONE', points);
+  }
+  if (!causeMatters(disruption.type)) return noCauseExcuses(ground, 'NO_DEFENCE', []);
+
   switch (ground) {
     case 'UNDER_THREE_HOURS':
       return underThreeHours(claim);
     case 'TOLD_AGENT':
-      return type === 'CANCEL'
+      return disruption.type === 'CANCEL'
         ? fails('NOTICE_MUST_ARRIVE', 'NOTICE_TO_PASSENGER')
         : { holds: 'MAYBE', answer: 'BOOKED_TIME', points: ['BOOKED_TIME_COUNTS'] };
     case 'EXTRAORDINARY':
@@ -77,32 +89,6 @@ export function assessRefusal(claim: Claim, ground: Ground, today: CalendarDay):
     default:
       return namedCause(claim, ground);
   }
-}
-
-/** A different cause that the airline gave before this refusal: on the day, or in an earlier one. */
-export function earlierStory(claim: Claim, ground: Ground): Reason | undefined {
-  if (!isSpecificCause(ground)) return undefined;
-  const stories = [rootCauseOf(claim.facts), ...eventsOf(claim, 'REFUSED').map(e => e.what.ground)];
-  return stories.filter(isSpecificCause).find(story => !isSameStory(story, ground));
-}
-
-/** A knock-on names no cause of its own, so it contradicts none. */
-function isSpecificCause(ground: Ground): ground is Reason {
-  const isReason = REASONS.some(reason => reason === ground);
-  return isReason && ground !== 'NONE' && ground !== 'OTHER' && ground !== 'KNOCK_ON';
-}
-
-/** Pairs that are often two descriptions of one event. */
-const COMPATIBLE_CAUSES: Reason[][] = [
-  ['ATC', 'WEATHER'],
-  ['ATC', 'STRIKE_EXTERNAL'],
-  ['LIGHTNING', 'WEATHER'],
-];
-
-function isSameStory(one: Reason, other: Reason): boolean {
-  return (
-    one === other || COMPATIBLE_CAUSES.some(pair => pair.includes(one) && pair.includes(other))
-  );
 }
 
 function fails(answer: Answer, ...points: Point[]): Assessment {
@@ -118,25 +104,42 @@ function namedCause(claim: Claim, ground: Reason): Assessment {
   const { facts } = claim;
   const repeatsKnockOn = ground === 'KNOCK_ON' && facts.reason === 'KNOCK_ON';
   const cause = repeatsKnockOn ? rootCauseOf(facts) : ground;
-  const { rating, points } = CAUSES[cause];
+  const { rating } = CAUSES[cause];
+  const points = repeatsKnockOn ? pointsOnTheCause(facts) : CAUSES[cause].points;
 
-  // We cannot judge an unlisted reason, nor trust a good excuse that replaces a bad one.
+  // We cannot trust a good excuse that replaces a bad one, nor judge an unlisted reason.
   const before = earlierStory(claim, ground);
-  const cameLate = rating === 'WEAK' && before && CAUSES[before].rating === 'STRONG';
-  const holds = ground === 'OTHER' || cameLate ? 'MAYBE' : HOLDS_BY_RATING[rating];
+  if (rating === 'WEAK' && before && CAUSES[before].rating === 'STRONG') {
+    const onBoth = new Set([...points, ...CAUSES[before].points]);
+    return { holds: 'MAYBE', answer: 'CAUSE', cause, points: [...onBoth] };
+  }
+  const holds = ground === 'OTHER' ? 'MAYBE' : HOLDS_BY_RATING[rating];
   return { holds, answer: 'CAUSE', cause, points };
 }
 
+/** With no cause in the refusal, the one given on the day is the one to answer. */
 function unexplained({ facts }: Claim, ground: Ground): Assessment {
-  const hadAnExcuse = ground !== 'OPERATIONAL' && CAUSES[rootCauseOf(facts)].rating !== 'STRONG';
-  return { ...fails('UNEXPLAINED', ...CAUSES.NONE.points), holds: hadAnExcuse ? 'MAYBE' : 'NO' };
+  const { rating } = CAUSES[rootCauseOf(facts)];
+  const hadAnExcuse = ground !== 'OPERATIONAL' && rating !== 'STRONG';
+  return {
+    holds: hadAnExcuse ? 'MAYBE' : 'NO',
+    answer: 'UNEXPLAINED',
+    points: pointsOnTheCause(facts),
+  };
 }
 
-function noDefence({ facts }: Claim, ground: Ground): Assessment {
-  if (facts.disruption.type !== 'DENIED') return fails('NO_DEFENCE');
-  return ground === 'SECURITY' || ground === 'PASSENGER' || ground === 'OTHER'
-    ? { holds: 'MAYBE', answer: 'REASONABLE_GROUNDS', points: ['NO_EXCUSE_FOR_DENIAL'] }
-    : fails('NO_DEFENCE', 'NO_EXCUSE_FOR_DENIAL');
+function denial(denied: DeniedBoarding, ground: Ground): Assessment {
+  if (MAY_JUSTIFY_DENIAL.includes(ground)) {
+    return { holds: 'MAYBE', answer: 'REASONABLE_GROUNDS', points: [denialPoint(denied)] };
+  }
+  const isAboutTime = ground === 'UNDER_THREE_HOURS' || ground === 'TOLD_AGENT';
+  return noCauseExcuses(ground, 'NO_DEFENCE', isAboutTime ? [] : [denialPoint(denied)]);
+}
+
+/** A reason that we have not seen may not be a cause at all, so it cannot be waved away. */
+function noCauseExcuses(ground: Ground, answer: Answer, points: Point[]): Assessment {
+  if (ground === 'OTHER') return { holds: 'MAYBE', answer: 'NAME_THE_PROVISION', points };
+  return fails(ground === 'NONE' ? 'NAME_THE_PROVISION' : answer, ...points);
 }
 
 function underThreeHours({ facts, verdict }: Claim): Assessment {
@@ -146,7 +149,7 @@ function underThreeHours({ facts, verdict }: Claim): Assessment {
   const { fromMinutes, endsWhen } = RULE_SETS[verdict.ruleSet].delay;
   return {
     holds: disruption.delayMinutes < fromMinutes + CLOSE_CALL_MINUTES ? 'MAYBE' : 'NO',
-    answer: endsWhen,
+    answer: disruption.divertedNearby ? 'TRANSFER' : endsWhen,
     points: present<Point>([
       endsWhen === 'DOORS_OPEN' && !disruption.divertedNearby && 'ARRIVAL_IS_DOORS_OPEN',
       disruption.divertedNearby && 'DIVERTED_NEARBY',
@@ -156,37 +159,36 @@ function underThreeHours({ facts, verdict }: Claim): Assessment {
 }
 
 function wrongAirline(claim: Claim): Assessment {
-  const { answersForPartner, coveredBy } = claim.verdict;
-  if (!answersForPartner) return fails('OPERATOR', 'HIRED_AIRCRAFT');
+  if (!claim.verdict.answersForPartner) return fails('OPERATOR', 'HIRED_AIRCRAFT');
   return {
     holds: isDoubtful(claim, 'ANSWERS_FOR_PARTNER') ? 'MAYBE' : 'NO',
     answer: 'PARTNER',
-    points: [coveredBy === 'DEPARTURE' ? 'PARTNER_OUTBOUND' : 'PARTNER_INBOUND'],
+    points: connectionPoints(claim.facts, claim.verdict),
   };
 }
 
 function outsideEurope(claim: Claim): Assessment {
-  const connectsAbroad = claim.verdict.coveredBy === 'DEPARTURE' && claim.facts.via.length > 0;
   return {
     holds: isDoubtful(claim, 'UK_COVER_DOUBTFUL', 'SAINT_BARTHELEMY', 'SWISS_DELAY')
       ? 'MAYBE'
       : 'NO',
     answer: 'WHOLE_JOURNEY',
-    points: connectsAbroad ? ['WHOLE_BOOKING_COVERED'] : [],
+    points: connectionPoints(claim.facts, claim.verdict),
   };
 }
 
 function tooLate(claim: Claim, today: CalendarDay): Assessment {
   const { verdict } = claim;
-  const askedOn = demandSentOn(claim) ?? repliesOf(claim)[0]?.on ?? today;
+  const askedOn = firstLetterOn(claim) ?? eventsOf(claim, 'REFUSED', 'AGREED')[0]?.on ?? today;
   const points: Point[] = ['NATIONAL_TIME_LIMIT'];
 
-  const askedTooLate = verdict.eligible && !claim.costsOnly && askedOn > verdict.deadline;
-  if (askedTooLate || today > verdict.courtDeadline) {
+  const asksForTheSum = verdict.eligible && isCompensationOpen(claim);
+  if ((asksForTheSum && askedOn > verdict.deadline) || today > verdict.courtDeadline) {
     return { holds: 'PROBABLY', answer: 'OUT_OF_TIME', points };
   }
   if (verdict.eligible && verdict.notifyAirlineBy && askedOn > verdict.notifyAirlineBy) {
     return { holds: 'MAYBE', answer: 'TOLD_LATE', points };
   }
-  return { holds: 'NO', answer: 'IN_TIME', points };
+  const hadToAskSooner = asksForTheSum && verdict.deadline < verdict.courtDeadline;
+  return fails(hadToAskSooner ? 'ASKED_IN_TIME' : 'IN_TIME', ...points);
 }

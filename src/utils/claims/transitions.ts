@@ -18,6 +18,9 @@ const TRANSITIONS: Record<Status, Status[]> = {
 const STATE_AFTER_LETTER: Partial<Record<LetterKind, Status>> = {
   DEMAND: 'SENT',
   SHORT_DEMAND: 'SENT',
+  DECLINE_OFFER: 'SENT',
+  CHASE_AGREED: 'SENT',
+  BALANCE: 'SENT',
   FINAL_NOTICE: 'ESCALATED',
   BEFORE_ACTION: 'ESCALATED',
   COMPLAINT: 'REFERRED',

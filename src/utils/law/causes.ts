@@ -1,5 +1,5 @@
 import { rulingsUnder, type RulingId } from '../directory/rulings';
-import type { Disruption, Reason } from '../rules/facts';
+import { rootCauseOf, type Disruption, type FlightFacts, type Reason } from '../rules/facts';
 import type { RuleSet } from '../rules/ruleSets';
 import type { Authority, Strength } from '../rules/verdict';
 import { POINTS, type Point } from './points';
@@ -45,6 +45,14 @@ export const CAUSES: Record<Reason, Cause> = {
 /** No cause excuses a denied boarding or a downgrade. */
 export function causeMatters(type: Disruption['type']): boolean {
   return type === 'DELAY' || type === 'CANCEL';
+}
+
+/** What a letter says about the reason given on the day. */
+export function pointsOnTheCause(facts: FlightFacts): Point[] {
+  const cause = rootCauseOf(facts);
+  const { rating, points } = CAUSES[cause];
+  const blamesAnEarlierFlight = rating !== 'STRONG' && cause !== facts.reason;
+  return blamesAnEarlierFlight ? [...points, 'DIRECT_LINK'] : points;
 }
 
 export function excuseArticle({ type }: Disruption, { excuse }: RuleSet): string {

@@ -17,7 +17,7 @@ export function citeArticle({ t }: Words, reference: string): string {
 export function citeRuling({ t }: Words, id: RulingId): string {
   const { name, caseRef } = rulingOf(id);
   const parties = name.replace('and Others', t('law.andOthers')).replace(' v ', t('law.versus'));
-  return `${parties}, ${caseRef.replace('and', t('law.and'))}`;
+  return `${parties}, ${caseRef.replace('and', t('law.and')).replace(' to ', t('law.caseRange'))}`;
 }
 
 export function citeAuthority(words: Words, { article, ruling }: Authority): string | undefined {

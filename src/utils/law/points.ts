@@ -1,4 +1,6 @@
 import type { RulingId } from '../directory/rulings';
+import type { DeniedBoarding, Route } from '../rules/facts';
+import type { Basis } from '../rules/verdict';
 
 /**
  * Points of law that letters and advice make, with the rulings behind each.
@@ -25,6 +27,7 @@ export const POINTS = {
   DOWNGRADE_FARE: ['mennens'],
   CARE_WHATEVER_THE_CAUSE: ['mcdonagh'],
   EARLIEST_REROUTING: ['rusu'],
+  FURTHER_LOSS: ['sousa-rodriguez'],
   VOUCHER_NEEDS_CONSENT: ['cobult'],
   NATIONAL_TIME_LIMIT: ['dawson', 'cuadrench-more'],
 
@@ -39,3 +42,14 @@ export const POINTS = {
 } as const satisfies Record<string, readonly RulingId[]>;
 
 export type Point = keyof typeof POINTS;
+
+/** Why this airline answers for every leg. Empty where that needs no ruling. */
+export function connectionPoints({ via }: Route, { coveredBy, answersForPartner }: Basis): Point[] {
+  const isOutbound = coveredBy === 'DEPARTURE';
+  if (answersForPartner) return [isOutbound ? 'PARTNER_OUTBOUND' : 'PARTNER_INBOUND'];
+  return isOutbound && via.length > 0 ? ['WHOLE_BOOKING_COVERED'] : [];
+}
+
+export function denialPoint({ documentsWereValid }: DeniedBoarding): Point {
+  return documentsWereValid ? 'DOCUMENTS' : 'NO_EXCUSE_FOR_DENIAL';
+}

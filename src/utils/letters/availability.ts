@@ -17,7 +17,7 @@ export function availableLetters(claim: Claim): LetterKind[] {
     REBUTTAL: lastEventOf(claim, 'REFUSED') !== undefined,
     DECLINE_OFFER: lastEventOf(claim, 'OFFERED') !== undefined,
     CHASE_AGREED: agreedAndUnpaid(claim).length > 0,
-    BALANCE: canEscalate && (lastEventOf(claim, 'PAYMENT') !== undefined || claim.costs.length > 0),
+    BALANCE: lastEventOf(claim, 'PAYMENT') !== undefined || (canEscalate && claim.costs.length > 0),
     FINAL_NOTICE: canEscalate,
     COMPLAINT: canEscalate,
     BEFORE_ACTION: canEscalate,

@@ -1,20 +1,25 @@
-import { isCompensationOpen, outstanding } from '../claims/balances';
+import { outstanding } from '../claims/balances';
 import { namesOnClaim } from '../claims/details';
 import { forumFor } from '../claims/forum';
-import { demandSentOn, lastEventOf, repliesOf } from '../claims/history';
+import { firstLetterOn, lastEventOf, repliesOf } from '../claims/history';
 import { assessRefusal } from '../claims/refusals';
 import { paragraph, type TextBlock } from '../documents/document';
 import { present } from '../present';
-import { causeMatters, CAUSES } from '../law/causes';
-import { rootCauseOf } from '../rules/facts';
 import type { Brief } from './brief';
 import { chronology } from './parts/chronology';
 import { unpaidCosts } from './parts/costs';
 import { entitlement } from './parts/entitlement';
-import { burdenOfProof, reasonGiven } from './parts/excuse';
+import { pointsOnTheExcuse, whyItIsNoExcuse } from './parts/excuse';
 import { whatHappened } from './parts/facts';
 import { journeyNames } from './parts/heading';
-import { account, moneyNotVouchers, requestToPay, whatComesNext } from './parts/payment';
+import {
+  account,
+  asComplaint,
+  brokenPromise,
+  moneyNotVouchers,
+  requestToPay,
+  whatComesNext,
+} from './parts/payment';
 
 export function finalNotice(brief: Brief): TextBlock[] {
   const { t, rules } = brief;
@@ -22,6 +27,7 @@ export function finalNotice(brief: Brief): TextBlock[] {
     ...paragraph(
       ...storySoFar(brief),
       t('letters.finalNotice.opening', { law: t(`law.names.${rules.id}`) }),
+      asComplaint(brief),
     ),
     ...theClaim(brief),
     ...paragraph(requestToPay(brief), moneyNotVouchers(brief)),
@@ -52,7 +58,8 @@ export function complaint(brief: Brief): TextBlock[] {
     ...paragraph(t('letters.complaint.opening', { airline, law: t(`law.names.${rules.id}`) })),
     ...whatHappened(brief),
     ...entitlement(brief),
-    ...whyTheAirlineIsWrong(brief),
+    ...whyItIsNoExcuse(brief),
+    ...whyTheRefusalFails(brief),
     ...unpaidCosts(brief),
     ...paragraph(t('letters.complaint.steps')),
     ...chronology(brief),
@@ -95,33 +102,39 @@ function theClaim(brief: Brief): TextBlock[] {
   return [...whatHappened(brief), ...entitlement(brief), ...unpaidCosts(brief), ...account(brief)];
 }
 
-function storySoFar({ claim, words, t }: Brief): string[] {
-  const sentOn = demandSentOn(claim);
-  const refusal = lastEventOf(claim, 'REFUSED');
-  const hasReplied = repliesOf(claim).length > 0;
+function storySoFar(brief: Brief): string[] {
+  const { claim, words, t } = brief;
+  const sentOn = firstLetterOn(claim);
   return present([
     sentOn && t('letters.history.wrote', { date: words.longDay(sentOn) }),
-    refusal && t('letters.history.refused', { date: words.longDay(refusal.on) }),
-    !refusal && t(hasReplied ? 'letters.history.unsettled' : 'letters.history.unpaid'),
+    ...whereItStands(brief),
   ]);
 }
 
-function whyTheAirlineIsWrong(brief: Brief): TextBlock[] {
+function whereItStands(brief: Brief): string[] {
+  const { claim, words, t } = brief;
+  const answer = lastEventOf(claim, 'REFUSED', 'AGREED');
+  if (answer?.what.type === 'REFUSED') {
+    return [t('letters.history.refused', { date: words.longDay(answer.on) })];
+  }
+  const promise = brokenPromise(brief);
+  if (promise.length > 0) return promise;
+  return [
+    t(lastEventOf(claim, 'PAYMENT') ? 'letters.history.unsettled' : 'letters.history.unpaid'),
+  ];
+}
+
+/** The complaint answers the cause and the costs in paragraphs of their own. */
+function whyTheRefusalFails(brief: Brief): TextBlock[] {
   const { claim, date, t, point } = brief;
-  if (!isCompensationOpen(claim) || !causeMatters(claim.facts.disruption.type)) return [];
   const ground = lastEventOf(claim, 'REFUSED')?.what.ground;
-  const points = new Set([
-    ...CAUSES[rootCauseOf(claim.facts)].points,
-    ...(ground ? assessRefusal(claim, ground, date).points : []),
-  ]);
+  if (!ground || ground === 'NONE' || ground === 'OTHER') return [];
+
+  const madeElsewhere = [...pointsOnTheExcuse(brief), 'CARE_WHATEVER_THE_CAUSE'];
+  const { points } = assessRefusal(claim, ground, date);
   return paragraph(
-    reasonGiven(brief),
-    ground &&
-      ground !== 'NONE' &&
-      ground !== 'OTHER' &&
-      t('letters.complaint.refusal', { reason: t(`grounds.${ground}.phrase`) }),
-    burdenOfProof(brief),
-    ...[...points].map(point),
+    t('letters.complaint.refusal', { reason: t(`grounds.${ground}.phrase`) }),
+    ...points.filter(one => !madeElsewhere.includes(one)).map(point),
   );
 }
 

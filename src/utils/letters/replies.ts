@@ -1,16 +1,25 @@
-import { agreedAndUnpaid, outstanding } from '../claims/balances';
+import { agreedAndUnpaid, isCompensationOpen, outstanding } from '../claims/balances';
+import { earlierStory } from '../claims/changedStory';
 import { offerValue } from '../claims/describe';
 import type { EventOf, Happening } from '../claims/events';
 import { lastEventOf } from '../claims/history';
-import { assessRefusal, earlierStory, type Assessment } from '../claims/refusals';
+import { assessRefusal, type Assessment } from '../claims/refusals';
 import { paragraph, type TextBlock } from '../documents/document';
 import { remaining } from '../money/money';
+import { rootCauseOf } from '../rules/facts';
 import type { Brief } from './brief';
 import { unpaidCosts } from './parts/costs';
-import { sumArticle, whyTheLawApplies } from './parts/entitlement';
-import { burdenOfProof, demandForProof } from './parts/excuse';
+import { theSum, whyTheLawApplies } from './parts/entitlement';
+import { burdenOfProof, demandForProof, reasonGiven } from './parts/excuse';
 import { whatHappened } from './parts/facts';
-import { account, moneyNotVouchers, requestToPay, whatComesNext } from './parts/payment';
+import {
+  account,
+  asComplaint,
+  brokenPromise,
+  moneyNotVouchers,
+  requestToPay,
+  whatComesNext,
+} from './parts/payment';
 
 export function rebuttal(brief: Brief): TextBlock[] {
   const { claim, words, t, date } = brief;
@@ -29,11 +38,13 @@ export function rebuttal(brief: Brief): TextBlock[] {
             reason: t(`grounds.${what.ground}.phrase`),
           }),
       t(assessment.holds === 'NO' ? 'letters.rebuttal.disagree' : 'letters.rebuttal.reconsider'),
+      asComplaint(brief),
     ),
     ...paragraph(
       before && t('letters.rebuttal.changedStory', { reason: t(`grounds.${before}.phrase`) }),
     ),
     ...answer(brief, assessment),
+    ...theSum(brief),
     ...unpaidCosts(brief, assessment.points),
     ...account(brief),
     ...paragraph(requestToPay(brief), t('letters.rebuttal.finalResponse'), whatComesNext(brief)),
@@ -45,16 +56,15 @@ export function declineOffer(brief: Brief): TextBlock[] {
   const { what, on } = replyToAnswer(brief, 'OFFERED');
   const isMoney = what.offer.kind === 'LOWER_SUM';
   return [
+    ...whatHappened(brief),
     ...paragraph(
       t(`letters.offer.declined.${what.offer.kind}`, {
         date: words.longDay(on),
         value: offerValue(words, what.offer),
       }),
-    ),
-    ...paragraph(
       !isMoney && moneyNotVouchers(brief),
       !isMoney && point('VOUCHER_NEEDS_CONSENT'),
-      !claim.costsOnly && sumIsFixed(brief),
+      isCompensationOpen(claim) && t('letters.offer.sumIsFixed'),
     ),
     ...closingAccount(brief),
   ];
@@ -70,15 +80,11 @@ export function claimBalance(brief: Brief): TextBlock[] {
 }
 
 export function chaseAgreed(brief: Brief): TextBlock[] {
-  const { claim, words, t } = brief;
-  const { what, on } = replyToAnswer(brief, 'AGREED');
+  const { claim, t } = brief;
   const unpaid = agreedAndUnpaid(claim);
   const coversEverything = remaining(outstanding(claim), unpaid).length === 0;
   return [
-    ...paragraph(
-      t('letters.agreed.opening', { date: words.longDay(on), sum: words.money(what.amount) }),
-      t('letters.agreed.unpaid', { sum: words.sums(unpaid) }),
-    ),
+    ...paragraph(...brokenPromise(brief)),
     ...paragraph(
       requestToPay(brief, unpaid),
       moneyNotVouchers(brief),
@@ -89,15 +95,23 @@ export function chaseAgreed(brief: Brief): TextBlock[] {
 }
 
 function answer(brief: Brief, assessment: Assessment): TextBlock[] {
-  const { rules, t, article, point } = brief;
+  const { claim, rules, t, article, point } = brief;
   const points = assessment.points.map(point);
   switch (assessment.answer) {
     case 'CAUSE':
-      return [...paragraph(burdenOfProof(brief), ...points), ...demandForProof(brief)];
+      return [
+        ...paragraph(burdenOfProof(brief), ...points),
+        ...demandForProof(brief, assessment.cause),
+      ];
     case 'UNEXPLAINED':
       return [
-        ...paragraph(t('refusal.answers.UNEXPLAINED.letter'), burdenOfProof(brief), ...points),
-        ...demandForProof(brief),
+        ...paragraph(
+          t('refusal.answers.UNEXPLAINED.letter'),
+          reasonGiven(brief),
+          burdenOfProof(brief),
+          ...points,
+        ),
+        ...demandForProof(brief, rootCauseOf(claim.facts)),
       ];
     case 'WHOLE_JOURNEY':
       return paragraph(
@@ -117,12 +131,9 @@ function answer(brief: Brief, assessment: Assessment): TextBlock[] {
   }
 }
 
-function sumIsFixed(brief: Brief): string {
-  return brief.t('letters.offer.sumIsFixed', { article: sumArticle(brief) });
-}
-
 function closingAccount(brief: Brief): TextBlock[] {
   return [
+    ...theSum(brief),
     ...unpaidCosts(brief),
     ...account(brief),
     ...paragraph(requestToPay(brief), brief.t('letters.payment.onAccount'), whatComesNext(brief)),

@@ -4,10 +4,11 @@ import type { LetterKind } from '../claims/events';
 import { forumFor } from '../claims/forum';
 import { lines, paragraph, type Letter, type TextBlock } from '../documents/document';
 import { briefFor, type Brief, type LetterOptions } from './brief';
-import { demand, shortDemand } from './demand';
+import { demand } from './demand';
 import { authorisation, complaint, finalNotice, letterBeforeAction } from './escalation';
 import { airlineAddress, journeyNames, references, sender } from './parts/heading';
 import { chaseAgreed, claimBalance, declineOffer, rebuttal } from './replies';
+import { shortDemand } from './shortDemand';
 
 const BODIES = {
   DEMAND: demand,

@@ -1,5 +1,5 @@
-import { balanceOf } from '../../claims/balances';
-import { CARE_KINDS, totalOf, type Cost } from '../../claims/costs';
+import { balanceOf, isCompensationOpen } from '../../claims/balances';
+import { includesCare, totalOf, type Cost } from '../../claims/costs';
 import { list, paragraph, type TextBlock } from '../../documents/document';
 import { present } from '../../present';
 import type { Words } from '../../i18n/words';
@@ -11,22 +11,36 @@ export function unpaidCosts(brief: Brief, pointsMade: Point[] = []): TextBlock[]
   const { claim, rules, t, article, point } = brief;
   if (balanceOf(claim, 'COSTS').open.length === 0) return [];
 
-  const kinds = claim.costs.map(cost => cost.kind);
-  const includesCare = kinds.some(kind => CARE_KINDS.includes(kind));
+  const { costs, facts } = claim;
+  const kinds = costs.map(cost => cost.kind);
+  const newPoint = (one: Point) => !pointsMade.includes(one) && point(one);
+  // While compensation is claimed, the paragraph on the delay cites the ruling on transfers.
+  const isTransferAlone =
+    facts.disruption.type === 'DELAY' &&
+    facts.disruption.divertedNearby &&
+    !isCompensationOpen(claim);
   return [
     ...paragraph(
-      includesCare && t('letters.costs.care', { article: article(rules.care.article) }),
-      includesCare &&
-        !pointsMade.includes('CARE_WHATEVER_THE_CAUSE') &&
-        point('CARE_WHATEVER_THE_CAUSE'),
-      kinds.includes('REPLACEMENT') &&
-        t('letters.costs.rerouting', { article: article(rules.rerouting.article) }),
-      kinds.includes('REPLACEMENT') && point('EARLIEST_REROUTING'),
+      includesCare(costs) && t('letters.costs.care', { article: article(rules.care.article) }),
+      includesCare(costs) && newPoint('CARE_WHATEVER_THE_CAUSE'),
+      isTransferAlone && kinds.includes('TRANSPORT') && newPoint('DIVERTED_NEARBY'),
+      ...(kinds.includes('REPLACEMENT') ? rightToReplacement(brief) : []),
       kinds.includes('REFUND') &&
         t('letters.costs.refund', { article: article(rules.refund.article) }),
       t('letters.costs.intro'),
     ),
     ...itemisedCosts(brief),
+  ];
+}
+
+/** Only the amended EU text gives a right to be rerouted after a missed connection. */
+function rightToReplacement({ claim, rules, t, article, point }: Brief): string[] {
+  if (claim.facts.disruption.type === 'DELAY' && !rules.delay.connectionArticle) {
+    return [point('FURTHER_LOSS')];
+  }
+  return [
+    t('letters.costs.rerouting', { article: article(rules.rerouting.article) }),
+    point('EARLIEST_REROUTING'),
   ];
 }
 

@@ -1,18 +1,20 @@
+import { isCompensationOpen } from '../../claims/balances';
 import { paragraph, type TextBlock } from '../../documents/document';
+import { connectionPoints, denialPoint } from '../../law/points';
 import { present } from '../../present';
 import type { Cancellation, Delay, DeniedBoarding } from '../../rules/facts';
 import { BAND_POINTS, DOWNGRADE_PERCENT } from '../../rules/ruleSets';
 import { fullSum } from '../../rules/sums';
-import type { EligibleVerdict } from '../../rules/verdict';
 import type { Brief } from '../brief';
 
 /** Why the law applies and what it gives. A claim for costs alone needs only the first. */
 export function entitlement(brief: Brief): TextBlock[] {
-  const { verdict, costsOnly } = brief.claim;
-  if (!verdict.eligible || costsOnly) return paragraph(whyTheLawApplies(brief));
+  const { claim, point } = brief;
+  if (!isCompensationOpen(claim)) return paragraph(whyTheLawApplies(brief));
+  const onConnections = connectionPoints(claim.facts, claim.verdict).map(point);
   return [
-    ...paragraph(whyTheLawApplies(brief), connection(brief), ...rightToPayment(brief)),
-    ...paragraph(...sum(brief, verdict)),
+    ...paragraph(whyTheLawApplies(brief), ...onConnections, ...rightToPayment(brief)),
+    ...theSum(brief),
   ];
 }
 
@@ -33,12 +35,6 @@ export function whyTheLawApplies({ claim, rules, words, t, article }: Brief): st
 export function sumArticle({ claim, rules, article }: Brief): string {
   const rule = claim.facts.disruption.type === 'DOWNGRADE' ? rules.downgrade : rules.sums;
   return article(rule.article + BAND_POINTS[claim.verdict.band]);
-}
-
-function connection({ claim: { facts, verdict }, point }: Brief): string | false {
-  const isOutbound = verdict.coveredBy === 'DEPARTURE';
-  if (verdict.answersForPartner) return point(isOutbound ? 'PARTNER_OUTBOUND' : 'PARTNER_INBOUND');
-  return isOutbound && facts.via.length > 0 && point('WHOLE_BOOKING_COVERED');
 }
 
 function rightToPayment(brief: Brief): string[] {
@@ -93,16 +89,20 @@ function afterDeniedBoarding(brief: Brief, denied: DeniedBoarding): string[] {
   }
   return [
     t('letters.law.deniedBoarding', { article: article(rules.deniedBoarding.article) }),
-    point(denied.documentsWereValid ? 'DOCUMENTS' : 'NO_EXCUSE_FOR_DENIAL'),
+    point(denialPoint(denied)),
   ];
 }
 
-function sum(brief: Brief, verdict: EligibleVerdict): string[] {
+/** How the compensation is worked out, for as long as any of it is unpaid. */
+export function theSum(brief: Brief): TextBlock[] {
   const { claim, rules, words, t, count, article } = brief;
+  const { verdict } = claim;
+  if (!verdict.eligible || !isCompensationOpen(claim)) return [];
+
   const { band, reduction } = verdict;
   const values = { km: words.number(verdict.distanceKm), article: sumArticle(brief) };
   const each = words.money(verdict.perPassenger);
-  return present([
+  return paragraph(
     claim.facts.disruption.type === 'DOWNGRADE'
       ? t('letters.sum.share', { ...values, percent: DOWNGRADE_PERCENT[band], sum: each })
       : t('letters.sum.band', { ...values, sum: words.money(fullSum(band, rules)) }),
@@ -113,5 +113,5 @@ function sum(brief: Brief, verdict: EligibleVerdict): string[] {
         sum: each,
       }),
     count > 1 && t('letters.sum.total', { passengers: count, sum: words.money(verdict.total) }),
-  ]);
+  );
 }

@@ -1,26 +1,30 @@
+import { isCompensationOpen } from '../../claims/balances';
 import { paragraph, type TextBlock } from '../../documents/document';
-import { causeMatters, CAUSES, excuseArticle } from '../../law/causes';
-import { rootCauseOf } from '../../rules/facts';
+import { causeMatters, CAUSES, excuseArticle, pointsOnTheCause } from '../../law/causes';
+import { POINTS, type Point } from '../../law/points';
+import { rootCauseOf, type Reason } from '../../rules/facts';
 import type { Brief } from '../brief';
 
-/** Answers the reason given on the day, before the airline can rely on it. */
+/** Answers the reason given on the day, and asks for proof of one that might excuse the airline. */
 export function answerToTheExcuse(brief: Brief): TextBlock[] {
-  const { claim, point } = brief;
-  if (claim.costsOnly || !causeMatters(claim.facts.disruption.type)) return [];
+  const { facts, verdict } = brief.claim;
+  const answer = whyItIsNoExcuse(brief);
+  const cause = rootCauseOf(facts);
+  const isInDoubt =
+    CAUSES[cause].rating !== 'STRONG' || (verdict.eligible && verdict.strength === 'WEAK');
+  return answer.length > 0 && isInDoubt ? [...answer, ...demandForProof(brief, cause)] : answer;
+}
 
-  const cause = rootCauseOf(claim.facts);
-  const { rating, points } = CAUSES[cause];
-  const mayExcuse = rating !== 'STRONG';
-  const isWeakClaim = claim.verdict.eligible && claim.verdict.strength === 'WEAK';
-  return [
-    ...paragraph(
-      reasonGiven(brief),
-      burdenOfProof(brief),
-      ...points.map(point),
-      mayExcuse && cause !== claim.facts.reason && point('DIRECT_LINK'),
-    ),
-    ...(mayExcuse || isWeakClaim ? demandForProof(brief) : []),
-  ];
+export function whyItIsNoExcuse(brief: Brief): TextBlock[] {
+  const points = pointsOnTheExcuse(brief);
+  if (points.length === 0) return [];
+  return paragraph(reasonGiven(brief), burdenOfProof(brief), ...points.map(brief.point));
+}
+
+/** Empty where no cause could defeat what is still claimed. */
+export function pointsOnTheExcuse({ claim }: Brief): Point[] {
+  const causeCounts = isCompensationOpen(claim) && causeMatters(claim.facts.disruption.type);
+  return causeCounts ? pointsOnTheCause(claim.facts) : [];
 }
 
 /** "None" also stands for "I don't know", so the letter says nothing about it. */
@@ -37,10 +41,13 @@ export function burdenOfProof({ claim, rules, t, article }: Brief): string {
   });
 }
 
-export function demandForProof({ rules, t, article, point }: Brief): TextBlock[] {
+export function demandForProof({ rules, t, article, point }: Brief, cause: Reason): TextBlock[] {
+  const helpsTheAirline = POINTS.SEATS_ON_OTHER_AIRLINES.some(id =>
+    CAUSES[cause].against?.includes(id),
+  );
   return paragraph(
     t('letters.excuse.proveIt'),
     rules.request && t('letters.excuse.nameIt', { article: article(rules.request.article) }),
-    point('SEATS_ON_OTHER_AIRLINES'),
+    !helpsTheAirline && point('SEATS_ON_OTHER_AIRLINES'),
   );
 }

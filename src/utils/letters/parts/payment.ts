@@ -1,7 +1,7 @@
-import { balanceOf, outstanding } from '../../claims/balances';
+import { agreedAndUnpaid, balanceOf, isCompensationOpen, outstanding } from '../../claims/balances';
 import { forumName } from '../../claims/describe';
-import { forumClosesOn, forumFor } from '../../claims/forum';
-import { eventsOf, wasReferred } from '../../claims/history';
+import { forumStillOpen } from '../../claims/forum';
+import { eventsOf, lastEventOf } from '../../claims/history';
 import { paragraph, type TextBlock } from '../../documents/document';
 import type { Brief } from '../brief';
 
@@ -23,19 +23,39 @@ export function account({ claim, words, t }: Brief): TextBlock[] {
   );
 }
 
+/** Empty unless some of an agreed sum is unpaid. */
+export function brokenPromise({ claim, words, t }: Brief): string[] {
+  const agreement = lastEventOf(claim, 'AGREED');
+  const unpaid = words.sums(agreedAndUnpaid(claim));
+  if (!agreement || !unpaid) return [];
+  const { on, what } = agreement;
+  return [
+    t('letters.agreed.opening', { date: words.longDay(on), sum: words.money(what.amount) }),
+    t('letters.agreed.unpaid', { sum: unpaid }),
+  ];
+}
+
 export function requestToPay(brief: Brief, sums = outstanding(brief.claim)): string {
   const { words, t, replyBy } = brief;
   return t('letters.payment.request', { sum: words.sums(sums), date: words.longDay(replyBy) });
 }
 
-export function moneyNotVouchers({ rules, t, article }: Brief): string {
-  return t('letters.payment.noVouchers', { article: article(rules.payment.article) });
+/** The article on payment does not reach expenses, nor a downgrade under the amended EU text. */
+export function moneyNotVouchers({ claim, rules, t, article }: Brief): string {
+  const isAmendedDowngrade = rules.id === 'EU_2027' && claim.facts.disruption.type === 'DOWNGRADE';
+  return isCompensationOpen(claim) && !isAmendedDowngrade
+    ? t('letters.payment.noVouchers', { article: article(rules.payment.article) })
+    : t('letters.payment.moneyOnly');
 }
 
-/** Names only a step that is really open to this claim. */
-export function whatComesNext({ claim, words, t, date }: Brief): string {
-  const forum = wasReferred(claim) ? null : forumFor(claim);
-  const closesOn = forum && forumClosesOn(claim, forum);
-  if (!forum || (closesOn && closesOn < date)) return t('letters.next.COURT');
+/** Under the amended EU text, a complaint to the airline is a step with a time limit of its own. */
+export function asComplaint({ rules, t }: Brief): string | false {
+  return rules.id === 'EU_2027' && t('letters.asComplaint');
+}
+
+/** Names only a step that will still be open once the airline's time has run out. */
+export function whatComesNext({ claim, words, t, replyBy }: Brief): string {
+  const forum = forumStillOpen(claim, replyBy);
+  if (!forum) return t('letters.next.COURT');
   return t(`letters.next.${forum.kind}`, { forum: forumName(words, claim, forum) });
 }

@@ -1,0 +1,56 @@
+import { cost, stampOn, withHistory } from '../../../dev/samples/buildClaim';
+import { euros, refusal, sentClaim } from '../../../test/support/correspondence';
+import { undo } from '../claims/transitions';
+import { toHtml } from '../documents/toHtml';
+import { caseFile } from './caseFile';
+
+const claim = withHistory(
+  sentClaim({}, { costs: [cost('HOTEL', euros(80), { receipts: ['hotel.jpg'] })] }),
+  ['2026-12-01', refusal('CREW', 'The captain was ill.')],
+);
+
+const fileOf = (someClaim, photo = 'AAAA') =>
+  caseFile(someClaim, new Map([['hotel.jpg', photo]]), {
+    language: 'en',
+    date: '2027-01-08',
+    intervalDays: 14,
+  });
+
+test('it holds the summary, chronology, replies, expenses, letters and receipts', () => {
+  const headings = fileOf(claim).blocks.filter(block => block.type === 'heading');
+
+  expect(headings.map(heading => heading.text)).toEqual([
+    'Summary',
+    'Chronology',
+    'Replies',
+    'Expenses',
+    'Letter 1, as sent on 16 November 2026',
+    'Receipts',
+  ]);
+});
+
+test('a letter appears as it was sent, whatever was edited since', () => {
+  const edited = { ...claim, details: { ...claim.details, bookingRef: 'NEW123' } };
+
+  expect(toHtml(fileOf(edited))).toMatch(/NEW123.*Letter 1.*K7XQ2M/s);
+});
+
+test('a reply comes with the passenger’s note of it', () => {
+  expect(toHtml(fileOf(claim))).toContain('The captain was ill.');
+});
+
+test('a step that was undone is left out', () => {
+  expect(toHtml(fileOf(undo(claim, stampOn('2026-12-02'))))).not.toContain('refused');
+});
+
+test('a receipt is captioned with its expense', () => {
+  expect(fileOf(claim).blocks).toContainEqual({
+    type: 'photo',
+    base64: 'AAAA',
+    caption: 'Hotel: €80',
+  });
+});
+
+test('a missing photo is said to be missing', () => {
+  expect(toHtml(fileOf(claim, null))).toContain('The photo of this receipt is not available.');
+});

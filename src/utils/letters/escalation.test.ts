@@ -1,0 +1,81 @@
+import { buildClaim, withHistory } from '../../../dev/samples/buildClaim';
+import {
+  agreement,
+  decision,
+  denied,
+  euros,
+  FROM_LONDON,
+  letterText,
+  refusal,
+  sentClaim,
+} from '../../../test/support/correspondence';
+import { toText } from '../documents/toText';
+import { writeLetter } from './writeLetter';
+
+const DAY = '2026-12-01';
+const referred = withHistory(sentClaim(), [DAY, { type: 'REFERRED' }]);
+
+test('the final notice recalls the demand and names the forum', () => {
+  expect(letterText(sentClaim(FROM_LONDON), 'FINAL_NOTICE')).toMatch(
+    /I wrote to you about this flight on 16 November 2026.*refer it to CEDR/s,
+  );
+});
+
+test('the final notice recalls an agreement to pay rather than the refusal before it', () => {
+  const claim = withHistory(
+    sentClaim(),
+    [DAY, refusal('CREW')],
+    ['2026-12-10', agreement(euros(250))],
+  );
+  const text = letterText(claim, 'FINAL_NOTICE');
+
+  expect(text).toContain('On 10 December 2026 you agreed to pay €250');
+  expect(text).not.toContain('refused');
+});
+
+test.each([
+  ['MAD', '(AESA)', 'find that the airline must pay €250'],
+  ['CDG', 'Médiation Tourisme et Voyage', 'take up this claim'],
+  ['AMS', '(ILT)', 'take any enforcement action'],
+])('a complaint about a flight from %s asks %s only for what it can do', (from, body, request) => {
+  const text = letterText(sentClaim({ from }), 'COMPLAINT');
+
+  expect(text).toContain(body);
+  expect(text).toContain(request);
+});
+
+test('a complaint answers the refusal of a claim for denied boarding', () => {
+  const claim = withHistory(sentClaim({ disruption: denied() }), [DAY, refusal('TOO_LATE')]);
+
+  expect(letterText(claim, 'COMPLAINT')).toMatch(/relied on a time limit.*C-139\/11/);
+});
+
+test('the letter before action gives 14 days, whatever the reminder interval', () => {
+  const letter = writeLetter(referred, 'BEFORE_ACTION', {
+    language: 'en',
+    date: '2027-01-08',
+    intervalDays: 7,
+  });
+
+  expect(toText(letter)).toContain('Please pay €250 by 22 January 2027.');
+});
+
+test.each([true, false])(
+  'the letter before action claims an award only if the case was won: %s',
+  won => {
+    const text = letterText(withHistory(referred, [DAY, decision(won)]), 'BEFORE_ACTION');
+
+    expect(text.includes('found in my favour')).toBe(won);
+  },
+);
+
+test('the authorisation has a place to sign for each other passenger, named or not', () => {
+  const claim = buildClaim(
+    { passengers: 3 },
+    { details: { passengerNames: ['Ana Ruiz', 'Luis Ruiz'] } },
+  );
+  const text = letterText(claim, 'AUTHORISATION');
+
+  expect(text.match(/Signature and date/g)).toHaveLength(2);
+  expect(text).toMatch(/authorises Ana Ruiz.*Luis Ruiz.*Name: _/s);
+});
