@@ -136,7 +136,6 @@ const styles = StyleSheet.create({
   input: { fontFamily: fonts.regular, fontSize: typeScale.body.fontSize },
   multiline: { minHeight: 2.5 * BUTTON_HEIGHT, textAlignVertical: 'top' },
   focused: { outlineWidth: 1, outlineStyle: 'solid' },
-  // On a phone, a child with `flexGrow` would widen the box until nothing fits beside it.
   picker: {
     flexDirection: 'row',
     alignItems: 'center',
