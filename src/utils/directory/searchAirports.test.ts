@@ -18,6 +18,8 @@ describe.each([
   ['a city and its country', { 'london uk': 'LHR', 'london canada': 'YXU' }],
   ['stray spaces and punctuation', { '  köln/bonn ': 'CGN', 'London (STN)': 'STN' }],
   ['a word for airport', { 'luton airport': 'LTN', 'luton airp': 'LTN', 'Flughafen Wien': 'VIE' }],
+  ['a terminal', { 'heathrow terminal 5': 'LHR', 'london gatwick south': 'LGW', 'CDG T2': 'CDG' }],
+  ['a country in another language', { 'malaga españa': 'AGP', 'rom italien': 'FCO' }],
   ['a typo', { frankfrut: 'FRA', barcelna: 'BCN', amsterdamm: 'AMS', nadrid: 'MAD' }],
   ['a typo among several words', { 'london gatwik': 'LGW', 'nwe york': 'JFK' }],
   ['a typo that starts an unlikely name', { bangok: 'BKK', colone: 'CGN' }],

@@ -15,6 +15,9 @@ const OTHER_COUNTRY_NAMES: Record<string, string> = {
   US: 'USA',
 };
 
+/** It keeps a pasted paragraph from being searched again for every word. */
+const MOST_WORDS_TO_RETRY = 4;
+
 let search: Search<Airport> | undefined;
 
 /** At most eight airports, the best match first. */
@@ -31,7 +34,7 @@ export function createAirportSearch(): Search<Airport> {
       plainWords(`${name} ${OTHER_COUNTRY_NAMES[code] ?? ''}`),
     ]),
   );
-  return createSearch(
+  const searchEveryWord = createSearch(
     allAirports(),
     airport => ({
       codes: codesOf(airport),
@@ -40,6 +43,15 @@ export function createAirportSearch(): Search<Airport> {
     }),
     FILLER_WORDS,
   );
+  return query => droppingLastWords(searchEveryWord, query);
+}
+
+/** People add words that the table lacks: "heathrow terminal 5", "rom italien". */
+function droppingLastWords(searchEveryWord: Search<Airport>, query: string): Airport[] {
+  const found = searchEveryWord(query);
+  if (found.length > 0) return found;
+  const shorter = plainWords(query).slice(0, -1).slice(0, MOST_WORDS_TO_RETRY);
+  return shorter.length > 0 ? droppingLastWords(searchEveryWord, shorter.join(' ')) : [];
 }
 
 function codesOf({ iata, icao, cityCode, formerCodes }: Airport): string[] {
