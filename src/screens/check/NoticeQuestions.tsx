@@ -1,6 +1,6 @@
 import { useWords } from '../../store/hooks';
 import type { Answers } from '../../utils/check/answers';
-import { readNotice } from '../../utils/check/questions';
+import { noticeTurnsOnTheHour, readNotice } from '../../utils/check/questions';
 import { answered } from '../../utils/forms/reading';
 import { LinkButton } from '../components/Button';
 import { ChipField } from '../components/Choices';
@@ -61,6 +61,9 @@ export function NoticeQuestions({ form }: StepProps) {
         )}
         {notice.byDate && days !== undefined && (
           <Alert tone="info" text={t('check.notice.worked', { count: days })} />
+        )}
+        {days !== undefined && noticeTurnsOnTheHour(form.values, days) && (
+          <Alert tone="warning" text={t('check.notice.hourCounts', { days: days - 1 })} />
         )}
         <LinkButton
           icon={notice.byDate ? 'keyboard-outline' : 'calculator-variant-outline'}

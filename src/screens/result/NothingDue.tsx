@@ -44,11 +44,12 @@ export function StillDue({ facts, verdict }: Props) {
   const { t } = useWords();
   const { type } = facts.disruption;
   const isOutOfTime = verdict.failed === 'TIME_LIMIT';
+  const wasCancelled = type === 'CANCEL' && verdict.failed !== 'MOVED_TOO_LITTLE';
   const hints = present([
     isOutOfTime && t('result.stillDue.earlierAction'),
     !isOutOfTime && !isCovered(verdict) && t('result.stillDue.localLaw'),
     verdict.failed === 'JUSTIFIED_REFUSAL' && t('result.stillDue.taxes'),
-    isCovered(verdict) && type === 'CANCEL' && t('result.stillDue.refundOrFlight'),
+    isCovered(verdict) && wasCancelled && t('result.stillDue.refundOrFlight'),
     verdict.failed === 'DID_NOT_TRAVEL' && t('result.stillDue.refundAfterFiveHours'),
     !isOutOfTime &&
       verdict.failed !== 'US_DOMESTIC' &&

@@ -59,6 +59,10 @@ function explain({ code }: Finding, { facts, verdict }: EligibleProps, words: Wo
       return t('result.findings.LONG_DELAY', {
         delay: disruption.type === 'DELAY' && words.delay(disruption.delayMinutes),
       });
+    case 'SHORT_NOTICE':
+      return disruption.type === 'CANCEL' && disruption.form
+        ? t(`result.countsAsCancelled.${disruption.form}`)
+        : t('result.findings.SHORT_NOTICE');
     case 'ANSWERS_FOR_PARTNER':
       return t('result.findings.ANSWERS_FOR_PARTNER', { airline: verdict.airline.name });
     case 'DEADLINE_PASSED':

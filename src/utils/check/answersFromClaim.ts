@@ -73,7 +73,7 @@ function replacementAnswers(reroute: Reroute | null): Partial<Answers> {
   const { departsEarlyMinutes, departureTimes, arrivesLateMinutes, arrivalTimes } = reroute;
   return {
     replacement: reroute.taken ? 'TAKEN' : 'DECLINED',
-    leftEarlier: departsEarlyMinutes > 0,
+    leftEarlier: departsEarlyMinutes > 0 || departureTimes !== undefined,
     replacementDeparture: gapOf({ minutesLater: -departsEarlyMinutes, times: departureTimes }),
     replacementArrival: gapOf({ minutesLater: arrivesLateMinutes, times: arrivalTimes }),
   };

@@ -59,8 +59,11 @@ export function daysOf(gap: Gap, { flightDate, only }: GapSetting) {
   const due = gap.due.day ?? flightDate;
   const minutesEarlier = minuteOfDay(gap.due.text) - minuteOfDay(gap.actual.text);
 
+  const expectsEarlier = (only ?? gap.direction) === 'EARLIER';
+  const runsTheOtherWay = expectsEarlier ? minutesEarlier < 0 : minutesEarlier > 0;
+
   let obvious: CalendarDay | null = due;
-  if (minutesEarlier > 0 && only !== 'EARLIER') {
+  if (runsTheOtherWay) {
     const crossedMidnight = only === 'LATER' && minutesEarlier > PLAUSIBLY_EARLY_MINUTES;
     obvious = crossedMidnight ? plusDays(due, 1) : null;
   }

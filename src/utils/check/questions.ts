@@ -22,8 +22,8 @@ export function questionsFor(answers: Answers) {
   const wasMovedEarlier = trouble === 'CANCEL' && answers.movedEarlier;
 
   const noticeDays = readNotice(answers).value ?? 0;
-  const hadEnoughNotice = ruleSets.some(rules => noticeDays >= rules.notice.enoughDays);
-  const isShortNotice = trouble === 'CANCEL' && !hadEnoughNotice;
+  const isShortNotice =
+    trouble === 'CANCEL' && ruleSets.some(rules => noticeDays < rules.notice.enoughDays);
 
   const waived =
     trouble === 'DENIED' &&
@@ -33,8 +33,9 @@ export function questionsFor(answers: Answers) {
     trouble === 'DENIED' && (denial === 'BUMPED' || denial === 'DOCUMENTS_VALID');
   const neverArrived = trouble === 'DIVERTED' && diversion !== null && diversion !== 'NEARBY';
 
+  const keptTheSum = waived && answers.waived === false;
   const replacement =
-    isShortNotice || wasTurnedAway || neverArrived || (waived && answers.waived === false);
+    ruleSets.length > 0 && (isShortNotice || wasTurnedAway || neverArrived || keptTheSum);
   const wasOffered = answers.replacement === 'TAKEN' || answers.replacement === 'DECLINED';
 
   return {
@@ -92,4 +93,12 @@ export function readNotice({ notice, flightDate }: Answers): Reading<number, Pro
   if (!notice.toldOn) return { problem: 'toldOnMissing' };
   const days = daysBetween(notice.toldOn, answered(flightDate));
   return days < 0 ? { problem: 'toldAfterFlight' } : { value: days };
+}
+
+/** At exactly one or two weeks, hearing later in the day than the flight was due falls short. */
+export function noticeTurnsOnTheHour(answers: Answers, days: number): boolean {
+  return rulesInPlay(tripOf(answers)).some(({ notice }) => {
+    const limits = [notice.enoughDays, ...notice.tiers.map(tier => tier.fromDays)];
+    return notice.runsToTheHour && days > 0 && limits.includes(days);
+  });
 }

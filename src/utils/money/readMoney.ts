@@ -6,6 +6,7 @@ export type MoneyProblem =
   | 'amountMissing'
   | 'amountUnreadable'
   | 'amountAmbiguous'
+  | 'amountTooPrecise'
   | 'amountZero'
   | 'amountTooLarge'
   | 'currencyUnclear';
@@ -14,6 +15,9 @@ export type MoneyProblem =
 export type TypedMoney = { text: string; currency: string };
 
 const LARGEST_AMOUNT = 999_999_999;
+
+/** As in "12,- €". */
+const DASH_FOR_NO_CENTS = /[.,][-–]+(?=\D*$)/;
 
 /** The currencies that a sign or a word can stand for. */
 const SIGNS = new Map([
@@ -34,7 +38,7 @@ const SIGNS = new Map([
 
 /** Reads "12,50", "1,200.50" or "€ 12.5". A currency typed with the amount beats the chosen one. */
 export function readMoney(typed: TypedMoney, language: Language): Reading<Money, MoneyProblem> {
-  const text = typed.text.trim().replace(/[.,][-–]/, '');
+  const text = typed.text.trim().replace(DASH_FOR_NO_CENTS, '');
   if (text === '') return { problem: 'amountMissing' };
 
   const parts = /^([^\d.,-]*)([.,]?\d[\d.,'’\s]*)([^\d.,-]*)$/.exec(text);
@@ -87,9 +91,7 @@ function readFigure(
   const parts = /^([1-9]\d{0,2}([., ])\d{3}(?:\2\d{3})*|\d*)(?:([.,])(\d*))?$/.exec(figure);
   if (!parts) return { problem: 'amountUnreadable' };
   const [, whole = '', groupMark, decimalMark, fraction = ''] = parts;
-  const tooPrecise = fraction.replace(/0+$/, '').length > decimals;
-  if (tooPrecise || (groupMark && groupMark === decimalMark)) {
-    return { problem: 'amountUnreadable' };
-  }
+  if (groupMark && groupMark === decimalMark) return { problem: 'amountUnreadable' };
+  if (fraction.replace(/0+$/, '').length > decimals) return { problem: 'amountTooPrecise' };
   return { value: Number(`0${whole.replace(/\D/g, '')}.${fraction}`) };
 }

@@ -1,4 +1,4 @@
-import type { FlightFacts } from './facts';
+import { wasMovedTooLittle, type FlightFacts } from './facts';
 import { RULE_SETS } from './ruleSets';
 import { isCovered, type Basis, type CoveredVerdict, type Verdict } from './verdict';
 
@@ -9,7 +9,7 @@ import { isCovered, type Basis, type CoveredVerdict, type Verdict } from './verd
 export function careOwed({ disruption }: FlightFacts, basis: Basis): 'YES' | 'NO' | 'ASK_WAIT' {
   switch (disruption.type) {
     case 'CANCEL':
-      return 'YES';
+      return wasMovedTooLittle(disruption) ? 'NO' : 'YES';
     case 'DENIED':
       return disruption.justified ? 'NO' : 'YES';
     case 'DOWNGRADE':

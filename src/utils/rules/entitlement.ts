@@ -1,6 +1,7 @@
 import { airportOf } from '../directory/airports';
 import {
   legsOf,
+  wasMovedTooLittle,
   type Cancellation,
   type Delay,
   type DeniedBoarding,
@@ -43,10 +44,10 @@ function delayFailure(delay: Delay, rules: RuleSet): Failure | null {
   return null;
 }
 
-function cancellationFailure(
-  { noticeDays, reroute }: Cancellation,
-  rules: RuleSet,
-): Failure | null {
+function cancellationFailure(cancellation: Cancellation, rules: RuleSet): Failure | null {
+  if (wasMovedTooLittle(cancellation)) return { failed: 'MOVED_TOO_LITTLE', ruling: 'azurair' };
+
+  const { noticeDays, reroute } = cancellation;
   const { article, enoughDays } = rules.notice;
   if (noticeDays >= enoughDays) return { failed: 'ENOUGH_NOTICE', article };
 

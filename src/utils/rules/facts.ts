@@ -30,6 +30,8 @@ export type Regime = (typeof REGIMES)[number];
 /** 72 hours. A delay of this length stands for "72 hours or more". */
 export const LONGEST_DELAY_MINUTES = 4320;
 export const MOST_PASSENGERS = 9;
+/** Azurair: a flight brought forward by more than this counts as cancelled. */
+const MOVED_EARLIER_LIMIT_MINUTES = 60;
 
 const wholeNumber = v.pipe(v.number(), v.integer());
 
@@ -150,6 +152,11 @@ export function legsOf({ from, via, to }: Route): Leg[] {
 
 export function airlineAtFault({ airline, legAirlines, disruptedLeg = 0 }: FlightFacts): Carrier {
   return legAirlines?.[disruptedLeg] ?? airline;
+}
+
+export function wasMovedTooLittle({ form, reroute }: Cancellation): boolean {
+  if (form !== 'MOVED_EARLIER' || !reroute) return false;
+  return reroute.departsEarlyMinutes <= MOVED_EARLIER_LIMIT_MINUTES;
 }
 
 /** A knock-on is judged by what happened to the earlier flight, when the passenger knows it. */

@@ -35,7 +35,14 @@ export type RuleSet = {
     endsWhen: 'DOORS_OPEN' | 'PARKED';
   };
   cancellation: { article: string };
-  notice: { article: string; proofArticle: string; enoughDays: number; tiers: NoticeTier[] };
+  notice: {
+    article: string;
+    proofArticle: string;
+    /** Counted back from the time of departure, and not in calendar days. */
+    runsToTheHour: boolean;
+    enoughDays: number;
+    tiers: NoticeTier[];
+  };
   deniedBoarding: { article: string; groundsArticle: string };
   volunteers: { article: string; keepTheSum: boolean };
   halving: { article: string; replacementLateUpToMinutes: Partial<Record<Band, number>> };
@@ -83,6 +90,7 @@ const EU_2004: RuleSet = {
   notice: {
     article: '5(1)(c)',
     proofArticle: '5(4)',
+    runsToTheHour: true,
     enoughDays: 14,
     tiers: [
       { fromDays: 7, earlyByAtMostMinutes: 120, lateByUnderMinutes: 240 },
@@ -120,6 +128,7 @@ const EU_2027: RuleSet = {
   notice: {
     article: '5(5)',
     proofArticle: '5(5)',
+    runsToTheHour: false,
     enoughDays: 14,
     tiers: [{ fromDays: 0, earlyByAtMostMinutes: 60, lateByUnderMinutes: 120 }],
   },

@@ -50,7 +50,11 @@ export function reductionOf(disruption: Disruption, band: Band, rules: RuleSet):
 
   const { reroute } = disruption;
   if (!reroute) return null;
-  const earlierCut = disruption.type === 'CANCEL' ? cutForLeavingEarlier(reroute, rules) : null;
+  if (disruption.type === 'DENIED') return cutForArrivingPromptly(reroute, band, rules);
+
+  const earlierCut = cutForLeavingEarlier(reroute, rules);
+  // Azurair: a flight that was only brought forward is not halved for when it lands.
+  if (disruption.form === 'MOVED_EARLIER') return earlierCut;
   return earlierCut ?? cutForArrivingPromptly(reroute, band, rules);
 }
 

@@ -85,6 +85,7 @@ const failureSchema = v.object({
   failed: v.picklist([
     'DID_NOT_TRAVEL',
     'DELAY_TOO_SHORT',
+    'MOVED_TOO_LITTLE',
     'ENOUGH_NOTICE',
     'CLOSE_REPLACEMENT',
     'JUSTIFIED_REFUSAL',

@@ -1,0 +1,86 @@
+import fc from 'fast-check';
+import * as v from 'valibot';
+import { carrier } from '../../../dev/samples/buildClaim';
+import { answersWith, clockGap, noticeOf, typedGap } from '../../../test/support/answers';
+import { AMENDED } from '../../../test/support/flights';
+import { verdictAfterEdit, withResultAnswers } from '../claims/editing';
+import { problemsIn } from '../forms/problems';
+import { flightFactsSchema, REASONS } from '../rules/facts';
+import { DENIALS, DIVERSIONS, REPLACEMENTS, TROUBLES } from './answers';
+import { answersFromClaim } from './answersFromClaim';
+import { factsFromAnswers } from './factsFromAnswers';
+import { STEPS, stepSchema } from './stepSchemas';
+
+const RUNS = { seed: 261, numRuns: 400 };
+const oneOf = fc.constantFrom;
+
+const anyGap = oneOf(
+  typedGap('0'),
+  typedGap('3', '20'),
+  typedGap('', '95', 'EARLIER'),
+  clockGap('2125', '2125'),
+  clockGap('2125', '1800'),
+  clockGap('2330', { text: '0210', day: '2026-10-25', occurrence: 'SECOND' }),
+);
+
+function isComplete(answers, language) {
+  return STEPS.every(step => {
+    const problems = problemsIn(stepSchema(step, '2028-01-01', language), answers);
+    return Object.keys(problems).length === 0;
+  });
+}
+
+const anyFinishedWizard = fc
+  .record({
+    from: oneOf('MAD', 'LHR', 'JAV'),
+    via: oneOf([], ['MUC'], ['GOH', 'CPH']),
+    oneBooking: fc.boolean(),
+    leg: fc.nat(1),
+    sameAirline: fc.boolean(),
+    laterAirlines: fc.constant([carrier('LH'), carrier('UA')]),
+    flightDate: oneOf('2026-10-24', AMENDED),
+    trouble: fc.oneof(oneOf(...TROUBLES), fc.constant('CANCEL')),
+    diversion: oneOf(...DIVERSIONS),
+    travelled: fc.boolean(),
+    delay: anyGap,
+    movedEarlier: fc.boolean(),
+    notice: oneOf(noticeOf(' 3'), noticeOf('20'), { byDate: true, days: '', toldOn: '2026-10-15' }),
+    denial: oneOf(...DENIALS),
+    waived: fc.boolean(),
+    replacement: oneOf(...REPLACEMENTS),
+    leftEarlier: fc.boolean(),
+    replacementDeparture: anyGap,
+    replacementArrival: anyGap,
+    fare: fc.record({ text: oneOf('£840', '1.200,50'), currency: oneOf('EUR', 'TND') }),
+    reason: oneOf('KNOCK_ON', 'WEATHER'),
+    earlierFlightReason: oneOf(...REASONS),
+    passengers: fc.integer({ min: 1, max: 9 }),
+  })
+  .map(answersWith)
+  .filter(answers => isComplete(answers, 'en'));
+
+/** As much of a claim as editing reads, after a save and a restart. */
+const anySavedClaim = anyFinishedWizard.map(answers => ({
+  facts: v.parse(flightFactsSchema, JSON.parse(JSON.stringify(factsFromAnswers(answers, 'en')))),
+  flightNumber: answers.flightNumber,
+  verdict: 'as saved',
+}));
+
+test('a saved claim fills in every step of the wizard', () => {
+  fc.assert(
+    fc.property(anySavedClaim, claim => {
+      expect(isComplete(answersFromClaim(claim, 'de'), 'de')).toBe(true);
+    }),
+    RUNS,
+  );
+});
+
+test('going through the wizard again without a change keeps the saved verdict', () => {
+  fc.assert(
+    fc.property(anySavedClaim, oneOf('en', 'de'), (claim, language) => {
+      const facts = factsFromAnswers(answersFromClaim(claim, language), language);
+      expect(verdictAfterEdit(claim, withResultAnswers(facts, claim))).toBe('as saved');
+    }),
+    RUNS,
+  );
+});

@@ -1,0 +1,21 @@
+import { readFlightNumber } from './flightNumber';
+
+test.each([
+  ['BA117', 'BA 117'],
+  ['ba 117', 'BA 117'],
+  ['  Ba - 0117\n', 'BA 117'],
+  ['\u200eBA\u00a0117', 'BA 117'],
+  ['u28901', 'U2 8901'],
+  ['4u 12', '4U 12'],
+  ['EZY8901', 'EZY 8901'],
+])('%j is flight %s', (typed, value) => {
+  expect(readFlightNumber(typed)).toEqual({ value });
+});
+
+test('spaces alone are a missing flight number', () => {
+  expect(readFlightNumber('  ').problem).toBe('flightNumberMissing');
+});
+
+test.each(['117', 'BA', 'BA11700', 'K7XQ2M', 'BA117/118'])('"%s" is not a flight number', typed => {
+  expect(readFlightNumber(typed).problem).toBe('flightNumberUnreadable');
+});
