@@ -1,0 +1,99 @@
+import { screen } from '@testing-library/react-native';
+import { openApp, shown, tap, type } from '../../../test/support/app';
+import { passenger } from '../../../test/support/passenger';
+
+async function reachFlightStep(from, to) {
+  await passenger.enterRoute(from, to);
+  await tap('Next');
+}
+
+async function finishFiveHoursLate() {
+  await tap('Next', 'Next');
+  await type('Hours', '5');
+  await tap('Next', 'Technical fault', 'See my result');
+}
+
+beforeEach(() => openApp());
+
+describe('Madrid to New York by way of London', () => {
+  beforeEach(async () => {
+    await passenger.enterRoute('Madrid', 'JFK');
+    await tap('Add a connection');
+    await passenger.search('Where did you change?', 'Heathrow');
+  });
+
+  test.each([
+    [['One booking'], '€600'],
+    [['Separate tickets', 'Madrid to London'], '€250'],
+    [['Separate tickets', 'London to New York'], '£520'],
+    [['Separate tickets', 'Madrid to London', 'Remove London (LHR)'], '€600'],
+  ])('after %j pays %s', async (choices, sum) => {
+    await tap(...choices, 'Next');
+    await passenger.enterFlight();
+    await finishFiveHoursLate();
+
+    expect(shown()).toContain(`${sum} for 1 passenger`);
+  });
+});
+
+describe('a brand that is several airlines', () => {
+  test.each([
+    ['easyJet UK Limited', '£350 for 1 passenger, under UK law'],
+    ['easyJet Europe Airline GmbH', '€400 for 1 passenger, under EU law'],
+  ])('into the UK on %s gives %s', async (sister, verdict) => {
+    await reachFlightStep('Faro', 'Liverpool');
+    await passenger.enterFlight({ airline: 'easyJet', number: 'EZY8901' });
+
+    await tap(sister);
+    await finishFiveHoursLate();
+
+    expect(shown()).toContain(verdict);
+  });
+
+  test('raises no question where the law is the same for all of them', async () => {
+    await reachFlightStep('Liverpool', 'Faro');
+
+    await passenger.search('Airline', 'easyJet');
+
+    expect(shown()).not.toContain('Which of its airlines was it?');
+  });
+});
+
+describe('an airline that is not listed', () => {
+  beforeEach(async () => {
+    await reachFlightStep('JFK', 'Madrid');
+    await tap('My airline isn’t listed');
+  });
+
+  test.each([
+    ['Portugal', 'We have no claim link or email for this airline'],
+    ['Brazil', 'Azul Sky flew this one'],
+  ])('is judged by its home in %s', async (country, explanation) => {
+    await type('Airline’s name', '  Azul   Sky ');
+    await type('Airline’s code', 'zq');
+    await passenger.search('Airline’s home country', country);
+    await tap('Use this airline');
+    await type('Flight number', 'ZQ 12');
+    await passenger.pickDay('Day it was due to leave', '2026-11-14');
+    await finishFiveHoursLate();
+
+    expect(shown()).toContain(explanation);
+  });
+
+  test('needs a name, a code and a country', async () => {
+    await tap('Use this airline');
+
+    expect(screen.getAllByRole('alert')).toHaveLength(3);
+  });
+});
+
+test.each([
+  ['2027-01-21', 'a fixed sum may be due as well'],
+  ['2027-01-22', 'no fixed sum is due with that much notice'],
+])('on 8 January, a flight on %s is told that %s', async (day, advice) => {
+  await reachFlightStep('MAD', 'FRA');
+
+  await passenger.enterFlight({ day });
+
+  expect(shown()).toContain(advice);
+});

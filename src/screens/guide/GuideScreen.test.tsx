@@ -1,0 +1,28 @@
+import { onPhone, openApp, shown, tap } from '../../../test/support/app';
+
+async function openGuideOffline(today) {
+  const phone = await openApp({ today });
+  await onPhone(() => phone.setOnline(false));
+  await tap('Stuck at the airport?');
+}
+
+test('the guide gives the wait for meals at each distance', async () => {
+  await openGuideOffline();
+
+  expect(shown()).toMatch(/1,500 km\n2 h\n.*3,500 km.*\n3 h\nLonger flights\n4 h/);
+});
+
+test('the guide covers the choice of refund, not skipping the flight and what to keep', async () => {
+  await openGuideOffline();
+
+  expect(shown()).toMatch(/Refund or another flight.*Don’t skip a delayed flight.*What to keep/s);
+});
+
+test.each([
+  ['2027-10-22', false],
+  ['2027-10-23', true],
+])('on %s, whether the guide gives the amended rules is %s', async (today, isGiven) => {
+  await openGuideOffline(today);
+
+  expect(shown().includes('the same at any distance')).toBe(isGiven);
+});
