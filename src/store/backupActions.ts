@@ -1,3 +1,4 @@
+import { format } from 'date-fns/format';
 import {
   bytesInBackup,
   fitsInOneBackup,
@@ -10,12 +11,15 @@ import {
 import { planImport, type ImportPlan } from '../utils/backup/importPlan';
 import type { Claim } from '../utils/claims/claim';
 import { receiptsOf } from '../utils/claims/costs';
+import { demandSentOn, isOpen } from '../utils/claims/history';
 import { fileName } from '../utils/documents/fileName';
 import type { Reading } from '../utils/forms/reading';
 import { present } from '../utils/present';
 import { catchUp } from './catchUp';
 import type { Core } from './core';
+import { askToRemind } from './reminderSync';
 import { claimIdOf } from './savedFormat';
+import { withFreeClaim } from './state';
 
 export type SizedClaim = { id: string; bytes: number };
 
@@ -25,7 +29,12 @@ export function totalBytes(claims: SizedClaim[]): number {
 
 export function createBackupActions(core: Core) {
   const { services, store, inTurn, save } = core;
-  const { documents, receipts, sharing } = services;
+  const { clock, documents, receipts, sharing } = services;
+
+  async function measure(claims: Claim[]): Promise<SizedClaim[]> {
+    const sizes = await receipts.sizes();
+    return claims.map(claim => ({ id: claim.id, bytes: bytesInBackup(claim, sizes) }));
+  }
 
   function previewImport(backup: Backup): ImportPlan {
     const { claims, unreadable } = store.getState();
@@ -45,38 +54,42 @@ export function createBackupActions(core: Core) {
 
   /** A phone has one free claim: its own, or if it has had none, the backup's. */
   async function saveWithOneFreeClaim(incoming: Claim[]) {
-    const { claims, entitlement } = store.getState();
-    const candidates = entitlement.freeClaimUsed ? [...claims.values()] : incoming;
-    const freeId = candidates.find(claim => claim.isFreeClaim)?.id;
-    const usesItUp = freeId !== undefined && !entitlement.freeClaimUsed;
+    const state = store.getState();
+    const free = incoming.find(claim => claim.isFreeClaim);
+    const entitlement = free ? withFreeClaim(state.entitlement, free.id) : state.entitlement;
+    const isFree = (id: string) =>
+      state.claims.get(id)?.isFreeClaim ?? id === entitlement.freeClaimId;
     await save({
-      claims: incoming.map(claim => ({ ...claim, isFreeClaim: claim.id === freeId })),
-      entitlement: usesItUp ? { ...entitlement, freeClaimUsed: true } : undefined,
+      claims: incoming.map(claim => ({ ...claim, isFreeClaim: isFree(claim.id) })),
+      entitlement: entitlement === state.entitlement ? undefined : entitlement,
     });
   }
 
+  /** With the time in it, so that the second part of a backup is not saved over the first. */
+  function backupName(): string {
+    return fileName(['Landed Late', format(clock.now(), 'yyyy-MM-dd HHmmss')], 'json');
+  }
+
   return {
-    async measureClaims(): Promise<SizedClaim[]> {
-      const sizes = await receipts.sizes();
-      const claims = [...store.getState().claims.values()];
-      return claims.map(claim => ({ id: claim.id, bytes: bytesInBackup(claim, sizes) }));
-    },
+    measureClaims: () => measure([...store.getState().claims.values()]),
 
-    async exportClaims(chosen: SizedClaim[]): Promise<void> {
-      if (!fitsInOneBackup(totalBytes(chosen))) throw new Error('Too much for one backup');
-
-      const { claims, today } = store.getState();
-      const backup: Backup = {
-        claims: present(chosen.map(({ id }) => claims.get(id))),
-        receipts: {},
-      };
-      for (const name of backup.claims.flatMap(claim => receiptsOf(claim.costs))) {
-        const base64 = await receipts.read(name);
-        if (base64) backup.receipts[name] = base64;
+    /** A photo that is gone or cannot be read does not hold up the rest. */
+    async exportClaims(chosen: SizedClaim[]): Promise<{ photosLeftOut: number }> {
+      const claims = present(chosen.map(({ id }) => store.getState().claims.get(id)));
+      if (!fitsInOneBackup(totalBytes(await measure(claims)))) {
+        throw new Error('Too much for one backup');
       }
-      const name = fileName(['Landed Late', today], 'json');
-      const path = await documents.writeForSharing(name, writeBackup(backup));
+
+      const backup: Backup = { claims, receipts: {} };
+      let photosLeftOut = 0;
+      for (const name of claims.flatMap(claim => receiptsOf(claim.costs))) {
+        const base64 = await receipts.read(name).catch(() => null);
+        if (base64) backup.receipts[name] = base64;
+        else photosLeftOut++;
+      }
+      const path = await documents.writeForSharing(backupName(), writeBackup(backup));
       await sharing.shareFile(path, 'application/json');
+      return { photosLeftOut };
     },
 
     /** Null when the passenger closes the picker. */
@@ -93,9 +106,14 @@ export function createBackupActions(core: Core) {
     importBackup: (backup: Backup) =>
       inTurn(async () => {
         const { added, updated } = previewImport(backup);
-        await restoreReceipts(backup, [...added, ...updated]);
-        await saveWithOneFreeClaim([...added, ...updated]);
+        const incoming = [...added, ...updated];
+        await restoreReceipts(backup, incoming);
+        await saveWithOneFreeClaim(incoming);
         await catchUp(core);
+
+        // A claim sent from the old phone has no first letter here at which to ask.
+        const needsReminders = incoming.some(claim => isOpen(claim) && demandSentOn(claim));
+        if (needsReminders && store.getState().permission !== 'GRANTED') askToRemind(core);
       }),
   };
 }

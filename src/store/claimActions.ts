@@ -9,7 +9,7 @@ import { record, reopen, undo } from '../utils/claims/transitions';
 import type { Core } from './core';
 import { removeReceipts } from './receiptFiles';
 import { askToRemind, syncReminders } from './reminderSync';
-import { canCreateClaim } from './state';
+import { canCreateClaim, withFreeClaim } from './state';
 
 type Editable = Partial<Pick<Claim, 'details' | 'contact' | 'letterLanguage'>>;
 
@@ -45,10 +45,9 @@ export function createClaimActions(core: Core) {
         const state = store.getState();
         if (state.claims.has(draft.id)) return;
         if (!canCreateClaim(state)) throw new Error('The free claim is used');
-        await save({
-          claims: [newClaim(draft, !state.entitlement.freeClaimUsed, stamp())],
-          entitlement: { ...state.entitlement, freeClaimUsed: true },
-        });
+        const entitlement = withFreeClaim(state.entitlement, draft.id);
+        const claim = newClaim(draft, draft.id === entitlement.freeClaimId, stamp());
+        await save({ claims: [claim], entitlement });
         await syncReminders(core, draft.id);
       }),
 

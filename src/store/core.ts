@@ -40,6 +40,7 @@ export function createCore(services: Services) {
       settings: change.settings ?? state.settings,
       entitlement: change.entitlement ?? state.entitlement,
       unreadable: state.unreadable.filter(record => !replaced.includes(record)),
+      hasSetAside: state.hasSetAside || replaced.length > 0,
     });
   }
 

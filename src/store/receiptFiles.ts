@@ -6,10 +6,13 @@ export async function removeReceipts({ services }: Core, names: string[]): Promi
   await Promise.allSettled(names.map(name => services.receipts.remove(name)));
 }
 
-/** Removes photos that no claim names. An unreadable claim may name any of them, so then none go. */
+/**
+ * Removes photos that no claim names. An unreadable record may name any of them, also once it is
+ * set aside, so then none go.
+ */
 export async function sweepReceipts(core: Core): Promise<void> {
-  const { phase, claims, unreadable } = core.store.getState();
-  if (phase !== 'READY' || unreadable.length > 0) return;
+  const { phase, claims, unreadable, hasSetAside } = core.store.getState();
+  if (phase !== 'READY' || unreadable.length > 0 || hasSetAside) return;
 
   const inUse = new Set([...claims.values()].flatMap(claim => receiptsOf(claim.costs)));
   const onDisk = await core.services.receipts.sizes();

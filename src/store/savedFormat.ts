@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { storableClaimSchema } from '../utils/backup/storableClaim';
 import { claimSchema, type Claim } from '../utils/claims/claim';
 import { instantSchema } from '../utils/claims/events';
 import type { Reading } from '../utils/forms/reading';
@@ -22,6 +23,8 @@ export type Settings = v.InferOutput<typeof settingsSchema>;
 
 const entitlementSchema = v.object({
   freeClaimUsed: v.boolean(),
+  /** So that the free claim is still free when a backup brings it back. */
+  freeClaimId: v.optional(v.string()),
   unlock: v.nullable(v.object({ token: v.string(), purchasedAt: instantSchema })),
 });
 export type Entitlement = v.InferOutput<typeof entitlementSchema>;
@@ -39,6 +42,7 @@ export type Saved = {
   settings: Settings;
   entitlement: Entitlement;
   unreadable: UnreadableRecord[];
+  hasSetAside: boolean;
 };
 
 export const NOTHING_SAVED: Saved = {
@@ -46,6 +50,7 @@ export const NOTHING_SAVED: Saved = {
   settings: { intervalDays: 14, preferredLaw: null, language: null, letterLanguage: null },
   entitlement: { freeClaimUsed: false, unlock: null },
   unreadable: [],
+  hasSetAside: false,
 };
 
 /** Records to write together. */
@@ -67,13 +72,15 @@ export function setAsideKey(key: string, uniqueId: string): string {
 /** Throws rather than write a record that could not be read back. */
 export function encode({ claims = [], settings, entitlement }: Change): Record<string, string> {
   const entries: Record<string, string> = {};
-  for (const claim of claims) entries[claimKey(claim.id)] = encodeRecord(claimSchema, claim);
+  for (const claim of claims)
+    entries[claimKey(claim.id)] = encodeRecord(storableClaimSchema, claim);
   if (settings) entries.settings = encodeRecord(settingsSchema, settings);
   if (entitlement) entries.entitlement = encodeRecord(entitlementSchema, entitlement);
   return entries;
 }
 
 export function decode(entries: Record<string, string>): Saved {
+  const keys = Object.keys(entries);
   const unreadable: UnreadableRecord[] = [];
 
   function read<Schema extends v.GenericSchema>(key: string, schema: Schema) {
@@ -85,18 +92,23 @@ export function decode(entries: Record<string, string>): Saved {
   }
 
   const claims = new Map<string, Claim>();
-  for (const key of Object.keys(entries).filter(claimIdOf)) {
-    const claim = read(key, claimSchema);
+  for (const key of keys.filter(claimIdOf)) {
+    const isUnderItsOwnKey = v.check((claim: Claim) => claimKey(claim.id) === key);
+    const claim = read(key, v.pipe(claimSchema, isUnderItsOwnKey));
     if (claim) claims.set(claim.id, claim);
   }
+
+  // Only a claim or a purchase writes these keys, and a buyer can restore the purchase.
+  const hasClaimedOrBought = keys.some(key => key === 'entitlement' || claimIdOf(key));
   return {
     claims,
     settings: read('settings', settingsSchema) ?? NOTHING_SAVED.settings,
     entitlement: read('entitlement', entitlementSchema) ?? {
-      freeClaimUsed: claims.size > 0,
+      freeClaimUsed: hasClaimedOrBought,
       unlock: null,
     },
     unreadable,
+    hasSetAside: keys.some(key => key.startsWith(SET_ASIDE_PREFIX)),
   };
 }
 

@@ -2,7 +2,7 @@ import type { NotificationPermission } from '../api/reminders';
 import type { CalendarDay } from '../utils/calendar/days';
 import type { Claim } from '../utils/claims/claim';
 import type { Language } from '../utils/i18n/languages';
-import type { Saved } from './savedFormat';
+import type { Entitlement, Saved } from './savedFormat';
 
 export type AppState = Saved & {
   phase: 'LOADING' | 'READY' | 'READ_FAILED';
@@ -28,6 +28,12 @@ export function isUnlocked({ entitlement }: AppState): boolean {
 
 export function canCreateClaim(state: AppState): boolean {
   return isUnlocked(state) || !state.entitlement.freeClaimUsed;
+}
+
+/** Spends the free claim on this one, unless it is spent already. */
+export function withFreeClaim(entitlement: Entitlement, claimId: string): Entitlement {
+  if (entitlement.freeClaimUsed) return entitlement;
+  return { ...entitlement, freeClaimUsed: true, freeClaimId: claimId };
 }
 
 /** Escalation and reminders come with the free claim, and with the unlock for all others. */

@@ -11,10 +11,12 @@ import { Topic } from '../components/Topic';
 import { useTask } from '../hooks/useTask';
 import type { ScreenProps } from '../navigation/routes';
 import { ImportSheet } from './ImportSheet';
+import { useExport } from './useExport';
 
 export function BackupScreen({ navigation }: ScreenProps<'Backup'>) {
   const { t } = useWords();
   const actions = useActions();
+  const exportClaims = useExport();
   const task = useTask();
   const count = useAppState(state => state.claims.size);
   const hasUnreadable = useAppState(state => state.unreadable.some(({ key }) => claimIdOf(key)));
@@ -23,8 +25,8 @@ export function BackupScreen({ navigation }: ScreenProps<'Backup'>) {
   const exportAll = () =>
     task.run(async () => {
       const claims = await actions.measureClaims();
-      if (fitsInOneBackup(totalBytes(claims))) await actions.exportClaims(claims);
-      else navigation.navigate('ChooseClaims', { claims });
+      if (fitsInOneBackup(totalBytes(claims))) return exportClaims(claims);
+      navigation.navigate('ChooseClaims', { claims });
     }, t('backup.export.failed'));
 
   const pickFile = () =>

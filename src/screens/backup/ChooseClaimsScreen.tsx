@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { totalBytes, type SizedClaim } from '../../store/backupActions';
-import { useActions, useAppState, useWords } from '../../store/hooks';
+import { useAppState, useWords } from '../../store/hooks';
 import { fitsInOneBackup } from '../../utils/backup/backupFile';
 import { describeFlight } from '../../utils/claims/describe';
 import { Button } from '../components/Button';
@@ -12,13 +12,14 @@ import { Text } from '../components/Text';
 import { useTask } from '../hooks/useTask';
 import type { ScreenProps } from '../navigation/routes';
 import { space } from '../theme/metrics';
+import { useExport } from './useExport';
 
 const megabytes = (bytes: number) => Math.ceil(bytes / 1_000_000);
 
 /** For when everything together is too large for one backup. */
 export function ChooseClaimsScreen({ route }: ScreenProps<'ChooseClaims'>) {
   const { t } = useWords();
-  const { exportClaims } = useActions();
+  const exportClaims = useExport();
   const task = useTask();
   const [chosen, setChosen] = useState<SizedClaim[]>([]);
   const bytes = totalBytes(chosen);

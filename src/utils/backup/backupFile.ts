@@ -1,7 +1,8 @@
 import * as v from 'valibot';
-import { claimSchema, type Claim } from '../claims/claim';
+import type { Claim } from '../claims/claim';
 import { receiptNameSchema, receiptsOf } from '../claims/costs';
 import type { Reading } from '../forms/reading';
+import { storableClaimSchema } from './storableClaim';
 
 // Hermes has it, but React Native's types leave it out.
 declare const TextEncoder: new () => { encode(text: string): Uint8Array };
@@ -17,27 +18,31 @@ const LARGEST_EXPORT_BYTES = 95_000_000;
 /** More than a receipt's name and the punctuation around it. */
 const BYTES_AROUND_A_RECEIPT = 100;
 
+/** It looks for a wrong character, so that no pattern has a whole photo to backtrack through. */
+function isBase64(text: string): boolean {
+  return (
+    text.length % 4 === 0 &&
+    !/[^A-Za-z0-9+/]/.test(text.slice(0, -2)) &&
+    /^[A-Za-z0-9+/]*=*$/.test(text.slice(-2))
+  );
+}
+
 const headerSchema = v.object({ app: v.literal(APP), format: v.number() });
 
 const contentsSchema = v.object({
   claims: v.pipe(
-    v.array(claimSchema),
+    v.array(storableClaimSchema),
     v.check(claims => new Set(claims.map(claim => claim.id)).size === claims.length),
   ),
-  receipts: v.record(
-    receiptNameSchema,
-    v.pipe(
-      v.string(),
-      v.check(base64 => base64.length % 4 === 0 && !/[^A-Za-z0-9+/=]/.test(base64)),
-    ),
-  ),
+  receipts: v.record(receiptNameSchema, v.pipe(v.string(), v.check(isBase64))),
 });
 export type Backup = v.InferOutput<typeof contentsSchema>;
 
 export type BackupProblem = 'TOO_LARGE' | 'NOT_A_BACKUP' | 'CUT_OFF' | 'NEWER' | 'DAMAGED';
 
+/** Throws rather than write a file that import would refuse. */
 export function writeBackup(backup: Backup): string {
-  return JSON.stringify({ app: APP, format: BACKUP_FORMAT, ...backup });
+  return JSON.stringify({ app: APP, format: BACKUP_FORMAT, ...v.parse(contentsSchema, backup) });
 }
 
 /** Checks the whole file. `trim` also drops a byte order mark. */
