@@ -3,9 +3,6 @@ import { onPhone } from '../support/app';
 import { openWith, tapInHaste } from './support';
 import { WRITING_ACTIONS } from './writingActions';
 
-// With `freezeOnBlur`, React retries the frozen screens under an edited result without end.
-jest.mock('react-freeze', () => ({ Freeze: ({ children }) => children }));
-
 /** Counts the writes, and holds each until `finish`, as a slow disk would. */
 function slowDown(storage) {
   let finish;

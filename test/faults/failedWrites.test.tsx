@@ -4,9 +4,6 @@ import { passenger } from '../support/passenger';
 import { alert, claimWithMeal, openWith, ROUTE, savedClaims, savedPhotos, sent } from './support';
 import { WRITING_ACTIONS } from './writingActions';
 
-// With `freezeOnBlur`, React retries the frozen screens under an edited result without end.
-jest.mock('react-freeze', () => ({ Freeze: ({ children }) => children }));
-
 async function everythingOn(phone) {
   return {
     home: shown(),

@@ -1,5 +1,6 @@
+import { useIsFocused } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppState, useWords } from '../../store/hooks';
 import { overallTotals } from '../../utils/claims/balances';
@@ -22,8 +23,7 @@ import { Welcome } from './Welcome';
 
 export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
   const { t } = useWords();
-  const saved = useAppState(state => state.claims);
-  const claims = useMemo(() => [...saved.values()].sort(newestFirst), [saved]);
+  const claims = useClaimList();
   const startCheck = () => navigation.navigate('Check', {});
 
   return (
@@ -59,6 +59,15 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
       )}
     </SafeFrame>
   );
+}
+
+/** The list waits while Home is covered, so that a save elsewhere never sorts or totals it. */
+function useClaimList(): Claim[] {
+  const saved = useAppState(state => state.claims);
+  const isInFront = useIsFocused();
+  const [listed, setListed] = useState(saved);
+  if (isInFront && listed !== saved) setListed(saved);
+  return useMemo(() => [...listed.values()].sort(newestFirst), [listed]);
 }
 
 function newestFirst(one: Claim, other: Claim): number {

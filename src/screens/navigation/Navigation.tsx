@@ -75,7 +75,7 @@ export function Navigation() {
       onStateChange={actions.refreshIfNewDay}
     >
       <Stack.Navigator
-        screenOptions={{ headerShown: false, freezeOnBlur: true }}
+        screenOptions={{ headerShown: false }}
         screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
       >
         <Stack.Screen name="Home" component={HomeScreen} />

@@ -3,9 +3,6 @@ import { buildClaim, carrier, lateBy, withHistory } from '../../../dev/samples/b
 import { openApp, openClaim, shown, tap, type } from '../../../test/support/app';
 import { passenger } from '../../../test/support/passenger';
 
-// With `freezeOnBlur`, React retries the two frozen screens under this one in turn, without end.
-jest.mock('react-freeze', () => ({ Freeze: ({ children }) => children }));
-
 const halvedLongHaul = () => buildClaim({ to: 'JFK', disruption: lateBy(200) });
 
 async function editDelayTo(hours) {
