@@ -1,5 +1,5 @@
 import { useWords } from '../../store/hooks';
-import { eventsOf } from '../../utils/claims/history';
+import { eventsOf, wasWrittenElsewhere } from '../../utils/claims/history';
 import { Notice } from '../components/Notice';
 import { Screen } from '../components/Screen';
 import { useTask } from '../hooks/useTask';
@@ -15,13 +15,18 @@ export function SentLetterScreen({ claim, route }: ClaimScreenProps<'SentLetter'
   if (!event) return <Gone />;
 
   const { kind, letter } = event.what;
+  const date = words.day(event.on);
   return (
     <Screen
       title={words.t(`letters.kinds.${kind}.name`)}
       message={task.message}
       footer={<SendBar claim={claim} kind={kind} letter={letter} task={task} />}
     >
-      <Notice tone="good" text={words.t('sending.asSent', { date: words.day(event.on) })} />
+      {wasWrittenElsewhere(claim, event) ? (
+        <Notice tone="info" text={words.t('sending.writtenElsewhere', { date })} />
+      ) : (
+        <Notice tone="good" text={words.t('sending.asSent', { date })} />
+      )}
       <Paper letter={letter} />
     </Screen>
   );

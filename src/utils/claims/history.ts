@@ -39,6 +39,11 @@ export function sentLetters(claim: History, ...kinds: LetterKind[]): EventOf<'LE
   return eventsOf(claim, 'LETTER_SENT').filter(({ what }) => kinds.includes(what.kind));
 }
 
+/** A letter dated before the claim was made went in the passenger's own words, not in ours. */
+export function wasWrittenElsewhere(claim: Claim, letter: EventOf<'LETTER_SENT'>): boolean {
+  return letter.on < claim.createdOn;
+}
+
 export function demandSentOn(claim: History): CalendarDay | undefined {
   return sentLetters(claim, 'DEMAND', 'SHORT_DEMAND')[0]?.on;
 }

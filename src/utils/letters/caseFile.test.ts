@@ -54,3 +54,10 @@ test('a receipt is captioned with its expense', () => {
 test('a missing photo is said to be missing', () => {
   expect(toHtml(fileOf(claim, null))).toContain('The photo of this receipt is not available.');
 });
+
+test('a letter dated before the claim was made is not passed off as the one sent', () => {
+  const html = toHtml(fileOf({ ...claim, createdOn: '2026-12-15' }));
+
+  expect(html).toContain('Letter sent');
+  expect(html).not.toContain('Dear Sir or Madam');
+});

@@ -1,6 +1,6 @@
 import type { Claim } from '../claims/claim';
 import { describeEvent, noteOf } from '../claims/describe';
-import { eventsOf } from '../claims/history';
+import { eventsOf, wasWrittenElsewhere } from '../claims/history';
 import { lines, paragraph, type Block, type Printable } from '../documents/document';
 import { briefFor, type Brief, type LetterOptions } from './brief';
 import { chronology } from './parts/chronology';
@@ -62,7 +62,8 @@ function replies({ claim, words, t }: Brief): Block[] {
 }
 
 function lettersAsSent({ claim, words, t }: Brief): Block[] {
-  return eventsOf(claim, 'LETTER_SENT').flatMap(({ what, on }, index) => {
+  const ours = eventsOf(claim, 'LETTER_SENT').filter(sent => !wasWrittenElsewhere(claim, sent));
+  return ours.flatMap(({ what, on }, index) => {
     const heading = t('letters.caseFile.letter', { number: index + 1, date: words.longDay(on) });
     return onNewPage(section(heading, what.letter.blocks));
   });
