@@ -60,10 +60,8 @@ export function createFakeReminders(state: PhoneState, clock: Clock) {
     },
     async pending() {
       deliverDue();
-      return state.getState().scheduled.map(({ claimId, kind, body, timestamp }) => ({
-        claimId,
-        kind,
-        body,
+      return state.getState().scheduled.map(({ timestamp, ...reminder }) => ({
+        ...reminder,
         at: new Date(timestamp),
       }));
     },

@@ -53,7 +53,7 @@ test('reads back what it scheduled, and skips what it does not recognise', async
     { notification: { id: 'other' } },
   ]);
   expect(await reminders.pending()).toEqual([
-    { claimId: 'c1', kind: 'chase', at, body: chase.body },
+    { claimId: 'c1', kind: 'chase', at, title: chase.title, body: chase.body },
   ]);
 });
 

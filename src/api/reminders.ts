@@ -19,7 +19,7 @@ export type ReminderMessage = {
   channelName: string;
 };
 
-export type PendingReminder = { claimId: string; kind: string; at: Date; body: string };
+export type PendingReminder = Omit<ReminderMessage, 'channelName'> & { claimId: string; at: Date };
 
 export interface ReminderScheduler {
   /** Rejects when `at` is not in the future. */
@@ -82,7 +82,8 @@ export const reminders: ReminderScheduler = {
     const scheduled = await notifee.getTriggerNotifications();
     return scheduled.flatMap(({ notification }) => {
       const data = reminderDataOf(notification);
-      return data ? [{ ...data, at: new Date(data.at), body: notification.body ?? '' }] : [];
+      const { title = '', body = '' } = notification;
+      return data ? [{ ...data, at: new Date(data.at), title, body }] : [];
     });
   },
 

@@ -11,7 +11,7 @@ const MOST_REMINDERS = 50;
 
 /**
  * Makes the phone's reminders match the saved claims. It never throws, because the save that came
- * before it stands. After one claim changed, only it and those already set compete for a place.
+ * before it stands. After one claim changed, only its reminders are worked out again.
  */
 export async function syncReminders({ services, store }: Core, changedId?: string): Promise<void> {
   const { reminders, clock } = services;
@@ -20,18 +20,23 @@ export async function syncReminders({ services, store }: Core, changedId?: strin
     const pending = await reminders.pending();
     const state = store.getState();
 
-    const ids = changedId ? new Set([changedId, ...pending.map(claimIdOf)]) : state.claims.keys();
-    const claims = present([...ids].map(id => state.claims.get(id)));
-    const wanted = permission === 'GRANTED' ? soonestReminders(state, claims, clock.now()) : [];
+    const claims = changedId ? present([state.claims.get(changedId)]) : [...state.claims.values()];
+    const unchanged = changedId ? pending.filter(({ claimId }) => claimId !== changedId) : [];
+    const wanted =
+      permission === 'GRANTED'
+        ? soonest([...unchanged, ...remindersAhead(state, claims, clock.now())])
+        : [];
 
     const wantedKeys = new Set(wanted.map(keyOf));
     const pendingKeys = new Set(pending.map(keyOf));
     const stale = new Set(pending.filter(one => !wantedKeys.has(keyOf(one))).map(claimIdOf));
     const missing = wanted.filter(one => stale.has(one.claimId) || !pendingKeys.has(keyOf(one)));
 
+    const channelName = wordsFor(appLanguage(state)).t('reminders.channel');
     for (const claimId of stale) await reminders.cancel(claimId);
-    for (const { claimId, at, ...message } of missing)
-      await reminders.schedule(claimId, at, message);
+    for (const { claimId, at, ...message } of missing) {
+      await reminders.schedule(claimId, at, { ...message, channelName });
+    }
     store.setState({ permission, remindersUnset: changedId ? state.remindersUnset : false });
   } catch {
     store.setState({ remindersUnset: true });
@@ -44,28 +49,32 @@ export async function askToRemind(core: Core): Promise<void> {
   await core.inTurn(() => syncReminders(core));
 }
 
-function soonestReminders(state: AppState, claims: Claim[], now: Date) {
+function remindersAhead(state: AppState, claims: Claim[], now: Date): PendingReminder[] {
   const words = wordsFor(appLanguage(state));
-  return claims
+  const ahead = claims
     .filter(claim => canEscalate(state, claim))
     .flatMap(claim =>
       remindersFor(claim, state.settings.intervalDays).map(reminder => ({ claim, ...reminder })),
     )
-    .filter(({ at }) => at > now)
+    .filter(({ at }) => at > now);
+
+  return soonest(ahead).map(({ claim, kind, at, day }) => ({
+    claimId: claim.id,
+    kind,
+    at,
+    title: words.t(`reminders.${kind}.title`),
+    body: words.t(`reminders.${kind}.body`, {
+      airline: claim.verdict.airline.name,
+      flight: claim.flightNumber,
+      date: words.day(day),
+    }),
+  }));
+}
+
+function soonest<Reminder extends { at: Date }>(reminders: Reminder[]): Reminder[] {
+  return [...reminders]
     .sort((one, other) => one.at.getTime() - other.at.getTime())
-    .slice(0, MOST_REMINDERS)
-    .map(({ claim, kind, at, day }) => ({
-      claimId: claim.id,
-      kind,
-      at,
-      title: words.t(`reminders.${kind}.title`),
-      body: words.t(`reminders.${kind}.body`, {
-        airline: claim.verdict.airline.name,
-        flight: claim.flightNumber,
-        date: words.day(day),
-      }),
-      channelName: words.t('reminders.channel'),
-    }));
+    .slice(0, MOST_REMINDERS);
 }
 
 function claimIdOf({ claimId }: PendingReminder): string {
