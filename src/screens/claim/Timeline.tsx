@@ -4,8 +4,8 @@ import type { Claim } from '../../utils/claims/claim';
 import { chaseDay, currentDeadline, hasReachedAirline } from '../../utils/claims/dates';
 import { describeEvent, noteOf } from '../../utils/claims/describe';
 import type { ClaimEvent } from '../../utils/claims/events';
-import { forumFor, forumOpensOn } from '../../utils/claims/forum';
-import { isOpen, standingEvents, wasReferred } from '../../utils/claims/history';
+import { forumOpensOn, forumStillOpen } from '../../utils/claims/forum';
+import { isOpen, standingEvents } from '../../utils/claims/history';
 import { Icon, type IconName } from '../components/Icon';
 import { Card, Inline, Spread, Stack } from '../components/Layout';
 import { Text } from '../components/Text';
@@ -51,7 +51,7 @@ function Ahead({ claim }: { claim: Claim }) {
   const { t } = words;
   const today = useToday();
   const chase = chaseDay(claim, useIntervalDays());
-  const forum = wasReferred(claim) ? null : forumFor(claim);
+  const forum = forumStillOpen(claim, today);
   const opensOn = forum && forumOpensOn(claim, forum);
 
   return (

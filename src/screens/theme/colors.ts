@@ -1,4 +1,4 @@
-import { useColorScheme } from 'react-native';
+import { createContext, useContext } from 'react';
 
 export const light = {
   background: '#F6F4EF',
@@ -57,8 +57,11 @@ export type ColorName = keyof typeof light;
 /** A text colour that has a ground of its own, such as `good` on `goodGround`. */
 export type Tone = 'good' | 'warning' | 'info' | 'danger' | 'muted';
 
+/** `App` follows the phone's setting once, so that not every text and icon has to listen to it. */
+export const IsDarkContext = createContext(false);
+
 export function useIsDark(): boolean {
-  return useColorScheme() === 'dark';
+  return useContext(IsDarkContext);
 }
 
 export function useColors(): Record<ColorName, string> {
