@@ -1,0 +1,57 @@
+import about from './about.json';
+import airlinePage from './airlinePage.json';
+import backup from './backup.json';
+import check from './check.json';
+import claim from './claim.json';
+import common from './common.json';
+import costs from './costs.json';
+import countries from './countries.json';
+import currencies from './currencies.json';
+import details from './details.json';
+import faults from './faults.json';
+import forum from './forum.json';
+import grounds from './grounds.json';
+import guide from './guide.json';
+import home from './home.json';
+import law from './law.json';
+import letters from './letters.json';
+import paywall from './paywall.json';
+import problems from './problems.json';
+import refusal from './refusal.json';
+import regulators from './regulators.json';
+import reminders from './reminders.json';
+import reply from './reply.json';
+import result from './result.json';
+import sending from './sending.json';
+import settings from './settings.json';
+import steps from './steps.json';
+
+export const es = {
+  about,
+  airlinePage,
+  backup,
+  check,
+  claim,
+  common,
+  costs,
+  countries,
+  currencies,
+  details,
+  faults,
+  forum,
+  grounds,
+  guide,
+  home,
+  law,
+  letters,
+  paywall,
+  problems,
+  refusal,
+  regulators,
+  reminders,
+  reply,
+  result,
+  sending,
+  settings,
+  steps,
+};
