@@ -15,7 +15,7 @@ const config = {
   logLevel: 'error',
   build: { outDir: cacheDir },
   preview: { port: 0 },
-  server: { port: 0, watch: null },
+  server: { port: 0, hmr: false },
 };
 
 async function serve() {

@@ -27,6 +27,7 @@ async function draw(page: Page, path: string): Promise<void> {
     ),
   );
   await page.setViewportSize({ ...phone, height: phone.height + hidden });
+  await page.evaluate(() => window.scrollTo(0, 0));
   await page.screenshot({ path: `${folder}/${path}.png` });
   await page.setViewportSize(phone);
 }

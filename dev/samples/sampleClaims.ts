@@ -19,7 +19,7 @@ export async function loadSampleClaims({ clock, receipts, storage }: Services): 
   );
 }
 
-export function sampleClaims(today: CalendarDay): Claim[] {
+function sampleClaims(today: CalendarDay): Claim[] {
   const ago = (days: number) => plusDays(today, -days);
 
   const toChase = buildClaim(

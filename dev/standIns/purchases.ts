@@ -1,9 +1,9 @@
 import type { PurchaseOutcome, PurchaseService, SaveUnlock } from '../../src/api/purchases';
 import type { PhoneState } from './phoneState';
 
-export const TEST_PRICE = '€4.99';
+const TEST_PRICE = '€4.99';
 export const TEST_TOKEN = 'test-purchase';
-export const REFUSAL_MESSAGE = 'Your payment was declined.';
+const REFUSAL_MESSAGE = 'Your payment was declined.';
 
 export function createFakePurchases(state: PhoneState) {
   /** Null while the app is closed. */

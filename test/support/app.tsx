@@ -52,7 +52,7 @@ export async function onPhone(change) {
 }
 
 export function settle() {
-  return act(() => new Promise(resolve => setImmediate(resolve)));
+  return act(() => new Promise(resolve => setTimeout(resolve)));
 }
 
 /** A control by its name, or by the start of it: "Letters" finds "Letters, 1 sent". */
@@ -88,6 +88,11 @@ export async function spokenDuring(action) {
   announce.mockClear();
   await action();
   return announce.mock.calls.map(([text]) => text);
+}
+
+/** The nearest view around `inner` that the phone would send this event to. */
+export function viewHandling(handler, inner) {
+  return inner.props[handler] ? inner : viewHandling(handler, inner.parent);
 }
 
 function escaped(text) {

@@ -1,14 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { ScrollView, TextInput } from 'react-native';
 import { buildClaim } from '../../../dev/samples/buildClaim';
-import { openClaim, tap } from '../../../test/support/app';
+import { openClaim, tap, viewHandling } from '../../../test/support/app';
 
 const scrollTo = jest.mocked(ScrollView.prototype.scrollTo);
 const field = () => screen.getByLabelText('Booking reference');
 
-/** The events pass up from the field to the page that holds it. */
 const shortenPageTo = (height: number) =>
-  fireEvent(field(), 'layout', { nativeEvent: { layout: { height } } });
+  fireEvent(viewHandling('onLayout', field()), 'layout', { nativeEvent: { layout: { height } } });
 
 beforeEach(async () => {
   await openClaim(buildClaim());

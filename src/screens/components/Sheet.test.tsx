@@ -1,14 +1,14 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { openApp, shown, tap } from '../../../test/support/app';
+import { openApp, shown, tap, viewHandling } from '../../../test/support/app';
 
 test.each([
-  ['Android’s back button', 'requestClose'],
-  ['VoiceOver’s escape gesture', 'accessibilityEscape'],
+  ['Android’s back button', 'onRequestClose'],
+  ['VoiceOver’s escape gesture', 'onAccessibilityEscape'],
 ])('%s closes a sheet and leaves its screen open', async (_way, event) => {
   await openApp();
   await tap('Settings', 'Chase after');
 
-  await fireEvent(screen.getByText('21 days'), event);
+  await fireEvent(viewHandling(event, screen.getByText('21 days')), event);
 
   expect(shown()).not.toContain('21 days');
   expect(shown()).toContain('Chase after\n14 days');
