@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useActions, useServices, useWords } from '../../store/hooks';
 import {
+  contactToEdit,
   detailsForm,
   detailsFormSchema,
   readDetailsForm,
@@ -16,12 +17,13 @@ import { AddresseeFields, PassengerFields } from './DetailsFields';
 
 export function DetailsScreen({ navigation, route }: ScreenProps<'Details'>) {
   const { flight } = route.params;
-  const { t } = useWords();
+  const words = useWords();
+  const { t } = words;
   const { ids } = useServices();
   const { createClaim } = useActions();
   const task = useTask();
   const [claimId] = useState(() => ids.next());
-  const contact = contactFor(flight.verdict.airline);
+  const contact = contactToEdit(contactFor(flight.verdict.airline), words);
 
   const save = (values: DetailsForm) =>
     task.save(async () => {

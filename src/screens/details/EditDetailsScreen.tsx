@@ -1,5 +1,10 @@
 import { useActions, useWords } from '../../store/hooks';
-import { detailsForm, detailsFormSchema, readDetailsForm } from '../../utils/claims/details';
+import {
+  contactToEdit,
+  detailsForm,
+  detailsFormSchema,
+  readDetailsForm,
+} from '../../utils/claims/details';
 import { TextField } from '../components/Field';
 import { FormScreen } from '../components/FormScreen';
 import { useForm } from '../hooks/useForm';
@@ -8,15 +13,17 @@ import type { ClaimScreenProps } from '../navigation/routes';
 import { AddresseeFields, PassengerFields } from './DetailsFields';
 
 export function EditDetailsScreen({ claim, navigation }: ClaimScreenProps<'EditDetails'>) {
-  const { t } = useWords();
+  const words = useWords();
+  const { t } = words;
   const { editClaim } = useActions();
   const task = useTask();
+  const contact = contactToEdit(claim.contact, words);
   const form = useForm({
-    initialValues: detailsForm(claim.facts.passengers, claim.contact, claim.details),
+    initialValues: detailsForm(claim.facts.passengers, contact, claim.details),
     schema: detailsFormSchema,
     onSubmit: values =>
       task.save(async () => {
-        await editClaim(claim.id, readDetailsForm(values, claim.contact));
+        await editClaim(claim.id, readDetailsForm(values, contact));
         navigation.popTo('Claim', { claimId: claim.id });
       }),
   });
@@ -35,7 +42,7 @@ export function EditDetailsScreen({ claim, navigation }: ClaimScreenProps<'EditD
         autoCapitalize="characters"
       />
       <PassengerFields form={form} />
-      <AddresseeFields form={form} contact={claim.contact} />
+      <AddresseeFields form={form} contact={contact} />
     </FormScreen>
   );
 }

@@ -2,6 +2,8 @@ import { array, object, string } from 'yup';
 import type { AirlineContact } from '../directory/airlineContact';
 import type { Problem } from '../forms/problems';
 import { oneLine, textUpTo, tidyLines } from '../forms/text';
+import { withCountryTranslated } from '../i18n/addresses';
+import type { Words } from '../i18n/words';
 import type { Claim, Details } from './claim';
 
 export type DetailsForm = {
@@ -29,6 +31,11 @@ export const detailsFormSchema = object({
   airlineAddress: textUpTo(300),
   airlineEmail: textUpTo(80).test({ message: 'emailUnreadable' satisfies Problem, test: isEmail }),
 });
+
+/** The contact as its form shows it, with the country in the reader's language. */
+export function contactToEdit(contact: AirlineContact, words: Words): AirlineContact {
+  return { ...contact, address: withCountryTranslated(contact.address, words) };
+}
 
 export function detailsForm(
   passengers: number,

@@ -39,7 +39,7 @@ export function forumFor(claim: Claim): Forum | null {
   return { ...conciliator, kind: 'SCHEME', power: 'CONCILIATION' };
 }
 
-export function regulatorPower({ facts }: Claim, regulator: Regulator): Power {
+function regulatorPower({ facts }: Claim, regulator: Regulator): Power {
   const { bindingForFlightsFrom, investigatesDeniedBoarding, power } = regulator;
   if (bindingForFlightsFrom && facts.flightDate < bindingForFlightsFrom) return 'OPINION';
   if (investigatesDeniedBoarding && facts.disruption.type === 'DENIED') return 'INVESTIGATION';

@@ -1,4 +1,8 @@
+import { de } from '../../../assets/locales/de';
 import { en } from '../../../assets/locales/en';
+import { es } from '../../../assets/locales/es';
+import { fr } from '../../../assets/locales/fr';
+import { it } from '../../../assets/locales/it';
 import type { Language } from './languages';
 
 /** English is the model: a language that lacks one of its keys does not compile. */
@@ -10,6 +14,8 @@ declare module 'i18next' {
   }
 }
 
+const TEXTS: Record<Language, Texts> = { en, de, fr, es, it };
+
 export function textsIn(language: Language): Texts {
-  return language ? en : en;
+  return TEXTS[language];
 }

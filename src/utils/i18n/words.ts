@@ -53,7 +53,9 @@ export class Words {
   list(items: string[]): string {
     const last = items.at(-1) ?? '';
     if (items.length < 2) return last;
-    return this.t('common.list', { first: items.slice(0, -1).join(', '), last });
+    // Spanish turns "y" into "e" before the sound of an i.
+    const key = /^h?[ií](?![aeou])/i.test(last) ? 'common.listBeforeI' : 'common.list';
+    return this.t(key, { first: items.slice(0, -1).join(', '), last });
   }
 
   /** "14 Nov 2026" */

@@ -6,7 +6,9 @@ import { POINTS, type Point } from './points';
 
 /** "7(1)(a)" as each language's lawyers write it, such as "Art. 7 Abs. 1 Buchst. a". */
 export function citeArticle({ t }: Words, reference: string): string {
-  const [number = '', paragraph, point] = reference.match(/\w+/g) ?? [];
+  const [article = '', paragraph, point] = reference.match(/\w+/g) ?? [];
+  // An inserted article, such as 6c, is "6 quater" in French, Spanish and Italian.
+  const number = article.replace(/b$/, t('law.article.b')).replace(/c$/, t('law.article.c'));
   if (!paragraph) return t('law.article.whole', { number });
   if (point) return t('law.article.paragraphAndPoint', { number, paragraph, point });
   return /\d/.test(paragraph)
@@ -14,19 +16,23 @@ export function citeArticle({ t }: Words, reference: string): string {
     : t('law.article.point', { number, point: paragraph });
 }
 
-export function citeRuling({ t }: Words, id: RulingId): string {
+function citeRuling({ t }: Words, id: RulingId): string {
   const { name, caseRef } = rulingOf(id);
-  const parties = name.replace('and Others', t('law.andOthers')).replace(' v ', t('law.versus'));
-  return `${parties}, ${caseRef.replace('and', t('law.and')).replace(' to ', t('law.caseRange'))}`;
+  return `${name}, ${caseRef}`
+    .replace('and Others', t('law.andOthers'))
+    .replaceAll(' and ', ` ${t('law.and')} `)
+    .replace(' v ', t('law.versus'))
+    .replace(' to ', t('law.caseRange'));
 }
 
+/** For a line of its own, so it starts with a capital. */
 export function citeAuthority(words: Words, { article, ruling }: Authority): string | undefined {
   if (ruling) return citeRuling(words, ruling);
-  return article && citeArticle(words, article);
+  return article && citeArticle(words, article).replace(/^./, first => first.toUpperCase());
 }
 
 /** A whole sentence that makes the point and names the rulings behind it. */
 export function statePoint(words: Words, point: Point, regime: Regime): string {
   const rulings = rulingsUnder(regime, POINTS[point]).map(id => citeRuling(words, id));
-  return words.t(`law.points.${point}`, { rulings: rulings.join('; ') });
+  return words.t(`law.points.${point}`, { rulings: rulings.join(words.t('law.betweenRulings')) });
 }

@@ -1,7 +1,6 @@
 import { namesOnClaim } from '../../claims/details';
 import { lines, type TextBlock } from '../../documents/document';
-import { textsIn } from '../../i18n/texts';
-import type { Words } from '../../i18n/words';
+import { withCountryTranslated } from '../../i18n/addresses';
 import type { Brief } from '../brief';
 
 /** The values that name the journey in any sentence. */
@@ -37,12 +36,4 @@ export function references(brief: Brief, names = namesOnClaim(brief.claim)): Tex
       ? t('letters.heading.passengersAndOthers', { names: names.join(', '), count: unnamed })
       : t('letters.heading.passengers', { names: words.list(names), count }),
   );
-}
-
-/** The bundled addresses end in the country's English name. */
-function withCountryTranslated(address: string, words: Words): string {
-  const addressLines = address.split('\n');
-  const [code] =
-    Object.entries(textsIn('en').countries).find(([, name]) => name === addressLines.at(-1)) ?? [];
-  return code ? [...addressLines.slice(0, -1), words.country(code)].join('\n') : address;
 }
