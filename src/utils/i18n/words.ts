@@ -10,7 +10,7 @@ import type { Place } from '../claims/claim';
 import { decimalsOf, majorUnitsOf, type Money } from '../money/money';
 import { LONGEST_DELAY_MINUTES } from '../rules/facts';
 import type { Language } from './languages';
-import { textsIn } from './texts';
+import { textsIn, type Texts } from './texts';
 
 const DATE_LOCALES = { en: enGB, de, fr, es, it };
 
@@ -19,14 +19,17 @@ type DurationStyle = 'short' | 'long';
 /** Everything needed to write in one language. A screen and its letter may each have their own. */
 export class Words {
   readonly t: TFunction;
+  /** For patterns and tables, which have nothing to fill in and so no need of `t`. */
+  readonly texts: Texts;
   private readonly moneyFormats = new Map<string, Intl.NumberFormat>();
   private readonly numberFormat: Intl.NumberFormat;
 
   constructor(readonly language: Language) {
+    this.texts = textsIn(language);
     const i18n = createInstance();
     i18n.init({
       lng: language,
-      resources: { [language]: { translation: textsIn(language) } },
+      resources: { [language]: { translation: this.texts } },
       initAsync: false,
       // Texts stay plain here. They are escaped once, where HTML is written.
       interpolation: { escapeValue: false },
@@ -60,19 +63,18 @@ export class Words {
 
   /** "14 Nov 2026" */
   day(day: CalendarDay): string {
-    return this.formatDay(day, this.t('common.datePattern.medium'));
+    return this.formatDay(day, 'medium');
   }
 
   /** "14 November 2026". French and Italian write the first of the month as an ordinal. */
   longDay(day: CalendarDay): string {
-    const pattern = day.endsWith('-01') ? 'longFirstOfMonth' : 'long';
-    return this.formatDay(day, this.t(`common.datePattern.${pattern}`));
+    return this.formatDay(day, day.endsWith('-01') ? 'longFirstOfMonth' : 'long');
   }
 
   /** "14 Nov", with the year only when it is not this one. */
   nearDay(day: CalendarDay, today: CalendarDay): string {
     const isThisYear = day.slice(0, 4) === today.slice(0, 4);
-    return isThisYear ? this.formatDay(day, this.t('common.datePattern.short')) : this.day(day);
+    return isThisYear ? this.formatDay(day, 'short') : this.day(day);
   }
 
   duration(totalMinutes: number, style: DurationStyle = 'short'): string {
@@ -103,11 +105,12 @@ export class Words {
   }
 
   country(code: string): string {
-    const names: Record<string, string> = textsIn(this.language).countries;
+    const names: Record<string, string> = this.texts.countries;
     return names[code] ?? code;
   }
 
-  private formatDay(day: CalendarDay, pattern: string): string {
+  private formatDay(day: CalendarDay, style: keyof Texts['common']['datePattern']): string {
+    const pattern = this.texts.common.datePattern[style];
     return format(noonOn(day), pattern, { locale: DATE_LOCALES[this.language] });
   }
 

@@ -5,10 +5,10 @@ import type { Authority } from '../rules/verdict';
 import { POINTS, type Point } from './points';
 
 /** "7(1)(a)" as each language's lawyers write it, such as "Art. 7 Abs. 1 Buchst. a". */
-export function citeArticle({ t }: Words, reference: string): string {
+export function citeArticle({ t, texts: { law } }: Words, reference: string): string {
   const [article = '', paragraph, point] = reference.match(/\w+/g) ?? [];
   // An inserted article, such as 6c, is "6 quater" in French, Spanish and Italian.
-  const number = article.replace(/b$/, t('law.article.b')).replace(/c$/, t('law.article.c'));
+  const number = article.replace(/b$/, law.article.b).replace(/c$/, law.article.c);
   if (!paragraph) return t('law.article.whole', { number });
   if (point) return t('law.article.paragraphAndPoint', { number, paragraph, point });
   return /\d/.test(paragraph)
@@ -16,13 +16,13 @@ export function citeArticle({ t }: Words, reference: string): string {
     : t('law.article.point', { number, point: paragraph });
 }
 
-function citeRuling({ t }: Words, id: RulingId): string {
+function citeRuling({ texts: { law } }: Words, id: RulingId): string {
   const { name, caseRef } = rulingOf(id);
   return `${name}, ${caseRef}`
-    .replace('and Others', t('law.andOthers'))
-    .replaceAll(' and ', ` ${t('law.and')} `)
-    .replace(' v ', t('law.versus'))
-    .replace(' to ', t('law.caseRange'));
+    .replace('and Others', law.andOthers)
+    .replaceAll(' and ', ` ${law.and} `)
+    .replace(' v ', law.versus)
+    .replace(' to ', law.caseRange);
 }
 
 /** For a line of its own, so it starts with a capital. */
@@ -34,5 +34,5 @@ export function citeAuthority(words: Words, { article, ruling }: Authority): str
 /** A whole sentence that makes the point and names the rulings behind it. */
 export function statePoint(words: Words, point: Point, regime: Regime): string {
   const rulings = rulingsUnder(regime, POINTS[point]).map(id => citeRuling(words, id));
-  return words.t(`law.points.${point}`, { rulings: rulings.join(words.t('law.betweenRulings')) });
+  return words.t(`law.points.${point}`, { rulings: rulings.join(words.texts.law.betweenRulings) });
 }
