@@ -2,6 +2,7 @@ import { flushSync } from 'react-dom';
 import { createRoot } from 'react-dom/client';
 import type { Services } from '../src/api/services';
 import { App } from '../src/App';
+import { claimKey } from '../src/store/savedFormat';
 import { openBrowserDisk } from './preview/browserDisk';
 import { chooseFile } from './preview/browserFiles';
 import { Controls } from './preview/Controls';
@@ -39,6 +40,7 @@ createRoot(panel).render(
     phone={phone}
     onRestart={() => restartApp()}
     onReinstall={() => restartApp(phone.reinstall)}
+    onAddDamaged={() => restartApp(() => services.storage.setMany({ [claimKey('damaged')]: '{' }))}
     onLoadSamples={() => restartApp(() => loadSampleClaims(services))}
   />,
 );

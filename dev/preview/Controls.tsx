@@ -9,11 +9,12 @@ import { TroubleSection } from './TroubleSection';
 type Props = {
   phone: FakePhone;
   onLoadSamples(): void;
+  onAddDamaged(): void;
   onRestart(): void;
   onReinstall(): void;
 };
 
-export function Controls({ phone, onLoadSamples, onRestart, onReinstall }: Props) {
+export function Controls({ phone, onLoadSamples, onAddDamaged, onRestart, onReinstall }: Props) {
   return (
     <>
       <header>
@@ -25,6 +26,7 @@ export function Controls({ phone, onLoadSamples, onRestart, onReinstall }: Props
           <button onClick={onLoadSamples}>Load sample claims</button>
           <button onClick={onRestart}>Restart</button>
           <button onClick={onReinstall}>Reinstall</button>
+          <button onClick={onAddDamaged}>Add a damaged claim</button>
         </div>
       </Section>
       <ClockSection phone={phone} />

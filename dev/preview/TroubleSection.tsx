@@ -21,6 +21,7 @@ export function TroubleSection({ phone }: { phone: FakePhone }) {
           on={state.webPageFails}
           onChange={phone.setWebPageFails}
         />
+        <Toggle label="Huge receipts" on={state.hugeReceipts} onChange={phone.setHugeReceipts} />
       </div>
       <div className="row">
         <button disabled={writeWillFail} onClick={phone.failNextWrite}>

@@ -89,6 +89,7 @@ export function createFakePhone(options: FakePhoneOptions = {}) {
     setOnline: (online: boolean) => state.setState({ online }),
     setMailApp: (hasMailApp: boolean) => state.setState({ hasMailApp }),
     setWebPageFails: (webPageFails: boolean) => state.setState({ webPageFails }),
+    setHugeReceipts: (hugeReceipts: boolean) => state.setState({ hugeReceipts }),
     setNextPhoto: pickers.setNextPhoto,
     setNextDocument: pickers.setNextDocument,
 

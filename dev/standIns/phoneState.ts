@@ -26,6 +26,8 @@ type PhoneFacts = {
   online: boolean;
   hasMailApp: boolean;
   webPageFails: boolean;
+  /** Each receipt then claims to be too large for a backup. */
+  hugeReceipts: boolean;
   armedFaults: Fault[];
   notificationAnswer: 'GRANTED' | 'DENIED';
   notificationsAsked: boolean;
@@ -45,6 +47,7 @@ const NEW_PHONE: PhoneFacts = {
   online: true,
   hasMailApp: true,
   webPageFails: false,
+  hugeReceipts: false,
   armedFaults: [],
   notificationAnswer: 'GRANTED',
   notificationsAsked: false,

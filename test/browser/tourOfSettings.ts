@@ -2,6 +2,11 @@ import { buildClaim } from '../../dev/samples/buildClaim';
 import { writeBackup } from '../../src/utils/backup/backupFile';
 import type { Tour } from './tour';
 
+const toParis = buildClaim({ to: 'CDG', flightDate: '2027-01-02' });
+
+/** No airport has this code, so editing the flight makes the screen throw. */
+const claimFromNowhere = { ...toParis, facts: { ...toParis.facts, from: '???' } };
+
 async function settings({ t, tap, back, stop }: Tour) {
   await tap(t('settings.title'));
   await stop('settings');
@@ -15,7 +20,7 @@ async function settings({ t, tap, back, stop }: Tour) {
   }
 }
 
-async function backup({ t, tap, see, stop, preview }: Tour) {
+async function backup({ t, tap, see, stop, toggleControl, preview }: Tour) {
   async function chooseFile(text: string) {
     const chooser = preview.page.waitForEvent('filechooser');
     await tap(t('backup.import.action'));
@@ -28,9 +33,32 @@ async function backup({ t, tap, see, stop, preview }: Tour) {
   await chooseFile('A shopping list');
   await see(t('backup.problems.NOT_A_BACKUP'));
   await stop('backup-wrong-file');
-  await chooseFile(writeBackup({ claims: [buildClaim()], receipts: {} }));
+  await chooseFile(writeBackup({ claims: [claimFromNowhere], receipts: {} }));
   await see(t('backup.plan.title'));
   await stop('backup-import');
+  await tap(t('backup.plan.confirm'));
+  await see(t('backup.import.done'));
+  await toggleControl('Huge receipts');
+  await tap(t('backup.export.action'));
+  await see(t('backup.choose.intro'));
+  await stop('backup-choose-claims');
+}
+
+async function damagedClaim({ t, see, stop, pressControl }: Tour) {
+  await see('CDG');
+  await pressControl('Add a damaged claim');
+  await see(t('faults.damaged', { count: 1 }));
+  await stop('home-damaged-claim');
+}
+
+async function screenThatThrows({ t, tap, see, stop, preview }: Tour) {
+  await preview.app.getByText('CDG', { exact: true }).click();
+  const errorsBefore = preview.errors.length;
+  await tap(t('claim.menu.open'), t('claim.menu.editFlight'));
+  await see(t('faults.crashed.title'));
+  await stop('screen-failed');
+  // React logs the error that this stop causes on purpose.
+  preview.errors.splice(errorsBefore);
 }
 
 async function failedRead({ t, see, stop, pressControl }: Tour) {
@@ -41,4 +69,4 @@ async function failedRead({ t, see, stop, pressControl }: Tour) {
   await stop('read-failed');
 }
 
-export const settingsStops = [settings, backup, failedRead];
+export const settingsStops = [settings, backup, damagedClaim, screenThatThrows, failedRead];
