@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import type { PageHistory } from '../../api/WebPage';
 import { useServices, useWords } from '../../store/hooks';
+import { AskBeforeLeaving } from '../components/AskBeforeLeaving';
 import { Button, IconButton } from '../components/Button';
 import { EmptyState } from '../components/EmptyState';
-import { AskBeforeLeaving } from '../components/FormScreen';
 import { Screen } from '../components/Screen';
 import { Scroller } from '../components/Scroller';
 import { Spinner } from '../components/Spinner';

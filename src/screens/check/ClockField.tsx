@@ -3,7 +3,7 @@ import type { CalendarDay } from '../../utils/calendar/days';
 import { cameTwice, type TypedTime } from '../../utils/check/gap';
 import { ChipField } from '../components/Choices';
 import { DayPicker } from '../components/DayField';
-import { Input } from '../components/Field';
+import { Input } from '../components/Input';
 import { Inline, Stack } from '../components/Layout';
 import { Text } from '../components/Text';
 

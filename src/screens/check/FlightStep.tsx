@@ -5,7 +5,7 @@ import type { Carrier } from '../../utils/rules/facts';
 import { RULE_SETS } from '../../utils/rules/ruleSets';
 import { YesNoField } from '../components/Choices';
 import { DayField } from '../components/DayField';
-import { TextField } from '../components/Field';
+import { TextField } from '../components/Input';
 import { Stack } from '../components/Layout';
 import { Notice } from '../components/Notice';
 import { GuideLink } from '../guide/GuideLink';

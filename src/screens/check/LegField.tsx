@@ -1,7 +1,7 @@
 import { useWords } from '../../store/hooks';
 import type { Answers } from '../../utils/check/answers';
 import { routeEntered } from '../../utils/check/trip';
-import { placesOf } from '../../utils/claims/newClaim';
+import { placesOf } from '../../utils/claims/places';
 import { legsOf } from '../../utils/rules/facts';
 import { ChoiceField } from '../components/Choices';
 import type { StepProps } from './StepFrame';

@@ -5,7 +5,7 @@ import { answered } from '../../utils/forms/reading';
 import { LinkButton } from '../components/Button';
 import { ChipField } from '../components/Choices';
 import { DayField } from '../components/DayField';
-import { TextField } from '../components/Field';
+import { TextField } from '../components/Input';
 import { Stack } from '../components/Layout';
 import { Alert } from '../components/Notice';
 import type { StepProps } from './StepFrame';

@@ -5,7 +5,7 @@ import { oneLine } from '../../utils/forms/text';
 import type { Carrier } from '../../utils/rules/facts';
 import { createNameSearch } from '../../utils/search/createNameSearch';
 import { Button, LinkButton } from '../components/Button';
-import { TextField } from '../components/Field';
+import { TextField } from '../components/Input';
 import { Card, Stack } from '../components/Layout';
 import { SearchField } from '../components/SearchField';
 import { useForm } from '../hooks/useForm';

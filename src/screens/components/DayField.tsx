@@ -4,7 +4,8 @@ import { Keyboard } from 'react-native';
 import { useServices, useToday, useWords } from '../../store/hooks';
 import { earlierOf, type CalendarDay } from '../../utils/calendar/days';
 import { useColors, useIsDark } from '../theme/colors';
-import { Field, PickerBox, type FieldProps } from './Field';
+import { Field, type FieldProps } from './Field';
+import { PickerBox } from './Input';
 
 type Props = {
   label: string;

@@ -2,7 +2,8 @@ import { useState } from 'react';
 import { useWords } from '../../store/hooks';
 import { COMMON_CURRENCIES, currencyName, searchCurrencies } from '../../utils/money/currencies';
 import { readMoney, type TypedMoney } from '../../utils/money/readMoney';
-import { Field, Input, PickerBox, type FieldProps } from './Field';
+import { Field, type FieldProps } from './Field';
+import { Input, PickerBox } from './Input';
 import { Inline, Stack } from './Layout';
 import { SearchField } from './SearchField';
 

@@ -4,7 +4,7 @@ import type { DetailsForm } from '../../utils/claims/details';
 import type { AirlineContact } from '../../utils/directory/airlineContact';
 import { present } from '../../utils/present';
 import { LinkButton } from '../components/Button';
-import { TextField } from '../components/Field';
+import { TextField } from '../components/Input';
 import { Text } from '../components/Text';
 import { Topic } from '../components/Topic';
 import type { Form } from '../hooks/useForm';

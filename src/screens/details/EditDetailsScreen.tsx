@@ -5,8 +5,8 @@ import {
   detailsFormSchema,
   readDetailsForm,
 } from '../../utils/claims/details';
-import { TextField } from '../components/Field';
 import { FormScreen } from '../components/FormScreen';
+import { TextField } from '../components/Input';
 import { useForm } from '../hooks/useForm';
 import { useTask } from '../hooks/useTask';
 import type { ClaimScreenProps } from '../navigation/routes';

@@ -1,7 +1,7 @@
 import { useActions, useWords } from '../../store/hooks';
 import { lengthInAForm } from '../../utils/documents/toText';
 import { LANGUAGE_OPTIONS } from '../../utils/i18n/languages';
-import { FORM_LIMIT } from '../../utils/letters/demand';
+import { FORM_LIMIT } from '../../utils/letters/shortDemand';
 import { writeLetter } from '../../utils/letters/writeLetter';
 import { AirlinePageLink } from '../airlinePage/AirlinePageLink';
 import { ChoiceRow } from '../components/ChoiceRow';

@@ -19,7 +19,8 @@ import {
 import type { Money } from '../../utils/money/money';
 import { REASONS } from '../../utils/rules/facts';
 import { ChipField, ChoiceCard, ChoiceField } from '../components/Choices';
-import { Field, TextField } from '../components/Field';
+import { Field } from '../components/Field';
+import { TextField } from '../components/Input';
 import { MoneyField } from '../components/MoneyField';
 import { ShortList } from '../components/ShortList';
 import type { Form } from '../hooks/useForm';

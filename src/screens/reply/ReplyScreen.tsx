@@ -1,8 +1,8 @@
 import { useActions, useToday, useWords } from '../../store/hooks';
 import { emptyReplyForm, readReplyForm, replyFormSchema } from '../../utils/claims/replyForm';
 import { DayField } from '../components/DayField';
-import { TextField } from '../components/Field';
 import { FormScreen } from '../components/FormScreen';
+import { TextField } from '../components/Input';
 import { useForm } from '../hooks/useForm';
 import { useTask } from '../hooks/useTask';
 import type { ClaimScreenProps } from '../navigation/routes';

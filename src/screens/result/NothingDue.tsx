@@ -1,17 +1,13 @@
 import { useWords } from '../../store/hooks';
-import { placesOf } from '../../utils/claims/newClaim';
+import { placesOf } from '../../utils/claims/places';
 import type { Words } from '../../utils/i18n/words';
 import { citeAuthority } from '../../utils/law/cite';
-import { present } from '../../utils/present';
 import { airlineAtFault, type FlightFacts } from '../../utils/rules/facts';
 import { noticeTierFor, RULE_SETS } from '../../utils/rules/ruleSets';
 import { isCovered, type Verdict } from '../../utils/rules/verdict';
 import { Stack } from '../components/Layout';
-import { Point } from '../components/Notice';
 import { Heading, Text } from '../components/Text';
 import { Ticket } from '../components/Ticket';
-import { Topic } from '../components/Topic';
-import { GuideLink } from '../guide/GuideLink';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 
 type Props = { facts: FlightFacts; verdict: Verdict & { eligible: false } };
@@ -37,35 +33,6 @@ export function NothingDue(props: Props) {
         )}
       </Stack>
     </Ticket>
-  );
-}
-
-export function StillDue({ facts, verdict }: Props) {
-  const { t } = useWords();
-  const { type } = facts.disruption;
-  const isOutOfTime = verdict.failed === 'TIME_LIMIT';
-  const wasCancelled = type === 'CANCEL' && verdict.failed !== 'MOVED_TOO_LITTLE';
-  const hints = present([
-    isOutOfTime && t('result.stillDue.earlierAction'),
-    !isOutOfTime && !isCovered(verdict) && t('result.stillDue.localLaw'),
-    verdict.failed === 'JUSTIFIED_REFUSAL' && t('result.stillDue.taxes'),
-    isCovered(verdict) && wasCancelled && t('result.stillDue.refundOrFlight'),
-    verdict.failed === 'DID_NOT_TRAVEL' && t('result.stillDue.refundAfterFiveHours'),
-    !isOutOfTime &&
-      verdict.failed !== 'US_DOMESTIC' &&
-      type === 'DELAY' &&
-      t('result.stillDue.montreal'),
-    t('result.stillDue.insurance'),
-  ]);
-  return (
-    <>
-      <Topic icon="lightbulb-outline" title={t('result.stillDue.title')}>
-        {hints.map(hint => (
-          <Point key={hint} tone="info" text={hint} />
-        ))}
-      </Topic>
-      <GuideLink />
-    </>
   );
 }
 

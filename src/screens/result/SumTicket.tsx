@@ -1,5 +1,5 @@
 import { useWords } from '../../store/hooks';
-import { placesOf } from '../../utils/claims/newClaim';
+import { placesOf } from '../../utils/claims/places';
 import type { FlightFacts } from '../../utils/rules/facts';
 import type { EligibleVerdict } from '../../utils/rules/verdict';
 import { Text } from '../components/Text';

@@ -6,8 +6,9 @@ import { Text } from '../components/Text';
 import { BandCard } from './BandCard';
 import { CareCard } from './CareCard';
 import { DeadlineCard } from './DeadlineCard';
-import { NothingDue, StillDue } from './NothingDue';
+import { NothingDue } from './NothingDue';
 import { OtherLawCard } from './OtherLawCard';
+import { StillDue } from './StillDue';
 import { StrengthCard } from './StrengthCard';
 import { SumTicket } from './SumTicket';
 

@@ -1,8 +1,7 @@
 import { contactFor, type AirlineContact } from '../directory/airlineContact';
-import { airportOf } from '../directory/airports';
-import type { Route } from '../rules/facts';
-import type { CheckedFlight, Claim, Details, Place } from './claim';
+import type { CheckedFlight, Claim, Details } from './claim';
 import type { Stamp } from './events';
+import { placesOf } from './places';
 import { record } from './transitions';
 
 /** What the passenger has told us by the time they create a claim. */
@@ -45,13 +44,4 @@ export function withFlight(claim: Claim, flight: CheckedFlight): Claim {
     places: placesOf(flight.facts),
     contact: isSameAirline ? claim.contact : contactFor(after),
   };
-}
-
-export function placesOf({ from, via, to }: Route): Claim['places'] {
-  return { from: placeOf(from), via: via.map(placeOf), to: placeOf(to) };
-}
-
-function placeOf(code: string): Place {
-  const { iata, city, cityNames } = airportOf(code);
-  return { iata, city, cityNames };
 }

@@ -8,9 +8,6 @@ import { answerToTheExcuse } from './parts/excuse';
 import { whatHappened } from './parts/facts';
 import { account, moneyNotVouchers, requestToPay, whatComesNext } from './parts/payment';
 
-/** Many airlines' web forms stop here. The short version of the demand stays under it. */
-export const FORM_LIMIT = 1000;
-
 export function demand(brief: Brief): TextBlock[] {
   const { claim, rules, t, count, article } = brief;
   const isPartPaid = eventsOf(claim, 'PAYMENT').length > 0;

@@ -5,11 +5,13 @@ import { lines, paragraph, type Letter } from '../documents/document';
 import { lengthInAForm } from '../documents/toText';
 import { present } from '../present';
 import type { Brief } from './brief';
-import { FORM_LIMIT } from './demand';
 import { sumArticle } from './parts/entitlement';
 import { pointsOnTheExcuse } from './parts/excuse';
 import { disruption } from './parts/facts';
 import { journeyNames, references } from './parts/heading';
+
+/** Many airlines' web forms stop here. The short version of the demand stays under it. */
+export const FORM_LIMIT = 1000;
 
 /**
  * The fullest version that fits a web form. Detail goes first, then the other passengers' names,
