@@ -36,13 +36,14 @@ export function NextStepCard({ claim, task }: Props) {
   const forum = forumFor(claim);
 
   const title = t(`steps.${step.kind}.title`);
+  // Each step's text uses only some of these values.
   const body = t(`steps.${step.kind}.body`, {
     airline: claim.verdict.airline.name,
     sum: describeSum(words, claim),
-    forum: forum && forumName(words, claim, forum),
+    forum: forum ? forumName(words, claim, forum) : undefined,
     deadline: words.day(claim.verdict.courtDeadline),
-    date: 'until' in step && words.nearDay(step.until, today),
-    days: 'since' in step && daysBetween(step.since, today),
+    date: 'until' in step ? words.nearDay(step.until, today) : undefined,
+    days: 'since' in step ? daysBetween(step.since, today) : undefined,
   });
   useAnnouncement(title);
 
@@ -80,7 +81,6 @@ function useStepAction({ claim, task }: Props) {
   const claimId = claim.id;
 
   return ({ kind }: NextStep) => {
-    const letter = LETTER_FOR_STEP[kind];
     switch (kind) {
       case 'ADD_COSTS':
         return navigation.navigate('Costs', { claimId });
@@ -101,8 +101,9 @@ function useStepAction({ claim, task }: Props) {
         return task.save(() => actions.recordEvent(claimId, { type: 'SETTLED' }));
       case 'CLOSED':
         return task.save(() => actions.reopenClaim(claimId));
-      default:
-        return letter && gate.openLetter(letter);
     }
+    // Every other step that has a button is done by sending a letter.
+    const letter = LETTER_FOR_STEP[kind];
+    if (letter) gate.openLetter(letter);
   };
 }

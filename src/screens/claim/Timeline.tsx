@@ -2,7 +2,7 @@ import { useIntervalDays, useToday, useWords } from '../../store/hooks';
 import type { CalendarDay } from '../../utils/calendar/days';
 import type { Claim } from '../../utils/claims/claim';
 import { chaseDay, currentDeadline, hasReachedAirline } from '../../utils/claims/dates';
-import { describeEvent, noteOf } from '../../utils/claims/describe';
+import { describeEvent, forumName, noteOf } from '../../utils/claims/describe';
 import type { ClaimEvent } from '../../utils/claims/events';
 import { forumOpensOn, forumStillOpen } from '../../utils/claims/forum';
 import { isOpen, standingEvents } from '../../utils/claims/history';
@@ -69,7 +69,7 @@ function Ahead({ claim }: { claim: Claim }) {
       {forum && opensOn && (
         <Entry
           mark="ahead"
-          text={t(`claim.ahead.${forum.kind}`, { forum: forum.kind === 'SCHEME' && forum.name })}
+          text={t(`claim.ahead.${forum.kind}`, { forum: forumName(words, claim, forum) })}
           when={t('claim.ahead.from', { date: words.nearDay(opensOn, today) })}
         />
       )}

@@ -71,7 +71,8 @@ function useClaimList(): Claim[] {
 }
 
 function newestFirst(one: Claim, other: Claim): number {
-  return one.createdAt > other.createdAt ? -1 : Number(one.createdAt < other.createdAt);
+  if (one.createdAt === other.createdAt) return 0;
+  return one.createdAt > other.createdAt ? -1 : 1;
 }
 
 function Summary({ claims }: { claims: Claim[] }) {

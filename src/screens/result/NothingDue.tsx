@@ -36,15 +36,27 @@ export function NothingDue(props: Props) {
   );
 }
 
-function explain({ facts, verdict }: Props, words: Words): string {
-  const { disruption } = facts;
-  const rules = isCovered(verdict) && RULE_SETS[verdict.ruleSet];
-  const tier = rules && disruption.type === 'CANCEL' && noticeTierFor(rules, disruption.noticeDays);
-  return words.t(`result.failures.${verdict.failed}.body`, {
-    airline: airlineAtFault(facts).name,
-    delay: disruption.type === 'DELAY' && words.duration(disruption.delayMinutes),
-    limit: rules && words.duration(rules.delay.fromMinutes),
-    early: tier && words.duration(tier.earlyByAtMostMinutes),
-    late: tier && words.duration(tier.lateByUnderMinutes),
+function explain(props: Props, words: Words): string {
+  return words.t(`result.failures.${props.verdict.failed}.body`, {
+    airline: airlineAtFault(props.facts).name,
+    ...durationsToQuote(props, words),
   });
+}
+
+function durationsToQuote({ facts: { disruption }, verdict }: Props, words: Words) {
+  if (!isCovered(verdict)) return {};
+  const rules = RULE_SETS[verdict.ruleSet];
+  if (disruption.type === 'DELAY') {
+    return {
+      delay: words.duration(disruption.delayMinutes),
+      limit: words.duration(rules.delay.fromMinutes),
+    };
+  }
+  if (disruption.type !== 'CANCEL') return {};
+  const tier = noticeTierFor(rules, disruption.noticeDays);
+  if (!tier) return {};
+  return {
+    early: words.duration(tier.earlyByAtMostMinutes),
+    late: words.duration(tier.lateByUnderMinutes),
+  };
 }

@@ -57,7 +57,7 @@ function explain({ code }: Finding, { facts, verdict }: EligibleProps, words: Wo
       return t(`grounds.${rootCauseOf(facts)}.advice`);
     case 'LONG_DELAY':
       return t('result.findings.LONG_DELAY', {
-        delay: disruption.type === 'DELAY' && words.delay(disruption.delayMinutes),
+        delay: disruption.type === 'DELAY' ? words.delay(disruption.delayMinutes) : undefined,
       });
     case 'SHORT_NOTICE':
       return disruption.type === 'CANCEL' && disruption.form

@@ -64,9 +64,11 @@ export function readBackup(text: string): Reading<Backup, BackupProblem> {
 
 /** At least what this claim adds to a backup. Base64 makes four bytes of every three. */
 export function bytesInBackup(claim: Claim, receiptSizes: Map<string, number>): number {
-  return receiptsOf(claim.costs)
+  const textBytes = new TextEncoder().encode(JSON.stringify(claim)).length;
+  const photoBytes = receiptsOf(claim.costs)
     .map(name => Math.ceil((receiptSizes.get(name) ?? 0) / 3) * 4 + BYTES_AROUND_A_RECEIPT)
-    .reduce((sum, bytes) => sum + bytes, new TextEncoder().encode(JSON.stringify(claim)).length);
+    .reduce((sum, bytes) => sum + bytes, 0);
+  return textBytes + photoBytes;
 }
 
 export function fitsInOneBackup(bytes: number): boolean {

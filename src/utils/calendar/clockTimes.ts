@@ -4,10 +4,13 @@ import type { CalendarDay } from './days';
 const MINUTE = 60_000;
 const DAY = 24 * 60 * MINUTE;
 
+/** The hour, any minutes, and then any "am", "pm", "h" or "uhr". */
+const CLOCK_TIME = /^(\d{1,2})(?:[:.,h]?(\d{2}))?(?:([ap])\.?m\.?|h|uhr)?$/;
+
 /** Reads "21:25", "2125", "21.25", "21h25" or "9:25 pm" as "21:25". */
 export function readTime(typed: string): string | undefined {
   const text = typed.toLowerCase().replace(/\s/g, '');
-  const parts = /^(\d{1,2})(?:[:.,h]?(\d{2}))?(?:([ap])\.?m\.?|h|uhr)?$/.exec(text);
+  const parts = CLOCK_TIME.exec(text);
   if (!parts) return undefined;
 
   const [, typedHour, minute = '00', half] = parts;

@@ -8,6 +8,9 @@ import type { ClockTime, Times } from '../rules/facts';
 /** A flight can land this early, so such a time is not taken to mean the next day. */
 const PLAUSIBLY_EARLY_MINUTES = 120;
 
+/** "3:20" or "3h20", typed whole into the hours field. */
+const HOURS_AND_MINUTES = /^(\d+)\s*[:h]\s*(\d{2})$/i;
+
 export type TypedTime = { text: string; day: CalendarDay | null } & Pick<ClockTime, 'occurrence'>;
 
 /** How far a departure or arrival was from its booked time: typed, or worked out from the clock. */
@@ -51,6 +54,7 @@ export function readGap(gap: Gap, setting: GapSetting): Reading<GapValue, Proble
   const { value, problem } = readLength(gap);
   if (problem) return { problem };
   const isEarlier = (setting.only ?? gap.direction) === 'EARLIER';
+  // `-value` would turn zero into minus zero.
   return { value: { minutesLater: isEarlier ? 0 - value : value } };
 }
 
@@ -85,7 +89,7 @@ function readLength(gap: Gap): Reading<number, Problem> {
   const typed = [gap.hours.trim(), gap.minutes.trim()];
   if (typed.join('') === '') return { problem: 'lengthMissing' };
 
-  const bothInTheHours = typed[1] === '' && /^(\d+)\s*[:h]\s*(\d{2})$/i.exec(typed[0] ?? '');
+  const bothInTheHours = typed[1] === '' && HOURS_AND_MINUTES.exec(typed[0] ?? '');
   const [hours, minutes] = (bothInTheHours ? bothInTheHours.slice(1) : typed).map(text =>
     wholeNumber(text || '0'),
   );

@@ -6,7 +6,10 @@ import { eventsOf } from './history';
 /** A different cause that the airline gave before this refusal: on the day, or in an earlier one. */
 export function earlierStory(claim: Claim, ground: Ground): Reason | undefined {
   if (!isSpecificCause(ground)) return undefined;
-  const stories = [rootCauseOf(claim.facts), ...eventsOf(claim, 'REFUSED').map(e => e.what.ground)];
+  const stories = [
+    rootCauseOf(claim.facts),
+    ...eventsOf(claim, 'REFUSED').map(refusal => refusal.what.ground),
+  ];
   return stories.filter(isSpecificCause).find(story => !isSameStory(story, ground));
 }
 

@@ -70,6 +70,7 @@ export function nextStep(claim: Claim, today: CalendarDay, intervalDays: number)
     case 'DECIDED':
       return { kind: move.what.won ? 'ENFORCE_DECISION' : 'WEIGH_LOSS' };
     default:
+      // The passenger moved last, with a letter or a referral.
       return escalation(claim, move, today);
   }
 }

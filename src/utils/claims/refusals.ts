@@ -55,6 +55,7 @@ const MAY_JUSTIFY_DENIAL: Ground[] = ['SECURITY', 'PASSENGER', 'OTHER'];
 
 export function assessRefusal(claim: Claim, ground: Ground, today: CalendarDay): Assessment {
   const { disruption } = claim.facts;
+  // These objections can be raised against any claim.
   switch (ground) {
     case 'OTHER_AIRLINE':
       return wrongAirline(claim);
@@ -64,8 +65,8 @@ export function assessRefusal(claim: Claim, ground: Ground, today: CalendarDay):
       return tooLate(claim, today);
     case 'NO_BOARDING_PASS':
       return disruption.type === 'DELAY' && disruption.travelled
-        ? fails('BOOKING_IS_ENOUGH', 'NO_BOARDING_PASS')
-        : fails('BOOKING_IS_ENOUGH');
+        ? doesNotHold('BOOKING_IS_ENOUGH', 'NO_BOARDING_PASS')
+        : doesNotHold('BOOKING_IS_ENOUGH');
   }
 
   if (disruption.type === 'DENIED' && !disruption.volunteered) return denial(disruption, ground);
@@ -75,12 +76,13 @@ export function assessRefusal(claim: Claim, ground: Ground, today: CalendarDay):
   }
   if (!causeMatters(disruption.type)) return noCauseExcuses(ground, 'NO_DEFENCE', []);
 
+  // What is left is the fixed sum for a delay or a cancellation, where the cause counts.
   switch (ground) {
     case 'UNDER_THREE_HOURS':
       return underThreeHours(claim);
     case 'TOLD_AGENT':
       return disruption.type === 'CANCEL'
-        ? fails('NOTICE_MUST_ARRIVE', 'NOTICE_TO_PASSENGER')
+        ? doesNotHold('NOTICE_MUST_ARRIVE', 'NOTICE_TO_PASSENGER')
         : { holds: 'MAYBE', answer: 'BOOKED_TIME', points: ['BOOKED_TIME_COUNTS'] };
     case 'EXTRAORDINARY':
     case 'OPERATIONAL':
@@ -91,7 +93,7 @@ export function assessRefusal(claim: Claim, ground: Ground, today: CalendarDay):
   }
 }
 
-function fails(answer: Answer, ...points: Point[]): Assessment {
+function doesNotHold(answer: Answer, ...points: Point[]): Assessment {
   return { holds: 'NO', answer, points };
 }
 
@@ -139,12 +141,12 @@ function denial(denied: DeniedBoarding, ground: Ground): Assessment {
 /** A reason that we have not seen may not be a cause at all, so it cannot be waved away. */
 function noCauseExcuses(ground: Ground, answer: Answer, points: Point[]): Assessment {
   if (ground === 'OTHER') return { holds: 'MAYBE', answer: 'NAME_THE_PROVISION', points };
-  return fails(ground === 'NONE' ? 'NAME_THE_PROVISION' : answer, ...points);
+  return doesNotHold(ground === 'NONE' ? 'NAME_THE_PROVISION' : answer, ...points);
 }
 
 function underThreeHours({ facts, verdict }: Claim): Assessment {
   const { disruption, via } = facts;
-  if (disruption.type !== 'DELAY') return fails('NOT_A_DELAY', 'THREE_HOURS_IS_FOR_DELAYS');
+  if (disruption.type !== 'DELAY') return doesNotHold('NOT_A_DELAY', 'THREE_HOURS_IS_FOR_DELAYS');
 
   const { fromMinutes, endsWhen } = RULE_SETS[verdict.ruleSet].delay;
   return {
@@ -159,7 +161,7 @@ function underThreeHours({ facts, verdict }: Claim): Assessment {
 }
 
 function wrongAirline(claim: Claim): Assessment {
-  if (!claim.verdict.answersForPartner) return fails('OPERATOR', 'HIRED_AIRCRAFT');
+  if (!claim.verdict.answersForPartner) return doesNotHold('OPERATOR', 'HIRED_AIRCRAFT');
   return {
     holds: isDoubtful(claim, 'ANSWERS_FOR_PARTNER') ? 'MAYBE' : 'NO',
     answer: 'PARTNER',
@@ -190,5 +192,5 @@ function tooLate(claim: Claim, today: CalendarDay): Assessment {
     return { holds: 'MAYBE', answer: 'TOLD_LATE', points };
   }
   const hadToAskSooner = asksForTheSum && verdict.deadline < verdict.courtDeadline;
-  return fails(hadToAskSooner ? 'ASKED_IN_TIME' : 'IN_TIME', ...points);
+  return doesNotHold(hadToAskSooner ? 'ASKED_IN_TIME' : 'IN_TIME', ...points);
 }

@@ -19,6 +19,15 @@ const LARGEST_AMOUNT = 999_999_999;
 /** As in "12,- €". */
 const DASH_FOR_NO_CENTS = /[.,][-–]+(?=\D*$)/;
 
+/** A figure with whatever stands before and after it, a minus excepted: "€ 12.5", "12 EUR". */
+const FIGURE_AMONG_SIGNS = /^([^\d.,-]*)([.,]?\d[\d.,'’\s]*)([^\d.,-]*)$/;
+
+/** One mark before exactly three digits: "1.200", "12,500". */
+const LONE_MARK = /^[1-9]\d{0,2}([.,])\d{3}$/;
+
+/** Digits, plain or grouped in threes by one mark, then any decimals: "1200", "1.200,50". */
+const WHOLE_AND_FRACTION = /^([1-9]\d{0,2}([., ])\d{3}(?:\2\d{3})*|\d*)(?:([.,])(\d*))?$/;
+
 /** The currencies that a sign or a word can stand for. */
 const SIGNS = new Map([
   ['€', ['EUR']],
@@ -41,7 +50,7 @@ export function readMoney(typed: TypedMoney, language: Language): Reading<Money,
   const text = typed.text.trim().replace(DASH_FOR_NO_CENTS, '');
   if (text === '') return { problem: 'amountMissing' };
 
-  const parts = /^([^\d.,-]*)([.,]?\d[\d.,'’\s]*)([^\d.,-]*)$/.exec(text);
+  const parts = FIGURE_AMONG_SIGNS.exec(text);
   if (!parts) return { problem: 'amountUnreadable' };
   const [, before = '', figure = '', after = ''] = parts;
 
@@ -81,14 +90,14 @@ function readFigure(
   const figure = typed.replace(/\s*([.,])\s*/g, '$1').replace(/[\s'’]+/g, ' ');
 
   // "1.200" is a thousand in German and about one in English, so only the reader's own way counts.
-  const loneMark = /^[1-9]\d{0,2}([.,])\d{3}$/.exec(figure)?.[1];
+  const loneMark = LONE_MARK.exec(figure)?.[1];
   if (loneMark) {
     const isDecimalMark = loneMark === decimalMarkOf(language) && decimals > 0;
     if (isDecimalMark !== (decimals === 3)) return { problem: 'amountAmbiguous' };
     return { value: Number(figure.replace(loneMark, isDecimalMark ? '.' : '')) };
   }
 
-  const parts = /^([1-9]\d{0,2}([., ])\d{3}(?:\2\d{3})*|\d*)(?:([.,])(\d*))?$/.exec(figure);
+  const parts = WHOLE_AND_FRACTION.exec(figure);
   if (!parts) return { problem: 'amountUnreadable' };
   const [, whole = '', groupMark, decimalMark, fraction = ''] = parts;
   if (groupMark && groupMark === decimalMark) return { problem: 'amountUnreadable' };

@@ -1,12 +1,5 @@
 import { airportOf } from '../directory/airports';
-import {
-  airlineAtFault,
-  legsOf,
-  REGIMES,
-  type Carrier,
-  type FlightFacts,
-  type Regime,
-} from './facts';
+import { airlineAtFault, legsOf, type Carrier, type FlightFacts, type Regime } from './facts';
 import type { Journey } from './journey';
 import { RULE_SETS, type RuleSet } from './ruleSets';
 import { CHANNEL_ISLANDS, isInEurope, regionOf } from './territories';
@@ -17,7 +10,8 @@ export type Cover = Pick<Basis, 'airline' | 'answersForPartner' | 'coveredBy'> &
 
 /** Every law that applies, the default first. */
 export function coversOf(facts: FlightFacts, journey: Journey): Cover[] {
-  const [eu, uk] = REGIMES.map(regime => coverUnder(regime, facts, journey));
+  const eu = coverUnder('EU', facts, journey);
+  const uk = coverUnder('UK', facts, journey);
   if (!eu || !uk) return [eu, uk].filter(cover => cover !== undefined);
   const preferred = facts.preferredLaw ?? defaultLaw(eu, uk, journey);
   return preferred === 'UK' ? [uk, eu] : [eu, uk];

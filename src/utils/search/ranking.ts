@@ -21,6 +21,7 @@ export function rankOf(entry: Entry, reading: Reading): number {
       ? position * HANDICAP.typoInWholeName
       : position * HANDICAP.typoInPart * partialHandicap(entry, reading);
   }
+  // Below zero, so ahead of every partial match, and still in order of position.
   if (isWholeName || entry.codes.includes(reading.joined)) return -1 / position;
   return position * partialHandicap(entry, reading);
 }

@@ -15,6 +15,7 @@ const PLAIN_LETTERS: Record<string, string> = {
 /** How German and Nordic letters are written on a keyboard that lacks them. */
 const TWO_LETTER_FORMS: Record<string, string> = { ä: 'ae', ö: 'oe', ü: 'ue', ø: 'oe', å: 'aa' };
 
+/** Unaccented letters and spaces, not starting with "Saint" or "St". */
 const HAS_ONE_SPELLING = /^(?!saint |st )[a-z ]+$/;
 
 /** Lower-case words without accents or punctuation: "Łódź–Lublinek" gives lodz and lublinek. */

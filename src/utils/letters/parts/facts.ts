@@ -55,6 +55,7 @@ function delay(brief: Brief, facts: Delay): string[] {
   const city = words.city(claim.places.to);
   const length = words.delay(facts.delayMinutes, 'long');
   const end = facts.endedWhen ?? rules.delay.endsWhen;
+  const waitMinutes = facts.waitMinutes ?? 0;
   return present([
     facts.divertedNearby && t('letters.facts.divertedNearby'),
     facts.travelled
@@ -62,8 +63,7 @@ function delay(brief: Brief, facts: Delay): string[] {
       : t('letters.facts.gaveUp', { count }),
     facts.arrivalTimes &&
       t(`letters.facts.arrivalTimes.${end}`, clockTimes(brief, facts.arrivalTimes)),
-    Boolean(facts.waitMinutes) &&
-      t('letters.facts.waited', { wait: words.duration(facts.waitMinutes ?? 0, 'long') }),
+    waitMinutes > 0 && t('letters.facts.waited', { wait: words.duration(waitMinutes, 'long') }),
   ]);
 }
 
