@@ -1,10 +1,5 @@
 import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons/static';
 import { format } from 'date-fns/format';
-import { de } from 'date-fns/locale/de';
-import { enGB } from 'date-fns/locale/en-GB';
-import { es } from 'date-fns/locale/es';
-import { fr } from 'date-fns/locale/fr';
-import { it } from 'date-fns/locale/it';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 import { Pressable, StyleSheet, Text, View } from 'react-native';
 import {
@@ -15,6 +10,7 @@ import {
   type CalendarDay,
 } from '../../src/utils/calendar/days';
 import type { Language } from '../../src/utils/i18n/languages';
+import { DATE_LOCALES } from '../../src/utils/i18n/words';
 
 type Props = {
   dayInView: CalendarDay;
@@ -26,8 +22,6 @@ type Props = {
   onSelect(day: CalendarDay): void;
 };
 
-const LOCALES = { en: enGB, de, fr, es, it };
-
 const monthOf = (day: CalendarDay) => day.slice(0, 7);
 const weekFrom = (monday: CalendarDay) => Array.from({ length: 7 }, (_, n) => plusDays(monday, n));
 
@@ -38,7 +32,7 @@ export function MonthCalendar(props: Props) {
   const mondays = Array.from({ length: 6 }, (_, week) => plusDays(firstMonday, week * 7));
 
   const inWords = (day: CalendarDay, pattern: string) =>
-    format(noonOn(day), pattern, { locale: LOCALES[language] });
+    format(noonOn(day), pattern, { locale: DATE_LOCALES[language] });
 
   function renderArrow(icon: 'chevron-left' | 'chevron-right', target: CalendarDay) {
     return (

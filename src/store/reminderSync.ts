@@ -29,11 +29,15 @@ export async function syncReminders({ services, store }: Core, changedId?: strin
 
     const wantedKeys = new Set(wanted.map(keyOf));
     const pendingKeys = new Set(pending.map(keyOf));
-    const stale = new Set(pending.filter(one => !wantedKeys.has(keyOf(one))).map(claimIdOf));
-    const missing = wanted.filter(one => stale.has(one.claimId) || !pendingKeys.has(keyOf(one)));
+    const unwanted = pending.filter(one => !wantedKeys.has(keyOf(one)));
+    // Cancelling takes all of a claim's reminders, so those still wanted are set again.
+    const claimsToCancel = new Set(unwanted.map(one => one.claimId));
+    const missing = wanted.filter(
+      one => claimsToCancel.has(one.claimId) || !pendingKeys.has(keyOf(one)),
+    );
 
     const channelName = wordsFor(appLanguage(state)).t('reminders.channel');
-    for (const claimId of stale) await reminders.cancel(claimId);
+    for (const claimId of claimsToCancel) await reminders.cancel(claimId);
     for (const { claimId, at, ...message } of missing) {
       await reminders.schedule(claimId, at, { ...message, channelName });
     }
@@ -75,10 +79,6 @@ function soonest<Reminder extends { at: Date }>(reminders: Reminder[]): Reminder
   return [...reminders]
     .sort((one, other) => one.at.getTime() - other.at.getTime())
     .slice(0, MOST_REMINDERS);
-}
-
-function claimIdOf({ claimId }: PendingReminder): string {
-  return claimId;
 }
 
 function keyOf({ claimId, kind, at, body }: PendingReminder): string {

@@ -8,7 +8,7 @@ import { ChipField } from '../components/Choices';
 import { Field } from '../components/Field';
 import { Input, type InputProps } from '../components/Input';
 import { Inline, Stack } from '../components/Layout';
-import { Alert } from '../components/Notice';
+import { SpokenNotice } from '../components/Notice';
 import { Text } from '../components/Text';
 import { ClockField } from './ClockField';
 import type { StepProps } from './StepFrame';
@@ -84,7 +84,7 @@ export function GapField({ name, form }: StepProps & { name: GapName }) {
         />
       )}
       {gap.byClock && minutesLater !== undefined && (
-        <Alert
+        <SpokenNotice
           tone="info"
           text={t(minutesLater < 0 ? 'check.gap.workedEarly' : 'check.gap.workedLate', {
             gap: words.duration(Math.abs(minutesLater)),

@@ -7,7 +7,7 @@ import { ChipField } from '../components/Choices';
 import { DayField } from '../components/DayField';
 import { TextField } from '../components/Input';
 import { Stack } from '../components/Layout';
-import { Alert } from '../components/Notice';
+import { SpokenNotice } from '../components/Notice';
 import type { StepProps } from './StepFrame';
 
 export function NoticeQuestions({ form }: StepProps) {
@@ -60,10 +60,10 @@ export function NoticeQuestions({ form }: StepProps) {
           />
         )}
         {notice.byDate && days !== undefined && (
-          <Alert tone="info" text={t('check.notice.worked', { count: days })} />
+          <SpokenNotice tone="info" text={t('check.notice.worked', { count: days })} />
         )}
         {days !== undefined && noticeTurnsOnTheHour(form.values, days) && (
-          <Alert tone="warning" text={t('check.notice.hourCounts', { days: days - 1 })} />
+          <SpokenNotice tone="warning" text={t('check.notice.hourCounts', { days: days - 1 })} />
         )}
         <LinkButton
           icon={notice.byDate ? 'keyboard-outline' : 'calculator-variant-outline'}

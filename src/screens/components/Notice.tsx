@@ -29,7 +29,7 @@ export function Notice({ tone, text, children }: Message & { children?: ReactNod
 }
 
 /** A notice that answers something the passenger just did, so a screen reader speaks it. */
-export function Alert({ tone, text }: Message) {
+export function SpokenNotice({ tone, text }: Message) {
   useAnnouncement(text);
   return (
     <View accessible role="alert">

@@ -7,7 +7,7 @@ import { useColors } from '../theme/colors';
 import { space } from '../theme/metrics';
 import { IconButton } from './Button';
 import { Stack } from './Layout';
-import { Alert, type Message } from './Notice';
+import { SpokenNotice, type Message } from './Notice';
 import { Scroller } from './Scroller';
 import { Heading } from './Text';
 
@@ -56,7 +56,7 @@ export function Screen({ title, action, message, footer, scrolls = true, childre
         <View style={styles.footer}>
           {message && (
             <ScrollView alwaysBounceVertical={false}>
-              <Alert {...message} />
+              <SpokenNotice {...message} />
             </ScrollView>
           )}
           {footer}

@@ -1,5 +1,5 @@
 import type { Claim } from '../../utils/claims/claim';
-import type { LetterKind } from '../../utils/claims/events';
+import { goesToTheAirline, type LetterKind } from '../../utils/claims/events';
 import { eventsOf } from '../../utils/claims/history';
 import { LETTER_FOR_STEP, nextStep } from '../../utils/claims/nextStep';
 import type { Letter } from '../../utils/documents/document';
@@ -19,7 +19,7 @@ export function useCurrentLetter(claim: Claim): { kind: LetterKind; write(): Let
   }
   const sent = eventsOf(claim, 'LETTER_SENT')
     .map(event => event.what)
-    .filter(what => what.kind !== 'COMPLAINT' && what.kind !== 'AUTHORISATION')
+    .filter(what => goesToTheAirline(what.kind))
     .at(-1);
   return sent && { kind: sent.kind, write: () => sent.letter };
 }

@@ -1,4 +1,5 @@
 import { useActions, useWords } from '../../store/hooks';
+import { goesToTheAirline } from '../../utils/claims/events';
 import { lengthInAForm } from '../../utils/documents/toText';
 import { LANGUAGE_OPTIONS } from '../../utils/i18n/languages';
 import { FORM_LIMIT } from '../../utils/letters/shortDemand';
@@ -22,7 +23,6 @@ export function LetterScreen({ claim, route }: ClaimScreenProps<'Letter'>) {
   const { editClaim } = useActions();
   const task = useTask();
   const letter = writeLetter(claim, kind, useLetterOptions(claim));
-  const goesToTheAirline = kind !== 'COMPLAINT' && kind !== 'AUTHORISATION';
 
   return (
     <Screen
@@ -36,7 +36,7 @@ export function LetterScreen({ claim, route }: ClaimScreenProps<'Letter'>) {
       }
     >
       <RowGroup>
-        {goesToTheAirline && <AirlinePageLink claim={claim} task={task} kind={kind} />}
+        {goesToTheAirline(kind) && <AirlinePageLink claim={claim} task={task} kind={kind} />}
         <ChoiceRow
           icon="translate"
           label={t('sending.language')}
@@ -45,7 +45,7 @@ export function LetterScreen({ claim, route }: ClaimScreenProps<'Letter'>) {
           onChange={letterLanguage => task.save(() => editClaim(claim.id, { letterLanguage }))}
         />
       </RowGroup>
-      {goesToTheAirline && claim.contact.emailRefused && (
+      {goesToTheAirline(kind) && claim.contact.emailRefused && (
         <Notice tone="warning" text={t('sending.emailRefused')} />
       )}
       {kind === 'SHORT_DEMAND' && (

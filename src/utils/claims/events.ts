@@ -30,6 +30,11 @@ export const LETTER_KINDS = [
 ] as const;
 export type LetterKind = (typeof LETTER_KINDS)[number];
 
+/** A complaint goes to the forum, and an authorisation to the other passengers. */
+export function goesToTheAirline(kind: LetterKind): boolean {
+  return kind !== 'COMPLAINT' && kind !== 'AUTHORISATION';
+}
+
 /** What an airline says when it refuses: no real cause, a cause, or an objection of law. */
 export const VAGUE_GROUNDS = ['EXTRAORDINARY', 'OPERATIONAL'] as const;
 export const OBJECTIONS = [

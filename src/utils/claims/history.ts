@@ -8,9 +8,12 @@ export function statusOf({ events }: History): Status {
   return events.at(-1)?.to ?? 'DRAFT';
 }
 
-export function isOpen(claim: History): boolean {
-  const status = statusOf(claim);
+export function isOpenStatus(status: Status): boolean {
   return status !== 'PAID' && status !== 'CLOSED';
+}
+
+export function isOpen(claim: History): boolean {
+  return isOpenStatus(statusOf(claim));
 }
 
 /** What happened, oldest first, without the steps that were undone. */

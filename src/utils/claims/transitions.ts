@@ -1,7 +1,7 @@
 import { outstanding } from './balances';
 import type { Claim } from './claim';
 import type { Happening, LetterKind, Stamp, Status } from './events';
-import { isOpen, standingEvents, statusOf, undoableEvent } from './history';
+import { isOpen, isOpenStatus, standingEvents, statusOf, undoableEvent } from './history';
 
 /** Where each state can go. Reopening and undoing go back, and are not listed. */
 const TRANSITIONS: Record<Status, Status[]> = {
@@ -48,7 +48,7 @@ export function reopen(claim: Claim, stamp: Stamp): Claim {
   if (isOpen(claim)) return claim;
   const lastOpenState = standingEvents(claim)
     .map(event => event.from)
-    .filter(status => status !== 'PAID' && status !== 'CLOSED')
+    .filter(isOpenStatus)
     .at(-1);
   return withEvent(claim, { type: 'REOPENED' }, stamp, lastOpenState);
 }

@@ -12,7 +12,7 @@ import { LONGEST_DELAY_MINUTES } from '../rules/facts';
 import type { Language } from './languages';
 import { textsIn, type Texts } from './texts';
 
-const DATE_LOCALES = { en: enGB, de, fr, es, it };
+export const DATE_LOCALES = { en: enGB, de, fr, es, it };
 
 type DurationStyle = 'short' | 'long';
 

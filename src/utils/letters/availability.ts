@@ -10,17 +10,17 @@ export function availableLetters(claim: Claim): LetterKind[] {
   if (!isOpen(claim) || outstanding(claim).length === 0) return [];
 
   const isUnsent = demandSentOn(claim) === undefined;
-  const canEscalate = hasReachedAirline(claim);
+  const wasAsked = hasReachedAirline(claim);
   const isAvailable: Record<LetterKind, boolean> = {
     DEMAND: isUnsent,
     SHORT_DEMAND: true,
     REBUTTAL: lastEventOf(claim, 'REFUSED') !== undefined,
     DECLINE_OFFER: lastEventOf(claim, 'OFFERED') !== undefined,
     CHASE_AGREED: agreedAndUnpaid(claim).length > 0,
-    BALANCE: lastEventOf(claim, 'PAYMENT') !== undefined || (canEscalate && claim.costs.length > 0),
-    FINAL_NOTICE: canEscalate,
-    COMPLAINT: canEscalate,
-    BEFORE_ACTION: canEscalate,
+    BALANCE: lastEventOf(claim, 'PAYMENT') !== undefined || (wasAsked && claim.costs.length > 0),
+    FINAL_NOTICE: wasAsked,
+    COMPLAINT: wasAsked,
+    BEFORE_ACTION: wasAsked,
     AUTHORISATION: claim.facts.passengers > 1,
   };
   return LETTER_KINDS.filter(kind => isAvailable[kind]);

@@ -14,6 +14,8 @@ export type LetterOptions = { language: Language; date: CalendarDay; intervalDay
 export type Brief = {
   claim: Claim;
   rules: RuleSet;
+  /** The full name of the law, as a letter cites it. */
+  law: string;
   date: CalendarDay;
   replyBy: CalendarDay;
   words: Words;
@@ -29,6 +31,7 @@ export function briefFor(claim: Claim, kind: LetterKind, options: LetterOptions)
   return {
     claim,
     rules: RULE_SETS[claim.verdict.ruleSet],
+    law: words.t(`law.names.${claim.verdict.ruleSet}`),
     date: options.date,
     replyBy: plusDays(options.date, daysToReply(claim, kind, options.intervalDays)),
     words,

@@ -9,12 +9,12 @@ import { whatHappened } from './parts/facts';
 import { account, moneyNotVouchers, requestToPay, whatComesNext } from './parts/payment';
 
 export function demand(brief: Brief): TextBlock[] {
-  const { claim, rules, t, count, article } = brief;
+  const { claim, rules, law, t, count, article } = brief;
   const isPartPaid = eventsOf(claim, 'PAYMENT').length > 0;
   const asksForTheFixedSum =
     isCompensationOpen(claim) && claim.facts.disruption.type !== 'DOWNGRADE';
   return [
-    ...paragraph(t('letters.demand.opening', { law: t(`law.names.${rules.id}`), count })),
+    ...paragraph(t('letters.demand.opening', { law, count })),
     ...whatHappened(brief),
     ...entitlement(brief),
     ...answerToTheExcuse(brief),

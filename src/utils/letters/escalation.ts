@@ -22,11 +22,11 @@ import {
 } from './parts/payment';
 
 export function finalNotice(brief: Brief): TextBlock[] {
-  const { t, rules } = brief;
+  const { t, law } = brief;
   return [
     ...paragraph(
       ...storySoFar(brief),
-      t('letters.finalNotice.opening', { law: t(`law.names.${rules.id}`) }),
+      t('letters.finalNotice.opening', { law }),
       asComplaint(brief),
     ),
     ...theClaim(brief),
@@ -36,11 +36,11 @@ export function finalNotice(brief: Brief): TextBlock[] {
 }
 
 export function letterBeforeAction(brief: Brief): TextBlock[] {
-  const { claim, rules, words, t } = brief;
+  const { claim, law, words, t } = brief;
   const decision = lastEventOf(claim, 'DECIDED');
   return [
     ...paragraph(
-      t('letters.beforeAction.opening', { law: t(`law.names.${rules.id}`) }),
+      t('letters.beforeAction.opening', { law }),
       ...storySoFar(brief),
       decision?.what.won && t('letters.beforeAction.decided', { date: words.longDay(decision.on) }),
     ),
@@ -52,10 +52,10 @@ export function letterBeforeAction(brief: Brief): TextBlock[] {
 
 /** Written to the forum, or to the regulator as a report where no body takes the claim. */
 export function complaint(brief: Brief): TextBlock[] {
-  const { claim, rules, words, t } = brief;
+  const { claim, law, words, t } = brief;
   const airline = claim.contact.legalName;
   return [
-    ...paragraph(t('letters.complaint.opening', { airline, law: t(`law.names.${rules.id}`) })),
+    ...paragraph(t('letters.complaint.opening', { airline, law })),
     ...whatHappened(brief),
     ...entitlement(brief),
     ...whyItIsNoExcuse(brief),
@@ -73,7 +73,7 @@ export function complaint(brief: Brief): TextBlock[] {
 
 /** A page for the other passengers to sign. Those not named on the claim write their names in. */
 export function authorisation(brief: Brief): TextBlock[] {
-  const { claim, rules, t, count } = brief;
+  const { claim, law, t, count } = brief;
   const [claimant, ...others] = namesOnClaim(claim);
   const signatures = Array.from({ length: count - 1 }, (_, index): TextBlock => {
     const name = others[index];
@@ -88,7 +88,7 @@ export function authorisation(brief: Brief): TextBlock[] {
         ...journeyNames(brief),
         claimant,
         airline: claim.contact.legalName,
-        law: t(`law.names.${rules.id}`),
+        law,
       }),
       t('letters.authorisation.scope'),
     ),

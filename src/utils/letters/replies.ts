@@ -71,9 +71,9 @@ export function declineOffer(brief: Brief): TextBlock[] {
 }
 
 export function claimBalance(brief: Brief): TextBlock[] {
-  const { t, rules } = brief;
+  const { t, law } = brief;
   return [
-    ...paragraph(t('letters.balance.opening', { law: t(`law.names.${rules.id}`) })),
+    ...paragraph(t('letters.balance.opening', { law })),
     ...whatHappened(brief),
     ...closingAccount(brief),
   ];

@@ -17,7 +17,7 @@ export function findingsOf(
   dates: { today: CalendarDay; deadline: CalendarDay },
 ): Finding[] {
   return [
-    groundOf(facts.disruption, cover.rules),
+    entitlementFinding(facts.disruption, cover.rules),
     causeFinding(facts, cover.rules),
     partnerFinding(facts, cover),
     doubtFinding(facts, journey, cover),
@@ -30,7 +30,7 @@ export function lowestRating(findings: Finding[]): Strength {
   return STRENGTHS.find(rating => findings.some(finding => finding.rating === rating)) ?? 'STRONG';
 }
 
-function groundOf(disruption: Disruption, rules: RuleSet): Finding {
+function entitlementFinding(disruption: Disruption, rules: RuleSet): Finding {
   const rating = 'STRONG';
   switch (disruption.type) {
     case 'DELAY':

@@ -1,5 +1,5 @@
 import { toEntry, withoutFiller, type Description } from './entry';
-import { rankOf, type Reading } from './ranking';
+import { rankOf, type QueryReading } from './ranking';
 import { plainWords } from './spelling';
 import { createCorrector } from './typos';
 import { createWordIndex, type WordIndex } from './wordIndex';
@@ -48,7 +48,7 @@ function findPositions(index: WordIndex, words: string[], fillerWords: string[])
 }
 
 /** Each item takes the rank of the reading that suits it best. */
-function bestPositions(index: WordIndex, readings: Reading[]): number[] {
+function bestPositions(index: WordIndex, readings: QueryReading[]): number[] {
   const ranks = new Map<number, number>();
   for (const reading of readings) {
     const longest = reading.words.reduce((a, b) => (b.length > a.length ? b : a));
@@ -71,7 +71,7 @@ function endsInFiller(words: string[], fillerWords: string[]): boolean {
   return isHalfTyped || createCorrector(fillerWords)(last).length > 0;
 }
 
-function correctedReadings(index: WordIndex, typedWords: string[]): Reading[] {
+function correctedReadings(index: WordIndex, typedWords: string[]): QueryReading[] {
   const readings = typedWords.flatMap(typed =>
     index.correct(typed).map(meant => {
       const words = typedWords.map(word => (word === typed ? meant : word));

@@ -1,7 +1,7 @@
 import type { Entry } from './entry';
 
 /** One way to read a query: as typed, or with a typo corrected. */
-export type Reading = { words: string[]; joined: string; corrected: boolean };
+export type QueryReading = { words: string[]; joined: string; corrected: boolean };
 
 /**
  * A weaker kind of match multiplies an item's position. So "ven" gives Venice before the busier
@@ -13,7 +13,7 @@ const HANDICAP = { mainName: 1, otherWords: 8, keywords: 40, typoInWholeName: 8,
 const POSITION_OFFSET = 20;
 
 /** Lower is better, and Infinity is no match. A code or whole name, typed right, beats the rest. */
-export function rankOf(entry: Entry, reading: Reading): number {
+export function rankOf(entry: Entry, reading: QueryReading): number {
   const position = entry.position + POSITION_OFFSET;
   const isWholeName = entry.names.includes(reading.joined);
   if (reading.corrected) {
@@ -26,7 +26,7 @@ export function rankOf(entry: Entry, reading: Reading): number {
   return position * partialHandicap(entry, reading);
 }
 
-function partialHandicap(entry: Entry, { words, joined }: Reading): number {
+function partialHandicap(entry: Entry, { words, joined }: QueryReading): number {
   if (entry.names[0]?.startsWith(joined)) return HANDICAP.mainName;
   if (anyStartsWith(entry.names, joined)) return HANDICAP.otherWords;
 
