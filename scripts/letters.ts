@@ -1,12 +1,27 @@
 /** Prints a specimen of every letter, for reading after a change. The language is an argument. */
-import { buildClaim, carrier, cost, lateBy, payment, withHistory } from '../dev/samples/buildClaim';
+import {
+  agreement,
+  buildClaim,
+  cancelled,
+  carrier,
+  cost,
+  decision,
+  denied,
+  downgraded,
+  euros,
+  lateBy,
+  offer,
+  payment,
+  pounds,
+  refusal,
+  withHistory,
+} from '../dev/samples/buildClaim';
 import { plusDays } from '../src/utils/calendar/days';
 import type { Claim } from '../src/utils/claims/claim';
 import { OBJECTIONS, type Ground, type LetterKind } from '../src/utils/claims/events';
 import { toText } from '../src/utils/documents/toText';
 import { bestLanguage } from '../src/utils/i18n/languages';
 import { writeLetter } from '../src/utils/letters/writeLetter';
-import { moneyOf } from '../src/utils/money/money';
 
 const plain = buildClaim({}, { details: { address: 'Calle Mayor 1\n28013 Madrid' } });
 
@@ -17,13 +32,13 @@ const family = buildClaim(
     airline: carrier('U2'),
     passengers: 3,
     reason: 'STRIKE_EXTERNAL',
-    disruption: { type: 'CANCEL', noticeDays: 0, reroute: null },
+    disruption: cancelled(),
   },
   {
     details: { passengerNames: ['Sam Okafor', 'Jo Okafor'], caseNumber: '18822043' },
     costs: [
-      cost('HOTEL', moneyOf(138.5, 'EUR'), { description: 'Hotel Faro', paidOn: '2026-11-14' }),
-      cost('REPLACEMENT', moneyOf(1412, 'GBP')),
+      cost('HOTEL', euros(138.5), { description: 'Hotel Faro', paidOn: '2026-11-14' }),
+      cost('REPLACEMENT', pounds(1412)),
     ],
   },
 );
@@ -53,25 +68,18 @@ const otherTroubles = [
     },
   }),
   buildClaim({
-    disruption: {
-      type: 'DENIED',
-      volunteered: false,
-      justified: false,
-      documentsWereValid: true,
-      reroute: null,
-    },
+    disruption: denied({ documentsWereValid: true }),
   }),
-  buildClaim({ disruption: { type: 'DOWNGRADE', fare: moneyOf(310, 'EUR') } }),
+  buildClaim({ disruption: downgraded(euros(310)) }),
   buildClaim(
     { disruption: { ...lateBy(150), waitMinutes: 120 } },
-    { costs: [cost('MEALS', moneyOf(12.5, 'EUR'))] },
+    { costs: [cost('MEALS', euros(12.5))] },
   ),
 ];
 
 const sent = (claim: Claim) => withHistory(claim, ['2026-11-16', 'DEMAND']);
 const refused = (claim: Claim, ground: Ground) =>
-  withHistory(sent(claim), ['2026-12-01', { type: 'REFUSED', ground, note: '' }]);
-const voucher = { kind: 'VOUCHER', value: moneyOf(100, 'EUR') } as const;
+  withHistory(sent(claim), ['2026-12-01', refusal(ground)]);
 
 const specimens: [LetterKind, Claim[]][] = [
   ['DEMAND', [plain, family, ...otherTroubles]],
@@ -82,25 +90,11 @@ const specimens: [LetterKind, Claim[]][] = [
     'REBUTTAL',
     (['OPERATIONAL', 'LIGHTNING', ...OBJECTIONS] as const).map(ground => refused(plain, ground)),
   ],
-  [
-    'DECLINE_OFFER',
-    [withHistory(sent(plain), ['2026-12-01', { type: 'OFFERED', offer: voucher, note: '' }])],
-  ],
-  [
-    'CHASE_AGREED',
-    [
-      withHistory(sent(plain), [
-        '2026-12-01',
-        { type: 'AGREED', amount: moneyOf(250, 'EUR'), note: '' },
-      ]),
-    ],
-  ],
-  ['BALANCE', [withHistory(sent(family), ['2026-12-01', payment(moneyOf(138.5, 'EUR'), 'COSTS')])]],
+  ['DECLINE_OFFER', [withHistory(sent(plain), ['2026-12-01', offer('VOUCHER', euros(100))])]],
+  ['CHASE_AGREED', [withHistory(sent(plain), ['2026-12-01', agreement(euros(250))])]],
+  ['BALANCE', [withHistory(sent(family), ['2026-12-01', payment(euros(138.5), 'COSTS')])]],
   ['COMPLAINT', [refused(plain, 'CREW')]],
-  [
-    'BEFORE_ACTION',
-    [withHistory(refused(family, 'ATC'), ['2026-12-20', { type: 'DECIDED', won: true, note: '' }])],
-  ],
+  ['BEFORE_ACTION', [withHistory(refused(family, 'ATC'), ['2026-12-20', decision(true)])]],
 ];
 
 const language = bestLanguage(process.argv.slice(2));

@@ -1,19 +1,36 @@
 import { noonOn, plusDays, type CalendarDay } from '../../src/utils/calendar/days';
 import type { Claim, Details } from '../../src/utils/claims/claim';
 import type { Cost, CostKind } from '../../src/utils/claims/costs';
-import type { BalanceKind, Happening, LetterKind, Stamp } from '../../src/utils/claims/events';
+import type {
+  BalanceKind,
+  Ground,
+  Happening,
+  LetterKind,
+  Stamp,
+} from '../../src/utils/claims/events';
 import { newClaim } from '../../src/utils/claims/newClaim';
 import { record } from '../../src/utils/claims/transitions';
 import { carrierOf, contactFor } from '../../src/utils/directory/airlineContact';
 import { findAirline } from '../../src/utils/directory/airlines';
 import { writeLetter } from '../../src/utils/letters/writeLetter';
-import type { Money } from '../../src/utils/money/money';
+import { moneyOf, type Money } from '../../src/utils/money/money';
 import { checkFlight } from '../../src/utils/rules/checkFlight';
-import type { Carrier, Delay, FlightFacts } from '../../src/utils/rules/facts';
+import type {
+  Cancellation,
+  Carrier,
+  Delay,
+  DeniedBoarding,
+  Downgrade,
+  FlightFacts,
+  Leg,
+} from '../../src/utils/rules/facts';
 import { isCovered } from '../../src/utils/rules/verdict';
 
 let idCount = 0;
 const nextId = () => `sample-${++idCount}`;
+
+export const euros = (units: number) => moneyOf(units, 'EUR');
+export const pounds = (units: number) => moneyOf(units, 'GBP');
 
 export function carrier(iata: string): Carrier {
   const airline = findAirline(iata);
@@ -23,6 +40,18 @@ export function carrier(iata: string): Carrier {
 
 export function lateBy(delayMinutes: number): Delay {
   return { type: 'DELAY', delayMinutes, travelled: true };
+}
+
+export function cancelled(changes: Partial<Cancellation> = {}): Cancellation {
+  return { type: 'CANCEL', noticeDays: 0, reroute: null, ...changes };
+}
+
+export function denied(changes: Partial<DeniedBoarding> = {}): DeniedBoarding {
+  return { type: 'DENIED', volunteered: false, justified: false, reroute: null, ...changes };
+}
+
+export function downgraded(fare: Money, leg?: Leg): Downgrade {
+  return { type: 'DOWNGRADE', fare, leg };
 }
 
 /** Madrid to Frankfurt on Iberia, 3 h 20 late with a technical fault, unless told otherwise. */
@@ -74,6 +103,22 @@ export function cost(kind: CostKind, amount: Money, extras: Partial<Cost> = {}):
   return { id: nextId(), kind, amount, description: '', paidOn: null, receipts: [], ...extras };
 }
 
+export function refusal(ground: Ground, note = ''): Happening {
+  return { type: 'REFUSED', ground, note };
+}
+
+export function offer(kind: 'VOUCHER' | 'LOWER_SUM', value: Money): Happening {
+  return { type: 'OFFERED', offer: { kind, value }, note: '' };
+}
+
+export function agreement(amount: Money): Happening {
+  return { type: 'AGREED', amount, note: '' };
+}
+
+export function decision(won: boolean): Happening {
+  return { type: 'DECIDED', won, note: '' };
+}
+
 export function payment(amount: Money, towards: BalanceKind = 'COMPENSATION'): Happening {
   return { type: 'PAYMENT', towards, amount, clears: [amount], note: '' };
 }
@@ -83,9 +128,9 @@ export function withHistory(
   claim: Claim,
   ...steps: [CalendarDay, Happening | LetterKind][]
 ): Claim {
-  return steps.reduce((sofar, [date, step]) => {
-    if (typeof step !== 'string') return record(sofar, step, stampOn(date));
-    const letter = writeLetter(sofar, step, { language: 'en', date, intervalDays: 14 });
-    return record(sofar, { type: 'LETTER_SENT', kind: step, letter }, stampOn(date));
+  return steps.reduce((soFar, [date, step]) => {
+    if (typeof step !== 'string') return record(soFar, step, stampOn(date));
+    const letter = writeLetter(soFar, step, { language: 'en', date, intervalDays: 14 });
+    return record(soFar, { type: 'LETTER_SENT', kind: step, letter }, stampOn(date));
   }, claim);
 }

@@ -2,10 +2,20 @@ import type { Services } from '../../src/api/services';
 import { encode } from '../../src/store/savedFormat';
 import { dayOf, plusDays, type CalendarDay } from '../../src/utils/calendar/days';
 import type { Claim } from '../../src/utils/claims/claim';
-import { moneyOf } from '../../src/utils/money/money';
 import { TEST_TOKEN } from '../standIns/purchases';
 import sampleReceipt from '../standIns/sampleReceipt.json';
-import { buildClaim, carrier, cost, lateBy, payment, withHistory } from './buildClaim';
+import {
+  buildClaim,
+  cancelled,
+  carrier,
+  cost,
+  euros,
+  lateBy,
+  payment,
+  pounds,
+  refusal,
+  withHistory,
+} from './buildClaim';
 
 const RECEIPT = 'sample-receipt.jpg';
 
@@ -57,15 +67,15 @@ function sampleClaims(today: CalendarDay): Claim[] {
       airline: carrier('U2'),
       flightDate: ago(60),
       passengers: 2,
-      disruption: { type: 'CANCEL', noticeDays: 0, reroute: null },
+      disruption: cancelled(),
     },
     {
       flightNumber: 'EZY 3366',
       details: { passengerNames: ['Sam Okafor', 'Jo Okafor'], caseNumber: '18822043' },
       costs: [
-        cost('MEALS', moneyOf(12.5, 'EUR'), { paidOn: ago(60), receipts: [RECEIPT] }),
-        cost('HOTEL', moneyOf(138, 'EUR'), { description: 'one night in Faro' }),
-        cost('REPLACEMENT', moneyOf(412, 'GBP')),
+        cost('MEALS', euros(12.5), { paidOn: ago(60), receipts: [RECEIPT] }),
+        cost('HOTEL', euros(138), { description: 'one night in Faro' }),
+        cost('REPLACEMENT', pounds(412)),
       ],
     },
   );
@@ -84,12 +94,9 @@ function sampleClaims(today: CalendarDay): Claim[] {
     withHistory(
       refused,
       [ago(55), 'DEMAND'],
-      [
-        ago(2),
-        { type: 'REFUSED', ground: 'LIGHTNING', note: 'The aircraft was struck by lightning.' },
-      ],
+      [ago(2), refusal('LIGHTNING', 'The aircraft was struck by lightning.')],
     ),
     draft,
-    withHistory(paid, [ago(150), 'DEMAND'], [ago(101), payment(moneyOf(250, 'EUR'))]),
+    withHistory(paid, [ago(150), 'DEMAND'], [ago(101), payment(euros(250))]),
   ].map(claim => ({ ...claim, id: `sample-${claim.facts.from}`, isFreeClaim: false }));
 }

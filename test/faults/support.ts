@@ -1,10 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { buildClaim, cost, withHistory } from '../../dev/samples/buildClaim';
+import { buildClaim, cancelled, cost, euros, withHistory } from '../../dev/samples/buildClaim';
 import sampleReceipt from '../../dev/standIns/sampleReceipt.json';
 import { decode } from '../../src/store/savedFormat';
 import { writeBackup } from '../../src/utils/backup/backupFile';
 import { receiptsOf } from '../../src/utils/claims/costs';
-import { moneyOf } from '../../src/utils/money/money';
 import { control, launch, onPhone, phoneWith, tap } from '../support/app';
 
 export const PHOTO = sampleReceipt.pngBase64;
@@ -18,8 +17,8 @@ export function sent(claim = buildClaim()) {
 /** A cancelled flight, with a meal of €12.50 and these receipts for it. */
 export function claimWithMeal(receipts = ['meal.jpg']) {
   return buildClaim(
-    { disruption: { type: 'CANCEL', noticeDays: 0, reroute: null } },
-    { costs: [cost('MEALS', moneyOf(12.5, 'EUR'), { receipts })] },
+    { disruption: cancelled() },
+    { costs: [cost('MEALS', euros(12.5), { receipts })] },
   );
 }
 

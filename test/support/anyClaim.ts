@@ -1,21 +1,25 @@
 import fc from 'fast-check';
-import { buildClaim, carrier, cost, payment, withHistory } from '../../dev/samples/buildClaim';
+import {
+  agreement,
+  buildClaim,
+  cancelled,
+  carrier,
+  cost,
+  decision,
+  denied,
+  downgraded,
+  offer,
+  payment,
+  refusal,
+  withHistory,
+} from '../../dev/samples/buildClaim';
 import { BALANCE_KINDS, GROUNDS, LETTER_KINDS } from '../../src/utils/claims/events';
 import { wasReferred } from '../../src/utils/claims/history';
 import { canMoveTo } from '../../src/utils/claims/transitions';
 import { availableLetters } from '../../src/utils/letters/availability';
 import { CURRENCY_CODES } from '../../src/utils/money/money';
 import { REASONS } from '../../src/utils/rules/facts';
-import {
-  agreement,
-  cancelled,
-  decision,
-  denied,
-  downgraded,
-  FROM_LONDON,
-  offer,
-  refusal,
-} from './correspondence';
+import { FROM_LONDON } from './correspondence';
 
 /** As long as the details form allows. */
 export const LONGEST_DETAILS = {

@@ -1,4 +1,4 @@
-import { carrier, flight } from '../../dev/samples/buildClaim';
+import { cancelled, carrier, flight } from '../../dev/samples/buildClaim';
 import { plusDays } from '../../src/utils/calendar/days';
 import { checkFlight } from '../../src/utils/rules/checkFlight';
 
@@ -38,18 +38,6 @@ export function replacement({ early = 0, late, taken = true }) {
   return { departsEarlyMinutes: early, arrivesLateMinutes: late, taken };
 }
 
-export function cancelled(noticeDays, reroute = null) {
-  return { type: 'CANCEL', noticeDays, reroute };
-}
-
 export function movedEarlier(early, late = -early) {
-  return { ...cancelled(3, replacement({ early, late })), form: 'MOVED_EARLIER' };
-}
-
-export function denied(details = {}) {
-  return { type: 'DENIED', volunteered: false, justified: false, reroute: null, ...details };
-}
-
-export function downgraded(euros, leg) {
-  return { type: 'DOWNGRADE', fare: { currency: 'EUR', minorUnits: euros * 100 }, leg };
+  return cancelled({ noticeDays: 3, reroute: replacement({ early, late }), form: 'MOVED_EARLIER' });
 }

@@ -1,7 +1,13 @@
 import { screen } from '@testing-library/react-native';
-import { buildClaim, cost, payment, withHistory } from '../../../dev/samples/buildClaim';
+import {
+  buildClaim,
+  cancelled,
+  cost,
+  euros,
+  payment,
+  withHistory,
+} from '../../../dev/samples/buildClaim';
 import { openApp, shown, tap, type } from '../../../test/support/app';
-import { cancelled, euros } from '../../../test/support/correspondence';
 
 const claimWith = (...costs) => buildClaim({ disruption: cancelled() }, { costs });
 const receiptCount = async phone => (await phone.services.receipts.sizes()).size;

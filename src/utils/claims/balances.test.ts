@@ -1,5 +1,13 @@
-import { buildClaim, cost, payment, withHistory } from '../../../dev/samples/buildClaim';
-import { agreement, euros, offer, pounds } from '../../../test/support/correspondence';
+import {
+  agreement,
+  buildClaim,
+  cost,
+  euros,
+  offer,
+  payment,
+  pounds,
+  withHistory,
+} from '../../../dev/samples/buildClaim';
 import { agreedAndUnpaid, balanceOf, outstanding, overallTotals } from './balances';
 
 const costs = [cost('HOTEL', euros(80)), cost('MEALS', euros(12.5)), cost('TRANSPORT', pounds(30))];

@@ -1,5 +1,11 @@
-import { buildClaim, lateBy } from '../../../dev/samples/buildClaim';
-import { cancelled, denied, downgraded, euros } from '../../../test/support/correspondence';
+import {
+  buildClaim,
+  cancelled,
+  denied,
+  downgraded,
+  euros,
+  lateBy,
+} from '../../../dev/samples/buildClaim';
 import { claimableKinds } from './costs';
 
 const CARE = ['MEALS', 'HOTEL', 'TRANSPORT'];

@@ -1,5 +1,5 @@
-import { buildClaim, carrier, lateBy } from '../../../dev/samples/buildClaim';
-import { euros, sentClaim } from '../../../test/support/correspondence';
+import { buildClaim, carrier, euros, lateBy } from '../../../dev/samples/buildClaim';
+import { sentClaim } from '../../../test/support/correspondence';
 import { verdictAfterEdit } from './editing';
 import { withFlight } from './newClaim';
 

@@ -1,13 +1,15 @@
-import { buildClaim, carrier, cost, lateBy, withHistory } from '../../../dev/samples/buildClaim';
 import {
+  buildClaim,
+  carrier,
+  cost,
   denied,
   euros,
-  FROM_LONDON,
+  lateBy,
   offer,
   refusal,
-  sentClaim,
-  UNDER_2027_LAW,
-} from '../../../test/support/correspondence';
+  withHistory,
+} from '../../../dev/samples/buildClaim';
+import { FROM_LONDON, sentClaim, UNDER_2027_LAW } from '../../../test/support/correspondence';
 import { forumClosesOn, forumFor, forumOpensOn } from './forum';
 
 const opensOn = claim => forumOpensOn(claim, forumFor(claim));

@@ -1,14 +1,16 @@
-import { buildClaim, cost, lateBy, payment, withHistory } from '../../../dev/samples/buildClaim';
 import {
   agreement,
+  buildClaim,
+  cost,
   decision,
   euros,
-  FROM_LONDON,
+  lateBy,
   offer,
+  payment,
   refusal,
-  sentClaim,
-  UNDER_2027_LAW,
-} from '../../../test/support/correspondence';
+  withHistory,
+} from '../../../dev/samples/buildClaim';
+import { FROM_LONDON, sentClaim, UNDER_2027_LAW } from '../../../test/support/correspondence';
 import { nextStep } from './nextStep';
 
 const DAY = '2026-12-01';

@@ -1,13 +1,16 @@
-import { buildClaim, cost, lateBy, payment, withHistory } from '../../../dev/samples/buildClaim';
 import {
+  buildClaim,
   cancelled,
+  cost,
   denied,
   downgraded,
   euros,
+  lateBy,
+  payment,
   refusal,
-  sentClaim,
-  UNDER_2027_LAW,
-} from '../../../test/support/correspondence';
+  withHistory,
+} from '../../../dev/samples/buildClaim';
+import { sentClaim, UNDER_2027_LAW } from '../../../test/support/correspondence';
 import { earlierStory } from './changedStory';
 import { assessRefusal } from './refusals';
 

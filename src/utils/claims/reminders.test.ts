@@ -1,12 +1,13 @@
-import { buildClaim, payment, withHistory } from '../../../dev/samples/buildClaim';
 import {
   agreement,
+  buildClaim,
   euros,
   offer,
+  payment,
   refusal,
-  sentClaim,
-  UNDER_2027_LAW,
-} from '../../../test/support/correspondence';
+  withHistory,
+} from '../../../dev/samples/buildClaim';
+import { sentClaim, UNDER_2027_LAW } from '../../../test/support/correspondence';
 import { dayOf } from '../calendar/days';
 import { remindersFor } from './reminders';
 

@@ -1,5 +1,15 @@
-import { buildClaim, cost, payment, stampOn, withHistory } from '../../../dev/samples/buildClaim';
-import { agreement, decision, euros, offer, refusal } from '../../../test/support/correspondence';
+import {
+  agreement,
+  buildClaim,
+  cost,
+  decision,
+  euros,
+  offer,
+  payment,
+  refusal,
+  stampOn,
+  withHistory,
+} from '../../../dev/samples/buildClaim';
 import { outstanding } from './balances';
 import { standingEvents, statusOf } from './history';
 import { reopen, undo } from './transitions';

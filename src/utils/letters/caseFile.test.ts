@@ -1,5 +1,5 @@
-import { cost, stampOn, withHistory } from '../../../dev/samples/buildClaim';
-import { euros, refusal, sentClaim } from '../../../test/support/correspondence';
+import { cost, euros, refusal, stampOn, withHistory } from '../../../dev/samples/buildClaim';
+import { sentClaim } from '../../../test/support/correspondence';
 import { undo } from '../claims/transitions';
 import { toHtml } from '../documents/toHtml';
 import { caseFile } from './caseFile';

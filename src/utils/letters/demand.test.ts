@@ -1,21 +1,17 @@
 import {
   buildClaim,
+  cancelled,
   carrier,
   cost,
-  lateBy,
-  payment,
-  withHistory,
-} from '../../../dev/samples/buildClaim';
-import {
-  cancelled,
   denied,
   downgraded,
   euros,
-  FROM_LONDON,
-  letterText,
+  lateBy,
+  payment,
   pounds,
-  UNDER_2027_LAW,
-} from '../../../test/support/correspondence';
+  withHistory,
+} from '../../../dev/samples/buildClaim';
+import { FROM_LONDON, letterText, UNDER_2027_LAW } from '../../../test/support/correspondence';
 
 const demandFor = (facts = {}, extras = {}) => letterText(buildClaim(facts, extras), 'DEMAND');
 const meals = { costs: [cost('MEALS', euros(12.5))] };

@@ -1,14 +1,13 @@
-import { buildClaim, withHistory } from '../../../dev/samples/buildClaim';
 import {
   agreement,
+  buildClaim,
   decision,
   denied,
   euros,
-  FROM_LONDON,
-  letterText,
   refusal,
-  sentClaim,
-} from '../../../test/support/correspondence';
+  withHistory,
+} from '../../../dev/samples/buildClaim';
+import { FROM_LONDON, letterText, sentClaim } from '../../../test/support/correspondence';
 import { toText } from '../documents/toText';
 import { writeLetter } from './writeLetter';
 

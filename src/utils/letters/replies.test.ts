@@ -1,21 +1,21 @@
 import {
+  agreement,
   buildClaim,
+  cancelled,
   carrier,
   cost,
-  lateBy,
-  payment,
-  withHistory,
-} from '../../../dev/samples/buildClaim';
-import {
-  agreement,
-  cancelled,
   denied,
   downgraded,
   euros,
+  lateBy,
+  offer,
+  payment,
+  refusal,
+  withHistory,
+} from '../../../dev/samples/buildClaim';
+import {
   FROM_LONDON,
   letterText,
-  offer,
-  refusal,
   sentClaim,
   UNDER_2027_LAW,
 } from '../../../test/support/correspondence';

@@ -1,5 +1,12 @@
-import { buildClaim, cost, payment, withHistory } from '../../../dev/samples/buildClaim';
-import { euros, letterText, pounds } from '../../../test/support/correspondence';
+import {
+  buildClaim,
+  cost,
+  euros,
+  payment,
+  pounds,
+  withHistory,
+} from '../../../dev/samples/buildClaim';
+import { letterText } from '../../../test/support/correspondence';
 
 const shortText = claim => letterText(claim, 'SHORT_DEMAND');
 

@@ -1,8 +1,6 @@
+import { euros, pounds } from '../../../dev/samples/buildClaim';
 import { searchCurrencies } from './currencies';
 import { moneyOf, percentOf, remaining, totalByCurrency } from './money';
-
-const euros = amount => moneyOf(amount, 'EUR');
-const pounds = amount => moneyOf(amount, 'GBP');
 
 test.each([
   ['EUR', 1200],

@@ -1,14 +1,5 @@
-import { lateBy } from '../../../dev/samples/buildClaim';
-import {
-  AMENDED,
-  cancelled,
-  denied,
-  downgraded,
-  outcomeOf,
-  replacement,
-  ROUTES,
-  verdictFor,
-} from '../../../test/support/flights';
+import { cancelled, denied, downgraded, euros, lateBy } from '../../../dev/samples/buildClaim';
+import { AMENDED, outcomeOf, replacement, ROUTES, verdictFor } from '../../../test/support/flights';
 
 const outcome = (route, disruption, changes = {}) =>
   outcomeOf(route, { flightDate: AMENDED, disruption, ...changes });
@@ -56,7 +47,9 @@ test.each([
   [ROUTES.long, 10, 240, 'EUR 300'],
   [ROUTES.long, 10, 241, 'EUR 600'],
 ])('%s, cancelled %i days ahead and %i minutes late, gives %s', (route, days, late, expected) => {
-  expect(outcome(route, cancelled(days, replacement({ late })))).toBe(expected);
+  expect(outcome(route, cancelled({ noticeDays: days, reroute: replacement({ late }) }))).toBe(
+    expected,
+  );
 });
 
 describe('an earlier replacement', () => {
@@ -68,15 +61,18 @@ describe('an earlier replacement', () => {
     [179, 'EUR 187.5'],
     [180, 'EUR 250'],
   ])('taken %i minutes early gives %s', (early, expected) => {
-    expect(outcome(ROUTES.short, cancelled(10, replacement({ early, late: -early })))).toBe(
-      expected,
-    );
+    expect(
+      outcome(
+        ROUTES.short,
+        cancelled({ noticeDays: 10, reroute: replacement({ early, late: -early }) }),
+      ),
+    ).toBe(expected);
   });
 
   test('that was turned down cuts nothing', () => {
     const declined = replacement({ early: 90, late: -90, taken: false });
 
-    expect(outcome(ROUTES.short, cancelled(3, declined))).toBe('EUR 250');
+    expect(outcome(ROUTES.short, cancelled({ noticeDays: 3, reroute: declined }))).toBe('EUR 250');
   });
 });
 
@@ -108,7 +104,7 @@ describe('the nine months to ask', () => {
   });
 
   test('do not bind a downgrade', () => {
-    expect(outcome(ROUTES.short, downgraded(100), { today: '2028-08-03' })).toBe('EUR 30');
+    expect(outcome(ROUTES.short, downgraded(euros(100)), { today: '2028-08-03' })).toBe('EUR 30');
   });
 });
 

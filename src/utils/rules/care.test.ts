@@ -1,14 +1,5 @@
-import { lateBy } from '../../../dev/samples/buildClaim';
-import {
-  AMENDED,
-  cancelled,
-  denied,
-  downgraded,
-  factsFor,
-  movedEarlier,
-  ROUTES,
-  verdictFor,
-} from '../../../test/support/flights';
+import { cancelled, denied, downgraded, euros, lateBy } from '../../../dev/samples/buildClaim';
+import { AMENDED, factsFor, movedEarlier, ROUTES, verdictFor } from '../../../test/support/flights';
 import { canClaimCostsOnly, careOwed } from './care';
 
 const careFor = (route, changes) => careOwed(factsFor(route, changes), verdictFor(route, changes));
@@ -26,11 +17,11 @@ test.each([
 
 test.each([
   ['a delay with an unknown wait', 'ASK_WAIT', lateBy(100)],
-  ['a cancellation', 'YES', cancelled(0)],
+  ['a cancellation', 'YES', cancelled()],
   ['a move of one hour', 'NO', movedEarlier(60)],
   ['denied boarding', 'YES', denied()],
   ['a justified refusal', 'NO', denied({ justified: true })],
-  ['a downgrade', 'NO', downgraded(100)],
+  ['a downgrade', 'NO', downgraded(euros(100))],
 ])('whether care is owed after %s is %s', (_, expected, disruption) => {
   expect(careFor(ROUTES.short, { disruption })).toBe(expected);
 });
@@ -42,7 +33,7 @@ test.each([
   ['a flight that no law covers', false, 'JFK-LAX', {}],
   ['a flight past every time limit', false, ROUTES.short, { today: '2040-01-01' }],
 ])('whether %s can be for costs alone is %s', (_, expected, route, changes) => {
-  const cancellation = { ...changes, disruption: cancelled(0) };
+  const cancellation = { ...changes, disruption: cancelled() };
 
   expect(canClaimCostsOnly(factsFor(route, cancellation), verdictFor(route, cancellation))).toBe(
     expected,

@@ -1,5 +1,5 @@
-import { lateBy } from '../../../dev/samples/buildClaim';
-import { cancelled, denied, outcomeOf, verdictFor } from '../../../test/support/flights';
+import { cancelled, denied, lateBy } from '../../../dev/samples/buildClaim';
+import { outcomeOf, verdictFor } from '../../../test/support/flights';
 
 /** The default law, then the other one. */
 function lawsFor(route, airline) {
@@ -105,7 +105,7 @@ describe('on one booking with two airlines', () => {
   });
 
   test('a partner’s cancellation is at best Moderate, as the rulings concern delays', () => {
-    const trip = { legAirlines: ['DL', 'KL'], disruptedLeg: 0, disruption: cancelled(0) };
+    const trip = { legAirlines: ['DL', 'KL'], disruptedLeg: 0, disruption: cancelled() };
 
     expect(verdictFor('JFK-AMS-HAM', trip).strength).toBe('MODERATE');
   });

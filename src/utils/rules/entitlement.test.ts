@@ -1,7 +1,5 @@
-import { lateBy } from '../../../dev/samples/buildClaim';
+import { cancelled, denied, lateBy } from '../../../dev/samples/buildClaim';
 import {
-  cancelled,
-  denied,
   movedEarlier,
   outcomeOf,
   replacement,
@@ -39,7 +37,7 @@ describe('a cancellation', () => {
     [13, 'EUR 250'],
     [14, 'ENOUGH_NOTICE'],
   ])('with %i days of notice and no replacement gives %s', (days, expected) => {
-    expect(outcome(cancelled(days))).toBe(expected);
+    expect(outcome(cancelled({ noticeDays: days }))).toBe(expected);
   });
 
   test.each([
@@ -56,14 +54,16 @@ describe('a cancellation', () => {
   ])(
     'with %i days of notice and a flight %i minutes earlier that lands %i late gives %s',
     (days, early, late, expected) => {
-      expect(outcome(cancelled(days, replacement({ early, late })))).toBe(expected);
+      expect(outcome(cancelled({ noticeDays: days, reroute: replacement({ early, late }) }))).toBe(
+        expected,
+      );
     },
   );
 
   test('pays nothing when a close replacement was turned down', () => {
-    expect(outcome(cancelled(3, replacement({ late: 60, taken: false })))).toBe(
-      'CLOSE_REPLACEMENT',
-    );
+    expect(
+      outcome(cancelled({ noticeDays: 3, reroute: replacement({ late: 60, taken: false }) })),
+    ).toBe('CLOSE_REPLACEMENT');
   });
 });
 

@@ -1,5 +1,5 @@
-import { flight } from '../../../dev/samples/buildClaim';
-import { cancelled, denied, downgraded, ROUTES, verdictFor } from '../../../test/support/flights';
+import { cancelled, denied, downgraded, euros, flight } from '../../../dev/samples/buildClaim';
+import { ROUTES, verdictFor } from '../../../test/support/flights';
 import { checkFlight } from './checkFlight';
 
 const strengthOf = changes => verdictFor(ROUTES.short, changes).strength;
@@ -34,9 +34,12 @@ test('an earlier cause counts only after a knock-on', () => {
   expect(strengthOf({ reason: 'CREW', earlierFlightReason: 'WEATHER' })).toBe('STRONG');
 });
 
-test.each([denied(), downgraded(300)])('bad weather does not weaken a $type claim', disruption => {
-  expect(strengthOf({ reason: 'WEATHER', disruption })).toBe('STRONG');
-});
+test.each([denied(), downgraded(euros(300))])(
+  'bad weather does not weaken a $type claim',
+  disruption => {
+    expect(strengthOf({ reason: 'WEATHER', disruption })).toBe('STRONG');
+  },
+);
 
 test('the lowest of several ratings wins', () => {
   expect(verdictFor('ZRH-JFK', { reason: 'WEATHER' }).strength).toBe('WEAK');
@@ -72,7 +75,7 @@ describe('doubtful cover', () => {
   });
 
   test('a Swiss cancellation raises no doubt', () => {
-    expect(doubtsAbout('ZRH-JFK', { airline: 'LX', disruption: cancelled(0) })).toEqual([]);
+    expect(doubtsAbout('ZRH-JFK', { airline: 'LX', disruption: cancelled() })).toEqual([]);
   });
 });
 

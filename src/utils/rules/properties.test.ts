@@ -1,7 +1,14 @@
 import fc from 'fast-check';
 import * as v from 'valibot';
-import { flight, lateBy } from '../../../dev/samples/buildClaim';
-import { cancelled, denied, downgraded, replacement } from '../../../test/support/flights';
+import {
+  cancelled,
+  denied,
+  downgraded,
+  euros,
+  flight,
+  lateBy,
+} from '../../../dev/samples/buildClaim';
+import { replacement } from '../../../test/support/flights';
 import { plusDays } from '../calendar/days';
 import { carrierOf } from '../directory/airlineContact';
 import { allAirlines } from '../directory/airlines';
@@ -35,9 +42,11 @@ const anyFlight = fc.record({
   reason: fc.constantFrom(...REASONS),
   disruption: fc.oneof(
     minutes.map(lateBy),
-    fc.tuple(fc.nat(20), fc.option(offer)).map(([days, reroute]) => cancelled(days, reroute)),
+    fc
+      .tuple(fc.nat(20), fc.option(offer))
+      .map(([days, reroute]) => cancelled({ noticeDays: days, reroute })),
     fc.record({ volunteered: fc.boolean(), reroute: fc.option(offer) }).map(denied),
-    fc.nat(5000).map(fare => downgraded(fare)),
+    fc.nat(5000).map(fare => downgraded(euros(fare))),
   ),
 });
 const anyLaw = fc.constantFrom('EU', 'UK');
@@ -61,7 +70,7 @@ test('a flight delayed longer never pays less', () => {
 test('more notice of a cancellation never pays more', () => {
   fc.assert(
     fc.property(anyLaw, anyFlight, offer, fc.nat(15), (law, facts, reroute, days) => {
-      const paid = notice => paidUnder(law, facts, cancelled(notice, reroute));
+      const paid = notice => paidUnder(law, facts, cancelled({ noticeDays: notice, reroute }));
       expect(paid(days + 1)).toBeLessThanOrEqual(paid(days));
     }),
     RUNS,

@@ -1,13 +1,5 @@
-import { lateBy } from '../../../dev/samples/buildClaim';
-import {
-  cancelled,
-  denied,
-  downgraded,
-  outcomeOf,
-  replacement,
-  ROUTES,
-  verdictFor,
-} from '../../../test/support/flights';
+import { cancelled, denied, downgraded, euros, lateBy } from '../../../dev/samples/buildClaim';
+import { outcomeOf, replacement, ROUTES, verdictFor } from '../../../test/support/flights';
 
 const fiveHoursLate = { disruption: lateBy(300) };
 
@@ -82,7 +74,7 @@ describe('halving', () => {
   });
 
   describe.each([
-    ['a cancellation', reroute => cancelled(3, reroute)],
+    ['a cancellation', reroute => cancelled({ noticeDays: 3, reroute })],
     ['denied boarding', reroute => denied({ reroute })],
   ])('after %s', (_, disruptionWith) => {
     test.each([
@@ -120,11 +112,11 @@ describe('a downgrade', () => {
     ['PTP-FDF', 'EUR 300'],
     ['GLA-LCA', 'EUR 750'],
   ])('from a €1,000 fare on %s pays %s', (route, sum) => {
-    expect(outcomeOf(route, { disruption: downgraded(1000) })).toBe(sum);
+    expect(outcomeOf(route, { disruption: downgraded(euros(1000)) })).toBe(sum);
   });
 
   test('is measured by its own leg', () => {
-    const disruption = downgraded(200, { from: 'HAM', to: 'FRA' });
+    const disruption = downgraded(euros(200), { from: 'HAM', to: 'FRA' });
 
     expect(outcomeOf('HAM-FRA-JFK', { disruption })).toBe('EUR 60');
   });
