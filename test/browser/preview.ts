@@ -7,9 +7,6 @@ export type PageOptions = {
   /** Under 600, the app fills the page and the controls are below the fold. */
   width?: number;
   height?: number;
-  /** Pixels per point in screenshots. */
-  scale?: number;
-  colorScheme?: 'light' | 'dark';
   locale?: string;
   /** The browser's clock starts here and runs on. */
   now?: Date;
@@ -23,7 +20,6 @@ export type PreviewPage = {
   /** Every console error and uncaught exception so far. */
   errors: string[];
   reload(): Promise<void>;
-  close(): Promise<void>;
 };
 
 export type Preview = {
@@ -71,13 +67,8 @@ function addressOf(server: ChildProcess): Promise<string> {
 }
 
 async function openPage(browser: Browser, url: string, options: PageOptions): Promise<PreviewPage> {
-  const { width = 390, height = 844, scale = 1, colorScheme = 'light', locale = 'en-GB' } = options;
-  const page = await browser.newPage({
-    viewport: { width, height },
-    deviceScaleFactor: scale,
-    colorScheme,
-    locale,
-  });
+  const { width = 390, height = 844, locale = 'en-GB' } = options;
+  const page = await browser.newPage({ viewport: { width, height }, locale });
   const errors = collectErrors(page);
   if (options.now) {
     await page.clock.setSystemTime(options.now.getTime());
@@ -100,7 +91,6 @@ async function openPage(browser: Browser, url: string, options: PageOptions): Pr
     controls: page.locator('#controls'),
     errors,
     reload: load,
-    close: () => page.close(),
   };
 }
 

@@ -29,7 +29,7 @@ describe('the airline table', () => {
   });
 
   it('links only to web pages', () => {
-    const urls = valuesOf(({ link, website }) => [link?.url, link?.alternateUrl, website]);
+    const urls = valuesOf(({ link }) => [link?.url, link?.alternateUrl]);
     expect(notMatching(/^https?:\/\/\S+$/, urls)).toEqual([]);
   });
 

@@ -18,7 +18,6 @@ export type Airline = {
   /** The IATA code of the airline whose link to use. Its legal name and country do not apply. */
   claimsHandledBy: string | null;
   link: AirlineLink | null;
-  website: string | null;
   email: string | null;
   /** True when the airline is known not to process emailed claims. False means unknown. */
   emailRefused: boolean;
