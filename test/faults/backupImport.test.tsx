@@ -132,13 +132,20 @@ describe('a claim that is both on the phone and in the backup', () => {
     expect(control(ROUTE)).toHaveTextContent(/Closed/);
   });
 
-  test('keeps this phone’s version when both have changed, and says so', async () => {
+  test('says when both have changed', async () => {
     const phone = await openWith([draft]);
     await close();
 
     await chooseFile(phone, { text: backupOf(sentElsewhere) });
+
     expect(shown()).toContain('1 claim was changed on both phones');
-    await tap('Import claims', 'Back', 'Back');
+  });
+
+  test('keeps this phone’s version when both have changed', async () => {
+    const phone = await openWith([draft]);
+    await close();
+
+    await importFile(phone, backupOf(sentElsewhere));
 
     expect(control(ROUTE)).toHaveTextContent(/Closed/);
   });

@@ -22,20 +22,27 @@ test('saved format 1 is read with every field', () => {
   });
 });
 
-test.each([
+describe.each([
   ['a delay', 'Madrid to Frankfurt', /€512.50.*Referred/],
   ['a cancellation', 'London to New York', /£932 and US\$40/],
   ['a denied boarding', 'Dublin to Athens', /€580.*Draft/],
   ['a downgrade', 'Lisbon to Helsinki', /€400.*Paid/],
   ['a claim for costs alone', 'Vienna to Rome', /€9.*Closed/],
-])('%s in saved format 1 opens and makes its case file', async (_, route, summary) => {
-  const phone = await openWith([], { records });
-  expect(control(route)).toHaveTextContent(summary);
+])('%s in saved format 1', (_, route, summary) => {
+  test('shows its sum and state', async () => {
+    await openWith([], { records });
 
-  await tap(route, 'Case file');
+    expect(control(route)).toHaveTextContent(summary);
+  });
 
-  expect(shown()).not.toContain('couldn’t be');
-  expect(phone.sharedFiles()).toHaveLength(1);
+  test('makes its case file', async () => {
+    const phone = await openWith([], { records });
+
+    await tap(route, 'Case file');
+
+    expect(shown()).not.toContain('couldn’t be');
+    expect(phone.sharedFiles()).toHaveLength(1);
+  });
 });
 
 test('backup format 1 is imported with every field and photo', async () => {

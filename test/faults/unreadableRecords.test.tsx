@@ -66,9 +66,14 @@ describe.each([
   ['damaged', CUT_OFF, '1 saved record is damaged'],
   ['in a newer format', FROM_THE_FUTURE, '1 record was saved by a newer version'],
 ])('a claim that is %s', (_, text, report) => {
-  test('is reported while the others still open', async () => {
+  test('is reported', async () => {
     await openWithBad(text);
+
     expect(shown()).toContain(report);
+  });
+
+  test('lets the other claims open', async () => {
+    await openWithBad(text);
 
     await tap('Madrid to Paris');
 

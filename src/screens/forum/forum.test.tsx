@@ -8,10 +8,15 @@ async function openForum(claim = sentClaim(), today = '2027-01-08') {
   return phone;
 }
 
-test('it leads with the body that decides, and the days its window opens and closes', async () => {
+test('it leads with the body that decides', async () => {
   await openForum();
 
   expect(shown()).toMatch(/\(AESA\)\nIt decides your claim/);
+});
+
+test('it gives the days on which the window opens and closes', async () => {
+  await openForum();
+
   expect(shown()).toContain('Takes the case from\n16 Dec 2026\nLast day to refer it\n16 Nov 2027');
 });
 
