@@ -8,7 +8,7 @@ type Cause = {
   rating: Strength;
   /** What a letter says in answer. */
   points: Point[];
-  /** Rulings that went the airline's way. They appear in advice, never in a letter. */
+  /** Rulings that went the airline's way on this cause, which our advice cites. */
   against?: RulingId[];
 };
 
