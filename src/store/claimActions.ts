@@ -2,10 +2,13 @@ import type { CalendarDay } from '../utils/calendar/days';
 import type { CheckedFlight, Claim } from '../utils/claims/claim';
 import type { ReceiptPhoto } from '../utils/claims/costForm';
 import { receiptsOf, withCost, type Cost } from '../utils/claims/costs';
-import type { Happening, Stamp } from '../utils/claims/events';
+import { withFlight } from '../utils/claims/editing';
+import type { Happening, LetterKind, Stamp } from '../utils/claims/events';
+import { withoutCopyOf } from '../utils/claims/handedOut';
 import { demandSentOn } from '../utils/claims/history';
-import { newClaim, withFlight, type ClaimDraft } from '../utils/claims/newClaim';
+import { newClaim, type ClaimDraft } from '../utils/claims/newClaim';
 import { record, reopen, undo } from '../utils/claims/transitions';
+import type { Letter } from '../utils/documents/document';
 import type { Core } from './core';
 import { removeReceipts } from './receiptFiles';
 import { askToRemind, syncReminders } from './reminderSync';
@@ -67,6 +70,12 @@ export function createClaimActions(core: Core) {
       if (isFirstLetter && store.getState().permission !== 'GRANTED') askToRemind(core);
     },
 
+    keepHandedOut: (id: string, kind: LetterKind, letter: Letter) =>
+      reviseInTurn(id, (claim, { on }) => ({
+        ...claim,
+        handedOut: [...withoutCopyOf(claim.handedOut, kind), { kind, letter, on }],
+      })),
+
     undoLastStep: (id: string) => reviseInTurn(id, undo),
 
     reopenClaim: (id: string) => reviseInTurn(id, reopen),
@@ -75,7 +84,7 @@ export function createClaimActions(core: Core) {
       reviseInTurn(id, claim => ({ ...claim, ...fields })),
 
     changeFlight: (id: string, flight: CheckedFlight) =>
-      reviseInTurn(id, claim => withFlight(claim, flight)),
+      reviseInTurn(id, (claim, now) => withFlight(claim, flight, now)),
 
     /** Photos are written first, so that a saved cost never names a file that is not there. */
     saveCost: (id: string, cost: Cost, photos: ReceiptPhoto[]) =>

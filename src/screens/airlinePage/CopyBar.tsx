@@ -1,9 +1,8 @@
 import { ScrollView, StyleSheet } from 'react-native';
-import { useWords } from '../../store/hooks';
+import { useServices, useWords } from '../../store/hooks';
 import type { Claim } from '../../utils/claims/claim';
 import { namesOnClaim } from '../../utils/claims/details';
 import type { LetterKind } from '../../utils/claims/events';
-import { toText } from '../../utils/documents/toText';
 import { availableLetters } from '../../utils/letters/availability';
 import { writeLetter } from '../../utils/letters/writeLetter';
 import { present } from '../../utils/present';
@@ -25,6 +24,7 @@ export function CopyBar({ claim, kind, task }: Props) {
   const words = useWords();
   const { t } = words;
   const { card } = useColors();
+  const { clipboard } = useServices();
   const { copy } = useSending(claim, task);
   const options = useLetterOptions(claim);
   const gate = useUnlockGate(claim);
@@ -39,18 +39,31 @@ export function CopyBar({ claim, kind, task }: Props) {
   const letters = present([main, offersShort && draft('SHORT_DEMAND')]);
 
   const { bookingRef, caseNumber, address } = claim.details;
-  const items = [
-    { label: t('details.bookingRef'), text: bookingRef },
-    { label: t('check.flight.number'), text: claim.flightNumber.replace(' ', '') },
-    ...letters.map(letter => ({
-      label: t(`letters.kinds.${letter.kind}.name`),
-      text: toText(letter.write()),
-    })),
-    ...namesOnClaim(claim).map(name => ({ label: name, text: name })),
-    { label: words.day(claim.facts.flightDate), text: words.day(claim.facts.flightDate) },
-    { label: t('claim.facts.caseNumber'), text: caseNumber },
-    { label: t('airlinePage.address'), text: address },
-  ].filter(item => item.text !== '');
+  const flightDay = words.day(claim.facts.flightDate);
+  const items = present([
+    fact(t('details.bookingRef'), bookingRef),
+    fact(t('check.flight.number'), claim.flightNumber.replace(' ', '')),
+    ...letters.map(letter => {
+      const label = t(`letters.kinds.${letter.kind}.name`);
+      return {
+        label,
+        onPress: () => copy(letter.kind, letter.write(), t('airlinePage.copied', { label })),
+      };
+    }),
+    ...namesOnClaim(claim).map(name => fact(name, name)),
+    fact(flightDay, flightDay),
+    caseNumber !== '' && fact(t('claim.facts.caseNumber'), caseNumber),
+    address !== '' && fact(t('airlinePage.address'), address),
+  ]);
+
+  function fact(label: string, text: string) {
+    const onPress = () =>
+      task.run(async () => {
+        clipboard.copy(text);
+        return { tone: 'good', text: t('airlinePage.copied', { label }) };
+      });
+    return { label, onPress };
+  }
 
   return (
     <ScrollView
@@ -60,11 +73,11 @@ export function CopyBar({ claim, kind, task }: Props) {
       showsHorizontalScrollIndicator={false}
       contentContainerStyle={styles.bar}
     >
-      {items.map(({ label, text }, index) => (
+      {items.map(({ label, onPress }, index) => (
         <Touchable
           key={index}
           aria-label={t('airlinePage.copy', { label })}
-          onPress={() => copy(text, t('airlinePage.copied', { label }))}
+          onPress={onPress}
           style={[styles.chip, { backgroundColor: card }]}
         >
           <Icon name="content-copy" size={18} />

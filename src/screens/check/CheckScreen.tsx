@@ -44,7 +44,7 @@ export function CheckScreen({ navigation, route }: ScreenProps<'Check'>) {
 
   const form = useForm({
     initialValues: claim ? answersFromClaim(claim, language) : NO_ANSWERS,
-    schema: stepSchema(step, useToday(), language),
+    schema: stepSchema(step, useToday(), language, claim?.createdOn),
     onSubmit: answers => (next ? setStep(next) : showResult(answers)),
   });
 

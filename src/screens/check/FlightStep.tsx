@@ -1,5 +1,6 @@
 import { useToday, useWords } from '../../store/hooks';
 import { daysBetween, type CalendarDay } from '../../utils/calendar/days';
+import { withFlightDate } from '../../utils/check/answers';
 import { hasSeveralAirlines, isConnecting, legMatters } from '../../utils/check/trip';
 import type { Carrier } from '../../utils/rules/facts';
 import { RULE_SETS } from '../../utils/rules/ruleSets';
@@ -69,7 +70,7 @@ export function FlightStep({ form }: StepProps) {
       <DayField
         label={t('check.flight.date')}
         value={values.flightDate}
-        onChange={flightDate => change({ flightDate })}
+        onChange={flightDate => change(withFlightDate(values, flightDate))}
       />
       {values.flightDate && values.flightDate > today && (
         <NotYetFlown flightDate={values.flightDate} />

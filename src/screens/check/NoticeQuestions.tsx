@@ -1,6 +1,7 @@
 import { useWords } from '../../store/hooks';
 import type { Answers } from '../../utils/check/answers';
 import { noticeTurnsOnTheHour, readNotice } from '../../utils/check/questions';
+import { emptyGap } from '../../utils/check/gap';
 import { answered } from '../../utils/forms/reading';
 import { LinkButton } from '../components/Button';
 import { ChipField } from '../components/Choices';
@@ -12,7 +13,7 @@ import type { StepProps } from './StepFrame';
 
 export function NoticeQuestions({ form }: StepProps) {
   const { t } = useWords();
-  const { notice, movedEarlier, replacementArrival } = form.values;
+  const { notice, movedEarlier } = form.values;
   const flightDate = answered(form.values.flightDate);
   const days = readNotice(form.values).value;
   const changeNotice = (fields: Partial<Answers['notice']>) =>
@@ -20,10 +21,11 @@ export function NoticeQuestions({ form }: StepProps) {
 
   /** A flight moved earlier usually lands earlier, and a replacement later. */
   function setMovedEarlier(wasMoved: boolean) {
+    if (wasMoved === movedEarlier) return;
     const direction = wasMoved ? 'EARLIER' : 'LATER';
     form.change({
       movedEarlier: wasMoved,
-      replacementArrival: { ...replacementArrival, direction },
+      replacementArrival: emptyGap(direction),
     });
   }
 

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useWords } from '../../store/hooks';
 import type { Claim } from '../../utils/claims/claim';
 import { claimableKinds, totalOf } from '../../utils/claims/costs';
-import { eventsOf, isOpen, statusOf } from '../../utils/claims/history';
+import { allEventsOf, isOpen, statusOf } from '../../utils/claims/history';
 import { AirlinePageLink } from '../airlinePage/AirlinePageLink';
 import { Row, RowGroup } from '../components/Row';
 import { useCurrentLetter } from '../hooks/useCurrentLetter';
@@ -19,7 +19,7 @@ export function ClaimActions({ claim, task }: { claim: Claim; task: Task }) {
   const letter = useCurrentLetter(claim);
 
   const { id: claimId, contact, costs } = claim;
-  const lettersSent = eventsOf(claim, 'LETTER_SENT').length;
+  const lettersSent = allEventsOf(claim, 'LETTER_SENT').length;
   const takesCosts = costs.length > 0 || claimableKinds(claim.facts, claim.verdict).length > 0;
 
   return (

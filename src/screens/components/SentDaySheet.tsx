@@ -3,12 +3,18 @@ import { useToday, useWords } from '../../store/hooks';
 import type { CalendarDay } from '../../utils/calendar/days';
 import type { Claim } from '../../utils/claims/claim';
 import { earliestDayForNextMove } from '../../utils/claims/dates';
+import type { LetterKind } from '../../utils/claims/events';
 import { DayField } from './DayField';
 import { QuestionSheet } from './Sheet';
 
-type Props = { claim: Claim; onConfirm(day: CalendarDay): void; onClose(): void };
+type Props = {
+  claim: Claim;
+  kind?: LetterKind;
+  onConfirm(day: CalendarDay): void;
+  onClose(): void;
+};
 
-export function SentDaySheet({ claim, onConfirm, onClose }: Props) {
+export function SentDaySheet({ claim, kind, onConfirm, onClose }: Props) {
   const { t } = useWords();
   const today = useToday();
   const [day, setDay] = useState(today);
@@ -25,7 +31,7 @@ export function SentDaySheet({ claim, onConfirm, onClose }: Props) {
       <DayField
         label={t('sending.sentDay.label')}
         value={day}
-        earliest={earliestDayForNextMove(claim)}
+        earliest={earliestDayForNextMove(claim, kind)}
         latest={today}
         onChange={setDay}
       />

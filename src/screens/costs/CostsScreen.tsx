@@ -1,9 +1,10 @@
 import { useWords } from '../../store/hooks';
 import { balanceOf } from '../../utils/claims/balances';
 import { claimableKinds, totalOf, type Cost, type CostKind } from '../../utils/claims/costs';
+import { hasReachedAirline } from '../../utils/claims/dates';
 import { isOpen } from '../../utils/claims/history';
 import { present } from '../../utils/present';
-import { Button } from '../components/Button';
+import { Button, LinkButton } from '../components/Button';
 import { EmptyState } from '../components/EmptyState';
 import type { IconName } from '../components/Icon';
 import { Stack } from '../components/Layout';
@@ -11,6 +12,7 @@ import { Notice } from '../components/Notice';
 import { Row, RowGroup } from '../components/Row';
 import { Screen } from '../components/Screen';
 import { Text } from '../components/Text';
+import { useUnlockGate } from '../hooks/useUnlockGate';
 import type { ClaimScreenProps } from '../navigation/routes';
 
 const ICONS: Record<CostKind, IconName> = {
@@ -26,7 +28,10 @@ export function CostsScreen({ claim, navigation }: ClaimScreenProps<'Costs'>) {
   const { t } = words;
   const { id: claimId, costs } = claim;
   const canAdd = claimableKinds(claim.facts, claim.verdict).length > 0;
-  const repaid = words.sums(balanceOf(claim, 'COSTS').received);
+  const { openLetter } = useUnlockGate(claim);
+  const { open, received } = balanceOf(claim, 'COSTS');
+  const repaid = words.sums(received);
+  const offersALetter = isOpen(claim) && hasReachedAirline(claim) && open.length > 0;
 
   const detailOf = ({ description, paidOn, receipts }: Cost) =>
     present([
@@ -78,6 +83,14 @@ export function CostsScreen({ claim, navigation }: ClaimScreenProps<'Costs'>) {
               />
             ))}
           </RowGroup>
+          {offersALetter && (
+            <Notice tone="info" text={t('costs.afterSending')}>
+              <LinkButton
+                label={t('letters.kinds.BALANCE.name')}
+                onPress={() => openLetter('BALANCE')}
+              />
+            </Notice>
+          )}
         </>
       )}
     </Screen>

@@ -1,7 +1,8 @@
-import { useServices, useWords } from '../../store/hooks';
+import { useActions, useServices, useWords } from '../../store/hooks';
 import type { Claim } from '../../utils/claims/claim';
 import { receiptsOf } from '../../utils/claims/costs';
 import type { LetterKind } from '../../utils/claims/events';
+import { allEventsOf } from '../../utils/claims/history';
 import type { Letter, Printable } from '../../utils/documents/document';
 import { fileName } from '../../utils/documents/fileName';
 import { mailtoLink } from '../../utils/documents/mailto';
@@ -12,10 +13,14 @@ import { caseFile, type ReceiptPhotos } from '../../utils/letters/caseFile';
 import { useLetterOptions } from './useLetterOptions';
 import type { Task } from './useTask';
 
-/** The ways that a claim's papers leave the app. None of them changes the claim. */
+/**
+ * The ways that a claim's papers leave the app. A letter's text is kept as it leaves, because the
+ * claim may change before the passenger marks it as sent.
+ */
 export function useSending(claim: Claim, task: Task) {
   const { clipboard, links, pdf, receipts, sharing } = useServices();
   const { t } = useWords();
+  const { keepHandedOut } = useActions();
   const options = useLetterOptions(claim);
 
   async function shareAsPdf(document: Printable, title: string) {
@@ -23,15 +28,24 @@ export function useSending(claim: Claim, task: Task) {
     await sharing.shareFile(await pdf.make(toHtml(document), name), 'application/pdf');
   }
 
+  async function keepCopy(kind: LetterKind, letter: Letter) {
+    const isAlreadySent = allEventsOf(claim, 'LETTER_SENT').some(
+      ({ what }) => what.letter === letter,
+    );
+    if (!isAlreadySent) await keepHandedOut(claim.id, kind, letter);
+  }
+
   return {
-    copy: (text: string, confirmation: string = t('sending.copied')) =>
-      task.run(async () => {
-        clipboard.copy(text);
+    copy: (kind: LetterKind, letter: Letter, confirmation: string = t('sending.copied')) =>
+      task.save(async () => {
+        clipboard.copy(toText(letter));
+        await keepCopy(kind, letter);
         return { tone: 'good', text: confirmation };
       }),
 
     email: (kind: LetterKind, letter: Letter) =>
       task.runOnline(async () => {
+        await keepCopy(kind, letter);
         const recipient = kind === 'COMPLAINT' ? '' : claim.contact.email;
         if (!(await links.openMail(mailtoLink(recipient, letter)))) {
           await sharing.shareText(letter.subject, toText(letter));
@@ -40,14 +54,17 @@ export function useSending(claim: Claim, task: Task) {
         return recipient ? undefined : { tone: 'info', text: t('sending.noRecipient') };
       }),
 
-    shareText: (letter: Letter) =>
-      task.run(() => sharing.shareText(letter.subject, toText(letter))),
+    shareText: (kind: LetterKind, letter: Letter) =>
+      task.run(async () => {
+        await keepCopy(kind, letter);
+        await sharing.shareText(letter.subject, toText(letter));
+      }),
 
     sharePdf: (kind: LetterKind, letter: Letter) =>
-      task.run(
-        () => shareAsPdf(letter, wordsFor(letter.language).t(`letters.kinds.${kind}.name`)),
-        t('sending.pdfFailed'),
-      ),
+      task.run(async () => {
+        await keepCopy(kind, letter);
+        await shareAsPdf(letter, wordsFor(letter.language).t(`letters.kinds.${kind}.name`));
+      }, t('sending.pdfFailed')),
 
     shareCaseFile: () =>
       task.run(async () => {

@@ -1,5 +1,5 @@
 import { useWords } from '../../store/hooks';
-import { eventsOf } from '../../utils/claims/history';
+import { allEventsOf } from '../../utils/claims/history';
 import { availableLetters } from '../../utils/letters/availability';
 import { EmptyState } from '../components/EmptyState';
 import { Row, RowGroup } from '../components/Row';
@@ -12,7 +12,7 @@ export function LettersScreen({ claim, navigation }: ClaimScreenProps<'Letters'>
   const words = useWords();
   const { t } = words;
   const gate = useUnlockGate(claim);
-  const sent = eventsOf(claim, 'LETTER_SENT');
+  const sent = allEventsOf(claim, 'LETTER_SENT');
   const available = availableLetters(claim);
 
   return (

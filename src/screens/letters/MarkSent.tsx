@@ -4,6 +4,7 @@ import { useActions, useWords } from '../../store/hooks';
 import type { CalendarDay } from '../../utils/calendar/days';
 import type { Claim } from '../../utils/claims/claim';
 import type { LetterKind } from '../../utils/claims/events';
+import { copySentOn } from '../../utils/claims/handedOut';
 import { writeLetter } from '../../utils/letters/writeLetter';
 import { Button } from '../components/Button';
 import { SentDaySheet } from '../components/SentDaySheet';
@@ -23,8 +24,15 @@ export function MarkSent({ claim, kind, task, look }: Props) {
 
   const markSent = (date: CalendarDay) =>
     task.save(async () => {
-      const letter = writeLetter(claim, kind, { ...options, date });
-      await recordEvent(claim.id, { type: 'LETTER_SENT', kind, letter }, date);
+      const sent = copySentOn(claim.handedOut, kind, date) ?? {
+        kind,
+        letter: writeLetter(claim, kind, { ...options, date }),
+      };
+      await recordEvent(
+        claim.id,
+        { type: 'LETTER_SENT', kind: sent.kind, letter: sent.letter },
+        date,
+      );
       navigation.popTo('Claim', { claimId: claim.id });
     });
 
@@ -37,7 +45,12 @@ export function MarkSent({ claim, kind, task, look }: Props) {
         onPress={() => setIsAsking(true)}
       />
       {isAsking && (
-        <SentDaySheet claim={claim} onConfirm={markSent} onClose={() => setIsAsking(false)} />
+        <SentDaySheet
+          claim={claim}
+          kind={kind}
+          onConfirm={markSent}
+          onClose={() => setIsAsking(false)}
+        />
       )}
     </>
   );

@@ -3,7 +3,6 @@ import { useWords } from '../../store/hooks';
 import type { Claim } from '../../utils/claims/claim';
 import type { LetterKind } from '../../utils/claims/events';
 import type { Letter } from '../../utils/documents/document';
-import { toText } from '../../utils/documents/toText';
 import { Icon, type IconName } from '../components/Icon';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
@@ -21,7 +20,7 @@ export function SendBar({ claim, kind, letter, task }: Props) {
       <Tool
         icon="content-copy"
         label={t('sending.copy')}
-        onPress={() => sending.copy(toText(letter))}
+        onPress={() => sending.copy(kind, letter)}
       />
       <Tool
         icon="email-outline"
@@ -31,7 +30,7 @@ export function SendBar({ claim, kind, letter, task }: Props) {
       <Tool
         icon="export-variant"
         label={t('sending.share')}
-        onPress={() => sending.shareText(letter)}
+        onPress={() => sending.shareText(kind, letter)}
       />
       <Tool
         icon="file-pdf-box"

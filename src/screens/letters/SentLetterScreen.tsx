@@ -1,5 +1,5 @@
 import { useWords } from '../../store/hooks';
-import { eventsOf, wasWrittenElsewhere } from '../../utils/claims/history';
+import { allEventsOf, wasWrittenElsewhere } from '../../utils/claims/history';
 import { Notice } from '../components/Notice';
 import { Screen } from '../components/Screen';
 import { useTask } from '../hooks/useTask';
@@ -11,7 +11,7 @@ import { SendBar } from './SendBar';
 export function SentLetterScreen({ claim, route }: ClaimScreenProps<'SentLetter'>) {
   const words = useWords();
   const task = useTask();
-  const event = eventsOf(claim, 'LETTER_SENT').find(({ id }) => id === route.params.eventId);
+  const event = allEventsOf(claim, 'LETTER_SENT').find(({ id }) => id === route.params.eventId);
   if (!event) return <Gone />;
 
   const { kind, letter } = event.what;

@@ -16,7 +16,7 @@ export function ReplyScreen({ claim, navigation, route }: ClaimScreenProps<'Repl
   const task = useTask();
   const form = useForm({
     initialValues: emptyReplyForm(claim, today),
-    schema: replyFormSchema(kind, language),
+    schema: replyFormSchema(claim, kind, language),
     onSubmit: values =>
       task.save(async () => {
         await recordEvent(claim.id, readReplyForm(claim, kind, values, language), values.on);

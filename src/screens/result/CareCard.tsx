@@ -1,5 +1,5 @@
 import { useWords } from '../../store/hooks';
-import { careOwed, careStartsAtMinutes } from '../../utils/rules/care';
+import { careOwed, careStartsAtMinutes, longestPossibleWait } from '../../utils/rules/care';
 import type { FlightFacts } from '../../utils/rules/facts';
 import { RULE_SETS } from '../../utils/rules/ruleSets';
 import type { Basis } from '../../utils/rules/verdict';
@@ -17,6 +17,8 @@ export function CareCard({ facts, basis, onChange }: Props) {
   if (owed === 'NO' && disruption.type !== 'DELAY') return null;
 
   const careMinutes = careStartsAtMinutes(basis);
+  if (longestPossibleWait(facts) < careMinutes && owed !== 'YES') return null;
+
   const refundMinutes = RULE_SETS[basis.ruleSet].refund.fromWaitMinutes;
   const waits = { care: words.duration(careMinutes), refund: words.duration(refundMinutes) };
   const isVolunteer = disruption.type === 'DENIED' && disruption.volunteered;
@@ -32,7 +34,7 @@ export function CareCard({ facts, basis, onChange }: Props) {
             { value: 0, label: t('result.care.short', waits) },
             { value: careMinutes, label: t('result.care.long', waits) },
             { value: refundMinutes, label: t('result.care.veryLong', waits) },
-          ]}
+          ].filter(({ value }) => value <= longestPossibleWait(facts))}
           onChange={waitMinutes =>
             onChange({ ...facts, disruption: { ...disruption, waitMinutes } })
           }

@@ -2,7 +2,12 @@ import { useState } from 'react';
 import { useActions, useWords } from '../../store/hooks';
 import { compensationOf } from '../../utils/claims/balances';
 import type { CheckedFlight } from '../../utils/claims/claim';
-import { verdictAfterEdit, withResultAnswers } from '../../utils/claims/editing';
+import {
+  costsRuledOut,
+  mustStartOver,
+  verdictAfterEdit,
+  withResultAnswers,
+} from '../../utils/claims/editing';
 import { canMoveTo } from '../../utils/claims/transitions';
 import { canClaimCostsOnly } from '../../utils/rules/care';
 import { isCovered } from '../../utils/rules/verdict';
@@ -39,10 +44,30 @@ export function EditedResultScreen({ claim, navigation, route }: ClaimScreenProp
   function propose({ costsOnly }: Pick<CheckedFlight, 'costsOnly'>) {
     if (!isCovered(verdict)) return;
     const flight = { facts, flightNumber: route.params.flightNumber, verdict, costsOnly };
-    if (sumOf(flight) === sumOf(claim)) save(flight);
+    if (sumOf(flight) === sumOf(claim) && !mustStartOver(claim, verdict)) save(flight);
     else setUnconfirmed(flight);
   }
 
+  function questionAbout(flight: CheckedFlight) {
+    const sums = { before: sumOf(claim), after: sumOf(flight) };
+    const aboutTheSum = sums.before === sums.after ? '' : t('result.edit.body', sums);
+    if (!mustStartOver(claim, flight.verdict)) {
+      return {
+        title: t('result.edit.title'),
+        body: aboutTheSum,
+        confirmLabel: t('result.edit.confirm'),
+      };
+    }
+    const airlines = { before: claim.verdict.airline.name, after: flight.verdict.airline.name };
+    return {
+      title: t('result.newAirline.title'),
+      body: `${t('result.newAirline.body', airlines)} ${aboutTheSum}`.trim(),
+      confirmLabel: t('result.newAirline.confirm'),
+    };
+  }
+
+  const ruledOut = isCovered(verdict) ? costsRuledOut(claim, facts, verdict) : [];
+  const isBlocked = ruledOut.length > 0;
   const offersCosts = canClaimCostsOnly(facts, verdict);
   const endsTheClaim = !verdict.eligible && !(claim.costsOnly && offersCosts);
   return (
@@ -54,6 +79,7 @@ export function EditedResultScreen({ claim, navigation, route }: ClaimScreenProp
           {verdict.eligible && (
             <Button
               label={t(claim.costsOnly ? 'result.edit.addFixedSum' : 'common.saveChanges')}
+              disabled={isBlocked}
               busy={task.busy}
               onPress={() => propose({ costsOnly: false })}
             />
@@ -62,6 +88,7 @@ export function EditedResultScreen({ claim, navigation, route }: ClaimScreenProp
             <Button
               label={t(claim.costsOnly ? 'common.saveChanges' : 'result.costsOnly')}
               look="secondary"
+              disabled={isBlocked}
               onPress={() => propose({ costsOnly: true })}
             />
           )}
@@ -75,12 +102,18 @@ export function EditedResultScreen({ claim, navigation, route }: ClaimScreenProp
       }
     >
       {endsTheClaim && <Notice tone="warning" text={t('result.edit.endsClaim')} />}
+      {isBlocked && !endsTheClaim && (
+        <Notice
+          tone="warning"
+          text={t('result.edit.costsRuledOut', {
+            kinds: words.list(ruledOut.map(kind => t(`costs.kinds.${kind}`))),
+          })}
+        />
+      )}
       <VerdictView facts={facts} verdict={verdict} onChange={setFacts} />
       {unconfirmed && (
         <QuestionSheet
-          title={t('result.edit.title')}
-          body={t('result.edit.body', { before: sumOf(claim), after: sumOf(unconfirmed) })}
-          confirmLabel={t('result.edit.confirm')}
+          {...questionAbout(unconfirmed)}
           onConfirm={() => save(unconfirmed)}
           onCancel={() => setUnconfirmed(null)}
         />

@@ -1,7 +1,7 @@
-import type { CalendarDay } from '../calendar/days';
+import { daysBetween, type CalendarDay } from '../calendar/days';
 import type { TypedMoney } from '../money/readMoney';
 import type { Carrier, Reason } from '../rules/facts';
-import { emptyGap, type Gap } from './gap';
+import { emptyGap, movedByDays, type Gap } from './gap';
 
 export const MOST_CONNECTIONS = 3;
 
@@ -74,3 +74,15 @@ export const NO_ANSWERS: Answers = {
   earlierFlightReason: 'NONE',
   passengers: 1,
 };
+
+/** Clock times belong to the flight, so their days move with it. */
+export function withFlightDate(answers: Answers, flightDate: CalendarDay): Answers {
+  const days = daysBetween(answers.flightDate ?? flightDate, flightDate);
+  return {
+    ...answers,
+    flightDate,
+    delay: movedByDays(answers.delay, days),
+    replacementDeparture: movedByDays(answers.replacementDeparture, days),
+    replacementArrival: movedByDays(answers.replacementArrival, days),
+  };
+}

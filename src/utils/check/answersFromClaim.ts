@@ -4,13 +4,14 @@ import { asTyped } from '../money/readMoney';
 import { legsOf, type DeniedBoarding, type FlightFacts, type Reroute } from '../rules/facts';
 import { NO_ANSWERS, type Answers } from './answers';
 import { gapOf } from './gap';
+import { questionsFor } from './questions';
 
 /** Fills in the wizard for editing a claim. */
 export function answersFromClaim(
   { facts, flightNumber }: CheckedFlight,
   language: Language,
 ): Answers {
-  return {
+  const answers: Answers = {
     ...NO_ANSWERS,
     from: facts.from,
     to: facts.to,
@@ -28,6 +29,8 @@ export function answersFromClaim(
     passengers: facts.passengers,
     ...disruptionAnswers(facts, language),
   };
+  // The facts hold "no replacement" both when none was offered and when we never asked.
+  return questionsFor(answers).replacement ? answers : { ...answers, replacement: null };
 }
 
 function disruptionAnswers(facts: FlightFacts, language: Language): Partial<Answers> {

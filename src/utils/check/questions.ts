@@ -5,6 +5,8 @@ import { answered, type Reading } from '../forms/reading';
 import { wholeNumber } from '../forms/text';
 import type { TypedMoney } from '../money/readMoney';
 import type { Delay, Disruption } from '../rules/facts';
+import { journeyOf } from '../rules/journey';
+import { BAND_ENDS_KM } from '../rules/ruleSets';
 import type { Answers } from './answers';
 import type { GapSetting } from './gap';
 import { isConnecting, legMatters, routeToCheck, rulesInPlay, tripOf } from './trip';
@@ -73,15 +75,17 @@ export function fareOf(answers: Answers): TypedMoney {
 export type GapName = 'delay' | 'replacementDeparture' | 'replacementArrival';
 
 export function gapSetting(answers: Answers, name: GapName): GapSetting {
-  const { from, to } = routeToCheck(answers);
+  const { from, via, to } = routeToCheck(answers);
   const flightDate = answered(answers.flightDate);
+  const isLong = via.length > 0 || journeyOf({ from, to }).distanceKm > BAND_ENDS_KM.B2;
+  const journey = isLong ? 'LONG' : 'SHORT';
   switch (name) {
     case 'delay':
-      return { flightDate, timeZone: airportOf(to).timeZone, only: 'LATER' };
+      return { flightDate, journey, timeZone: airportOf(to).timeZone, only: 'LATER' };
     case 'replacementDeparture':
       return { flightDate, timeZone: airportOf(from).timeZone, only: 'EARLIER' };
     case 'replacementArrival':
-      return { flightDate, timeZone: airportOf(to).timeZone };
+      return { flightDate, journey, timeZone: airportOf(to).timeZone };
   }
 }
 

@@ -25,13 +25,18 @@ export type Step = (typeof STEPS)[number];
 
 const rule = fieldRule<Answers>;
 
-/** Each step's schema takes the earlier steps as complete. */
-export function stepSchema(step: Step, today: CalendarDay, language: Language): Schema {
+/** Each step's schema takes the earlier steps as complete. `claimedOn` is set when editing a claim. */
+export function stepSchema(
+  step: Step,
+  today: CalendarDay,
+  language: Language,
+  claimedOn = today,
+): Schema {
   switch (step) {
     case 'route':
       return routeSchema;
     case 'flight':
-      return flightSchema(today);
+      return flightSchema(today, claimedOn);
     case 'trouble':
       return object({ trouble: string().required() });
     case 'details':
@@ -54,7 +59,7 @@ const routeSchema = object({
   leg: rule(answers => hasSeparateTickets(answers) && legProblem(answers)),
 });
 
-function flightSchema(today: CalendarDay) {
+function flightSchema(today: CalendarDay, claimedOn: CalendarDay) {
   return object({
     airline: mixed().required('airlineMissing' satisfies Problem),
     laterAirlines: rule(
@@ -65,9 +70,10 @@ function flightSchema(today: CalendarDay) {
     ),
     leg: rule(answers => legMatters(answers) && legProblem(answers)),
     flightNumber: rule(({ flightNumber }) => readFlightNumber(flightNumber).problem),
-    flightDate: rule(({ flightDate }) =>
-      flightDate ? flightDate > today && 'dateInFuture' : 'dateMissing',
-    ),
+    flightDate: rule(({ flightDate }) => {
+      if (!flightDate) return 'dateMissing';
+      return flightDate > today ? 'dateInFuture' : flightDate > claimedOn && 'dateAfterClaim';
+    }),
   });
 }
 

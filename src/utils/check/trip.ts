@@ -1,5 +1,5 @@
 import type { CalendarDay } from '../calendar/days';
-import { carrierOf, listedAirline } from '../directory/airlineContact';
+import { brandOf, carrierOf } from '../directory/airlineContact';
 import { allAirlines, type Airline } from '../directory/airlines';
 import { airportOf } from '../directory/airports';
 import { answered } from '../forms/reading';
@@ -65,11 +65,12 @@ export function rulesInPlay(trip: Trip): RuleSet[] {
 
 /** The airlines behind one brand, where the choice among them changes the law on this route. */
 export function sisterAirlines(carrier: Carrier, route: Route, flightDate: CalendarDay): Airline[] {
-  const airline = listedAirline(carrier);
-  if (!airline) return [];
+  if (carrier.unlisted) return [];
 
-  const brand = airline.claimsHandledBy ?? airline.iata;
-  const sisters = allAirlines().filter(other => (other.claimsHandledBy ?? other.iata) === brand);
+  const brand = brandOf(carrier);
+  const sisters = allAirlines().filter(other =>
+    [other.iata, other.claimsHandledBy].includes(brand),
+  );
   const laws = sisters.map(
     sister => rulesInPlay({ ...route, flightDate, airline: carrierOf(sister) })[0],
   );

@@ -2,7 +2,7 @@ import { remaining, totalByCurrency, type Money } from '../money/money';
 import type { CheckedFlight, Claim } from './claim';
 import { totalOf } from './costs';
 import { BALANCE_KINDS, type BalanceKind } from './events';
-import { eventsOf, isOpen, lastEventOf } from './history';
+import { allEventsOf, isOpen, lastEventOf } from './history';
 
 /** Each list holds one total for each currency. */
 export type Balance = { claimed: Money[]; received: Money[]; open: Money[] };
@@ -13,7 +13,7 @@ export function compensationOf({ verdict, costsOnly }: CheckedFlight): Money[] {
 
 export function balanceOf(claim: Claim, kind: BalanceKind): Balance {
   const claimed = kind === 'COMPENSATION' ? compensationOf(claim) : totalOf(claim.costs);
-  const payments = eventsOf(claim, 'PAYMENT')
+  const payments = allEventsOf(claim, 'PAYMENT')
     .map(event => event.what)
     .filter(payment => payment.towards === kind);
   const cleared = payments.flatMap(payment => payment.clears);
@@ -29,7 +29,7 @@ export function outstanding(claim: Claim): Money[] {
 }
 
 export function received(claim: Claim): Money[] {
-  return totalByCurrency(eventsOf(claim, 'PAYMENT').map(event => event.what.amount));
+  return totalByCurrency(allEventsOf(claim, 'PAYMENT').map(event => event.what.amount));
 }
 
 /** The figure that stands for a claim: what is waiting, or once it has ended, what came of it. */
@@ -60,7 +60,7 @@ export function agreedAndUnpaid(claim: Claim): Money[] {
   const isTheCompensation = compensationOf(claim).some(
     sum => sum.currency === agreed.currency && sum.minorUnits === agreed.minorUnits,
   );
-  const paidSince = eventsOf(claim, 'PAYMENT')
+  const paidSince = allEventsOf(claim, 'PAYMENT')
     .filter(payment => claim.events.indexOf(payment) > claim.events.indexOf(agreement))
     .filter(({ what }) => !isTheCompensation || what.towards === 'COMPENSATION')
     .map(({ what }) => what.clears.find(sum => sum.currency === agreed.currency) ?? what.amount);

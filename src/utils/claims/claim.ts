@@ -6,6 +6,7 @@ import { flightFactsSchema } from '../rules/facts';
 import { coveredVerdictSchema } from '../rules/verdict';
 import { costSchema } from './costs';
 import { eventSchema, instantSchema } from './events';
+import { handedOutSchema } from './handedOut';
 
 /** Enough of an airport to name it, so that showing a claim never loads the airport table. */
 const placeSchema = v.object({
@@ -50,5 +51,6 @@ export const claimSchema = v.object({
   letterLanguage: v.nullable(v.picklist(LANGUAGES)),
   costs: v.array(costSchema),
   events: v.array(eventSchema),
+  handedOut: v.array(handedOutSchema),
 });
 export type Claim = v.InferOutput<typeof claimSchema>;

@@ -2,7 +2,7 @@ import { plusDays, type CalendarDay } from '../calendar/days';
 import { RULE_SETS } from '../rules/ruleSets';
 import { isCompensationOpen } from './balances';
 import type { Claim } from './claim';
-import type { LetterKind, Status } from './events';
+import { isDemand, type LetterKind, type Status } from './events';
 import { firstLetterOn, isOpen, lastEventOf, movesOf, statusOf } from './history';
 
 const BEFORE_ACTION_DAYS = 14;
@@ -10,7 +10,7 @@ const BEFORE_ACTION_DAYS = 14;
 /** How long a letter gives the airline: the passenger's interval, or longer if the law does. */
 export function daysToReply(claim: Claim, kind: LetterKind, intervalDays: number): number {
   if (kind === 'BEFORE_ACTION') return BEFORE_ACTION_DAYS;
-  if (kind !== 'DEMAND' && kind !== 'SHORT_DEMAND') return intervalDays;
+  if (!isDemand(kind)) return intervalDays;
   return Math.max(intervalDays, daysAllowedByLaw(claim));
 }
 
@@ -50,9 +50,10 @@ export function currentDeadline(claim: Claim): CalendarDay {
   return stillToAsk ? verdict.deadline : verdict.courtDeadline;
 }
 
-/** A letter cannot have gone before the flight, or before the step that it answers. */
-export function earliestDayForNextMove(claim: Claim): CalendarDay {
-  return movesOf(claim).at(-1)?.on ?? claim.facts.flightDate;
+/** Nothing can have gone before the flight, or before the step that it answers. A demand answers none. */
+export function earliestDayForNextMove(claim: Claim, kind?: LetterKind): CalendarDay {
+  const answered = kind && isDemand(kind) ? undefined : movesOf(claim).at(-1);
+  return answered?.on ?? claim.facts.flightDate;
 }
 
 function daysAllowedByLaw({ facts, verdict, costsOnly }: Claim): number {

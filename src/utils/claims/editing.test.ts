@@ -1,12 +1,15 @@
-import { buildClaim, carrier, euros, lateBy } from '../../../dev/samples/buildClaim';
+import { buildClaim, carrier, euros, lateBy, stampOn } from '../../../dev/samples/buildClaim';
 import { sentClaim } from '../../../test/support/correspondence';
-import { verdictAfterEdit } from './editing';
-import { withFlight } from './newClaim';
+import { withFlight, verdictAfterEdit } from './editing';
 
 function edited(claim, changes) {
   const facts = { ...claim.facts, ...changes };
   const verdict = verdictAfterEdit(claim, facts);
-  return withFlight(claim, { facts, verdict, flightNumber: claim.flightNumber, costsOnly: false });
+  return withFlight(
+    claim,
+    { facts, verdict, flightNumber: claim.flightNumber, costsOnly: false },
+    stampOn('2027-01-08'),
+  );
 }
 
 test('unchanged facts keep the saved verdict, even if the rules would now differ', () => {

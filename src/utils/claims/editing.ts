@@ -1,8 +1,15 @@
 import * as v from 'valibot';
+import { brandOf, contactFor } from '../directory/airlineContact';
 import { checkFlight } from '../rules/checkFlight';
 import { flightFactsSchema, type FlightFacts } from '../rules/facts';
-import type { Verdict } from '../rules/verdict';
-import type { Claim } from './claim';
+import type { Basis, Verdict } from '../rules/verdict';
+import { outstanding } from './balances';
+import type { CheckedFlight, Claim } from './claim';
+import { claimableKinds, type CostKind } from './costs';
+import type { Stamp } from './events';
+import { movesOf, statusOf } from './history';
+import { placesOf } from './places';
+import { reopen, startOverWithNewAirline } from './transitions';
 
 /** The wizard's facts, plus the answers that the claim was given on its Result screen. */
 export function withResultAnswers(facts: FlightFacts, { facts: saved }: Claim): FlightFacts {
@@ -18,6 +25,35 @@ export function withResultAnswers(facts: FlightFacts, { facts: saved }: Claim): 
 export function verdictAfterEdit(claim: Claim, facts: FlightFacts): Verdict {
   const isUnchanged = inSchemaOrder(facts) === inSchemaOrder(claim.facts);
   return isUnchanged ? claim.verdict : checkFlight(facts, claim.createdOn);
+}
+
+/** Letters to one airline say nothing about another, unless the two share a claims office. */
+export function mustStartOver(claim: Claim, { airline }: Basis): boolean {
+  return movesOf(claim).length > 0 && brandOf(airline) !== brandOf(claim.verdict.airline);
+}
+
+/** The kinds of cost on the claim that these facts would rule out. */
+export function costsRuledOut(claim: Claim, facts: FlightFacts, basis: Basis): CostKind[] {
+  const claimable = claimableKinds(facts, basis);
+  return [...new Set(claim.costs.map(cost => cost.kind))].filter(kind => !claimable.includes(kind));
+}
+
+/** A corrected address and an unsent letter stay, unless the claim is now against another airline. */
+export function withFlight(claim: Claim, flight: CheckedFlight, stamp: Stamp): Claim {
+  const before = claim.verdict.airline;
+  const after = flight.verdict.airline;
+  const isSameAirline = before.iata === after.iata && before.name === after.name;
+  const edited = {
+    ...claim,
+    ...flight,
+    places: placesOf(flight.facts),
+    contact: isSameAirline ? claim.contact : contactFor(after),
+    handedOut: isSameAirline ? claim.handedOut : [],
+  };
+
+  if (mustStartOver(claim, flight.verdict)) return startOverWithNewAirline(edited, stamp);
+  const isOwedMore = statusOf(claim) === 'PAID' && outstanding(edited).length > 0;
+  return isOwedMore ? reopen(edited, stamp) : edited;
 }
 
 function inSchemaOrder(facts: FlightFacts): string {

@@ -35,6 +35,10 @@ export function goesToTheAirline(kind: LetterKind): boolean {
   return kind !== 'COMPLAINT' && kind !== 'AUTHORISATION';
 }
 
+export function isDemand(kind: LetterKind): boolean {
+  return kind === 'DEMAND' || kind === 'SHORT_DEMAND';
+}
+
 /** What an airline says when it refuses: no real cause, a cause, or an objection of law. */
 export const VAGUE_GROUNDS = ['EXTRAORDINARY', 'OPERATIONAL'] as const;
 export const OBJECTIONS = [
@@ -62,7 +66,15 @@ export type Offer = v.InferOutput<typeof offerSchema>;
 
 const happeningSchema = v.variant('type', [
   v.object({
-    type: v.picklist(['CREATED', 'CHASE_DUE', 'REFERRED', 'SETTLED', 'CLOSED', 'REOPENED']),
+    type: v.picklist([
+      'CREATED',
+      'CHASE_DUE',
+      'REFERRED',
+      'SETTLED',
+      'CLOSED',
+      'REOPENED',
+      'AIRLINE_CHANGED',
+    ]),
   }),
   v.object({
     type: v.literal('LETTER_SENT'),

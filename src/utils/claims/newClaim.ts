@@ -1,4 +1,4 @@
-import { contactFor, type AirlineContact } from '../directory/airlineContact';
+import type { AirlineContact } from '../directory/airlineContact';
 import type { CheckedFlight, Claim, Details } from './claim';
 import type { Stamp } from './events';
 import { placesOf } from './places';
@@ -29,19 +29,7 @@ export function newClaim(draft: ClaimDraft, isFreeClaim: boolean, stamp: Stamp):
     letterLanguage: null,
     costs: [],
     events: [],
+    handedOut: [],
   };
   return record(claim, { type: 'CREATED' }, stamp);
-}
-
-/** The passenger's corrections to the address stay, unless the claim is now against another airline. */
-export function withFlight(claim: Claim, flight: CheckedFlight): Claim {
-  const before = claim.verdict.airline;
-  const after = flight.verdict.airline;
-  const isSameAirline = before.iata === after.iata && before.name === after.name;
-  return {
-    ...claim,
-    ...flight,
-    places: placesOf(flight.facts),
-    contact: isSameAirline ? claim.contact : contactFor(after),
-  };
 }

@@ -53,13 +53,13 @@ export function fallsShort(claim: Claim, form: ReplyForm, language: Language): b
   return value !== undefined && remaining(balanceOf(claim, form.towards).open, [value]).length > 0;
 }
 
-export function replyFormSchema(kind: ReplyKind, language: Language) {
+export function replyFormSchema(claim: Claim, kind: ReplyKind, language: Language) {
   const rule = fieldRule<ReplyForm>;
   return object({
     ground: rule(form => kind === 'REFUSED' && !form.ground && 'groundMissing'),
     offer: rule(form => kind === 'OFFERED' && !form.offer && 'offerMissing'),
     miles: rule(form => form.offer === 'MILES' && milesProblem(form.miles)),
-    amount: rule(form => asksForAmount(kind, form) && readMoney(form.amount, language).problem),
+    amount: rule(form => asksForAmount(kind, form) && amountProblem(claim, kind, form, language)),
     won: rule(form => kind === 'DECIDED' && form.won === null && 'decisionMissing'),
     note: textUpTo(4000),
   });
@@ -83,7 +83,11 @@ export function readReplyForm(
         offerKind === 'MILES'
           ? { kind: offerKind, miles: answered(readMiles(form.miles)) }
           : { kind: offerKind, value: amount() };
-      return { type: kind, offer, note };
+      const isAllThatIsOwed =
+        offerKind === 'LOWER_SUM' && remaining(outstanding(claim), [amount()]).length === 0;
+      return isAllThatIsOwed
+        ? { type: 'AGREED', amount: amount(), note }
+        : { type: kind, offer, note };
     }
     case 'AGREED':
       return { type: kind, amount: amount(), note };
@@ -95,6 +99,24 @@ export function readReplyForm(
     case 'DECIDED':
       return { type: kind, won: answered(form.won), note };
   }
+}
+
+/** More than one balance, while the other is open, is most likely one transfer for both. */
+function amountProblem(
+  claim: Claim,
+  kind: ReplyKind,
+  form: ReplyForm,
+  language: Language,
+): Problem | undefined {
+  const { value, problem } = readMoney(form.amount, language);
+  if (problem || kind !== 'PAYMENT') return problem;
+
+  const { open } = balanceOf(claim, form.towards);
+  const other = balanceOf(claim, form.towards === 'COSTS' ? 'COMPENSATION' : 'COSTS');
+  const isTooMuch = open.some(
+    sum => sum.currency === value.currency && sum.minorUnits < value.minorUnits,
+  );
+  return isTooMuch && other.open.length > 0 ? 'paymentCoversBoth' : undefined;
 }
 
 /** Miles are whole, so a mark before three digits only groups thousands. */

@@ -1,9 +1,10 @@
 import { outstanding } from './balances';
 import type { Claim } from './claim';
 import type { Happening, LetterKind, Stamp, Status } from './events';
-import { isOpen, isOpenStatus, standingEvents, statusOf, undoableEvent } from './history';
+import { withoutCopyOf } from './handedOut';
+import { isOpen, isOpenStatus, movesOf, standingEvents, statusOf, undoableEvent } from './history';
 
-/** Where each state can go. Reopening and undoing go back, and are not listed. */
+/** Where each state can go. Reopening, undoing and starting over go back, and are not listed. */
 const TRANSITIONS: Record<Status, Status[]> = {
   DRAFT: ['SENT', 'REJECTED', 'PAID', 'CLOSED'],
   SENT: ['CHASE_DUE', 'ESCALATED', 'REFERRED', 'REJECTED', 'PAID', 'CLOSED'],
@@ -41,7 +42,14 @@ export function canMoveTo(claim: Claim, status: Status): boolean {
 /** Adds an event. The state moves only if the event calls for it and the table allows it. */
 export function record(claim: Claim, what: Happening, stamp: Stamp): Claim {
   const target = stateCalledFor(claim, what, stamp);
-  return withEvent(claim, what, stamp, target && canMoveTo(claim, target) ? target : undefined);
+  const to = target && canMoveTo(claim, target) ? target : undefined;
+  const handedOut =
+    what.type === 'LETTER_SENT' ? withoutCopyOf(claim.handedOut, what.kind) : claim.handedOut;
+  return withEvent({ ...claim, handedOut }, what, stamp, to);
+}
+
+export function startOverWithNewAirline(claim: Claim, stamp: Stamp): Claim {
+  return withEvent(claim, { type: 'AIRLINE_CHANGED' }, stamp, 'DRAFT');
 }
 
 export function reopen(claim: Claim, stamp: Stamp): Claim {
@@ -67,7 +75,10 @@ function stateCalledFor(claim: Claim, what: Happening, stamp: Stamp): Status | u
   if (what.type === 'PAYMENT') {
     return outstanding(withEvent(claim, what, stamp)).length === 0 ? 'PAID' : undefined;
   }
-  return STATE_AFTER[what.type];
+  // A refusal entered late changes nothing if something has happened since.
+  const isOvertaken =
+    what.type === 'REFUSED' && movesOf(withEvent(claim, what, stamp)).at(-1)?.id !== stamp.id;
+  return isOvertaken ? undefined : STATE_AFTER[what.type];
 }
 
 function withEvent(claim: Claim, what: Happening, stamp: Stamp, to = statusOf(claim)): Claim {

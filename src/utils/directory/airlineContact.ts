@@ -28,6 +28,11 @@ export function listedAirline(carrier: Carrier): Airline | undefined {
   return carrier.unlisted ? undefined : findAirline(carrier.iata);
 }
 
+/** The code of the airline that handles this one's claims, which is usually its own. */
+export function brandOf(carrier: Carrier): string {
+  return listedAirline(carrier)?.claimsHandledBy ?? carrier.iata;
+}
+
 export function carrierOf({ iata, name, licenceCountry }: Airline): Carrier {
   return { iata, name, licenceCountry };
 }

@@ -52,7 +52,8 @@ export function pointsOnTheCause(facts: FlightFacts): Point[] {
   const cause = rootCauseOf(facts);
   const { rating, points } = CAUSES[cause];
   const blamesAnEarlierFlight = rating !== 'STRONG' && cause !== facts.reason;
-  return blamesAnEarlierFlight ? [...points, 'DIRECT_LINK'] : points;
+  // The ruling on the direct link excused an airline for an unruly passenger on an earlier flight.
+  return blamesAnEarlierFlight && cause !== 'PASSENGER' ? [...points, 'DIRECT_LINK'] : points;
 }
 
 export function excuseArticle({ type }: Disruption, { excuse }: RuleSet): string {

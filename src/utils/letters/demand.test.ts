@@ -179,3 +179,9 @@ describe('expenses', () => {
     expect(demandFor(facts, { costs: [cost('TRANSPORT', euros(40))] })).toContain('C-826/19');
   });
 });
+
+test('a knock-on from an unruly passenger is not met with the ruling that excused one', () => {
+  const claim = buildClaim({ reason: 'KNOCK_ON', earlierFlightReason: 'PASSENGER' });
+
+  expect(letterText(claim, 'DEMAND')).not.toContain('C-74/19');
+});

@@ -1,5 +1,5 @@
 import { isCompensationOpen } from '../claims/balances';
-import { eventsOf } from '../claims/history';
+import { allEventsOf } from '../claims/history';
 import { paragraph, type TextBlock } from '../documents/document';
 import type { Brief } from './brief';
 import { unpaidCosts } from './parts/costs';
@@ -10,7 +10,7 @@ import { account, moneyNotVouchers, requestToPay, whatComesNext } from './parts/
 
 export function demand(brief: Brief): TextBlock[] {
   const { claim, rules, law, t, count, article } = brief;
-  const isPartPaid = eventsOf(claim, 'PAYMENT').length > 0;
+  const isPartPaid = allEventsOf(claim, 'PAYMENT').length > 0;
   const asksForTheFixedSum =
     isCompensationOpen(claim) && claim.facts.disruption.type !== 'DOWNGRADE';
   return [

@@ -25,6 +25,12 @@ export function careStartsAtMinutes({ ruleSet, band }: Basis): number {
   return RULE_SETS[ruleSet].care.fromWaitMinutes[band];
 }
 
+/** A direct flight makes up an hour and a half in the air at the very most. */
+export function longestPossibleWait({ disruption, via }: FlightFacts): number {
+  const flewDirect = disruption.type === 'DELAY' && disruption.travelled && via.length === 0;
+  return flewDirect ? disruption.delayMinutes + 90 : Infinity;
+}
+
 /** Claiming costs alone is worth offering when the fixed sum is not due, or is a long shot. */
 export function suitsCostsOnly(verdict: CoveredVerdict): boolean {
   return !verdict.eligible || verdict.strength === 'WEAK';

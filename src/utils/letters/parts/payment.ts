@@ -1,13 +1,13 @@
 import { agreedAndUnpaid, balanceOf, isCompensationOpen, outstanding } from '../../claims/balances';
 import { forumName } from '../../claims/describe';
 import { forumStillOpen } from '../../claims/forum';
-import { eventsOf, lastEventOf } from '../../claims/history';
+import { allEventsOf, lastEventOf } from '../../claims/history';
 import { paragraph, type TextBlock } from '../../documents/document';
 import type { Brief } from '../brief';
 
 /** What has been paid and what is left. */
 export function account({ claim, words, t }: Brief): TextBlock[] {
-  const payments = eventsOf(claim, 'PAYMENT').map(({ what, on }) =>
+  const payments = allEventsOf(claim, 'PAYMENT').map(({ what, on }) =>
     t(`letters.account.received.${what.towards}`, {
       sum: words.money(what.amount),
       date: words.longDay(on),
