@@ -1,5 +1,6 @@
+import { buildClaim } from '../../dev/samples/buildClaim';
 import { screen } from '@testing-library/react-native';
-import { onPhone, restart, shown, tap, type } from '../support/app';
+import { onPhone, openClaim, restart, shown, tap, type } from '../support/app';
 import { passenger } from '../support/passenger';
 import { alert, claimWithMeal, openWith, ROUTE, savedClaims, savedPhotos, sent } from './support';
 import { WRITING_ACTIONS } from './writingActions';
@@ -119,4 +120,14 @@ describe('a chase that falls due but cannot be saved', () => {
     expect(events.at(-1).to).toBe('CHASE_DUE');
     expect(shown()).not.toContain('Couldn’t save');
   });
+});
+
+test('a letter whose copy cannot be kept is not emailed, and the screen says so', async () => {
+  const phone = await openClaim(buildClaim());
+  phone.failNextWrite();
+
+  await tap('Email the airline');
+
+  expect(phone.mailLinks()).toEqual([]);
+  expect(shown()).toContain('Nothing was changed');
 });

@@ -14,6 +14,7 @@ img { display: block; margin-top: 6pt; max-width: 100%; max-height: 200mm; }
 .signature { padding-top: 20pt; page-break-before: avoid; page-break-inside: avoid; }
 .footnote { margin-top: 12pt; padding-top: 5pt; border-top: 0.5pt solid #a5b0c6; color: #566178; font-size: 8pt; page-break-before: avoid; }
 .case-ref { white-space: nowrap; }
+.paragraph:has(+ .signature) { page-break-before: avoid; }
 .page-break { page-break-before: always; }`;
 
 /** Android prints with scripts and file access on, so the page forbids both for itself. */
