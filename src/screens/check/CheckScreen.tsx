@@ -32,7 +32,7 @@ const STEP_VIEWS: Record<Step, ComponentType<StepProps>> = {
 };
 
 export function CheckScreen({ navigation, route }: ScreenProps<'Check'>) {
-  const { claimId } = route.params;
+  const { claimId, chosenLaw } = route.params;
   const { t, language } = useWords();
   const claim = useAppState(state => (claimId ? state.claims.get(claimId) : undefined));
   const [step, setStep] = useState<Step>('route');
@@ -50,7 +50,7 @@ export function CheckScreen({ navigation, route }: ScreenProps<'Check'>) {
 
   function showResult(answers: Answers) {
     const flight = {
-      facts: factsFromAnswers(answers, language),
+      facts: { ...factsFromAnswers(answers, language), chosenLaw },
       flightNumber: answered(readFlightNumber(answers.flightNumber).value),
     };
     if (claimId) navigation.navigate('EditedResult', { ...flight, claimId });

@@ -32,7 +32,7 @@ export type ClaimRoutes = {
 export type Routes = ClaimRoutes & {
   Home: undefined;
   /** With a `claimId`, the wizard edits that claim. */
-  Check: Partial<OfClaim>;
+  Check: Partial<OfClaim> & Pick<FlightFacts, 'chosenLaw'>;
   Result: AnsweredFlight;
   Details: { flight: CheckedFlight };
   Guide: undefined;

@@ -17,7 +17,7 @@ export function CareCard({ facts, basis, onChange }: Props) {
   if (owed === 'NO' && disruption.type !== 'DELAY') return null;
 
   const careMinutes = careStartsAtMinutes(basis);
-  if (longestPossibleWait(facts) < careMinutes && owed !== 'YES') return null;
+  if (longestPossibleWait(facts) < careMinutes) return null;
 
   const refundMinutes = RULE_SETS[basis.ruleSet].refund.fromWaitMinutes;
   const waits = { care: words.duration(careMinutes), refund: words.duration(refundMinutes) };

@@ -129,3 +129,13 @@ describe('a claim for costs alone', () => {
     expect(shown()).toContain('€250 waiting');
   });
 });
+
+test('a wait that the corrected delay rules out leaves the letter', async () => {
+  await openClaim(buildClaim({ disruption: { ...lateBy(360), waitMinutes: 300 } }));
+
+  await editDelayTo('3');
+  await tap('Save changes', 'Read the letter');
+
+  expect(shown()).toContain('with a delay of 3 hours');
+  expect(shown()).not.toContain('5 hours');
+});

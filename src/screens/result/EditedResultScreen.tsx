@@ -17,6 +17,7 @@ import { Screen } from '../components/Screen';
 import { QuestionSheet } from '../components/Sheet';
 import { useTask } from '../hooks/useTask';
 import type { ClaimScreenProps } from '../navigation/routes';
+import { useResultFacts } from './useResultFacts';
 import { VerdictView } from './VerdictView';
 
 export function EditedResultScreen({ claim, navigation, route }: ClaimScreenProps<'EditedResult'>) {
@@ -24,7 +25,7 @@ export function EditedResultScreen({ claim, navigation, route }: ClaimScreenProp
   const { t } = words;
   const actions = useActions();
   const task = useTask();
-  const [facts, setFacts] = useState(withResultAnswers(route.params.facts, claim));
+  const [facts, setFacts] = useResultFacts(withResultAnswers(route.params.facts, claim));
   const [unconfirmed, setUnconfirmed] = useState<CheckedFlight | null>(null);
   const verdict = verdictAfterEdit(claim, facts);
   const sumOf = (flight: CheckedFlight) =>

@@ -144,3 +144,12 @@ describe('a claim for costs alone', () => {
     expect(shown()).not.toContain('How long did you wait to leave?');
   });
 });
+
+test('a switch of law survives going back to change an answer', async () => {
+  await openApp();
+  await passenger.checkDelay({ to: 'LHR' });
+
+  await tap('Use UK law', 'Back', 'One more passenger', 'See my result');
+
+  expect(shown()).toContain('£220 each for 2 passengers, under UK law');
+});

@@ -1,21 +1,20 @@
-import { useState } from 'react';
 import { useAppState, useToday, useWords } from '../../store/hooks';
 import { canCreateClaim } from '../../store/state';
 import type { CheckedFlight } from '../../utils/claims/claim';
 import { canClaimCostsOnly } from '../../utils/rules/care';
 import { checkFlight } from '../../utils/rules/checkFlight';
-import type { FlightFacts } from '../../utils/rules/facts';
 import { isCovered } from '../../utils/rules/verdict';
 import { Button } from '../components/Button';
 import { Screen } from '../components/Screen';
 import type { ScreenProps } from '../navigation/routes';
+import { useResultFacts } from './useResultFacts';
 import { VerdictView } from './VerdictView';
 
 export function ResultScreen({ navigation, route }: ScreenProps<'Result'>) {
   const { t } = useWords();
   const canCreate = useAppState(canCreateClaim);
   const preferredLaw = useAppState(state => state.settings.preferredLaw ?? undefined);
-  const [facts, setFacts] = useState<FlightFacts>({ ...route.params.facts, preferredLaw });
+  const [facts, setFacts] = useResultFacts({ ...route.params.facts, preferredLaw });
   const verdict = checkFlight(facts, useToday());
 
   function createClaim({ costsOnly }: Pick<CheckedFlight, 'costsOnly'>) {

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { brandOf, contactFor } from '../directory/airlineContact';
+import { longestPossibleWait } from '../rules/care';
 import { checkFlight } from '../rules/checkFlight';
 import { flightFactsSchema, type FlightFacts } from '../rules/facts';
 import type { Basis, Verdict } from '../rules/verdict';
@@ -13,12 +14,14 @@ import { reopen, startOverWithNewAirline } from './transitions';
 
 /** The wizard's facts, plus the answers that the claim was given on its Result screen. */
 export function withResultAnswers(facts: FlightFacts, { facts: saved }: Claim): FlightFacts {
-  const { preferredLaw, chosenLaw } = saved;
+  const waitMinutes = saved.disruption.type === 'DELAY' ? saved.disruption.waitMinutes : undefined;
+  const waitStillFits = (waitMinutes ?? 0) <= longestPossibleWait(facts);
   const disruption =
-    facts.disruption.type === 'DELAY' && saved.disruption.type === 'DELAY'
-      ? { ...facts.disruption, waitMinutes: saved.disruption.waitMinutes }
+    facts.disruption.type === 'DELAY' && waitStillFits
+      ? { ...facts.disruption, waitMinutes }
       : facts.disruption;
-  return { ...facts, disruption, preferredLaw, chosenLaw };
+  const chosenLaw = facts.chosenLaw ?? saved.chosenLaw;
+  return { ...facts, disruption, preferredLaw: saved.preferredLaw, chosenLaw };
 }
 
 /** The saved verdict stands unless the facts changed. Then it is as of the day the claim was made. */
