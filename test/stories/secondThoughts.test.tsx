@@ -34,6 +34,16 @@ describe('editing the flight', () => {
     expect(shown()).toContain('Your letter to Lufthansa is ready');
   });
 
+  test('another airline is not quoted the first one’s case number', async () => {
+    await openClaim(sentClaim({}, { details: { caseNumber: '18822043' } }));
+
+    await changeAirlineTo('Lufthansa');
+    await tap('Start again', 'Read the letter');
+
+    expect(shown()).toContain('Deutsche Lufthansa');
+    expect(shown()).not.toContain('18822043');
+  });
+
   test('the letter to the first airline can still be read', async () => {
     await openClaim(sentClaim());
 

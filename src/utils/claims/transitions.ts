@@ -49,7 +49,8 @@ export function record(claim: Claim, what: Happening, stamp: Stamp): Claim {
 }
 
 export function startOverWithNewAirline(claim: Claim, stamp: Stamp): Claim {
-  return withEvent(claim, { type: 'AIRLINE_CHANGED' }, stamp, 'DRAFT');
+  const details = { ...claim.details, caseNumber: '' };
+  return withEvent({ ...claim, details }, { type: 'AIRLINE_CHANGED' }, stamp, 'DRAFT');
 }
 
 export function reopen(claim: Claim, stamp: Stamp): Claim {
