@@ -1,3 +1,4 @@
+import { readdirSync } from 'node:fs';
 import js from '@eslint/js';
 import { defineConfig } from 'eslint/config';
 import jest from 'eslint-plugin-jest';
@@ -21,6 +22,38 @@ const apiValues = {
 const reactAndNative = {
   group: ['react', 'react-*', '@react-*/**'],
   message: 'utils is pure TypeScript.',
+};
+
+/** Each folder of src/utils imports only from those before it. A new folder must be listed. */
+const UTILS_IN_ORDER = [
+  'calendar',
+  'money',
+  'search',
+  'i18n',
+  'forms',
+  'documents',
+  'directory',
+  'booking',
+  'law',
+  'terms',
+  'flight',
+  'baggage',
+  'court',
+  'claims',
+  'letters',
+  'check',
+  'backup',
+];
+const utilsFolders = readdirSync(new URL('src/utils', import.meta.url), { withFileTypes: true })
+  .filter(entry => entry.isDirectory())
+  .map(entry => entry.name);
+const aboveUtils = ['screens', 'store', 'api'];
+const upwardsFrom = folder => {
+  const allowed = [folder, ...UTILS_IN_ORDER.slice(0, UTILS_IN_ORDER.indexOf(folder) + 1)];
+  return {
+    regex: `\\.\\./(${[...aboveUtils, ...utilsFolders].filter(one => !allowed.includes(one)).join('|')})/`,
+    message: 'A folder of utils imports only from those before it in eslint.config.mjs.',
+  };
 };
 
 const forbidImports = (files, ...patterns) => ({
@@ -49,7 +82,10 @@ export default defineConfig(
   forbidImports(['src/App.tsx', 'src/screens/**'], apiValues),
   forbidImports(['src/store/**'], upwards('screens'), apiValues),
   forbidImports(['src/api/**'], upwards('screens', 'store')),
-  forbidImports(['src/utils/**'], upwards('screens', 'store', 'api'), reactAndNative),
+  forbidImports(['src/utils/*'], upwards(...aboveUtils), reactAndNative),
+  utilsFolders.map(folder =>
+    forbidImports([`src/utils/${folder}/**`], upwardsFrom(folder), reactAndNative),
+  ),
   {
     files: ['src/utils/**', 'src/store/**', 'src/screens/**'],
     ignores: ['**/*.test.*'],

@@ -15,7 +15,7 @@ const languages = navigator.languages.map(tag => new Intl.Locale(tag).language);
 const phone = createFakePhone({ disk, languages });
 const services: Services = {
   ...phone.services,
-  documents: { ...phone.services.documents, pick: chooseFile },
+  files: { ...phone.services.files, pick: chooseFile },
 };
 
 const appRoot = createRoot(document.getElementById('root')!);

@@ -18,10 +18,11 @@ import {
 } from '../dev/samples/buildClaim';
 import { plusDays } from '../src/utils/calendar/days';
 import type { Claim } from '../src/utils/claims/claim';
-import { OBJECTIONS, type Ground, type LetterKind } from '../src/utils/claims/events';
+import type { LetterKind } from '../src/utils/claims/events';
 import { toText } from '../src/utils/documents/toText';
 import { bestLanguage } from '../src/utils/i18n/languages';
 import { writeLetter } from '../src/utils/letters/writeLetter';
+import { OBJECTIONS, type Ground } from '../src/utils/terms/grounds';
 
 const plain = buildClaim({}, { details: { address: 'Calle Mayor 1\n28013 Madrid' } });
 

@@ -1,7 +1,7 @@
-import type { PickedDocument } from '../../src/api/documents';
+import type { PickedFile } from '../../src/api/files';
 import type { SharedFile } from '../standIns/outbox';
 
-export function chooseFile(): Promise<PickedDocument | null> {
+export function chooseFile(): Promise<PickedFile | null> {
   return new Promise(resolve => {
     const input = document.createElement('input');
     input.type = 'file';

@@ -1,30 +1,25 @@
 import { noonOn, plusDays, type CalendarDay } from '../../src/utils/calendar/days';
 import type { Claim, Details } from '../../src/utils/claims/claim';
-import type { Cost, CostKind } from '../../src/utils/claims/costs';
-import type {
-  BalanceKind,
-  Ground,
-  Happening,
-  LetterKind,
-  Stamp,
-} from '../../src/utils/claims/events';
+import type { BalanceKind, Happening, LetterKind, Stamp } from '../../src/utils/claims/events';
 import { newClaim } from '../../src/utils/claims/newClaim';
 import { record } from '../../src/utils/claims/transitions';
 import { carrierOf, contactFor } from '../../src/utils/directory/airlineContact';
 import { findAirline } from '../../src/utils/directory/airlines';
-import { writeLetter } from '../../src/utils/letters/writeLetter';
-import { moneyOf, type Money } from '../../src/utils/money/money';
-import { checkFlight } from '../../src/utils/rules/checkFlight';
+import type { Carrier } from '../../src/utils/directory/carrier';
+import type { Leg } from '../../src/utils/directory/route';
+import { checkFlight } from '../../src/utils/flight/rules/checkFlight';
 import type {
   Cancellation,
-  Carrier,
   Delay,
   DeniedBoarding,
   Downgrade,
   FlightFacts,
-  Leg,
-} from '../../src/utils/rules/facts';
-import { isCovered } from '../../src/utils/rules/verdict';
+} from '../../src/utils/flight/rules/facts';
+import { isCovered } from '../../src/utils/flight/rules/verdict';
+import { writeLetter } from '../../src/utils/letters/writeLetter';
+import { moneyOf, type Money } from '../../src/utils/money/money';
+import type { Cost, CostKind } from '../../src/utils/terms/costs';
+import type { Ground } from '../../src/utils/terms/grounds';
 
 let idCount = 0;
 const nextId = () => `sample-${++idCount}`;

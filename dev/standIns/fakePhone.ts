@@ -43,7 +43,7 @@ export function createFakePhone(options: FakePhoneOptions = {}) {
     clock,
     connection: { isOnline: async () => state.getState().online },
     device: device.service,
-    documents: { pick: pickers.pickDocument, writeForSharing: outbox.writeToCache },
+    files: { pick: pickers.pickFile, writeForSharing: outbox.writeToCache },
     ids: { next: () => nanoid() },
     links: outbox.links,
     pdf: { make: (html, fileName) => outbox.writeToCache(fileName, html) },
@@ -91,7 +91,7 @@ export function createFakePhone(options: FakePhoneOptions = {}) {
     setWebPageFails: (webPageFails: boolean) => state.setState({ webPageFails }),
     setHugeReceipts: (hugeReceipts: boolean) => state.setState({ hugeReceipts }),
     setNextPhoto: pickers.setNextPhoto,
-    setNextDocument: pickers.setNextDocument,
+    setNextFile: pickers.setNextFile,
 
     setPurchaseOutcome: (purchaseOutcome: PurchaseChoice) => state.setState({ purchaseOutcome }),
     completePendingPurchase: purchases.completePendingPurchase,

@@ -3,7 +3,7 @@ import { clock } from './clock';
 import { createConnection } from './connection';
 import { DatePicker } from './DatePicker';
 import { device } from './device';
-import { documents } from './documents';
+import { files } from './files';
 import { ids } from './ids';
 import { links } from './links';
 import { pdf } from './pdf';
@@ -21,7 +21,7 @@ export const phoneServices: Services = {
   clock,
   connection: createConnection(),
   device,
-  documents,
+  files,
   ids,
   links,
   pdf,

@@ -4,7 +4,7 @@ import type { Clock } from './clock';
 import type { Connection } from './connection';
 import type { DatePickerProps } from './DatePicker';
 import type { Device } from './device';
-import type { Documents } from './documents';
+import type { Files } from './files';
 import type { Ids } from './ids';
 import type { Links } from './links';
 import type { PdfMaker } from './pdf';
@@ -22,7 +22,7 @@ export type Services = {
   clock: Clock;
   connection: Connection;
   device: Device;
-  documents: Documents;
+  files: Files;
   ids: Ids;
   links: Links;
   pdf: PdfMaker;

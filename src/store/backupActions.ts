@@ -10,7 +10,7 @@ import {
 } from '../utils/backup/backupFile';
 import { planImport, type ImportPlan } from '../utils/backup/importPlan';
 import type { Claim } from '../utils/claims/claim';
-import { receiptsOf } from '../utils/claims/costs';
+import { receiptsOf } from '../utils/terms/costs';
 import { demandSentOn, isOpen } from '../utils/claims/history';
 import { fileName } from '../utils/documents/fileName';
 import type { Reading } from '../utils/forms/reading';
@@ -29,7 +29,7 @@ export function totalBytes(claims: SizedClaim[]): number {
 
 export function createBackupActions(core: Core) {
   const { services, store, inTurn, save } = core;
-  const { clock, documents, receipts, sharing } = services;
+  const { clock, files, receipts, sharing } = services;
 
   async function measure(claims: Claim[]): Promise<SizedClaim[]> {
     const sizes = await receipts.sizes();
@@ -87,14 +87,14 @@ export function createBackupActions(core: Core) {
         if (base64) backup.receipts[name] = base64;
         else photosLeftOut++;
       }
-      const path = await documents.writeForSharing(backupName(), writeBackup(backup));
+      const path = await files.writeForSharing(backupName(), writeBackup(backup));
       await sharing.shareFile(path, 'application/json');
       return { photosLeftOut };
     },
 
     /** Null when the passenger closes the picker. */
     async pickBackup(): Promise<Reading<Backup, BackupProblem> | null> {
-      const file = await documents.pick();
+      const file = await files.pick();
       if (!file) return null;
       if (file.bytes > LARGEST_BACKUP_BYTES) return { problem: 'TOO_LARGE' };
       return readBackup(await file.readText());

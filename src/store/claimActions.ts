@@ -1,7 +1,7 @@
 import type { CalendarDay } from '../utils/calendar/days';
 import type { CheckedFlight, Claim } from '../utils/claims/claim';
 import type { ReceiptPhoto } from '../utils/claims/costForm';
-import { receiptsOf, withCost, type Cost } from '../utils/claims/costs';
+import { receiptsOf, withCost, type Cost } from '../utils/terms/costs';
 import { withFlight } from '../utils/claims/editing';
 import type { Happening, LetterKind, Stamp } from '../utils/claims/events';
 import { withoutCopyOf } from '../utils/claims/handedOut';

@@ -1,4 +1,4 @@
-import { receiptsOf } from '../utils/claims/costs';
+import { receiptsOf } from '../utils/terms/costs';
 import type { Core } from './core';
 
 /** It never throws: a file that stays behind is swept up at the next launch. */

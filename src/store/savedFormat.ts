@@ -4,7 +4,7 @@ import { claimSchema, type Claim } from '../utils/claims/claim';
 import { instantSchema } from '../utils/claims/events';
 import type { Reading } from '../utils/forms/reading';
 import { LANGUAGES } from '../utils/i18n/languages';
-import { REGIMES } from '../utils/rules/facts';
+import { REGIMES } from '../utils/law/regime';
 
 const FORMAT = 1;
 const CLAIM_PREFIX = 'claim:';

@@ -1,4 +1,4 @@
-import { checkFlight } from '../../src/utils/rules/checkFlight';
+import { checkFlight } from '../../src/utils/flight/rules/checkFlight';
 import amendedAndDowngraded from './amendedAndDowngraded.json';
 import flights from './flights.json';
 

@@ -52,7 +52,7 @@ test.each([
 ])('%s', async (_, bytes, cause) => {
   const phone = await openWith([]);
   const readText = () => Promise.reject(new Error('I/O error'));
-  jest.spyOn(phone.services.documents, 'pick').mockResolvedValue({ bytes, readText });
+  jest.spyOn(phone.services.files, 'pick').mockResolvedValue({ bytes, readText });
 
   await tap('Settings', 'Backup', 'Choose a backup');
 
@@ -73,7 +73,7 @@ test.each([
 
 test('a backup that cannot be written shows an error and shares nothing', async () => {
   const phone = await openWith([claim]);
-  jest.spyOn(phone.services.documents, 'writeForSharing').mockRejectedValue(new Error('Full'));
+  jest.spyOn(phone.services.files, 'writeForSharing').mockRejectedValue(new Error('Full'));
 
   await exportFile(phone);
 

@@ -3,7 +3,7 @@ import { buildClaim, cancelled, cost, euros, withHistory } from '../../dev/sampl
 import sampleReceipt from '../../dev/standIns/sampleReceipt.json';
 import { decode } from '../../src/store/savedFormat';
 import { writeBackup } from '../../src/utils/backup/backupFile';
-import { receiptsOf } from '../../src/utils/claims/costs';
+import { receiptsOf } from '../../src/utils/terms/costs';
 import { control, launch, onPhone, phoneWith, tap } from '../support/app';
 
 export const PHOTO = sampleReceipt.pngBase64;
@@ -70,7 +70,7 @@ export function backupOf(...claims) {
 
 /** From Home to the question, or to the reason why the file was refused. */
 export async function chooseFile(phone, document) {
-  phone.setNextDocument(document);
+  phone.setNextFile(document);
   await tap('Settings', 'Backup', 'Choose a backup');
 }
 

@@ -13,12 +13,12 @@ import {
   refusal,
   withHistory,
 } from '../../dev/samples/buildClaim';
-import { BALANCE_KINDS, GROUNDS, LETTER_KINDS } from '../../src/utils/claims/events';
+import { BALANCE_KINDS, LETTER_KINDS } from '../../src/utils/claims/events';
 import { wasReferred } from '../../src/utils/claims/history';
 import { canMoveTo } from '../../src/utils/claims/transitions';
 import { availableLetters } from '../../src/utils/letters/availability';
 import { CURRENCY_CODES } from '../../src/utils/money/money';
-import { REASONS } from '../../src/utils/rules/facts';
+import { GROUNDS, REASONS } from '../../src/utils/terms/grounds';
 import { FROM_LONDON } from './correspondence';
 
 /** As long as the details form allows. */

@@ -1,6 +1,6 @@
 import { cancelled, carrier, flight } from '../../dev/samples/buildClaim';
 import { plusDays } from '../../src/utils/calendar/days';
-import { checkFlight } from '../../src/utils/rules/checkFlight';
+import { checkFlight } from '../../src/utils/flight/rules/checkFlight';
 
 /** A flight date under the amended EU regulation. */
 export const AMENDED = '2027-11-02';

@@ -2,7 +2,7 @@ import { useWords } from '../../store/hooks';
 import { daysOf, readGap, type Gap } from '../../utils/check/gap';
 import { delayEndsWhen, gapSetting, type GapName } from '../../utils/check/questions';
 import { routeToCheck } from '../../utils/check/trip';
-import { placesOf } from '../../utils/claims/places';
+import { placesOf } from '../../utils/directory/places';
 import { LinkButton } from '../components/Button';
 import { ChipField } from '../components/Choices';
 import { Field } from '../components/Field';

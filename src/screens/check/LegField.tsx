@@ -1,8 +1,8 @@
 import { useWords } from '../../store/hooks';
 import type { Answers } from '../../utils/check/answers';
 import { routeEntered } from '../../utils/check/trip';
-import { placesOf } from '../../utils/claims/places';
-import { legsOf } from '../../utils/rules/facts';
+import { placesOf } from '../../utils/directory/places';
+import { legsOf } from '../../utils/directory/route';
 import { ChoiceField } from '../components/Choices';
 import type { StepProps } from './StepFrame';
 

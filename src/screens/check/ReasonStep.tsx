@@ -1,7 +1,8 @@
 import { useWords } from '../../store/hooks';
 import { disruptionType } from '../../utils/check/questions';
-import { causeMatters } from '../../utils/law/causes';
-import { MOST_PASSENGERS, REASONS, type Reason } from '../../utils/rules/facts';
+import { causeMatters } from '../../utils/flight/rules/causes';
+import { MOST_PASSENGERS } from '../../utils/flight/rules/facts';
+import { REASONS, type Reason } from '../../utils/terms/grounds';
 import { IconButton, LinkButton } from '../components/Button';
 import { Choices } from '../components/Choices';
 import { Field } from '../components/Field';

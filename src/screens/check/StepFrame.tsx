@@ -4,7 +4,7 @@ import type { Answers } from '../../utils/check/answers';
 import { readFlightNumber } from '../../utils/check/flightNumber';
 import { STEPS } from '../../utils/check/stepSchemas';
 import { routeToCheck } from '../../utils/check/trip';
-import { placesOf } from '../../utils/claims/places';
+import { placesOf } from '../../utils/directory/places';
 import { answered } from '../../utils/forms/reading';
 import { Stack } from '../components/Layout';
 import { Meter } from '../components/Meter';

@@ -1,9 +1,9 @@
 import { useWords } from '../../store/hooks';
 import { unlistedAirlineSchema } from '../../utils/check/stepSchemas';
+import type { Carrier } from '../../utils/directory/carrier';
 import { answered } from '../../utils/forms/reading';
 import { oneLine } from '../../utils/forms/text';
-import type { Carrier } from '../../utils/rules/facts';
-import { createNameSearch } from '../../utils/search/createNameSearch';
+import { createNameSearch } from '../../utils/i18n/createNameSearch';
 import { Button, LinkButton } from '../components/Button';
 import { TextField } from '../components/Input';
 import { Card, Stack } from '../components/Layout';

@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useWords } from '../../store/hooks';
 import type { Claim } from '../../utils/claims/claim';
-import { claimableKinds, totalOf } from '../../utils/claims/costs';
 import { allEventsOf, isOpen, statusOf } from '../../utils/claims/history';
+import { claimableKinds } from '../../utils/flight/rules/costKinds';
+import { totalOf } from '../../utils/terms/costs';
 import { AirlinePageLink } from '../airlinePage/AirlinePageLink';
 import { Row, RowGroup } from '../components/Row';
 import { useCurrentLetter } from '../hooks/useCurrentLetter';

@@ -12,7 +12,7 @@ import type { Claim } from '../../utils/claims/claim';
 import { currentDeadline } from '../../utils/claims/dates';
 import { isOpen } from '../../utils/claims/history';
 import { remindersFor } from '../../utils/claims/reminders';
-import { DEADLINE_IS_NEAR_DAYS } from '../../utils/rules/ruleSets';
+import { DEADLINE_IS_NEAR_DAYS } from '../../utils/flight/rules/ruleSets';
 import { LinkButton } from '../components/Button';
 import { Notice } from '../components/Notice';
 import { RemindersUnsetNotice } from '../components/RemindersUnsetNotice';

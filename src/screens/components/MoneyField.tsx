@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useWords } from '../../store/hooks';
-import { COMMON_CURRENCIES, currencyName, searchCurrencies } from '../../utils/money/currencies';
-import { readMoney, type TypedMoney } from '../../utils/money/readMoney';
+import { COMMON_CURRENCIES, currencyName, searchCurrencies } from '../../utils/i18n/currencies';
+import { readMoney, type TypedMoney } from '../../utils/forms/readMoney';
 import { Field, type FieldProps } from './Field';
 import { Input, PickerBox } from './Input';
 import { Inline, Stack } from './Layout';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Line, Path } from 'react-native-svg';
 import { useWords } from '../../store/hooks';
-import type { Place } from '../../utils/claims/claim';
+import type { Place } from '../../utils/i18n/place';
 import { useColors, type ColorName } from '../theme/colors';
 import { radius, space } from '../theme/metrics';
 import { Icon } from './Icon';

@@ -6,8 +6,9 @@ import {
   MOST_RECEIPTS_PER_CLAIM,
   readCostForm,
 } from '../../utils/claims/costForm';
-import { claimableKinds, receiptsOf } from '../../utils/claims/costs';
+import { claimableKinds } from '../../utils/flight/rules/costKinds';
 import { present } from '../../utils/present';
+import { receiptsOf } from '../../utils/terms/costs';
 import { IconButton } from '../components/Button';
 import { ChipField } from '../components/Choices';
 import { DayField } from '../components/DayField';

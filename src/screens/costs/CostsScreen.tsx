@@ -1,9 +1,10 @@
 import { useWords } from '../../store/hooks';
 import { balanceOf } from '../../utils/claims/balances';
-import { claimableKinds, totalOf, type Cost, type CostKind } from '../../utils/claims/costs';
 import { hasReachedAirline } from '../../utils/claims/dates';
 import { isOpen } from '../../utils/claims/history';
+import { claimableKinds } from '../../utils/flight/rules/costKinds';
 import { present } from '../../utils/present';
+import { totalOf, type Cost, type CostKind } from '../../utils/terms/costs';
 import { Button, LinkButton } from '../components/Button';
 import { EmptyState } from '../components/EmptyState';
 import type { IconName } from '../components/Icon';

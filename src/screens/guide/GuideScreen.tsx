@@ -1,5 +1,5 @@
 import { useToday, useWords } from '../../store/hooks';
-import { BAND_ENDS_KM, BANDS, RULE_SETS } from '../../utils/rules/ruleSets';
+import { BAND_ENDS_KM, BANDS, RULE_SETS } from '../../utils/flight/rules/ruleSets';
 import { Point } from '../components/Notice';
 import { Fact } from '../components/Row';
 import { Screen } from '../components/Screen';

@@ -1,6 +1,6 @@
 import { useWords } from '../../store/hooks';
-import { RULE_SETS } from '../../utils/rules/ruleSets';
-import { fullSum } from '../../utils/rules/sums';
+import { RULE_SETS } from '../../utils/flight/rules/ruleSets';
+import { fullSum } from '../../utils/flight/rules/sums';
 import { Button } from '../components/Button';
 import { Hero } from '../components/Hero';
 import { Card, Stack } from '../components/Layout';

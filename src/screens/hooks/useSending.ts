@@ -1,6 +1,6 @@
 import { useActions, useServices, useWords } from '../../store/hooks';
 import type { Claim } from '../../utils/claims/claim';
-import { receiptsOf } from '../../utils/claims/costs';
+import { receiptsOf } from '../../utils/terms/costs';
 import type { LetterKind } from '../../utils/claims/events';
 import { allEventsOf } from '../../utils/claims/history';
 import type { Letter, Printable } from '../../utils/documents/document';

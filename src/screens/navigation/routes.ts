@@ -6,7 +6,7 @@ import type { SizedClaim } from '../../store/backupActions';
 import type { CheckedFlight, Claim } from '../../utils/claims/claim';
 import type { LetterKind } from '../../utils/claims/events';
 import type { ReplyKind } from '../../utils/claims/replyForm';
-import type { FlightFacts } from '../../utils/rules/facts';
+import type { FlightFacts } from '../../utils/flight/rules/facts';
 
 type OfClaim = { claimId: string };
 type AnsweredFlight = { facts: FlightFacts; flightNumber: string };

@@ -2,14 +2,7 @@ import type { ComponentType } from 'react';
 import { useWords } from '../../store/hooks';
 import { balanceOf, outstanding } from '../../utils/claims/balances';
 import type { Claim } from '../../utils/claims/claim';
-import {
-  BALANCE_KINDS,
-  OBJECTIONS,
-  OFFER_KINDS,
-  VAGUE_GROUNDS,
-  type BalanceKind,
-  type Ground,
-} from '../../utils/claims/events';
+import { BALANCE_KINDS, OFFER_KINDS, type BalanceKind } from '../../utils/claims/events';
 import {
   asksForAmount,
   fallsShort,
@@ -17,7 +10,7 @@ import {
   type ReplyKind,
 } from '../../utils/claims/replyForm';
 import type { Money } from '../../utils/money/money';
-import { REASONS } from '../../utils/rules/facts';
+import { OBJECTIONS, REASONS, VAGUE_GROUNDS, type Ground } from '../../utils/terms/grounds';
 import { ChipField, ChoiceCard, ChoiceField } from '../components/Choices';
 import { Field } from '../components/Field';
 import { TextField } from '../components/Input';

@@ -9,8 +9,8 @@ import {
   DOWNGRADE_PERCENT,
   RULE_SETS,
   type Band,
-} from '../../utils/rules/ruleSets';
-import { fullSum } from '../../utils/rules/sums';
+} from '../../utils/flight/rules/ruleSets';
+import { fullSum } from '../../utils/flight/rules/sums';
 import { Card, Spread } from '../components/Layout';
 import { Point } from '../components/Notice';
 import { Heading, Text } from '../components/Text';

@@ -1,8 +1,8 @@
 import { useWords } from '../../store/hooks';
-import { careOwed, careStartsAtMinutes, longestPossibleWait } from '../../utils/rules/care';
-import type { FlightFacts } from '../../utils/rules/facts';
-import { RULE_SETS } from '../../utils/rules/ruleSets';
-import type { Basis } from '../../utils/rules/verdict';
+import { careOwed, careStartsAtMinutes, longestPossibleWait } from '../../utils/flight/rules/care';
+import type { FlightFacts } from '../../utils/flight/rules/facts';
+import { RULE_SETS } from '../../utils/flight/rules/ruleSets';
+import type { Basis } from '../../utils/flight/rules/verdict';
 import { ChipField } from '../components/Choices';
 import { Point } from '../components/Notice';
 import { Topic } from '../components/Topic';

@@ -1,7 +1,7 @@
 import { useToday, useWords } from '../../store/hooks';
 import { daysBetween } from '../../utils/calendar/days';
-import { RULE_SETS } from '../../utils/rules/ruleSets';
-import type { EligibleVerdict } from '../../utils/rules/verdict';
+import { RULE_SETS } from '../../utils/flight/rules/ruleSets';
+import type { EligibleVerdict } from '../../utils/flight/rules/verdict';
 import { Icon } from '../components/Icon';
 import { Card, Inline, Spread } from '../components/Layout';
 import { Point } from '../components/Notice';

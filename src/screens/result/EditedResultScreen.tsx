@@ -9,8 +9,8 @@ import {
   withResultAnswers,
 } from '../../utils/claims/editing';
 import { canMoveTo } from '../../utils/claims/transitions';
-import { canClaimCostsOnly } from '../../utils/rules/care';
-import { isCovered } from '../../utils/rules/verdict';
+import { canClaimCostsOnly } from '../../utils/flight/rules/care';
+import { isCovered } from '../../utils/flight/rules/verdict';
 import { Button } from '../components/Button';
 import { Notice } from '../components/Notice';
 import { Screen } from '../components/Screen';

@@ -1,10 +1,10 @@
 import { useWords } from '../../store/hooks';
-import { placesOf } from '../../utils/claims/places';
+import { placesOf } from '../../utils/directory/places';
 import type { Words } from '../../utils/i18n/words';
 import { citeAuthority } from '../../utils/law/cite';
-import { airlineAtFault, type FlightFacts } from '../../utils/rules/facts';
-import { noticeTierFor, RULE_SETS } from '../../utils/rules/ruleSets';
-import { isCovered, type Verdict } from '../../utils/rules/verdict';
+import { airlineAtFault, type FlightFacts } from '../../utils/flight/rules/facts';
+import { noticeTierFor, RULE_SETS } from '../../utils/flight/rules/ruleSets';
+import { isCovered, type Verdict } from '../../utils/flight/rules/verdict';
 import { Stack } from '../components/Layout';
 import { Heading, Text } from '../components/Text';
 import { Ticket } from '../components/Ticket';

@@ -1,6 +1,6 @@
 import { useWords } from '../../store/hooks';
-import type { Regime } from '../../utils/rules/facts';
-import type { EligibleVerdict } from '../../utils/rules/verdict';
+import type { EligibleVerdict } from '../../utils/flight/rules/verdict';
+import type { Regime } from '../../utils/law/regime';
 import { Button } from '../components/Button';
 import { Text } from '../components/Text';
 import { Topic } from '../components/Topic';

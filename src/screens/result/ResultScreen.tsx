@@ -1,9 +1,9 @@
 import { useAppState, useToday, useWords } from '../../store/hooks';
 import { canCreateClaim } from '../../store/state';
 import type { CheckedFlight } from '../../utils/claims/claim';
-import { canClaimCostsOnly } from '../../utils/rules/care';
-import { checkFlight } from '../../utils/rules/checkFlight';
-import { isCovered } from '../../utils/rules/verdict';
+import { canClaimCostsOnly } from '../../utils/flight/rules/care';
+import { checkFlight } from '../../utils/flight/rules/checkFlight';
+import { isCovered } from '../../utils/flight/rules/verdict';
 import { Button } from '../components/Button';
 import { Screen } from '../components/Screen';
 import type { ScreenProps } from '../navigation/routes';

@@ -1,7 +1,7 @@
 import { useWords } from '../../store/hooks';
 import { present } from '../../utils/present';
-import type { FlightFacts } from '../../utils/rules/facts';
-import { isCovered, type Verdict } from '../../utils/rules/verdict';
+import type { FlightFacts } from '../../utils/flight/rules/facts';
+import { isCovered, type Verdict } from '../../utils/flight/rules/verdict';
 import { Point } from '../components/Notice';
 import { Topic } from '../components/Topic';
 import { GuideLink } from '../guide/GuideLink';

@@ -1,8 +1,10 @@
 import { useWords } from '../../store/hooks';
+import { describeDelay } from '../../utils/flight/describeDelay';
+import { rootCauseOf } from '../../utils/flight/rules/facts';
+import type { Finding } from '../../utils/flight/rules/verdict';
 import type { Words } from '../../utils/i18n/words';
 import { citeAuthority } from '../../utils/law/cite';
-import { rootCauseOf } from '../../utils/rules/facts';
-import { STRENGTHS, type Finding, type Strength } from '../../utils/rules/verdict';
+import { STRENGTHS, type Strength } from '../../utils/law/strength';
 import { Card, Spread } from '../components/Layout';
 import { Meter } from '../components/Meter';
 import { Point } from '../components/Notice';
@@ -57,7 +59,8 @@ function explain({ code }: Finding, { facts, verdict }: EligibleProps, words: Wo
       return t(`grounds.${rootCauseOf(facts)}.advice`);
     case 'LONG_DELAY':
       return t('result.findings.LONG_DELAY', {
-        delay: disruption.type === 'DELAY' ? words.delay(disruption.delayMinutes) : undefined,
+        delay:
+          disruption.type === 'DELAY' ? describeDelay(words, disruption.delayMinutes) : undefined,
       });
     case 'SHORT_NOTICE':
       return disruption.type === 'CANCEL' && disruption.form

@@ -1,7 +1,7 @@
 import { useWords } from '../../store/hooks';
-import { placesOf } from '../../utils/claims/places';
-import type { FlightFacts } from '../../utils/rules/facts';
-import type { EligibleVerdict } from '../../utils/rules/verdict';
+import { placesOf } from '../../utils/directory/places';
+import type { FlightFacts } from '../../utils/flight/rules/facts';
+import type { EligibleVerdict } from '../../utils/flight/rules/verdict';
 import { Text } from '../components/Text';
 import { Ticket } from '../components/Ticket';
 import { useAnnouncement } from '../hooks/useAnnouncement';

@@ -1,7 +1,7 @@
 import { useWords } from '../../store/hooks';
-import { suitsCostsOnly } from '../../utils/rules/care';
-import type { FlightFacts } from '../../utils/rules/facts';
-import { isCovered, type Verdict } from '../../utils/rules/verdict';
+import { suitsCostsOnly } from '../../utils/flight/rules/care';
+import type { FlightFacts } from '../../utils/flight/rules/facts';
+import { isCovered, type Verdict } from '../../utils/flight/rules/verdict';
 import { Text } from '../components/Text';
 import { BandCard } from './BandCard';
 import { CareCard } from './CareCard';

@@ -1,6 +1,6 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import type { FlightFacts } from '../../utils/rules/facts';
+import type { FlightFacts } from '../../utils/flight/rules/facts';
 import type { StackNavigation } from '../navigation/routes';
 
 /** The facts on a result. The wizard beneath is told of a switch of law, so going back keeps it. */

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import type { Claim } from '../claims/claim';
-import { receiptNameSchema, receiptsOf } from '../claims/costs';
+import { receiptNameSchema, receiptsOf } from '../terms/costs';
 import type { Reading } from '../forms/reading';
 import { storableClaimSchema } from './storableClaim';
 

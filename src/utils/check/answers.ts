@@ -1,6 +1,7 @@
 import { daysBetween, type CalendarDay } from '../calendar/days';
-import type { TypedMoney } from '../money/readMoney';
-import type { Carrier, Reason } from '../rules/facts';
+import type { Carrier } from '../directory/carrier';
+import type { TypedMoney } from '../forms/readMoney';
+import type { Reason } from '../terms/grounds';
 import { emptyGap, movedByDays, type Gap } from './gap';
 
 export const MOST_CONNECTIONS = 3;

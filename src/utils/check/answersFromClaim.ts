@@ -1,7 +1,8 @@
 import type { CheckedFlight } from '../claims/claim';
+import { legsOf } from '../directory/route';
+import type { DeniedBoarding, FlightFacts, Reroute } from '../flight/rules/facts';
+import { asTyped } from '../forms/readMoney';
 import type { Language } from '../i18n/languages';
-import { asTyped } from '../money/readMoney';
-import { legsOf, type DeniedBoarding, type FlightFacts, type Reroute } from '../rules/facts';
 import { NO_ANSWERS, type Answers } from './answers';
 import { gapOf } from './gap';
 import { questionsFor } from './questions';

@@ -1,16 +1,16 @@
-import { answered } from '../forms/reading';
-import type { Language } from '../i18n/languages';
-import { causeMatters } from '../law/causes';
-import { readMoney } from '../money/readMoney';
+import { legsOf } from '../directory/route';
+import { causeMatters } from '../flight/rules/causes';
 import {
-  legsOf,
   LONGEST_DELAY_MINUTES,
   type Cancellation,
   type Delay,
   type Disruption,
   type FlightFacts,
   type Reroute,
-} from '../rules/facts';
+} from '../flight/rules/facts';
+import { answered } from '../forms/reading';
+import { readMoney } from '../forms/readMoney';
+import type { Language } from '../i18n/languages';
 import type { Answers } from './answers';
 import { readGap, type GapValue } from './gap';
 import {

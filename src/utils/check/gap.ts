@@ -3,7 +3,7 @@ import { plusDays, type CalendarDay } from '../calendar/days';
 import type { Problem } from '../forms/problems';
 import type { Reading } from '../forms/reading';
 import { wholeNumber } from '../forms/text';
-import type { ClockTime, Times } from '../rules/facts';
+import type { ClockTime, Times } from '../flight/rules/facts';
 
 /** A flight can land this early, so such a time is not taken to mean the next day. */
 const PLAUSIBLY_EARLY_MINUTES = 120;

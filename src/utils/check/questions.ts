@@ -3,10 +3,10 @@ import { airportOf } from '../directory/airports';
 import type { Problem } from '../forms/problems';
 import { answered, type Reading } from '../forms/reading';
 import { wholeNumber } from '../forms/text';
-import type { TypedMoney } from '../money/readMoney';
-import type { Delay, Disruption } from '../rules/facts';
-import { journeyOf } from '../rules/journey';
-import { BAND_ENDS_KM } from '../rules/ruleSets';
+import type { TypedMoney } from '../forms/readMoney';
+import type { Delay, Disruption } from '../flight/rules/facts';
+import { endsOf } from '../directory/route';
+import { BAND_ENDS_KM } from '../flight/rules/ruleSets';
 import type { Answers } from './answers';
 import type { GapSetting } from './gap';
 import { isConnecting, legMatters, routeToCheck, rulesInPlay, tripOf } from './trip';
@@ -77,7 +77,7 @@ export type GapName = 'delay' | 'replacementDeparture' | 'replacementArrival';
 export function gapSetting(answers: Answers, name: GapName): GapSetting {
   const { from, via, to } = routeToCheck(answers);
   const flightDate = answered(answers.flightDate);
-  const isLong = via.length > 0 || journeyOf({ from, to }).distanceKm > BAND_ENDS_KM.B2;
+  const isLong = via.length > 0 || endsOf({ from, to }).distanceKm > BAND_ENDS_KM.B2;
   const journey = isLong ? 'LONG' : 'SHORT';
   switch (name) {
     case 'delay':

@@ -2,14 +2,13 @@ import type { CalendarDay } from '../calendar/days';
 import { brandOf, carrierOf } from '../directory/airlineContact';
 import { allAirlines, type Airline } from '../directory/airlines';
 import { airportOf } from '../directory/airports';
+import type { Carrier } from '../directory/carrier';
+import { endsOf, legsOf, stopsOf, type Route } from '../directory/route';
+import { coversOf } from '../flight/rules/cover';
+import type { Trip } from '../flight/rules/facts';
+import type { RuleSet } from '../flight/rules/ruleSets';
 import { answered } from '../forms/reading';
-import { coversOf } from '../rules/cover';
-import { legsOf, stopsOf, type Carrier, type FlightFacts, type Route } from '../rules/facts';
-import { journeyOf } from '../rules/journey';
-import type { RuleSet } from '../rules/ruleSets';
 import type { Answers } from './answers';
-
-type Trip = Route & Pick<FlightFacts, 'airline' | 'legAirlines' | 'disruptedLeg' | 'flightDate'>;
 
 /** The airports as entered. */
 export function routeEntered({ from, via, to }: Answers): Route {
@@ -58,9 +57,7 @@ export function tripOf(answers: Answers): Trip {
 
 /** The rule sets that reach a trip, the default first, before we know what went wrong. */
 export function rulesInPlay(trip: Trip): RuleSet[] {
-  const disruption = { type: 'DELAY', delayMinutes: 0, travelled: true } as const;
-  const facts: FlightFacts = { ...trip, disruption, passengers: 1, reason: 'NONE' };
-  return coversOf(facts, journeyOf(trip)).map(cover => cover.rules);
+  return coversOf(trip, endsOf(trip)).map(cover => cover.rules);
 }
 
 /** The airlines behind one brand, where the choice among them changes the law on this route. */

@@ -1,6 +1,6 @@
 import { remaining, totalByCurrency, type Money } from '../money/money';
 import type { CheckedFlight, Claim } from './claim';
-import { totalOf } from './costs';
+import { totalOf } from '../terms/costs';
 import { BALANCE_KINDS, type BalanceKind } from './events';
 import { allEventsOf, isOpen, lastEventOf } from './history';
 

@@ -1,6 +1,6 @@
-import { REASONS, rootCauseOf, type Reason } from '../rules/facts';
+import { rootCauseOf } from '../flight/rules/facts';
+import { REASONS, type Ground, type Reason } from '../terms/grounds';
 import type { Claim } from './claim';
-import type { Ground } from './events';
 import { eventsOf } from './history';
 
 /** A different cause that the airline gave before this refusal: on the day, or in an earlier one. */

@@ -1,20 +1,13 @@
 import * as v from 'valibot';
 import { calendarDaySchema } from '../calendar/days';
 import { airlineContactSchema } from '../directory/airlineContact';
+import { flightFactsSchema } from '../flight/rules/facts';
+import { coveredVerdictSchema } from '../flight/rules/verdict';
 import { LANGUAGES } from '../i18n/languages';
-import { flightFactsSchema } from '../rules/facts';
-import { coveredVerdictSchema } from '../rules/verdict';
-import { costSchema } from './costs';
+import { placeSchema } from '../i18n/place';
+import { costSchema } from '../terms/costs';
 import { eventSchema, instantSchema } from './events';
 import { handedOutSchema } from './handedOut';
-
-/** Enough of an airport to name it, so that showing a claim never loads the airport table. */
-const placeSchema = v.object({
-  iata: v.string(),
-  city: v.string(),
-  cityNames: v.optional(v.record(v.picklist(LANGUAGES), v.string())),
-});
-export type Place = v.InferOutput<typeof placeSchema>;
 
 const detailsSchema = v.object({
   /** The claimant first. There may be fewer names than passengers. */

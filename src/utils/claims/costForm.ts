@@ -4,10 +4,10 @@ import { fieldRule } from '../forms/problems';
 import { answered } from '../forms/reading';
 import { oneLine, textUpTo } from '../forms/text';
 import type { Language } from '../i18n/languages';
-import { asTyped, readMoney, type TypedMoney } from '../money/readMoney';
-import { RULE_SETS } from '../rules/ruleSets';
+import { asTyped, readMoney, type TypedMoney } from '../forms/readMoney';
+import { RULE_SETS } from '../flight/rules/ruleSets';
 import type { Claim } from './claim';
-import { clashesWith, type Cost, type CostKind } from './costs';
+import { clashesWith, type Cost, type CostKind } from '../terms/costs';
 
 /** Keeps a case file small enough to print on a phone, and a claim small enough to back up. */
 export const MOST_RECEIPTS_PER_CLAIM = 40;

@@ -1,5 +1,5 @@
 import { plusDays, type CalendarDay } from '../calendar/days';
-import { RULE_SETS } from '../rules/ruleSets';
+import { RULE_SETS } from '../flight/rules/ruleSets';
 import { isCompensationOpen } from './balances';
 import type { Claim } from './claim';
 import { isDemand, type LetterKind, type Status } from './events';

@@ -1,15 +1,16 @@
 import * as v from 'valibot';
 import { brandOf, contactFor } from '../directory/airlineContact';
-import { longestPossibleWait } from '../rules/care';
-import { checkFlight } from '../rules/checkFlight';
-import { flightFactsSchema, type FlightFacts } from '../rules/facts';
-import type { Basis, Verdict } from '../rules/verdict';
+import { placesOf } from '../directory/places';
+import { longestPossibleWait } from '../flight/rules/care';
+import { checkFlight } from '../flight/rules/checkFlight';
+import { claimableKinds } from '../flight/rules/costKinds';
+import { flightFactsSchema, type FlightFacts } from '../flight/rules/facts';
+import type { Basis, Verdict } from '../flight/rules/verdict';
+import type { CostKind } from '../terms/costs';
 import { outstanding } from './balances';
 import type { CheckedFlight, Claim } from './claim';
-import { claimableKinds, type CostKind } from './costs';
 import type { Stamp } from './events';
 import { movesOf, statusOf } from './history';
-import { placesOf } from './places';
 import { reopen, startOverWithNewAirline } from './transitions';
 
 /** The wizard's facts, plus the answers that the claim was given on its Result screen. */

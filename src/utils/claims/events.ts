@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { calendarDaySchema } from '../calendar/days';
 import { letterSchema } from '../documents/document';
 import { moneySchema } from '../money/money';
-import { REASONS } from '../rules/facts';
+import { GROUNDS } from '../terms/grounds';
 
 const STATUSES = [
   'DRAFT',
@@ -38,19 +38,6 @@ export function goesToTheAirline(kind: LetterKind): boolean {
 export function isDemand(kind: LetterKind): boolean {
   return kind === 'DEMAND' || kind === 'SHORT_DEMAND';
 }
-
-/** What an airline says when it refuses: no real cause, a cause, or an objection of law. */
-export const VAGUE_GROUNDS = ['EXTRAORDINARY', 'OPERATIONAL'] as const;
-export const OBJECTIONS = [
-  'UNDER_THREE_HOURS',
-  'TOLD_AGENT',
-  'OTHER_AIRLINE',
-  'OUTSIDE_EUROPE',
-  'TOO_LATE',
-  'NO_BOARDING_PASS',
-] as const;
-export const GROUNDS = [...VAGUE_GROUNDS, ...REASONS, ...OBJECTIONS] as const;
-export type Ground = (typeof GROUNDS)[number];
 
 export const OFFER_KINDS = ['VOUCHER', 'MILES', 'LOWER_SUM'] as const;
 export type OfferKind = (typeof OFFER_KINDS)[number];

@@ -11,7 +11,7 @@ import {
   type UkScheme,
 } from '../directory/regulators';
 import { majorUnitsOf } from '../money/money';
-import { RULE_SETS } from '../rules/ruleSets';
+import { RULE_SETS } from '../flight/rules/ruleSets';
 import { outstanding } from './balances';
 import type { Claim } from './claim';
 import { eventsOf, firstLetterOn, repliesOf, wasReferred } from './history';

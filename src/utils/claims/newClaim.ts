@@ -1,7 +1,7 @@
 import type { AirlineContact } from '../directory/airlineContact';
 import type { CheckedFlight, Claim, Details } from './claim';
 import type { Stamp } from './events';
-import { placesOf } from './places';
+import { placesOf } from '../directory/places';
 import { record } from './transitions';
 
 /** What the passenger has told us by the time they create a claim. */

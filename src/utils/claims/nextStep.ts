@@ -1,8 +1,9 @@
 import type { CalendarDay } from '../calendar/days';
+import type { Ground } from '../terms/grounds';
 import { isCompensationOpen, outstanding, received } from './balances';
 import type { Claim } from './claim';
 import { chaseDay } from './dates';
-import type { ClaimEvent, Ground, LetterKind } from './events';
+import type { ClaimEvent, LetterKind } from './events';
 import { forumFor, forumOpensOn, forumStillOpen } from './forum';
 import { eventsOf, lastEventOf, movesOf, sentLetters, statusOf, wasReferred } from './history';
 

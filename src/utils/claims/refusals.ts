@@ -1,15 +1,17 @@
 import type { CalendarDay } from '../calendar/days';
+import { causeMatters, CAUSES, pointsOnTheCause } from '../flight/rules/causes';
+import { rootCauseOf, type DeniedBoarding } from '../flight/rules/facts';
+import { connectionPoints, denialPoint } from '../flight/rules/points';
+import { RULE_SETS } from '../flight/rules/ruleSets';
+import type { Finding } from '../flight/rules/verdict';
+import type { Point } from '../law/points';
+import type { Strength } from '../law/strength';
 import { present } from '../present';
-import { causeMatters, CAUSES, pointsOnTheCause } from '../law/causes';
-import { connectionPoints, denialPoint, type Point } from '../law/points';
-import { rootCauseOf, type DeniedBoarding, type Reason } from '../rules/facts';
-import { RULE_SETS } from '../rules/ruleSets';
-import type { Finding, Strength } from '../rules/verdict';
+import { includesCare } from '../terms/costs';
+import type { Ground, Reason } from '../terms/grounds';
 import { isCompensationOpen } from './balances';
 import { earlierStory } from './changedStory';
 import type { Claim } from './claim';
-import { includesCare } from './costs';
-import type { Ground } from './events';
 import { eventsOf, firstLetterOn } from './history';
 
 /** Taxiing can take this long, so a nearer call turns on the airline's own records. */

@@ -1,15 +1,16 @@
 import { object } from 'yup';
 import type { CalendarDay } from '../calendar/days';
+import { RULE_SETS } from '../flight/rules/ruleSets';
 import { fieldRule, type Problem } from '../forms/problems';
 import { answered } from '../forms/reading';
+import { readMoney, type TypedMoney } from '../forms/readMoney';
 import { textUpTo, tidyLines, wholeNumber } from '../forms/text';
 import type { Language } from '../i18n/languages';
 import { remaining } from '../money/money';
-import { readMoney, type TypedMoney } from '../money/readMoney';
-import { RULE_SETS } from '../rules/ruleSets';
+import type { Ground } from '../terms/grounds';
 import { balanceOf, isCompensationOpen, outstanding } from './balances';
 import type { Claim } from './claim';
-import type { BalanceKind, Ground, Happening, Offer, OfferKind } from './events';
+import type { BalanceKind, Happening, Offer, OfferKind } from './events';
 
 export type ReplyKind = 'REFUSED' | 'OFFERED' | 'AGREED' | 'PAYMENT' | 'DECIDED';
 

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { calendarDaySchema } from '../calendar/days';
-import type { Carrier } from '../rules/facts';
 import { findAirline, type Airline } from './airlines';
+import type { Carrier } from './carrier';
 
 const webAddress = v.pipe(v.string(), v.regex(/^https?:\/\/\S+$/));
 

@@ -1,4 +1,5 @@
-import { RULING_IDS, rulingOf, rulingsUnder } from './rulings';
+import { rulingsUnder } from '../law/regime';
+import { RULING_IDS, rulingOf } from './rulings';
 
 const REFERENCES = {
   EU: /^[CT]-\d+\/\d\d((, | and | to )C-\d+\/\d\d)*$/,

@@ -6,15 +6,14 @@ import { fr } from 'date-fns/locale/fr';
 import { it } from 'date-fns/locale/it';
 import { createInstance, type TFunction } from 'i18next';
 import { noonOn, type CalendarDay } from '../calendar/days';
-import type { Place } from '../claims/claim';
 import { decimalsOf, majorUnitsOf, type Money } from '../money/money';
-import { LONGEST_DELAY_MINUTES } from '../rules/facts';
 import type { Language } from './languages';
+import type { Place } from './place';
 import { textsIn, type Texts } from './texts';
 
 export const DATE_LOCALES = { en: enGB, de, fr, es, it };
 
-type DurationStyle = 'short' | 'long';
+export type DurationStyle = 'short' | 'long';
 
 /** Everything needed to write in one language. A screen and its letter may each have their own. */
 export class Words {
@@ -84,11 +83,6 @@ export class Words {
     const minutes = this.t(`common.duration.${style}.minutes`, { count: minuteCount });
     if (hourCount === 0) return minutes;
     return minuteCount === 0 ? hours : this.t(`common.duration.${style}.both`, { hours, minutes });
-  }
-
-  delay(minutes: number, style: DurationStyle = 'short'): string {
-    const isAtTheLimit = minutes >= LONGEST_DELAY_MINUTES;
-    return isAtTheLimit ? this.t('common.duration.longestDelay') : this.duration(minutes, style);
   }
 
   city(place: Place): string {

@@ -1,8 +1,8 @@
-import { rulingOf, rulingsUnder, type RulingId } from '../directory/rulings';
+import { rulingOf, type RulingId } from '../directory/rulings';
 import type { Words } from '../i18n/words';
-import type { Regime } from '../rules/facts';
-import type { Authority } from '../rules/verdict';
+import type { Authority } from './authority';
 import { POINTS, type Point } from './points';
+import { rulingsUnder, type Regime } from './regime';
 
 /** "7(1)(a)" as each language's lawyers write it, such as "Art. 7 Abs. 1 Buchst. a". */
 export function citeArticle({ t, texts: { law } }: Words, reference: string): string {

@@ -1,6 +1,4 @@
 import type { RulingId } from '../directory/rulings';
-import type { DeniedBoarding, Route } from '../rules/facts';
-import type { Basis } from '../rules/verdict';
 
 /**
  * Points of law that letters and advice make, with the rulings behind each.
@@ -42,14 +40,3 @@ export const POINTS = {
 } as const satisfies Record<string, readonly RulingId[]>;
 
 export type Point = keyof typeof POINTS;
-
-/** Why this airline answers for every leg. Empty where that needs no ruling. */
-export function connectionPoints({ via }: Route, { coveredBy, answersForPartner }: Basis): Point[] {
-  const isOutbound = coveredBy === 'DEPARTURE';
-  if (answersForPartner) return [isOutbound ? 'PARTNER_OUTBOUND' : 'PARTNER_INBOUND'];
-  return isOutbound && via.length > 0 ? ['WHOLE_BOOKING_COVERED'] : [];
-}
-
-export function denialPoint({ documentsWereValid }: DeniedBoarding): Point {
-  return documentsWereValid ? 'DOCUMENTS' : 'NO_EXCUSE_FOR_DENIAL';
-}

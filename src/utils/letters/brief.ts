@@ -6,7 +6,7 @@ import type { Language } from '../i18n/languages';
 import { wordsFor, type Words } from '../i18n/words';
 import { citeArticle, statePoint } from '../law/cite';
 import type { Point } from '../law/points';
-import { RULE_SETS, type RuleSet } from '../rules/ruleSets';
+import { RULE_SETS, type RuleSet } from '../flight/rules/ruleSets';
 
 export type LetterOptions = { language: Language; date: CalendarDay; intervalDays: number };
 

@@ -6,7 +6,7 @@ import { lastEventOf } from '../claims/history';
 import { assessRefusal, type Assessment } from '../claims/refusals';
 import { paragraph, type TextBlock } from '../documents/document';
 import { remaining } from '../money/money';
-import { rootCauseOf } from '../rules/facts';
+import { rootCauseOf } from '../flight/rules/facts';
 import type { Brief } from './brief';
 import { unpaidCosts } from './parts/costs';
 import { theSum, whyTheLawApplies } from './parts/entitlement';

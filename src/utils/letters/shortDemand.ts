@@ -1,5 +1,5 @@
 import { compensationOf, outstanding, received } from '../claims/balances';
-import { totalOf } from '../claims/costs';
+import { totalOf } from '../terms/costs';
 import { namesOnClaim } from '../claims/details';
 import { lines, paragraph, type Letter } from '../documents/document';
 import { lengthInAForm } from '../documents/toText';

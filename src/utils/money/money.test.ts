@@ -1,5 +1,5 @@
 import { euros, pounds } from '../../../dev/samples/buildClaim';
-import { searchCurrencies } from './currencies';
+import { searchCurrencies } from '../i18n/currencies';
 import { moneyOf, percentOf, remaining, totalByCurrency } from './money';
 
 test.each([

@@ -1,5 +1,5 @@
 import { balanceOf, isCompensationOpen } from '../../claims/balances';
-import { includesCare, totalOf, type Cost } from '../../claims/costs';
+import { includesCare, totalOf, type Cost } from '../../terms/costs';
 import { list, paragraph, type TextBlock } from '../../documents/document';
 import { present } from '../../present';
 import type { Words } from '../../i18n/words';

@@ -1,10 +1,10 @@
 import { isCompensationOpen } from '../../claims/balances';
 import { paragraph, type TextBlock } from '../../documents/document';
-import { connectionPoints, denialPoint } from '../../law/points';
+import type { Cancellation, Delay, DeniedBoarding } from '../../flight/rules/facts';
+import { connectionPoints, denialPoint } from '../../flight/rules/points';
+import { BAND_POINTS, DOWNGRADE_PERCENT } from '../../flight/rules/ruleSets';
+import { fullSum } from '../../flight/rules/sums';
 import { present } from '../../present';
-import type { Cancellation, Delay, DeniedBoarding } from '../../rules/facts';
-import { BAND_POINTS, DOWNGRADE_PERCENT } from '../../rules/ruleSets';
-import { fullSum } from '../../rules/sums';
 import type { Brief } from '../brief';
 
 /** Why the law applies and what it gives. A claim for costs alone needs only the first. */

@@ -1,8 +1,9 @@
 import { isCompensationOpen } from '../../claims/balances';
 import { paragraph, type TextBlock } from '../../documents/document';
-import { causeMatters, CAUSES, excuseArticle, pointsOnTheCause } from '../../law/causes';
+import { causeMatters, CAUSES, excuseArticle, pointsOnTheCause } from '../../flight/rules/causes';
+import { rootCauseOf } from '../../flight/rules/facts';
 import { POINTS, type Point } from '../../law/points';
-import { rootCauseOf, type Reason } from '../../rules/facts';
+import type { Reason } from '../../terms/grounds';
 import type { Brief } from '../brief';
 
 /** Answers the reason given on the day, and asks for proof of one that might excuse the airline. */

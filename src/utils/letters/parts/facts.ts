@@ -1,15 +1,15 @@
+import { legsOf, type Leg } from '../../directory/route';
 import { paragraph, type TextBlock } from '../../documents/document';
-import { present } from '../../present';
+import { describeDelay } from '../../flight/describeDelay';
 import type {
   Cancellation,
   Delay,
   DeniedBoarding,
   Downgrade,
-  Leg,
   Reroute,
   Times,
-} from '../../rules/facts';
-import { legsOf } from '../../rules/facts';
+} from '../../flight/rules/facts';
+import { present } from '../../present';
 import type { Brief } from '../brief';
 import { journeyNames } from './heading';
 
@@ -53,7 +53,7 @@ function whoFlew(brief: Brief): string[] {
 function delay(brief: Brief, facts: Delay): string[] {
   const { claim, rules, words, t, count } = brief;
   const city = words.city(claim.places.to);
-  const length = words.delay(facts.delayMinutes, 'long');
+  const length = describeDelay(words, facts.delayMinutes, 'long');
   const end = facts.endedWhen ?? rules.delay.endsWhen;
   const waitMinutes = facts.waitMinutes ?? 0;
   return present([

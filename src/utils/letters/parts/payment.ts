@@ -42,7 +42,8 @@ export function requestToPay(brief: Brief, sums = outstanding(brief.claim)): str
 
 /** The article on payment does not reach expenses, nor a downgrade under the amended EU text. */
 export function moneyNotVouchers({ claim, rules, t, article }: Brief): string {
-  const isAmendedDowngrade = rules.id === 'EU_2027' && claim.facts.disruption.type === 'DOWNGRADE';
+  const isAmendedDowngrade =
+    !rules.payment.coversDowngrades && claim.facts.disruption.type === 'DOWNGRADE';
   return isCompensationOpen(claim) && !isAmendedDowngrade
     ? t('letters.payment.noVouchers', { article: article(rules.payment.article) })
     : t('letters.payment.moneyOnly');
@@ -50,7 +51,7 @@ export function moneyNotVouchers({ claim, rules, t, article }: Brief): string {
 
 /** Under the amended EU text, a complaint to the airline is a step with a time limit of its own. */
 export function asComplaint({ rules, t }: Brief): string | false {
-  return rules.id === 'EU_2027' && t('letters.asComplaint');
+  return rules.complaint !== null && t('letters.asComplaint');
 }
 
 /** Names only a step that will still be open once the airline's time has run out. */

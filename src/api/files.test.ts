@@ -1,0 +1,56 @@
+import { pick } from '@react-native-documents/picker';
+import { Dirs, FileSystem } from 'react-native-file-access';
+import { files } from './files';
+
+jest.mock('react-native-file-access', () =>
+  jest.requireActual('react-native-file-access/jest/mock'),
+);
+jest.mock('@react-native-documents/picker', () => ({
+  pick: jest.fn(),
+  types: { allFiles: '*/*' },
+  errorCodes: { OPERATION_CANCELED: 'OPERATION_CANCELED' },
+  isErrorWithCode: (error: object) => 'code' in error,
+}));
+
+const uri = 'content://downloads/7';
+
+beforeEach(async () => {
+  jest.clearAllMocks();
+  await FileSystem.writeFile(uri, '{"claims":[]}');
+  (pick as jest.Mock).mockResolvedValue([{ uri, size: 13 }]);
+});
+
+test('gives the size of a picked file without reading it', async () => {
+  expect((await files.pick())?.bytes).toBe(13);
+  expect(FileSystem.readFile).not.toHaveBeenCalled();
+});
+
+test('reads the file when asked', async () => {
+  const file = await files.pick();
+  expect(await file?.readText()).toBe('{"claims":[]}');
+});
+
+test('a file of unknown size is not refused as too large', async () => {
+  (pick as jest.Mock).mockResolvedValue([{ uri, size: null }]);
+  expect((await files.pick())?.bytes).toBe(0);
+});
+
+test('closing the picker gives null', async () => {
+  (pick as jest.Mock).mockRejectedValue({ code: 'OPERATION_CANCELED' });
+  expect(await files.pick()).toBeNull();
+});
+
+test('any other error of the picker is passed on', async () => {
+  (pick as jest.Mock).mockRejectedValue({ code: 'UNABLE_TO_OPEN_FILE_TYPE' });
+  await expect(files.pick()).rejects.toEqual({ code: 'UNABLE_TO_OPEN_FILE_TYPE' });
+});
+
+test('writes a file for sharing into the cache', async () => {
+  const path = await files.writeForSharing('backup.json', 'Müller');
+  expect(path).toBe(`${Dirs.CacheDir}/backup.json`);
+  expect(FileSystem.writeFile).toHaveBeenCalledWith(path, 'Müller', 'utf8');
+});
+
+test('a slash in the name makes no folder', async () => {
+  expect(await files.writeForSharing('261/2004.json', '')).toBe(`${Dirs.CacheDir}/261-2004.json`);
+});

@@ -1,0 +1,76 @@
+import { earlierOf, type CalendarDay } from '../../calendar/days';
+import { endsOf, type Ends } from '../../directory/route';
+import { times } from '../../money/money';
+import { coversOf, whyNotCovered, type Cover } from './cover';
+import type { FlightFacts } from './facts';
+import { failedRule } from './failedRule';
+import { findingsOf, lowestRating } from './findings';
+import { bandOf, reductionOf, sumAcrossBandEdge, sumPerPassenger } from './sums';
+import { timeLimitsOf } from './timeLimits';
+import { isCovered, type Basis, type Verdict } from './verdict';
+
+/** What the airline owes for this journey as of `today`, under the law that serves it best. */
+export function checkFlight(facts: FlightFacts, today: CalendarDay): Verdict {
+  const ends = endsOf(facts);
+  const verdicts = coversOf(facts, ends).map(cover => checkUnder(cover, facts, ends, today));
+  const paying = verdicts.filter(verdict => verdict.eligible);
+
+  const best =
+    paying.find(verdict => verdict.regime === facts.chosenLaw) ??
+    paying.find(verdict => today <= verdict.deadline) ??
+    paying[0];
+  if (best) {
+    const other = paying.find(verdict => verdict !== best);
+    return { ...best, otherLaw: other ? { regime: other.regime, total: other.total } : null };
+  }
+
+  const covered = verdicts.filter(isCovered);
+  const inTimeForCosts = covered.find(verdict => today <= verdict.courtDeadline);
+  return inTimeForCosts ?? covered[0] ?? verdicts[0] ?? whyNotCovered(ends);
+}
+
+function checkUnder(cover: Cover, facts: FlightFacts, ends: Ends, today: CalendarDay): Verdict {
+  const { rules, ...respondent } = cover;
+  const { disruption } = facts;
+
+  const limits = timeLimitsOf(facts, ends, cover, today);
+  if (limits.stillOpenIn.length === 0) return { eligible: false, failed: 'TIME_LIMIT' };
+
+  const measured =
+    disruption.type === 'DOWNGRADE' && disruption.leg ? endsOf(disruption.leg) : ends;
+  const band = bandOf(disruption, measured, rules);
+  const basis: Basis = {
+    ...respondent,
+    regime: rules.regime,
+    ruleSet: rules.id,
+    distanceKm: measured.distanceKm,
+    band,
+    regulatorId: limits.regulatorId,
+    courtDeadline: limits.courtDeadline,
+  };
+
+  const failure = failedRule(facts, rules);
+  if (failure) return { ...basis, ...failure, eligible: false };
+  if (limits.askBy && today > limits.askBy) {
+    return { ...basis, eligible: false, failed: 'ASKED_TOO_LATE', article: rules.request?.article };
+  }
+
+  const perPassenger = sumPerPassenger(disruption, band, rules);
+  const deadline = earlierOf(limits.askBy ?? limits.courtDeadline, limits.courtDeadline);
+  const reasons = findingsOf(facts, ends, cover, { today, deadline });
+  return {
+    ...basis,
+    eligible: true,
+    perPassenger,
+    total: times(perPassenger, facts.passengers),
+    reduction: reductionOf(disruption, band, rules),
+    strength: lowestRating(reasons),
+    reasons,
+    deadline,
+    askBy: limits.askBy,
+    notifyAirlineBy: limits.notifyAirlineBy,
+    stillOpenIn: limits.stillOpenIn,
+    acrossBandEdge: sumAcrossBandEdge(disruption, measured, rules),
+    otherLaw: null,
+  };
+}

@@ -1,0 +1,73 @@
+import { airportOf } from '../../directory/airports';
+import { legsOf } from '../../directory/route';
+import type { Authority } from '../../law/authority';
+import {
+  wasMovedTooLittle,
+  type Cancellation,
+  type Delay,
+  type DeniedBoarding,
+  type FlightFacts,
+} from './facts';
+import { noticeTierFor, type RuleSet } from './ruleSets';
+import type { Failure } from './verdict';
+
+/** The rule that stands between this disruption and the fixed sum, if any. */
+export function failedRule(facts: FlightFacts, rules: RuleSet): Failure | null {
+  const { disruption } = facts;
+  if (disruption.type === 'DOWNGRADE') return null;
+  if (rules.scope.excludesGreenlandConnections && wentWrongInsideGreenland(facts)) {
+    return { failed: 'GREENLAND_CONNECTION', article: '3(7)' };
+  }
+  switch (disruption.type) {
+    case 'DELAY':
+      return delayFailure(disruption, rules);
+    case 'CANCEL':
+      return cancellationFailure(disruption, rules);
+    case 'DENIED':
+      return deniedBoardingFailure(disruption, rules);
+  }
+}
+
+export function delayAuthority({ delay }: RuleSet): Authority {
+  return delay.article ? { article: delay.article } : { ruling: 'sturgeon' };
+}
+
+function wentWrongInsideGreenland(facts: FlightFacts): boolean {
+  const leg = facts.disruptedLeg === undefined ? undefined : legsOf(facts)[facts.disruptedLeg];
+  return leg !== undefined && [leg.from, leg.to].every(end => airportOf(end).countryCode === 'GL');
+}
+
+function delayFailure(delay: Delay, rules: RuleSet): Failure | null {
+  if (!delay.travelled) return { failed: 'DID_NOT_TRAVEL', ruling: 'laudamotion-no-show' };
+  if (delay.delayMinutes < rules.delay.fromMinutes) {
+    return { failed: 'DELAY_TOO_SHORT', ...delayAuthority(rules) };
+  }
+  return null;
+}
+
+function cancellationFailure(cancellation: Cancellation, rules: RuleSet): Failure | null {
+  if (wasMovedTooLittle(cancellation)) return { failed: 'MOVED_TOO_LITTLE', ruling: 'azurair' };
+
+  const { noticeDays, reroute } = cancellation;
+  const { article, enoughDays } = rules.notice;
+  if (noticeDays >= enoughDays) return { failed: 'ENOUGH_NOTICE', article };
+
+  const tier = noticeTierFor(rules, noticeDays);
+  const replacementWasClose =
+    reroute &&
+    tier &&
+    reroute.departsEarlyMinutes <= tier.earlyByAtMostMinutes &&
+    reroute.arrivesLateMinutes < tier.lateByUnderMinutes;
+  return replacementWasClose ? { failed: 'CLOSE_REPLACEMENT', article } : null;
+}
+
+function deniedBoardingFailure(denied: DeniedBoarding, rules: RuleSet): Failure | null {
+  if (denied.justified) {
+    return { failed: 'JUSTIFIED_REFUSAL', article: rules.deniedBoarding.groundsArticle };
+  }
+  if (!denied.volunteered) return null;
+
+  const { article, keepTheSum } = rules.volunteers;
+  if (!keepTheSum) return { failed: 'VOLUNTEERED', article };
+  return denied.waivedInWriting ? { failed: 'WAIVED', article } : null;
+}

@@ -1,0 +1,94 @@
+import { daysBetween, type CalendarDay } from '../../calendar/days';
+import { contactFor } from '../../directory/airlineContact';
+import type { Ends } from '../../directory/route';
+import { regionOf, SAINT_BARTHELEMY } from '../../directory/territories';
+import { STRENGTHS, type Strength } from '../../law/strength';
+import { causeAuthority, causeMatters, CAUSES } from './causes';
+import type { Cover } from './cover';
+import { rootCauseOf, type Disruption, type FlightFacts } from './facts';
+import { delayAuthority } from './failedRule';
+import { DEADLINE_IS_NEAR_DAYS, type RuleSet } from './ruleSets';
+import type { Finding } from './verdict';
+
+/** Everything that speaks for or against a claim that is owed on its face. */
+export function findingsOf(
+  facts: FlightFacts,
+  ends: Ends,
+  cover: Cover,
+  dates: { today: CalendarDay; deadline: CalendarDay },
+): Finding[] {
+  return [
+    entitlementFinding(facts.disruption, cover.rules),
+    causeFinding(facts, cover.rules),
+    partnerFinding(facts, cover),
+    doubtFinding(facts, ends, cover),
+    deadlineFinding(daysBetween(dates.today, dates.deadline)),
+    contactFinding(cover),
+  ].filter(finding => finding !== null);
+}
+
+export function lowestRating(findings: Finding[]): Strength {
+  return STRENGTHS.find(rating => findings.some(finding => finding.rating === rating)) ?? 'STRONG';
+}
+
+function entitlementFinding(disruption: Disruption, rules: RuleSet): Finding {
+  const rating = 'STRONG';
+  switch (disruption.type) {
+    case 'DELAY':
+      return { code: 'LONG_DELAY', rating, ...delayAuthority(rules) };
+    case 'CANCEL':
+      return { code: 'SHORT_NOTICE', rating, article: rules.cancellation.article };
+    case 'DENIED':
+      return disruption.volunteered
+        ? { code: 'VOLUNTEER_KEPT_RIGHT', rating, article: rules.volunteers.article }
+        : { code: 'DENIED_AGAINST_WILL', rating, article: rules.deniedBoarding.article };
+    case 'DOWNGRADE':
+      return { code: 'DOWNGRADED', rating, article: rules.downgrade.article };
+  }
+}
+
+function causeFinding(facts: FlightFacts, rules: RuleSet): Finding {
+  if (!causeMatters(facts.disruption.type)) return { code: 'CAUSE_IRRELEVANT', rating: 'STRONG' };
+  const cause = rootCauseOf(facts);
+  const authority = causeAuthority(cause, facts.disruption, rules);
+  return { code: 'CAUSE', rating: CAUSES[cause].rating, ...authority };
+}
+
+/** Both rulings concern delays, so a cancellation rests on them only by analogy. */
+function partnerFinding({ disruption }: FlightFacts, cover: Cover): Finding | null {
+  if (!cover.answersForPartner) return null;
+  return {
+    code: 'ANSWERS_FOR_PARTNER',
+    rating: disruption.type === 'DELAY' ? 'STRONG' : 'MODERATE',
+    ruling: cover.coveredBy === 'DEPARTURE' ? 'ceske-aerolinie' : 'klm-2020',
+  };
+}
+
+function doubtFinding(facts: FlightFacts, { from, to }: Ends, cover: Cover): Finding | null {
+  const rating = 'MODERATE';
+  const isInbound = cover.coveredBy === 'ARRIVAL';
+  const isUk = cover.rules.regime === 'UK';
+  if (isUk && !isInbound) return null;
+
+  if ([from.countryCode, to.countryCode].includes(SAINT_BARTHELEMY)) {
+    return { code: 'SAINT_BARTHELEMY', rating };
+  }
+  if (isUk) {
+    const regions = [to.countryCode, cover.airline.licenceCountry].map(regionOf);
+    const namedInTheText = regions.every(region => region === 'UK' || region === 'EU');
+    const { article } = cover.rules.scope;
+    return namedInTheText ? null : { code: 'UK_COVER_DOUBTFUL', rating, article };
+  }
+  const isSwiss = (isInbound ? to : from).countryCode === 'CH';
+  return isSwiss && facts.disruption.type === 'DELAY' ? { code: 'SWISS_DELAY', rating } : null;
+}
+
+function deadlineFinding(daysLeft: number): Finding | null {
+  if (daysLeft < 0) return { code: 'DEADLINE_PASSED', rating: 'WEAK' };
+  return daysLeft <= DEADLINE_IS_NEAR_DAYS ? { code: 'DEADLINE_NEAR', rating: 'MODERATE' } : null;
+}
+
+function contactFinding({ airline }: Cover): Finding | null {
+  const { link, email } = contactFor(airline);
+  return link || email ? null : { code: 'NO_CONTACT', rating: 'MODERATE' };
+}

@@ -1,0 +1,15 @@
+import type { Route } from '../../directory/route';
+import type { Point } from '../../law/points';
+import type { DeniedBoarding } from './facts';
+import type { Basis } from './verdict';
+
+/** Why this airline answers for every leg. Empty where that needs no ruling. */
+export function connectionPoints({ via }: Route, { coveredBy, answersForPartner }: Basis): Point[] {
+  const isOutbound = coveredBy === 'DEPARTURE';
+  if (answersForPartner) return [isOutbound ? 'PARTNER_OUTBOUND' : 'PARTNER_INBOUND'];
+  return isOutbound && via.length > 0 ? ['WHOLE_BOOKING_COVERED'] : [];
+}
+
+export function denialPoint({ documentsWereValid }: DeniedBoarding): Point {
+  return documentsWereValid ? 'DOCUMENTS' : 'NO_EXCUSE_FOR_DENIAL';
+}

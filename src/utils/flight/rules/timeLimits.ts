@@ -1,0 +1,75 @@
+import { endOfYear, plusMonths, type CalendarDay } from '../../calendar/days';
+import { airportOf } from '../../directory/airports';
+import {
+  regulatorOf,
+  type Regulator,
+  type RegulatorId,
+  type TimeLimit,
+} from '../../directory/regulators';
+import { stopsOf, type Ends } from '../../directory/route';
+import { isInEurope, stateOf } from '../../directory/territories';
+import type { Cover } from './cover';
+import type { FlightFacts } from './facts';
+
+const UK_LIMIT_MONTHS = { scotland: 60, elsewhere: 72 };
+
+export type TimeLimits = {
+  regulatorId: RegulatorId;
+  courtDeadline: CalendarDay;
+  /** The last day to ask the airline for the fixed sum, where the law sets one. */
+  askBy: CalendarDay | null;
+  notifyAirlineBy: CalendarDay | null;
+  stillOpenIn: RegulatorId[];
+};
+
+export function timeLimitsOf(
+  facts: FlightFacts,
+  ends: Ends,
+  cover: Cover,
+  today: CalendarDay,
+): TimeLimits {
+  const { flightDate } = facts;
+  const { regime, request } = cover.rules;
+  const { id, limit } = regulatorFor(ends, cover);
+  const months = regime === 'UK' ? ukLimitMonths(facts) : limit.cautiousMonths;
+  const mustAskInTime = request && facts.disruption.type !== 'DOWNGRADE';
+
+  return {
+    regulatorId: id,
+    courtDeadline: lastDay(flightDate, limit, months),
+    askBy: mustAskInTime ? plusMonths(flightDate, request.withinMonths) : null,
+    notifyAirlineBy:
+      limit.notifyAirlineMonths === null ? null : plusMonths(flightDate, limit.notifyAirlineMonths),
+    stillOpenIn: countriesWithACourt(ends, cover)
+      .filter(country => mayBeOpen(country.limit, flightDate, today))
+      .map(country => country.id),
+  };
+}
+
+function regulatorFor({ from, to }: Ends, { rules, coveredBy }: Cover): Regulator {
+  if (rules.regime === 'UK') return regulatorOf('GB');
+  const airport = coveredBy === 'DEPARTURE' ? from : to;
+  return regulatorOf(stateOf(airport.countryCode));
+}
+
+/** Rehder: a passenger may sue at either end of the journey, or at the airline's home. */
+function countriesWithACourt({ from, to }: Ends, { rules, airline }: Cover): Regulator[] {
+  if (rules.regime === 'UK') return [regulatorOf('GB')];
+  const territories = [from.countryCode, to.countryCode, airline.licenceCountry];
+  return [...new Set(territories.filter(isInEurope).map(stateOf))].map(regulatorOf);
+}
+
+function ukLimitMonths(facts: FlightFacts): number {
+  const firstInUk = stopsOf(facts)
+    .map(airportOf)
+    .find(airport => airport.countryCode === 'GB');
+  return firstInUk?.scottish ? UK_LIMIT_MONTHS.scotland : UK_LIMIT_MONTHS.elsewhere;
+}
+
+function mayBeOpen(limit: TimeLimit, flightDate: CalendarDay, today: CalendarDay): boolean {
+  return limit.longestMonths === null || today <= lastDay(flightDate, limit, limit.longestMonths);
+}
+
+function lastDay(flightDate: CalendarDay, limit: TimeLimit, months: number): CalendarDay {
+  return plusMonths(limit.fromYearEnd ? endOfYear(flightDate) : flightDate, months);
+}

@@ -1,0 +1,10 @@
+import { rulingOf, type RulingId } from '../directory/rulings';
+
+export const REGIMES = ['EU', 'UK'] as const;
+export type Regime = (typeof REGIMES)[number];
+
+/** EU claims leave out UK courts. UK claims lead with the rulings that bind UK courts. */
+export function rulingsUnder(regime: Regime, ids: readonly RulingId[]): RulingId[] {
+  if (regime === 'EU') return ids.filter(id => rulingOf(id).court === 'EU');
+  return [...ids.filter(id => rulingOf(id).bindsUk), ...ids.filter(id => !rulingOf(id).bindsUk)];
+}

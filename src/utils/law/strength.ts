@@ -1,0 +1,3 @@
+/** Lowest first. */
+export const STRENGTHS = ['WEAK', 'MODERATE', 'STRONG'] as const;
+export type Strength = (typeof STRENGTHS)[number];

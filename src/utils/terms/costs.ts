@@ -1,0 +1,45 @@
+import * as v from 'valibot';
+import { calendarDaySchema } from '../calendar/days';
+import { moneySchema, totalByCurrency, type Money } from '../money/money';
+
+const COST_KINDS = ['MEALS', 'HOTEL', 'TRANSPORT', 'REPLACEMENT', 'REFUND'] as const;
+export type CostKind = (typeof COST_KINDS)[number];
+
+export const CARE_KINDS: CostKind[] = ['MEALS', 'HOTEL', 'TRANSPORT'];
+
+/** A bare name, so that no saved or imported claim can point outside the receipts folder. */
+export const receiptNameSchema = v.pipe(v.string(), v.regex(/^[\w-]{1,64}\.jpg$/));
+
+export const costSchema = v.object({
+  id: v.string(),
+  kind: v.picklist(COST_KINDS),
+  description: v.string(),
+  amount: moneySchema,
+  /** Null when the passenger did not say. */
+  paidOn: v.nullable(calendarDaySchema),
+  receipts: v.array(receiptNameSchema),
+});
+export type Cost = v.InferOutput<typeof costSchema>;
+
+export function totalOf(costs: Cost[]): Money[] {
+  return totalByCurrency(costs.map(cost => cost.amount));
+}
+
+export function includesCare(costs: Cost[]): boolean {
+  return costs.some(cost => CARE_KINDS.includes(cost.kind));
+}
+
+export function receiptsOf(costs: Cost[]): string[] {
+  return costs.flatMap(cost => cost.receipts);
+}
+
+/** Article 8 gives a refund or another way to travel, never both. */
+export function clashesWith(kind: CostKind, others: Cost[]): boolean {
+  const kinds = [kind, ...others.map(cost => cost.kind)];
+  return kinds.includes('REFUND') && kinds.includes('REPLACEMENT');
+}
+
+export function withCost(costs: Cost[], cost: Cost): Cost[] {
+  const isNew = costs.every(({ id }) => id !== cost.id);
+  return isNew ? [...costs, cost] : costs.map(other => (other.id === cost.id ? cost : other));
+}
