@@ -38,6 +38,20 @@ describe('the airline table', () => {
     expect(notMatching(/^(CLAIM_FORM|RIGHTS_PAGE|CONTACT_PAGE)$/, kinds)).toEqual([]);
   });
 
+  it.each(['FR', 'VS', '4Y'])(
+    'leads with the claim form of %s, before its page on rights',
+    iata => {
+      expect(findAirline(iata).link).toMatchObject({
+        kind: 'CLAIM_FORM',
+        alternateUrl: expect.any(String),
+      });
+    },
+  );
+
+  it('does not lend the check of Ryanair’s page on rights to its form', () => {
+    expect(findAirline('FR').link.checkedOn).toBeNull();
+  });
+
   it('dates link checks as calendar days', () => {
     const days = valuesOf(({ link }) => link?.checkedOn);
     expect(notMatching(/^\d{4}-\d{2}-\d{2}$/, days)).toEqual([]);
