@@ -6,6 +6,7 @@ import claim from './claim.json';
 import common from './common.json';
 import costs from './costs.json';
 import countries from './countries.json';
+import courts from './courts.json';
 import currencies from './currencies.json';
 import details from './details.json';
 import faults from './faults.json';
@@ -35,6 +36,7 @@ export const de = {
   common,
   costs,
   countries,
+  courts,
   currencies,
   details,
   faults,

@@ -31,12 +31,14 @@ export function timeLimitsOf(
   const { flightDate } = facts;
   const { regime, request } = cover.rules;
   const { id, limit } = regulatorFor(ends, cover);
-  const months = regime === 'UK' ? ukLimitMonths(facts) : limit.cautiousMonths;
   const mustAskInTime = request && facts.disruption.type !== 'DOWNGRADE';
 
   return {
     regulatorId: id,
-    courtDeadline: lastDay(flightDate, limit, months),
+    courtDeadline:
+      regime === 'UK'
+        ? lastSafeDayInUk(flightDate, { inScotland: startsInScotland(facts) })
+        : lastSafeDayIn(id, flightDate),
     askBy: mustAskInTime ? plusMonths(flightDate, request.withinMonths) : null,
     notifyAirlineBy:
       limit.notifyAirlineMonths === null ? null : plusMonths(flightDate, limit.notifyAirlineMonths),
@@ -44,6 +46,18 @@ export function timeLimitsOf(
       .filter(country => mayBeOpen(country.limit, flightDate, today))
       .map(country => country.id),
   };
+}
+
+export function lastSafeDayIn(state: string, flightDate: CalendarDay): CalendarDay {
+  const { limit } = regulatorOf(state);
+  return lastDay(flightDate, limit, limit.cautiousMonths);
+}
+
+export function lastSafeDayInUk(
+  flightDate: CalendarDay,
+  { inScotland }: { inScotland: boolean },
+): CalendarDay {
+  return plusMonths(flightDate, inScotland ? UK_LIMIT_MONTHS.scotland : UK_LIMIT_MONTHS.elsewhere);
 }
 
 function regulatorFor({ from, to }: Ends, { rules, coveredBy }: Cover): Regulator {
@@ -59,11 +73,12 @@ function countriesWithACourt({ from, to }: Ends, { rules, airline }: Cover): Reg
   return [...new Set(territories.filter(isInEurope).map(stateOf))].map(regulatorOf);
 }
 
-function ukLimitMonths(facts: FlightFacts): number {
+/** Goes by the journey's first airport in the UK. */
+function startsInScotland(facts: FlightFacts): boolean {
   const firstInUk = stopsOf(facts)
     .map(airportOf)
     .find(airport => airport.countryCode === 'GB');
-  return firstInUk?.scottish ? UK_LIMIT_MONTHS.scotland : UK_LIMIT_MONTHS.elsewhere;
+  return Boolean(firstInUk?.scottish);
 }
 
 function mayBeOpen(limit: TimeLimit, flightDate: CalendarDay, today: CalendarDay): boolean {
