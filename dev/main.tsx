@@ -1,5 +1,6 @@
 import { flushSync } from 'react-dom';
 import { createRoot } from 'react-dom/client';
+import { createReader } from '../src/api/reader';
 import type { Services } from '../src/api/services';
 import { App } from '../src/App';
 import { claimKey } from '../src/store/savedFormat';
@@ -7,6 +8,7 @@ import { openBrowserDisk } from './preview/browserDisk';
 import { chooseFile } from './preview/browserFiles';
 import { Controls } from './preview/Controls';
 import { loadFonts } from './preview/fonts';
+import { ReaderFrame } from './preview/ReaderFrame';
 import { loadSampleClaims } from './samples/sampleClaims';
 import { createFakePhone } from './standIns/fakePhone';
 
@@ -16,6 +18,7 @@ const phone = createFakePhone({ disk, languages });
 const services: Services = {
   ...phone.services,
   files: { ...phone.services.files, pick: chooseFile },
+  reader: createReader(ReaderFrame),
 };
 
 const appRoot = createRoot(document.getElementById('root')!);

@@ -1,5 +1,8 @@
 import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
+import { buildReaderPage } from '../scripts/readerPage.mjs';
+
+buildReaderPage();
 
 // `.web.js` lets libraries find the browser files that they ship themselves.
 const extensions = ['.web.js', '.mjs', '.js', '.ts', '.tsx', '.json'];

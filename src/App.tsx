@@ -14,6 +14,7 @@ export function App({ services }: { services: Services }) {
 
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <services.reader.Host />
       <AppStoreContext value={appStore}>
         <IsDarkContext value={isDark}>
           <Launch />

@@ -9,6 +9,7 @@ import { createOutbox } from './outbox';
 import { createPhoneState, type PurchaseChoice } from './phoneState';
 import { createFakePickers } from './pickers';
 import { createFakePurchases } from './purchases';
+import { createFakeReader } from './reader';
 import { createFakeReceipts } from './receipts';
 import { createFakeReminders } from './reminders';
 import { createFakeStorage } from './storage';
@@ -36,6 +37,7 @@ export function createFakePhone(options: FakePhoneOptions = {}) {
   const device = createFakeDevice(languages, () => outbox.add({ kind: 'SETTINGS' }));
   const pickers = createFakePickers();
   const purchases = createFakePurchases(state);
+  const reader = createFakeReader();
   const reminders = createFakeReminders(state, clock);
 
   const services: Services = {
@@ -49,6 +51,7 @@ export function createFakePhone(options: FakePhoneOptions = {}) {
     pdf: { make: (html, fileName) => outbox.writeToCache(fileName, html) },
     photos: { pick: pickers.pickPhoto },
     purchases: purchases.service,
+    reader: reader.service,
     receipts: createFakeReceipts(state, folderOf(appFolder, 'receipts')),
     reminders: reminders.service,
     sharing: outbox.sharing,
@@ -92,6 +95,7 @@ export function createFakePhone(options: FakePhoneOptions = {}) {
     setHugeReceipts: (hugeReceipts: boolean) => state.setState({ hugeReceipts }),
     setNextPhoto: pickers.setNextPhoto,
     setNextFile: pickers.setNextFile,
+    setFileContents: reader.setFileContents,
 
     setPurchaseOutcome: (purchaseOutcome: PurchaseChoice) => state.setState({ purchaseOutcome }),
     completePendingPurchase: purchases.completePendingPurchase,

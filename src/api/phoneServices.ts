@@ -9,6 +9,8 @@ import { links } from './links';
 import { pdf } from './pdf';
 import { photos } from './photos';
 import { createPurchases } from './purchases';
+import { createReader } from './reader';
+import { ReaderWebView } from './ReaderWebView';
 import { receipts } from './receipts';
 import { reminders } from './reminders';
 import type { Services } from './services';
@@ -27,6 +29,7 @@ export const phoneServices: Services = {
   pdf,
   photos,
   purchases: createPurchases(device),
+  reader: createReader(ReaderWebView),
   receipts,
   reminders,
   sharing,

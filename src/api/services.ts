@@ -10,6 +10,7 @@ import type { Links } from './links';
 import type { PdfMaker } from './pdf';
 import type { PhotoPicker } from './photos';
 import type { PurchaseService } from './purchases';
+import type { Reader } from './reader';
 import type { ReceiptFiles } from './receipts';
 import type { ReminderScheduler } from './reminders';
 import type { Sharing } from './sharing';
@@ -28,6 +29,7 @@ export type Services = {
   pdf: PdfMaker;
   photos: PhotoPicker;
   purchases: PurchaseService;
+  reader: Reader;
   receipts: ReceiptFiles;
   reminders: ReminderScheduler;
   sharing: Sharing;
