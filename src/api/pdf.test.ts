@@ -10,7 +10,7 @@ jest.mock('react-native-html-to-pdf', () => ({ generatePDF: jest.fn() }));
 
 const files: Map<string, string> = jest.requireMock('react-native-file-access').FileSystem
   .filesystem;
-const WHITE_A4 = { width: 595, height: 842, bgColor: '#FFFFFF', shouldPrintBackgrounds: true };
+const WHITE_A4 = { width: 595, height: 842, bgColor: '#FFFFFF' };
 
 beforeEach(() => {
   files.clear();
@@ -56,4 +56,13 @@ test('a failed conversion does not hold up the next', async () => {
   jest.mocked(generatePDF).mockRejectedValueOnce(new Error('PDF conversion timed out'));
   await expect(pdf.make('one', '1.pdf')).rejects.toThrow('timed out');
   expect(await pdf.make('two', '2.pdf')).toBe(`${Dirs.CacheDir}/2.pdf`);
+});
+
+test('a conversion that never answers is given up, and the next one is printed', async () => {
+  jest.useFakeTimers();
+  jest.mocked(generatePDF).mockReturnValueOnce(new Promise(() => {}));
+  const outcomes = Promise.allSettled([pdf.make('one', '1.pdf'), pdf.make('two', '2.pdf')]);
+  await jest.advanceTimersByTimeAsync(40_000);
+  jest.useRealTimers();
+  expect(await outcomes).toMatchObject([{ status: 'rejected' }, { status: 'fulfilled' }]);
 });

@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
 import { FileSystem } from 'react-native-file-access';
-import { generatePDF } from 'react-native-html-to-pdf';
+import { generatePDF, type PDFOptions, type PDFResult } from 'react-native-html-to-pdf';
 import { createQueue } from '../utils/queue';
 import { shareablePath } from './shareablePath';
 
@@ -25,12 +25,27 @@ function withMargins(html: string) {
     : { html };
 }
 
+/** On iOS the library never answers when its web view fails. Android gives up after 30 seconds. */
+const LONGEST_PRINT_MS = 40_000;
+
+function generateInTime(options: PDFOptions): Promise<PDFResult> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(
+      () => reject(new Error('The PDF was not printed in time.')),
+      LONGEST_PRINT_MS,
+    );
+    generatePDF(options)
+      .then(resolve, reject)
+      .finally(() => clearTimeout(timer));
+  });
+}
+
 async function print(html: string, fileName: string): Promise<string> {
-  const { filePath } = await generatePDF({
+  // No `shouldPrintBackgrounds`: iOS would set it on the web view from the wrong thread.
+  const { filePath } = await generateInTime({
     ...withMargins(html),
     ...A4_POINTS,
     bgColor: '#FFFFFF',
-    shouldPrintBackgrounds: true,
   });
   const path = shareablePath(fileName);
   await FileSystem.mv(filePath, path);

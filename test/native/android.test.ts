@@ -39,12 +39,40 @@ test("merged with the libraries' manifests, asks only for permissions that the a
   );
 });
 
-test('may look for a mail app', () => {
-  expect(manifest).toMatch(/<queries>.*action\.VIEW.*android:scheme="mailto".*<\/queries>/s);
+test('may look for a mail app, and dial a number on an airline’s page', () => {
+  const [queries] = captures(manifest, /<queries>(.*)<\/queries>/gs);
+  expect(captures(queries, /action\.VIEW.*?android:scheme="(\w+)"/gs)).toEqual(['mailto', 'tel']);
 });
 
 test('keeps claims and receipts out of the cloud backup', () => {
   expect(manifest).toContain('android:allowBackup="false"');
+});
+
+describe('from Android 12', () => {
+  const [name] = captures(manifest, /android:dataExtractionRules="@xml\/(\w+)"/g);
+  const rules = read(`${MAIN}/res/xml/${name}.xml`);
+
+  test('no folder goes to the cloud', () => {
+    const [cloud] = captures(rules, /<cloud-backup>(.*)<\/cloud-backup>/gs);
+    expect(captures(cloud, /<exclude domain="(\w+)" path="\."/g)).toEqual([
+      'root',
+      'file',
+      'database',
+      'sharedpref',
+      'external',
+    ]);
+  });
+
+  test('claims and their photos move together in a direct transfer', () => {
+    expect(rules).toContain('<device-transfer />');
+  });
+});
+
+test('a release writes no debug log, where the PDF library would put each letter', () => {
+  expect(gradle).toMatch(/minifyEnabled true\s+proguardFiles .*-optimize.*"proguard-rules.pro"/);
+  expect(read('android/app/proguard-rules.pro')).toMatch(
+    /-assumenosideeffects class android\.util\.Log \{[^}]*int d\(/,
+  );
 });
 
 test('makes the receipts folder at launch', () => {

@@ -5,7 +5,12 @@ import { captures, FONT_FILES, pngHeader, read } from './files';
 
 const APP = 'ios/LandedLate';
 const IMAGES = `${APP}/Images.xcassets`;
-const PERMISSIONS = ['NSCameraUsageDescription', 'NSPhotoLibraryUsageDescription'];
+const PERMISSIONS = [
+  'NSCameraUsageDescription',
+  'NSMicrophoneUsageDescription',
+  'NSPhotoLibraryAddUsageDescription',
+  'NSPhotoLibraryUsageDescription',
+];
 
 const info = read(`${APP}/Info.plist`);
 const project = read('ios/LandedLate.xcodeproj/project.pbxproj');
@@ -30,11 +35,11 @@ test('starts the component that index.js registers', () => {
   expect(read(`${APP}/SceneDelegate.swift`)).toContain(`withModuleName: "${name}"`);
 });
 
-test('asks for the camera and photos, and nothing else', () => {
+test('has a prompt for all that a receipt or an airline’s upload field can ask for', () => {
   expect(captures(info, /<key>(\w+UsageDescription)</g)).toEqual(PERMISSIONS);
 });
 
-test.each(LANGUAGES)('explains both permissions in %s', language => {
+test.each(LANGUAGES)('explains every permission in %s', language => {
   const strings = `${language}.lproj/InfoPlist.strings`;
   expect(captures(read(`${APP}/${strings}`), /^"(\w+)" = "[^"]+";$/gm)).toEqual(PERMISSIONS);
   expect(project).toContain(`path = LandedLate/${strings};`);
@@ -51,14 +56,17 @@ test('registers our fonts and the icon font', () => {
   );
 });
 
-test('may look for a mail app', () => {
-  expect(infoStrings('LSApplicationQueriesSchemes')).toEqual(['mailto']);
+test('may look for a mail app, and dial a number on an airline’s page', () => {
+  expect(infoStrings('LSApplicationQueriesSchemes')).toEqual(['mailto', 'tel']);
 });
 
-test('keeps receipts out of the iCloud backup', () => {
-  expect(read(`${APP}/AppDelegate.swift`)).toMatch(
-    /\.documentDirectory.*"receipts".*isExcludedFromBackup = true/s,
-  );
+test.each([
+  ['receipts', '"receipts", in: .documentDirectory'],
+  ['claims', 'Bundle.main.bundleIdentifier!, in: .applicationSupportDirectory'],
+])('keeps %s out of the iCloud backup', (_, folder) => {
+  const appDelegate = read(`${APP}/AppDelegate.swift`);
+  expect(appDelegate).toContain(`makeFolderOutsideICloud(${folder})`);
+  expect(appDelegate).toContain('isExcludedFromBackup = true');
 });
 
 test('declares no tracking and no collected data', () => {
