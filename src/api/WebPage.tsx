@@ -1,13 +1,19 @@
 import { useRef } from 'react';
+import { Platform } from 'react-native';
 import { WebView } from 'react-native-webview';
 
 export type PageHistory = { goBack(): void };
 
 export type WebPageProps = {
   url: string;
+  /** It may come just before or after `onFailed`: an error page loads like any other. */
   onLoaded(): void;
-  /** The page could not be reached, or its server says that it is gone. */
+  /** The first page is unreachable or gone, or the web view died. Mount it anew to try again. */
   onFailed(): void;
+  /** A later page is unreachable or gone. The one before is still in view, or one step back. */
+  onLinkFailed(): void;
+  /** A link asks for a window of its own. The page stays as it is. */
+  onNewWindow(url: string): void;
   /** Null while there is no earlier page to go back to. */
   onHistory(history: PageHistory | null): void;
 };
@@ -15,37 +21,43 @@ export type WebPageProps = {
 /** Bot checks answer 403, 429 or 503 with a page that the person can get past. */
 const GONE_STATUSES = [404, 410];
 
-/** A page that has failed stays failed. Mount it anew to try again. */
-export function WebPage({ url, onLoaded, onFailed, onHistory }: WebPageProps) {
-  const webView = useRef<WebView>(null);
-  const failedUrl = useRef<string>(null);
+/** Bot checks work in frames of the last three kinds. The phone opens the rest, such as `tel:`. */
+const LOADED_IN_THE_PAGE = ['http://*', 'https://*', 'about:*', 'blob:*', 'data:*'];
 
-  function fail() {
-    failedUrl.current = url;
-    onFailed();
-  }
+export function WebPage(props: WebPageProps) {
+  const { url, onLoaded, onFailed, onLinkFailed, onNewWindow, onHistory } = props;
+  const webView = useRef<WebView>(null);
+  const pagesLoaded = useRef(0);
+
+  const reportFailure = () => (pagesLoaded.current > 0 ? onLinkFailed() : onFailed());
 
   return (
     <WebView
       ref={webView}
       source={{ uri: url }}
       incognito
+      originWhitelist={LOADED_IN_THE_PAGE}
       onLoad={() => {
-        // A server's "not found" page finishes loading like any other.
-        if (failedUrl.current !== url) onLoaded();
+        pagesLoaded.current += 1;
+        onLoaded();
       }}
       onNavigationStateChange={({ canGoBack }) =>
         onHistory(canGoBack ? { goBack: () => webView.current?.goBack() } : null)
       }
+      onOpenWindow={({ nativeEvent }) => onNewWindow(nativeEvent.targetUrl)}
       // These two fire for the page itself, never for its images, scripts or frames.
-      onError={fail}
-      onHttpError={({ nativeEvent }) => {
-        if (GONE_STATUSES.includes(nativeEvent.statusCode)) fail();
+      onError={event => {
+        // The library would cover the page with an error view of its own.
+        event.preventDefault();
+        // Android has just reported this very page as loaded.
+        if (Platform.OS === 'android') pagesLoaded.current -= 1;
+        reportFailure();
       }}
-      onRenderProcessGone={fail}
-      onContentProcessDidTerminate={fail}
-      // The screen explains the failure, in the app's language.
-      renderError={() => <></>}
+      onHttpError={({ nativeEvent }) => {
+        if (GONE_STATUSES.includes(nativeEvent.statusCode)) reportFailure();
+      }}
+      onRenderProcessGone={onFailed}
+      onContentProcessDidTerminate={onFailed}
     />
   );
 }

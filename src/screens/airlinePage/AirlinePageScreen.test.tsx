@@ -31,6 +31,11 @@ async function openSilentPage(): Promise<WebPageProps> {
   return page.mock.lastCall[0];
 }
 
+async function raiseKeyboard() {
+  const endCoordinates = { screenX: 0, screenY: 500, width: 390, height: 344 };
+  await onPhone(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates }));
+}
+
 describe('the link', () => {
   test('is labelled for what it is, with the day it was checked', async () => {
     await openClaim(claimWith({ ...link, kind: 'CONTACT_PAGE', checkedOn: '2026-11-08' }));
@@ -74,6 +79,22 @@ describe('loading', () => {
     expect(shown()).toContain(url);
   });
 
+  test('a page that loads but is the wrong one gives way to the other link', async () => {
+    await openPage();
+
+    await tap('Wrong page? Try the other link');
+
+    expect(shown()).toContain(link.alternateUrl);
+  });
+
+  test('the other link is no longer offered once there may be typing to lose', async () => {
+    await openPage();
+
+    await raiseKeyboard();
+
+    expect(shown()).not.toContain('Wrong page?');
+  });
+
   test('can be left to the phone’s browser', async () => {
     const phone = await openPage();
 
@@ -108,8 +129,7 @@ describe('going back', () => {
 
   test('asks first once the keyboard has been up', async () => {
     await openPage();
-    const endCoordinates = { screenX: 0, screenY: 500, width: 390, height: 344 };
-    await onPhone(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates }));
+    await raiseKeyboard();
 
     await tap('Back');
 

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import type { PageHistory } from '../../api/WebPage';
 import { useServices, useWords } from '../../store/hooks';
 import { AskBeforeLeaving } from '../components/AskBeforeLeaving';
-import { Button, IconButton } from '../components/Button';
+import { Button, IconButton, LinkButton } from '../components/Button';
 import { EmptyState } from '../components/EmptyState';
 import { Screen } from '../components/Screen';
 import { Scroller } from '../components/Scroller';
@@ -26,12 +26,15 @@ export function AirlinePageScreen({ claim, route }: ClaimScreenProps<'AirlinePag
   if (!link || !url) return <Gone />;
 
   const otherUrl = url === link.url ? link.alternateUrl : link.url;
-  const openInBrowser = () => task.runOnline(() => links.openInBrowser(url));
+  const openInBrowser = (address: string) => task.runOnline(() => links.openInBrowser(address));
+  const explainFailedLink = () =>
+    task.run(async () => ({ tone: 'warning', text: t('airlinePage.linkFailed') }));
 
   const load = (address: string) =>
     task.runOnline(async () => {
       setUrl(address);
       setPhase('LOADING');
+      setHistory(null);
     });
 
   function fail() {
@@ -49,7 +52,7 @@ export function AirlinePageScreen({ claim, route }: ClaimScreenProps<'AirlinePag
           <IconButton
             icon="open-in-new"
             label={t('airlinePage.openInBrowser')}
-            onPress={openInBrowser}
+            onPress={() => openInBrowser(url)}
           />
         </>
       }
@@ -75,13 +78,19 @@ export function AirlinePageScreen({ claim, route }: ClaimScreenProps<'AirlinePag
         </Scroller>
       ) : (
         <WebPage
+          key={url}
           url={url}
           onLoaded={() => setPhase(current => (current === 'FAILED' ? current : 'LOADED'))}
           onFailed={fail}
+          onLinkFailed={explainFailedLink}
+          onNewWindow={openInBrowser}
           onHistory={setHistory}
         />
       )}
       {phase === 'LOADING' && <Spinner />}
+      {phase === 'LOADED' && otherUrl && !hasTyped && (
+        <LinkButton centred label={t('airlinePage.wrongPage')} onPress={() => load(otherUrl)} />
+      )}
       <AskBeforeLeaving when={hasTyped && phase !== 'FAILED'} wording="airlinePage" />
     </Screen>
   );
