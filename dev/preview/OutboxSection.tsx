@@ -47,7 +47,7 @@ function TextEntry({ label, text }: { label: string; text: string }) {
 }
 
 function FileEntry({ file }: { file: SharedFile }) {
-  return file.mimeType === 'application/pdf' ? (
+  return file.mimeType === 'application/pdf' && !file.isBase64 ? (
     <button onClick={() => openPdfSource(file)}>Open {file.name}</button>
   ) : (
     <button onClick={() => download(file)}>Download {file.name}</button>

@@ -1,4 +1,5 @@
 import type { PickedFile } from '../../src/api/files';
+import { fileHolding, fromBase64 } from '../standIns/bytes';
 import type { SharedFile } from '../standIns/outbox';
 
 export function chooseFile(): Promise<PickedFile | null> {
@@ -6,9 +7,9 @@ export function chooseFile(): Promise<PickedFile | null> {
     const input = document.createElement('input');
     input.type = 'file';
     input.oncancel = () => resolve(null);
-    input.onchange = () => {
+    input.onchange = async () => {
       const file = input.files?.[0];
-      resolve(file ? { bytes: file.size, readText: () => file.text() } : null);
+      resolve(file ? fileHolding(new Uint8Array(await file.arrayBuffer())) : null);
     };
     input.click();
   });
@@ -19,13 +20,13 @@ export function openPdfSource({ content }: SharedFile): void {
   window.open(addressOf(content, 'text/html'));
 }
 
-export function download({ name, mimeType, content }: SharedFile): void {
+export function download({ name, mimeType, content, isBase64 }: SharedFile): void {
   const link = document.createElement('a');
-  link.href = addressOf(content, mimeType);
+  link.href = addressOf(isBase64 ? fromBase64(content).slice() : content, mimeType);
   link.download = name;
   link.click();
 }
 
-function addressOf(text: string, mimeType: string): string {
-  return URL.createObjectURL(new Blob([text], { type: `${mimeType};charset=utf-8` }));
+function addressOf(content: BlobPart, mimeType: string): string {
+  return URL.createObjectURL(new Blob([content], { type: `${mimeType};charset=utf-8` }));
 }

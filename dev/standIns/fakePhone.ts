@@ -1,6 +1,7 @@
 import { addDays } from 'date-fns/addDays';
 import { nanoid } from 'nanoid/non-secure';
 import type { Services } from '../../src/api/services';
+import { createFakeArchives } from './archives';
 import { FakeDatePicker } from './DatePicker';
 import { createFakeDevice } from './device';
 import { createMemoryDisk, folderOf, type Disk } from './disk';
@@ -38,9 +39,11 @@ export function createFakePhone(options: FakePhoneOptions = {}) {
   const pickers = createFakePickers();
   const purchases = createFakePurchases(state);
   const reader = createFakeReader();
+  const receipts = createFakeReceipts(state, folderOf(appFolder, 'receipts'));
   const reminders = createFakeReminders(state, clock);
 
   const services: Services = {
+    archives: createFakeArchives(receipts, outbox.writeBase64ToCache),
     clipboard: outbox.clipboard,
     clock,
     connection: { isOnline: async () => state.getState().online },
@@ -52,7 +55,7 @@ export function createFakePhone(options: FakePhoneOptions = {}) {
     photos: { pick: pickers.pickPhoto },
     purchases: purchases.service,
     reader: reader.service,
-    receipts: createFakeReceipts(state, folderOf(appFolder, 'receipts')),
+    receipts,
     reminders: reminders.service,
     sharing: outbox.sharing,
     storage: createFakeStorage(state, folderOf(appFolder, 'storage')),

@@ -4,8 +4,9 @@ import type { Links } from '../../src/api/links';
 import type { Sharing } from '../../src/api/sharing';
 import type { PhoneState } from './phoneState';
 
-/** The content of a PDF is the HTML that it would be printed from. */
-export type SharedFile = { name: string; mimeType: string; content: string };
+/** The content of a PDF that the app made is the HTML that it would be printed from. */
+type CachedFile = { name: string; content: string; isBase64?: true };
+export type SharedFile = CachedFile & { mimeType: string };
 
 export type OutboxItem =
   | { kind: 'MAIL'; url: string }
@@ -18,15 +19,18 @@ export type OutboxItem =
 /** The ways out of the app. Nothing is sent: each use is written down, oldest first. */
 export function createOutbox(state: PhoneState) {
   const store = createStore<{ items: OutboxItem[] }>(() => ({ items: [] }));
-  const cache = new Map<string, { name: string; content: string }>();
+  const cache = new Map<string, CachedFile>();
   const items = () => store.getState().items;
   const add = (item: OutboxItem) => store.setState({ items: [...items(), item] });
 
-  async function writeToCache(name: string, content: string): Promise<string> {
-    const path = `/cache/${name}`;
-    cache.set(path, { name, content });
+  async function keep(file: CachedFile): Promise<string> {
+    const path = `/cache/${file.name}`;
+    cache.set(path, file);
     return path;
   }
+  const writeToCache = (name: string, content: string) => keep({ name, content });
+  const writeBase64ToCache = (name: string, content: string) =>
+    keep({ name, content, isBase64: true });
 
   const clipboard: Clipboard = { copy: text => add({ kind: 'CLIPBOARD', text }) };
 
@@ -61,5 +65,5 @@ export function createOutbox(state: PhoneState) {
     settingsOpened: () => items().some(item => item.kind === 'SETTINGS'),
   };
 
-  return { store, add, writeToCache, clipboard, links, sharing, records };
+  return { store, add, writeToCache, writeBase64ToCache, clipboard, links, sharing, records };
 }

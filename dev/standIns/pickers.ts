@@ -1,9 +1,10 @@
 import type { PickedFile } from '../../src/api/files';
 import type { PhotoOutcome } from '../../src/api/photos';
+import { fileHolding, fromBase64 } from './bytes';
 import sampleReceipt from './sampleReceipt.json';
 
-/** `bytes` lets a short text pose as a huge file. */
-type NextFile = { text: string; bytes?: number };
+/** `bytes` lets a small file pose as a huge file. */
+type NextFile = ({ text: string } | { base64: string }) & { bytes?: number };
 
 const SAMPLE_PHOTO: PhotoOutcome = { status: 'PICKED', base64: sampleReceipt.pngBase64 };
 
@@ -28,9 +29,11 @@ export function createFakePickers() {
       if (!nextFile) {
         return null;
       }
-      const { text, bytes = new TextEncoder().encode(text).length } = nextFile;
+      const file = nextFile;
       nextFile = null;
-      return { bytes, readText: async () => text };
+      const content =
+        'text' in file ? new TextEncoder().encode(file.text) : fromBase64(file.base64);
+      return fileHolding(content, file.bytes);
     },
   };
 }

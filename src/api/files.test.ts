@@ -30,9 +30,10 @@ test('reads the file when asked', async () => {
   expect(await file?.readText()).toBe('{"claims":[]}');
 });
 
-test('a file of unknown size is not refused as too large', async () => {
+test('a file of unknown size is measured, so that a huge one is still refused', async () => {
+  FileSystem.stat = jest.fn().mockResolvedValue({ size: 900_000_000 });
   (pick as jest.Mock).mockResolvedValue([{ uri, size: null }]);
-  expect((await files.pick())?.bytes).toBe(0);
+  expect((await files.pick())?.bytes).toBe(900_000_000);
 });
 
 test('closing the picker gives null', async () => {

@@ -1,11 +1,14 @@
 import { errorCodes, isErrorWithCode, pick, types } from '@react-native-documents/picker';
 import { FileSystem } from 'react-native-file-access';
+import { removeIfThere } from './removeIfThere';
 import { shareablePath } from './shareablePath';
 
+/** Nothing is read until it is asked for, so a huge file can be refused first. */
 export type PickedFile = {
+  uri: string;
   bytes: number;
-  /** Nothing is read until this is called, so a huge file can be refused first. */
   readText(): Promise<string>;
+  readBase64(): Promise<string>;
 };
 
 export interface Files {
@@ -15,13 +18,29 @@ export interface Files {
   writeForSharing(fileName: string, text: string): Promise<string>;
 }
 
+export function fileAt(uri: string, bytes: number): PickedFile {
+  return {
+    uri,
+    bytes,
+    readText: () => FileSystem.readFile(uri, 'utf8'),
+    readBase64: () => FileSystem.readFile(uri, 'base64'),
+  };
+}
+
+/** Some of Android's cloud drives give no size, but a copy has one. */
+async function measuredCopyOf(uri: string): Promise<PickedFile> {
+  const copy = shareablePath('picked');
+  await removeIfThere(copy);
+  await FileSystem.cp(uri, copy);
+  return fileAt(copy, (await FileSystem.stat(copy)).size);
+}
+
 export const files: Files = {
   async pick() {
     try {
       // Any type: a file that came through mail or a messenger has often lost its own.
       const [file] = await pick({ type: types.allFiles });
-      // Some of Android's cloud drives give no size.
-      return { bytes: file.size ?? 0, readText: () => FileSystem.readFile(file.uri, 'utf8') };
+      return file.size ? fileAt(file.uri, file.size) : await measuredCopyOf(file.uri);
     } catch (error) {
       if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) return null;
       throw error;

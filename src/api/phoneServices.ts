@@ -1,3 +1,4 @@
+import { archives } from './archives';
 import { clipboard } from './clipboard';
 import { clock } from './clock';
 import { createConnection } from './connection';
@@ -19,6 +20,7 @@ import { storage } from './storage';
 import { WebPage } from './WebPage';
 
 export const phoneServices: Services = {
+  archives,
   clipboard,
   clock,
   connection: createConnection(),

@@ -1,5 +1,6 @@
 import { Dirs, FileSystem } from 'react-native-file-access';
 import { createQueue } from '../utils/queue';
+import { removeIfThere } from './removeIfThere';
 
 /** Receipt photos in the app's own folder, known by name because the folder can move. */
 export interface ReceiptFiles {
@@ -20,7 +21,7 @@ const FOLDER = `${Dirs.DocumentDir}/receipts`;
 const UNFINISHED = '.unfinished';
 
 /** Names also come from imported backups, and must not lead out of the folder. */
-function pathOf(name: string): string {
+export function pathOf(name: string): string {
   if (!/^[\w-][\w.-]*$/.test(name)) throw new Error(`"${name}" is not the name of a receipt.`);
   return `${FOLDER}/${name}`;
 }
@@ -46,8 +47,5 @@ export const receipts: ReceiptFiles = {
     return new Map(whole.map(file => [file.filename, file.size]));
   },
 
-  async remove(name) {
-    const path = pathOf(name);
-    if (await FileSystem.exists(path)) await FileSystem.unlink(path);
-  },
+  remove: async name => removeIfThere(pathOf(name)),
 };

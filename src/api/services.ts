@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { Archives } from './archives';
 import type { Clipboard } from './clipboard';
 import type { Clock } from './clock';
 import type { Connection } from './connection';
@@ -19,6 +20,7 @@ import type { WebPageProps } from './WebPage';
 
 /** Everything the app needs from the phone. The entry point hands these to `App`. */
 export type Services = {
+  archives: Archives;
   clipboard: Clipboard;
   clock: Clock;
   connection: Connection;
