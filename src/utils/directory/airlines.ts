@@ -33,3 +33,8 @@ export function allAirlines(): Airline[] {
 export function findAirline(iata: string): Airline | undefined {
   return allAirlines().find(airline => airline.iata === iata);
 }
+
+/** By the code that starts a flight number, which may be the IATA or the ICAO one. */
+export function findAirlineByCode(code: string): Airline | undefined {
+  return allAirlines().find(({ iata, icao }) => code === iata || code === icao);
+}

@@ -1,5 +1,5 @@
 import { createSearch, type Search } from '../search/createSearch';
-import { allAirlines, type Airline } from './airlines';
+import { allAirlines, findAirlineByCode, type Airline } from './airlines';
 
 const FILLER_WORDS = ['airline', 'airlines', 'airways'];
 
@@ -21,5 +21,5 @@ export function searchAirlines(query: string): Airline[] {
 
 function airlineOfFlightNumber(query: string): Airline | undefined {
   const code = FLIGHT_NUMBER.exec(query.trim().toUpperCase())?.[1];
-  return allAirlines().find(({ iata, icao }) => code === iata || code === icao);
+  return code ? findAirlineByCode(code) : undefined;
 }
