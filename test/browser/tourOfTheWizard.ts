@@ -82,10 +82,20 @@ async function connection({ t, tap, type, search, pickDay, enterRoute, next, sto
   await stop('result-not-covered');
 }
 
-async function otherTroubles({ t, tap, type, enterRoute, enterFlight, next, back, stop }: Tour) {
+async function otherTroubles({
+  t,
+  tap,
+  type,
+  search,
+  enterRoute,
+  enterFlight,
+  next,
+  back,
+  stop,
+}: Tour) {
   await enterRoute('majorca', 'gatwick');
   await next();
-  await enterFlight('easyjet', 'ezy8094', '2026-08-28');
+  await enterFlight('easyjet', 'u2 8094', '2026-08-28');
   await stop('flight-sister-airlines');
   await next();
   for (const trouble of ['DENIED', 'DIVERTED', 'DOWNGRADE'] as const) {
@@ -96,10 +106,16 @@ async function otherTroubles({ t, tap, type, enterRoute, enterFlight, next, back
   }
   await tap(t('check.trouble.CANCEL.label'));
   await next();
+  await stop('details-cancelled-start');
   await type(t('check.notice.days'), '0');
   await tap(t('check.replacement.TAKEN'));
   await type(t('check.gap.hours'), '2');
   await stop('details-cancelled');
+  await tap(t('check.gap.LATER'), t('common.no'));
+  await stop('details-other-airport');
+  await search(t('check.replacement.replacementFrom'), 'pmi');
+  await search(t('check.replacement.replacementTo'), 'luton');
+  await stop('details-answered');
   await next();
   await tap(t('grounds.ATC.label'), t('check.seeResult'));
   await stop('result-weak');

@@ -35,10 +35,19 @@ export function travellerOn({ app, controls, page }: PreviewPage, language: Lang
     await search(t('check.route.to'), to);
   }
 
+  /** Takes the first choice of a question, if the wizard asks it. */
+  async function answerIfAsked(question: string) {
+    const choice = control(question).getByRole('radio').first();
+    if (await choice.isVisible()) await choice.click();
+  }
+
   async function enterFlight(airline: string, number: string, day: string) {
     await search(t('check.flight.airline'), airline);
     await type(t('check.flight.number'), number);
     await pickDay(t('check.flight.date'), day);
+    await answerIfAsked(t('check.flight.sameAirline'));
+    await answerIfAsked(t('check.flight.whoFlew'));
+    await answerIfAsked(t('check.flight.whichSister'));
   }
 
   return {
@@ -50,6 +59,7 @@ export function travellerOn({ app, controls, page }: PreviewPage, language: Lang
     pickDay,
     enterRoute,
     enterFlight,
+    answerIfAsked,
     next: () => tap(t('check.next')),
     back: () => tap(t('common.back')),
     see: (text: string) => app.getByText(text).filter({ visible: true }).first().waitFor(),

@@ -42,7 +42,7 @@ test('2. doors opening at 00:36 on a flight due at 21:25 make 3 h 11 and €250'
   await type('Doors opened', '00:36');
   expect(shown()).toContain('That is 3 h 11 min late.');
 
-  await tap('Next', 'No reason given', 'See my result');
+  await tap('No', 'Next', 'No reason given', 'See my result');
   expect(shown()).toContain('€250 for 1 passenger, under EU law');
 
   await readTheDemand();
@@ -73,7 +73,7 @@ test('4. KLM answers for Delta’s first leg from New York: €600', async () =>
   await passenger.pickDay('Day it was due to leave', '2026-11-14');
   await tap('Next', 'Next');
   await type('Hours', '5');
-  await tap('Next', 'No reason given', 'See my result');
+  await tap('Yes', 'Next', 'No reason given', 'See my result');
   expect(shown()).toContain('€600 for 1 passenger, under EU law\nClaim from KLM');
 
   await readTheDemand();
@@ -88,7 +88,7 @@ test('5. a downgrade from Nashville is worth £630, and an offer of £100 is dec
     airline: 'British Airways',
     number: 'BA222',
   });
-  await tap('I was downgraded', 'Next');
+  await tap('I was downgraded', 'Next', 'With money');
   await type('One passenger’s fare for that flight', '840');
   await tap('Next', 'See my result');
   expect(shown()).toContain('£630 for 1 passenger, under UK law');
@@ -108,7 +108,11 @@ test('6. a flight cancelled five months ahead leads to the choice of refund or a
   await passenger.enterRoute('Heathrow', 'Las Vegas');
   await tap('Next');
   await passenger.enterFlight({ airline: 'British Airways', number: 'BA275', day: '2027-06-08' });
-  expect(shown()).toContain('no fixed sum is due with that much notice');
+  await tap('Yes', 'Next', 'Next');
+  await type('Days of notice', '151');
+  await tap('No, nothing was offered', 'A flight close to the one I booked', 'Next');
+  await passenger.finishCheck({ reason: 'NONE' });
+  expect(shown()).toContain('with that much notice it owes no compensation');
   expect(shown()).toContain('choose between a full refund and another flight');
 
   await tap('Stuck at the airport?');

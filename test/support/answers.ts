@@ -1,15 +1,15 @@
 import { carrier } from '../../dev/samples/buildClaim';
 import { NO_ANSWERS } from '../../src/utils/check/answers';
-import { emptyGap } from '../../src/utils/check/gap';
+import { EMPTY_GAP } from '../../src/utils/check/gap';
 
 export function typedGap(hours, minutes = '', direction = 'LATER') {
-  return { ...emptyGap(direction), hours, minutes };
+  return { ...EMPTY_GAP, direction, hours, minutes };
 }
 
 /** Each time is its text, or an object with `text` and the `day` or `occurrence` chosen. */
 export function clockGap(due, actual) {
   const typed = time => ({ day: null, ...(typeof time === 'string' ? { text: time } : time) });
-  return { ...emptyGap('LATER'), byClock: true, due: typed(due), actual: typed(actual) };
+  return { ...EMPTY_GAP, byClock: true, due: typed(due), actual: typed(actual) };
 }
 
 export function noticeOf(days) {

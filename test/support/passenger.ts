@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent, within } from '@testing-library/react-native';
 import { wordsFor } from '../../src/utils/i18n/words';
 import { settle, tap, type } from './app';
 
@@ -28,9 +28,25 @@ export function passengerIn(language) {
     await search(t('check.route.to'), to);
   }
 
-  async function enterFlight({ airline = 'Iberia', number = 'IB1331', day = '2026-11-14' } = {}) {
+  /** Answers a question if the wizard asks it: with its first choice, unless one is named. */
+  async function answerIfAsked(question, choice = undefined) {
+    const choices = screen.queryByLabelText(question);
+    if (choices)
+      await tap(choice ?? within(choices).getAllByRole('radio')[0].props.accessibilityLabel);
+  }
+
+  /** Where the wizard asks who flew it, the answer is `company` or else the airline named. */
+  async function enterFlight({
+    airline = 'Iberia',
+    number = 'IB1331',
+    day = '2026-11-14',
+    company,
+  } = {}) {
+    await answerIfAsked(t('check.flight.sameAirline'), t('common.yes'));
     await search(t('check.flight.airline'), airline);
     await type(t('check.flight.number'), number);
+    await answerIfAsked(t('check.flight.whoFlew'), company);
+    await answerIfAsked(t('check.flight.whichSister'), company);
     await pickDay(t('check.flight.date'), day);
   }
 
@@ -47,9 +63,26 @@ export function passengerIn(language) {
     await type(t('check.gap.minutes'), String(minutes % 60));
   }
 
+  /** A delay against a timetable that had not been changed. */
+  async function enterDelay(minutes) {
+    await enterLength(minutes);
+    await answerIfAsked(t('check.retimed'), t('common.no'));
+  }
+
+  /** A replacement between the booked airports, which left no earlier and ran to time. */
+  async function takeReplacement(minutesLate) {
+    await tap(t('check.replacement.TAKEN'));
+    await enterLength(minutesLate);
+    await tap(t('check.gap.LATER'));
+    await answerIfAsked(t('check.secondTrouble.label'), t('check.secondTrouble.NONE'));
+    await answerIfAsked(t('check.replacement.leftEarlier'), t('common.no'));
+    await answerIfAsked(t('check.replacement.sameAirports'), t('common.yes'));
+  }
+
   /** From the fifth step to the result. Denied boarding and downgrades take `reason: null`. */
   async function finishCheck({ reason = 'TECHNICAL', passengers = 1 } = {}) {
     for (let count = 1; count < passengers; count++) await tap(t('check.passengers.more'));
+    await answerIfAsked(t('check.packageHoliday'), t('common.no'));
     if (reason) await tap(t('check.reason.more'), t(`grounds.${reason}.label`));
     await tap(t('check.seeResult'));
   }
@@ -57,7 +90,7 @@ export function passengerIn(language) {
   async function checkDelay({ minutesLate = 200, reason, passengers, ...flight } = {}) {
     await startCheck(flight);
     await next();
-    await enterLength(minutesLate);
+    await enterDelay(minutesLate);
     await next();
     await finishCheck({ reason, passengers });
   }
@@ -74,12 +107,8 @@ export function passengerIn(language) {
     await tap(t('check.trouble.CANCEL.label'));
     await next();
     await type(t('check.notice.days'), String(noticeDays));
-    if (minutesLate !== undefined) {
-      await tap(t('check.replacement.TAKEN'));
-      await enterLength(minutesLate);
-    } else if (noticeDays < 14) {
-      await tap(t('check.replacement.NONE'));
-    }
+    if (minutesLate === undefined) await tap(t('check.replacement.NONE'));
+    else await takeReplacement(minutesLate);
     await next();
     await finishCheck({ reason, passengers });
   }
@@ -104,7 +133,10 @@ export function passengerIn(language) {
     enterRoute,
     enterFlight,
     startCheck,
+    answerIfAsked,
     enterLength,
+    enterDelay,
+    takeReplacement,
     finishCheck,
     checkDelay,
     checkCancellation,

@@ -10,11 +10,13 @@ const NAMED_AS: Record<string, string> = { XN: 'CY' };
 
 type Props = FieldProps & {
   value: string | null;
+  /** Offered before anything is typed. */
+  suggested?: string;
   focusNow?: boolean;
   onChange(iata: string | null): void;
 };
 
-export function AirportField({ value, onChange, ...field }: Props) {
+export function AirportField({ value, suggested, onChange, ...field }: Props) {
   const words = useWords();
 
   function describe(airport: Airport) {
@@ -30,6 +32,7 @@ export function AirportField({ value, onChange, ...field }: Props) {
       placeholder={words.t('check.route.placeholder')}
       value={value === null ? null : airportOf(value)}
       search={searchAirports}
+      suggestions={suggested ? [airportOf(suggested)] : []}
       describe={describe}
       onChange={airport => onChange(airport?.iata ?? null)}
     />

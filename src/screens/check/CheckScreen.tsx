@@ -4,9 +4,8 @@ import { useAppState, useToday, useWords } from '../../store/hooks';
 import { NO_ANSWERS, type Answers } from '../../utils/check/answers';
 import { answersFromClaim } from '../../utils/check/answersFromClaim';
 import { factsFromAnswers } from '../../utils/check/factsFromAnswers';
-import { readFlightNumber } from '../../utils/check/flightNumber';
+import { flightNumberOf } from '../../utils/check/operator';
 import { STEPS, stepSchema, type Step } from '../../utils/check/stepSchemas';
-import { answered } from '../../utils/forms/reading';
 import { DiscardSheet } from '../components/AskBeforeLeaving';
 import { Button, IconButton } from '../components/Button';
 import { Stack } from '../components/Layout';
@@ -34,6 +33,7 @@ const STEP_VIEWS: Record<Step, ComponentType<StepProps>> = {
 export function CheckScreen({ navigation, route }: ScreenProps<'Check'>) {
   const { claimId, chosenLaw } = route.params;
   const { t, language } = useWords();
+  const today = useToday();
   const claim = useAppState(state => (claimId ? state.claims.get(claimId) : undefined));
   const [step, setStep] = useState<Step>('route');
   const [isAskingToDiscard, setIsAskingToDiscard] = useState(false);
@@ -43,15 +43,15 @@ export function CheckScreen({ navigation, route }: ScreenProps<'Check'>) {
   const next = STEPS[index + 1];
 
   const form = useForm({
-    initialValues: claim ? answersFromClaim(claim, language) : NO_ANSWERS,
-    schema: stepSchema(step, useToday(), language, claim?.createdOn),
+    initialValues: claim ? answersFromClaim(claim, language, today) : NO_ANSWERS,
+    schema: stepSchema(step, today, language, claim?.createdOn),
     onSubmit: answers => (next ? setStep(next) : showResult(answers)),
   });
 
   function showResult(answers: Answers) {
     const flight = {
       facts: { ...factsFromAnswers(answers, language), chosenLaw },
-      flightNumber: answered(readFlightNumber(answers.flightNumber).value),
+      flightNumber: flightNumberOf(answers),
     };
     if (claimId) navigation.navigate('EditedResult', { ...flight, claimId });
     else navigation.navigate('Result', flight);

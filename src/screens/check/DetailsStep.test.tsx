@@ -9,7 +9,10 @@ async function reachDetails(trouble, flight = {}) {
   await tap(trouble, 'Next');
 }
 
-const seeResult = () => tap('Next', 'Technical fault', 'See my result');
+async function seeResult() {
+  await tap('Next');
+  await passenger.finishCheck();
+}
 
 describe('a delay', () => {
   test('typed as "3,5" hours gets a message that says how to write it', async () => {
@@ -52,7 +55,7 @@ describe('a delay', () => {
   test('need not be entered by someone who did not travel', async () => {
     await reachDetails('It arrived late');
 
-    await tap('No');
+    await tap('Did the airline get you there?', 'I gave up');
     await seeResult();
 
     expect(shown()).toContain('only to passengers who took the flight');
@@ -79,26 +82,26 @@ describe('notice of a cancellation', () => {
 });
 
 describe('a flight moved earlier', () => {
-  async function checkMovedTo(departure, arrival) {
+  async function checkMovedTo(departure) {
     await reachDetails('It was cancelled');
+    await tap('Moved earlier');
     await type('Days of notice', '4');
-    await tap('Moved earlier', 'Yes', 'Work it out for me', 'Work it out for me');
+    await tap('Work it out for me');
     await type('Booked departure', '14:00');
     await type('New departure', departure);
-    await type('Booked arrival', '16:30');
-    await type('New arrival', arrival);
+    await tap('Yes');
     await seeResult();
   }
 
   test('by over an hour counts as cancelled, and is not halved', async () => {
-    await checkMovedTo('08:00', '10:30');
+    await checkMovedTo('08:00');
 
     expect(shown()).toContain('€250 for 1 passenger');
     expect(shown()).toContain('A flight moved more than an hour earlier counts as cancelled');
   });
 
   test('by an hour is promised no refund and no expenses', async () => {
-    await checkMovedTo('13:00', '15:30');
+    await checkMovedTo('13:00');
 
     expect(shown()).toContain('only when it is moved more than an hour earlier');
     expect(shown()).not.toMatch(/refund|expenses/i);
@@ -110,7 +113,7 @@ test('denied boarding with a prompt replacement is halved', async () => {
 
   await tap('They wouldn’t take me', 'Yes, and I took it');
   await type('Minutes', '90');
-  await tap('Next', 'See my result');
+  await tap('Later', 'Yes', 'Next', 'See my result');
 
   expect(shown()).toContain('€125 for 1 passenger');
 });
@@ -118,7 +121,7 @@ test('denied boarding with a prompt replacement is halved', async () => {
 test('a volunteer who signed nothing keeps the sum under the amended law', async () => {
   await reachDetails('I was denied boarding', { day: AMENDED });
 
-  await tap('I volunteered', 'No', 'No, nothing was offered', 'Next', 'See my result');
+  await tap('I volunteered', 'No', 'No, nothing was offered', 'Next', 'No', 'See my result');
 
   expect(shown()).toContain('€250 for 1 passenger');
 });
@@ -152,7 +155,7 @@ test('a downgrade on a connection is judged by the leg chosen and its fare', asy
   await tap('One booking', 'Next');
   await passenger.enterFlight({ airline: 'Lufthansa' });
 
-  await tap('Next', 'I was downgraded', 'Next', 'Hamburg to Frankfurt');
+  await tap('Next', 'I was downgraded', 'Next', 'Hamburg to Frankfurt', 'With money');
   await type('One passenger’s fare for that flight', '1.200,50');
   await tap('Next', 'See my result');
 

@@ -1,8 +1,8 @@
 import { useWords } from '../../store/hooks';
 import { daysOf, readGap, type Gap } from '../../utils/check/gap';
-import { delayEndsWhen, gapSetting, type GapName } from '../../utils/check/questions';
-import { routeToCheck } from '../../utils/check/trip';
-import { placesOf } from '../../utils/directory/places';
+import { gapAirport, gapSetting } from '../../utils/check/readings';
+import type { GapName } from '../../utils/check/story';
+import { gapTexts, wordingOf } from '../../utils/check/wording';
 import { LinkButton } from '../components/Button';
 import { ChipField } from '../components/Choices';
 import { Field } from '../components/Field';
@@ -22,9 +22,9 @@ export function GapField({ name, form }: StepProps & { name: GapName }) {
   const { problem, onBlur } = form.field(name);
   const change = (fields: Partial<Gap>) => form.change({ [name]: { ...gap, ...fields } });
 
-  const places = placesOf(routeToCheck(form.values));
-  const city = words.city(name === 'replacementDeparture' ? places.from : places.to);
-  const texts = `check.gap.${name === 'delay' ? delayEndsWhen(form.values) : name}` as const;
+  const { label, hint } = wordingOf(name, form.values, words);
+  const city = words.city(gapAirport(form.values, name));
+  const texts = gapTexts(name, form.values);
   const days = daysOf(gap, setting);
   const minutesLater = readGap(gap, setting).value?.minutesLater;
   const clock = { timeZone: setting.timeZone, flightDate: setting.flightDate, onBlur };
@@ -32,8 +32,8 @@ export function GapField({ name, form }: StepProps & { name: GapName }) {
   return (
     <Stack gap="s">
       <Field
-        label={t(`${texts}.label`, { city })}
-        hint={gap.byClock ? t('check.gap.localTime', { city }) : t(`${texts}.hint`)}
+        label={label}
+        hint={gap.byClock ? t('check.gap.localTime', { city }) : hint}
         // The second time is still to come when the first is left, and the footer already asks for it.
         problem={problem === 'timeMissing' ? undefined : problem}
       >

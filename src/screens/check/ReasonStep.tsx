@@ -1,17 +1,17 @@
 import { useWords } from '../../store/hooks';
-import { disruptionType } from '../../utils/check/questions';
+import { mayWantARefund, partyMayHaveSplit } from '../../utils/check/questions';
+import { disruptionType } from '../../utils/check/trip';
 import { causeMatters } from '../../utils/flight/rules/causes';
-import { MOST_PASSENGERS } from '../../utils/flight/rules/facts';
 import { REASONS, type Reason } from '../../utils/terms/grounds';
-import { IconButton, LinkButton } from '../components/Button';
-import { Choices } from '../components/Choices';
+import { LinkButton } from '../components/Button';
+import { Choices, YesNoField } from '../components/Choices';
 import { Field } from '../components/Field';
-import { Card, Inline, Spread, Stack } from '../components/Layout';
+import { Stack } from '../components/Layout';
 import { ShortList } from '../components/ShortList';
-import { Text } from '../components/Text';
+import { Passengers, StayedBehind } from './Passengers';
 import { FlightHeading, type StepProps } from './StepFrame';
 
-const COMMON_REASONS = 8;
+export const COMMON_REASONS = 8;
 const EARLIER_CAUSES = REASONS.filter(reason => reason !== 'NONE' && reason !== 'KNOCK_ON');
 
 export function ReasonStep({ form }: StepProps) {
@@ -23,40 +23,17 @@ export function ReasonStep({ form }: StepProps) {
         title={t(asksForReason ? 'check.reason.title' : 'check.passengers.title')}
         answers={form.values}
       />
-      <Passengers form={form} />
+      <Passengers form={form} hint={t('check.passengers.whoCounts')} />
+      {partyMayHaveSplit(form.values) && <StayedBehind form={form} />}
+      {mayWantARefund(form.values) && (
+        <YesNoField
+          label={t('check.packageHoliday')}
+          value={form.values.packageHoliday}
+          onChange={packageHoliday => form.change({ packageHoliday })}
+        />
+      )}
       {asksForReason && <ReasonGiven form={form} />}
     </>
-  );
-}
-
-function Passengers({ form }: StepProps) {
-  const { t } = useWords();
-  const count = form.values.passengers;
-  return (
-    <Card gap="xs">
-      <Spread>
-        <Text aria-live="polite" variant="strong">
-          {t('check.passengers.count', { count })}
-        </Text>
-        <Inline gap="s">
-          <IconButton
-            icon="minus-circle-outline"
-            label={t('check.passengers.fewer')}
-            disabled={count === 1}
-            onPress={() => form.change({ passengers: count - 1 })}
-          />
-          <IconButton
-            icon="plus-circle-outline"
-            label={t('check.passengers.more')}
-            disabled={count === MOST_PASSENGERS}
-            onPress={() => form.change({ passengers: count + 1 })}
-          />
-        </Inline>
-      </Spread>
-      <Text variant="caption" color="muted">
-        {t('check.passengers.whoCounts')}
-      </Text>
-    </Card>
   );
 }
 

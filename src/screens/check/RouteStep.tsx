@@ -1,7 +1,7 @@
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { useWords } from '../../store/hooks';
 import { MOST_CONNECTIONS } from '../../utils/check/answers';
-import { hasSeparateTickets } from '../../utils/check/trip';
+import { hasSeparateTickets } from '../../utils/check/connections';
 import { airportOf } from '../../utils/directory/airports';
 import { searchAirports } from '../../utils/directory/searchAirports';
 import { IconButton, LinkButton } from '../components/Button';
@@ -60,9 +60,7 @@ export function RouteStep({ form }: StepProps) {
           onChange={oneBooking => change({ oneBooking })}
         />
       )}
-      {from && to && hasSeparateTickets(values) && (
-        <LegField label={t('check.whichLeg')} form={form} />
-      )}
+      {from && to && hasSeparateTickets(values) && <LegField form={form} />}
     </>
   );
 }
@@ -70,12 +68,17 @@ export function RouteStep({ form }: StepProps) {
 function Connections({ form }: StepProps) {
   const words = useWords();
   const { t } = words;
-  const { via } = form.values;
-  const [isAdding, setIsAdding] = useState(false);
+  const { via, isAddingConnection: isAdding } = form.values;
+  const setIsAdding = (isAddingConnection: boolean) => form.change({ isAddingConnection });
 
   function setStops(stops: string[]) {
-    setIsAdding(false);
-    form.change({ via: stops, leg: null, laterAirlines: [] });
+    form.change({
+      via: stops,
+      isAddingConnection: false,
+      leg: null,
+      troubleLeg: null,
+      laterAirlines: [],
+    });
   }
 
   return (
@@ -98,12 +101,19 @@ function Connections({ form }: StepProps) {
         );
       })}
       {isAdding && (
-        <AirportField
-          focusNow
-          label={t('check.route.connection')}
-          value={null}
-          onChange={iata => iata && setStops([...via, iata])}
-        />
+        <>
+          <AirportField
+            focusNow
+            label={t('check.route.connection')}
+            value={null}
+            onChange={iata => iata && setStops([...via, iata])}
+          />
+          <LinkButton
+            icon="close"
+            label={t('check.route.noVia')}
+            onPress={() => setIsAdding(false)}
+          />
+        </>
       )}
       {!isAdding && via.length < MOST_CONNECTIONS && (
         <LinkButton icon="plus" label={t('check.route.addVia')} onPress={() => setIsAdding(true)} />

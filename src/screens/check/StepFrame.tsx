@@ -1,19 +1,24 @@
 import { StyleSheet, View } from 'react-native';
 import { useWords } from '../../store/hooks';
 import type { Answers } from '../../utils/check/answers';
-import { readFlightNumber } from '../../utils/check/flightNumber';
+import { routeToCheck } from '../../utils/check/connections';
+import { flightNumberOf } from '../../utils/check/operator';
 import { STEPS } from '../../utils/check/stepSchemas';
-import { routeToCheck } from '../../utils/check/trip';
 import { placesOf } from '../../utils/directory/places';
 import { answered } from '../../utils/forms/reading';
 import { Stack } from '../components/Layout';
 import { Meter } from '../components/Meter';
+import type { Question } from '../../utils/check/questions';
 import { Heading, Text } from '../components/Text';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import type { Form } from '../hooks/useForm';
 import { space } from '../theme/metrics';
 
-export type StepProps = { form: Form<Answers> };
+export type StepProps = {
+  form: Form<Answers>;
+  /** The question that the passenger came back to change. */
+  question?: Question;
+};
 
 export function Progress({ done }: { done: number }) {
   return (
@@ -37,7 +42,7 @@ export function StepHeading({ title, subtitle }: { title: string; subtitle: stri
 export function FlightHeading({ title, answers }: { title: string; answers: Answers }) {
   const words = useWords();
   const parts = [
-    readFlightNumber(answers.flightNumber).value,
+    flightNumberOf(answers),
     words.route(placesOf(routeToCheck(answers))),
     words.day(answered(answers.flightDate)),
   ];

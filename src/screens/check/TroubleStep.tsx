@@ -1,5 +1,5 @@
 import { useWords } from '../../store/hooks';
-import { TROUBLES, type Answers } from '../../utils/check/answers';
+import { TROUBLES, withTrouble, type Answers } from '../../utils/check/answers';
 import { Choices } from '../components/Choices';
 import type { IconName } from '../components/Icon';
 import { FlightHeading, type StepProps } from './StepFrame';
@@ -14,19 +14,20 @@ const ICONS: Record<Answers['trouble'], IconName> = {
 
 export function TroubleStep({ form }: StepProps) {
   const { t } = useWords();
+  const troubles = form.values.isAhead ? (['CANCEL'] as const) : TROUBLES;
   return (
     <>
       <FlightHeading title={t('check.trouble.title')} answers={form.values} />
       <Choices
         label={t('check.trouble.title')}
         value={form.values.trouble}
-        options={TROUBLES.map(trouble => ({
+        options={troubles.map(trouble => ({
           value: trouble,
           icon: ICONS[trouble],
           label: t(`check.trouble.${trouble}.label`),
           detail: t(`check.trouble.${trouble}.detail`),
         }))}
-        onChange={trouble => form.change({ trouble })}
+        onChange={trouble => form.change(withTrouble(form.values, trouble))}
       />
     </>
   );

@@ -6,6 +6,7 @@ import { useWords } from '../../store/hooks';
 import { useColors } from '../theme/colors';
 import { space } from '../theme/metrics';
 import { IconButton } from './Button';
+import { DoubleTapShield } from './DoubleTapShield';
 import { Stack } from './Layout';
 import { SpokenNotice, type Message } from './Notice';
 import { Scroller } from './Scroller';
@@ -60,6 +61,7 @@ export function Screen({ title, action, message, footer, scrolls = true, childre
             </ScrollView>
           )}
           {footer}
+          <DoubleTapShield key={title} />
         </View>
       )}
     </SafeFrame>

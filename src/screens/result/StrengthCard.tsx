@@ -1,8 +1,5 @@
 import { useWords } from '../../store/hooks';
-import { describeDelay } from '../../utils/flight/describeDelay';
-import { rootCauseOf } from '../../utils/flight/rules/facts';
-import type { Finding } from '../../utils/flight/rules/verdict';
-import type { Words } from '../../utils/i18n/words';
+import { explainFinding } from '../../utils/flight/advice/explainFinding';
 import { citeAuthority } from '../../utils/law/cite';
 import { STRENGTHS, type Strength } from '../../utils/law/strength';
 import { Card, Spread } from '../components/Layout';
@@ -14,10 +11,10 @@ import type { EligibleProps } from './SumTicket';
 
 const TONES: Record<Strength, Tone> = { STRONG: 'good', MODERATE: 'warning', WEAK: 'danger' };
 
-export function StrengthCard(props: EligibleProps) {
+export function StrengthCard({ facts, verdict }: EligibleProps) {
   const words = useWords();
   const { t } = words;
-  const { strength, reasons } = props.verdict;
+  const { strength, reasons } = verdict;
   const hasLikelyExcuse = reasons.some(({ code, rating }) => code === 'CAUSE' && rating === 'WEAK');
 
   return (
@@ -36,7 +33,7 @@ export function StrengthCard(props: EligibleProps) {
           <Point
             key={finding.code}
             tone={TONES[finding.rating]}
-            text={explain(finding, props, words)}
+            text={explainFinding(finding, facts, verdict, words)}
           >
             {source && (
               <Text variant="caption" color="muted">
@@ -49,30 +46,4 @@ export function StrengthCard(props: EligibleProps) {
       {hasLikelyExcuse && <Point tone="info" text={t('result.stillWorthAsking')} />}
     </Card>
   );
-}
-
-function explain({ code }: Finding, { facts, verdict }: EligibleProps, words: Words): string {
-  const { t } = words;
-  const { disruption } = facts;
-  switch (code) {
-    case 'CAUSE':
-      return t(`grounds.${rootCauseOf(facts)}.advice`);
-    case 'LONG_DELAY':
-      return t('result.findings.LONG_DELAY', {
-        delay:
-          disruption.type === 'DELAY' ? describeDelay(words, disruption.delayMinutes) : undefined,
-      });
-    case 'SHORT_NOTICE':
-      return disruption.type === 'CANCEL' && disruption.form
-        ? t(`result.countsAsCancelled.${disruption.form}`)
-        : t('result.findings.SHORT_NOTICE');
-    case 'ANSWERS_FOR_PARTNER':
-      return t('result.findings.ANSWERS_FOR_PARTNER', { airline: verdict.airline.name });
-    case 'DEADLINE_PASSED':
-      return t(`result.findings.DEADLINE_PASSED.${verdict.regime}`, {
-        countries: words.list(verdict.stillOpenIn.map(country => words.country(country))),
-      });
-    default:
-      return t(`result.findings.${code}`);
-  }
 }

@@ -4,15 +4,17 @@ import { carrier } from '../../../dev/samples/buildClaim';
 import { answersWith, clockGap, noticeOf, typedGap } from '../../../test/support/answers';
 import { AMENDED } from '../../../test/support/flights';
 import { verdictAfterEdit, withResultAnswers } from '../claims/editing';
-import { flightFactsSchema } from '../flight/rules/facts';
+import { flightFactsSchema, OFFERS } from '../flight/rules/facts';
 import { problemsIn } from '../forms/problems';
 import { REASONS } from '../terms/grounds';
-import { DENIALS, DIVERSIONS, REPLACEMENTS, TROUBLES } from './answers';
+import { TROUBLES } from './answers';
 import { answersFromClaim } from './answersFromClaim';
 import { factsFromAnswers } from './factsFromAnswers';
 import { STEPS, stepSchema } from './stepSchemas';
+import { CHANGES, DENIALS, DIVERSIONS, SECOND_TROUBLES, WAYS_THERE, WAYS_TO_PAY } from './story';
 
 const RUNS = { seed: 261, numRuns: 400 };
+const TODAY = '2028-01-01';
 const oneOf = fc.constantFrom;
 
 const anyGap = oneOf(
@@ -26,7 +28,7 @@ const anyGap = oneOf(
 
 function isComplete(answers, language) {
   return STEPS.every(step => {
-    const problems = problemsIn(stepSchema(step, '2028-01-01', language), answers);
+    const problems = problemsIn(stepSchema(step, TODAY, language), answers);
     return Object.keys(problems).length === 0;
   });
 }
@@ -42,16 +44,31 @@ const anyFinishedWizard = fc
     flightDate: oneOf('2026-10-24', AMENDED),
     trouble: fc.oneof(oneOf(...TROUBLES), fc.constant('CANCEL')),
     diversion: oneOf(...DIVERSIONS),
-    travelled: fc.boolean(),
+    troubleLeg: fc.nat(1),
+    travelled: oneOf(...WAYS_THERE),
+    retimed: fc.boolean(),
+    retimedBy: anyGap,
     delay: anyGap,
-    movedEarlier: fc.boolean(),
+    change: oneOf(...CHANGES),
     notice: oneOf(noticeOf(' 3'), noticeOf('20'), { byDate: true, days: '', toldOn: '2026-10-15' }),
     denial: oneOf(...DENIALS),
     waived: fc.boolean(),
-    replacement: oneOf(...REPLACEMENTS),
+    replacement: oneOf(...OFFERS),
     leftEarlier: fc.boolean(),
     replacementDeparture: anyGap,
     replacementArrival: anyGap,
+    sameAirports: fc.boolean(),
+    replacementFrom: fc.constant('BCN'),
+    replacementTo: fc.constant('HHN'),
+    secondTrouble: oneOf(...SECOND_TROUBLES),
+    secondDelay: anyGap,
+    secondSameAirline: fc.boolean(),
+    secondReason: oneOf('CREW', 'WEATHER'),
+    codeShare: fc.boolean(),
+    stayedBehind: fc.nat(1),
+    packageHoliday: fc.boolean(),
+    paidWith: oneOf(...WAYS_TO_PAY),
+    miles: fc.constant('62,500'),
     fare: fc.record({ text: oneOf('£840', '1.200,50'), currency: oneOf('EUR', 'TND') }),
     reason: oneOf('KNOCK_ON', 'WEATHER'),
     earlierFlightReason: oneOf(...REASONS),
@@ -70,7 +87,7 @@ const anySavedClaim = anyFinishedWizard.map(answers => ({
 test('a saved claim fills in every step of the wizard', () => {
   fc.assert(
     fc.property(anySavedClaim, claim => {
-      expect(isComplete(answersFromClaim(claim, 'de'), 'de')).toBe(true);
+      expect(isComplete(answersFromClaim(claim, 'de', TODAY), 'de')).toBe(true);
     }),
     RUNS,
   );
@@ -79,7 +96,7 @@ test('a saved claim fills in every step of the wizard', () => {
 test('going through the wizard again without a change keeps the saved verdict', () => {
   fc.assert(
     fc.property(anySavedClaim, oneOf('en', 'de'), (claim, language) => {
-      const facts = factsFromAnswers(answersFromClaim(claim, language), language);
+      const facts = factsFromAnswers(answersFromClaim(claim, language, TODAY), language);
       expect(verdictAfterEdit(claim, withResultAnswers(facts, claim))).toBe('as saved');
     }),
     RUNS,

@@ -1,17 +1,30 @@
-import type { CheckedFlight } from '../claims/claim';
+import type { CalendarDay } from '../calendar/days';
 import { legsOf } from '../directory/route';
-import type { DeniedBoarding, FlightFacts, Reroute } from '../flight/rules/facts';
+import { causeMatters } from '../flight/rules/causes';
+import {
+  airlineAtFault,
+  type Delay,
+  type DeniedBoarding,
+  type Downgrade,
+  type FlightFacts,
+  type Reroute,
+} from '../flight/rules/facts';
+import { offerOf, type Replaceable } from '../flight/rules/replacement';
 import { asTyped } from '../forms/readMoney';
 import type { Language } from '../i18n/languages';
 import { NO_ANSWERS, type Answers } from './answers';
 import { gapOf } from './gap';
-import { questionsFor } from './questions';
+import { withOperator } from './operator';
+import { onlyWhatIsAsked } from './questions';
+import { NO_STORY } from './story';
 
 /** Fills in the wizard for editing a claim. */
 export function answersFromClaim(
-  { facts, flightNumber }: CheckedFlight,
+  { facts, flightNumber }: { facts: FlightFacts; flightNumber: string },
   language: Language,
+  today: CalendarDay,
 ): Answers {
+  const isAhead = facts.flightDate > today;
   const answers: Answers = {
     ...NO_ANSWERS,
     from: facts.from,
@@ -20,50 +33,72 @@ export function answersFromClaim(
     oneBooking: facts.via.length > 0 ? true : null,
     leg: facts.disruptedLeg ?? null,
     airline: facts.airline,
-    sameAirline: !facts.legAirlines,
+    sameAirline: facts.via.length > 0 ? !facts.legAirlines : null,
     laterAirlines: facts.legAirlines?.slice(1) ?? [],
     flightNumber,
     flightDate: facts.flightDate,
+    isAhead: isAhead || null,
     trouble: facts.disruption.type,
-    reason: facts.reason,
+    troubleLeg: facts.disruptedLeg ?? null,
+    codeShare: facts.codeShare ?? null,
+    stayedBehind: facts.stayedBehind ?? 0,
+    reason: causeMatters(facts.disruption.type) ? facts.reason : null,
     earlierFlightReason: facts.earlierFlightReason ?? 'NONE',
     passengers: facts.passengers,
-    ...disruptionAnswers(facts, language),
+    packageHoliday: facts.packageHoliday ?? false,
+    ...disruptionAnswers(facts, language, isAhead),
   };
-  // The facts hold "no replacement" both when none was offered and when we never asked.
-  return questionsFor(answers).replacement ? answers : { ...answers, replacement: null };
+  return onlyWhatIsAsked(withOperator(answers, airlineAtFault(facts)));
 }
 
-function disruptionAnswers(facts: FlightFacts, language: Language): Partial<Answers> {
+function disruptionAnswers(
+  facts: FlightFacts,
+  language: Language,
+  isAhead: boolean,
+): Partial<Answers> {
   const { disruption } = facts;
   switch (disruption.type) {
     case 'DELAY':
-      return {
-        travelled: disruption.travelled,
-        delay: gapOf({ minutesLater: disruption.delayMinutes, times: disruption.arrivalTimes }),
-        ...(disruption.divertedNearby && { trouble: 'DIVERTED', diversion: 'NEARBY' }),
-      };
+      return delayAnswers(disruption);
     case 'CANCEL': {
-      const { form, noticeDays, toldOn = null, reroute } = disruption;
+      const { form, noticeDays, toldOn = null, wish = null } = disruption;
       const wasInTheAir = form === 'DIVERTED' || form === 'TURNED_BACK';
+      // How things stood before the day says nothing of how they turned out.
+      const isOutOfDate = wish !== null && !isAhead;
       return {
-        movedEarlier: form === 'MOVED_EARLIER',
         notice: { byDate: toldOn !== null, days: String(noticeDays), toldOn },
-        ...(wasInTheAir && { trouble: 'DIVERTED', diversion: form }),
-        ...replacementAnswers(reroute),
+        ...(wasInTheAir
+          ? { trouble: 'DIVERTED', diversion: form }
+          : { change: form ?? 'CANCELLED' }),
+        ...(!isOutOfDate && { ...replacementAnswers(disruption), wish }),
       };
     }
     case 'DENIED':
       return {
         denial: denialOf(disruption),
         waived: disruption.waivedInWriting ?? null,
-        ...replacementAnswers(disruption.reroute),
+        ...replacementAnswers(disruption),
       };
     case 'DOWNGRADE': {
       const leg = legsOf(facts).findIndex(({ from }) => from === disruption.leg?.from);
-      return { fare: asTyped(disruption.fare, language), leg: leg < 0 ? null : leg };
+      return { ...fareAnswers(disruption, language), ...(leg >= 0 && { leg, troubleLeg: leg }) };
     }
   }
+}
+
+function delayAnswers(delay: Delay): Partial<Answers> {
+  const { retimed } = delay;
+  const otherwise = delay.madeOwnWay ? 'OWN_WAY' : 'GAVE_UP';
+  return {
+    travelled: delay.travelled ? 'FLEW' : otherwise,
+    delay: gapOf({ minutesLater: delay.delayMinutes, times: delay.arrivalTimes }),
+    retimed: retimed !== undefined,
+    ...(retimed && {
+      retimedBy: gapOf({ minutesLater: retimed.laterByMinutes }),
+      notice: { ...NO_STORY.notice, days: String(retimed.noticeDays) },
+    }),
+    ...(delay.divertedNearby && { trouble: 'DIVERTED', diversion: 'NEARBY' }),
+  };
 }
 
 function denialOf(denied: DeniedBoarding): Answers['denial'] {
@@ -72,13 +107,37 @@ function denialOf(denied: DeniedBoarding): Answers['denial'] {
   return denied.documentsWereValid ? 'DOCUMENTS_VALID' : 'BUMPED';
 }
 
-function replacementAnswers(reroute: Reroute | null): Partial<Answers> {
-  if (!reroute) return { replacement: 'NONE' };
+function replacementAnswers(disruption: Replaceable): Partial<Answers> {
+  const { reroute, replacementAirports, secondTrouble } = disruption;
+  return {
+    replacement: offerOf(disruption) ?? null,
+    ...(reroute && timesAnswers(reroute)),
+    sameAirports: !replacementAirports,
+    replacementFrom: replacementAirports?.from ?? null,
+    replacementTo: replacementAirports?.to ?? null,
+    secondTrouble: secondTrouble?.type ?? 'NONE',
+    ...(secondTrouble && {
+      secondDelay: gapOf({ minutesLater: secondTrouble.lateMinutes }),
+      secondSameAirline: secondTrouble.sameAirline,
+      secondReason: secondTrouble.reason,
+    }),
+  };
+}
+
+function timesAnswers(reroute: Reroute): Partial<Answers> {
   const { departsEarlyMinutes, departureTimes, arrivesLateMinutes, arrivalTimes } = reroute;
   return {
-    replacement: reroute.taken ? 'TAKEN' : 'DECLINED',
     leftEarlier: departsEarlyMinutes > 0 || departureTimes !== undefined,
     replacementDeparture: gapOf({ minutesLater: -departsEarlyMinutes, times: departureTimes }),
     replacementArrival: gapOf({ minutesLater: arrivesLateMinutes, times: arrivalTimes }),
+  };
+}
+
+function fareAnswers({ fare, miles }: Downgrade, language: Language): Partial<Answers> {
+  const withMiles = fare.minorUnits > 0 ? 'BOTH' : 'MILES';
+  return {
+    paidWith: miles ? withMiles : 'MONEY',
+    miles: String(miles ?? ''),
+    fare: asTyped(fare, language),
   };
 }

@@ -9,7 +9,7 @@ const rerouted = {
   notice: noticeOf('3'),
   replacement: 'DECLINED',
   replacementDeparture: typedGap('1', '30'),
-  replacementArrival: typedGap('2'),
+  replacementArrival: typedGap('1'),
 };
 
 test('separate tickets leave only the flight that went wrong', () => {
@@ -47,7 +47,7 @@ test('notice is counted from the day the passenger was told', () => {
 test('a replacement can leave earlier and land later', () => {
   expect(factsFrom({ ...rerouted, leftEarlier: true }).disruption.reroute).toEqual({
     departsEarlyMinutes: 90,
-    arrivesLateMinutes: 120,
+    arrivesLateMinutes: 60,
     taken: false,
   });
 });

@@ -5,31 +5,31 @@ import {
   type Cancellation,
   type Delay,
   type Disruption,
+  type Downgrade,
   type FlightFacts,
   type Reroute,
 } from '../flight/rules/facts';
+import { ENOUGH_NOTICE_DAYS } from '../flight/rules/ruleSets';
 import { answered } from '../forms/reading';
+import { readMiles } from '../forms/readMiles';
 import { readMoney } from '../forms/readMoney';
 import type { Language } from '../i18n/languages';
+import { moneyOf } from '../money/money';
 import type { Answers } from './answers';
-import { readGap, type GapValue } from './gap';
-import {
-  delayEndsWhen,
-  disruptionType,
-  fareOf,
-  gapSetting,
-  questionsFor,
-  readNotice,
-  type GapName,
-} from './questions';
-import { isConnecting, routeToCheck, tripOf } from './trip';
+import { minutesLater, onlyWhatIsAsked } from './questions';
+import { delayEndsWhen, fareOf, readGapNamed, readNotice } from './readings';
+import { disruptionType, tripOf } from './trip';
 
 /** Every step must have passed its schema. */
-export function factsFromAnswers(answers: Answers, language: Language): FlightFacts {
+export function factsFromAnswers(form: Answers, language: Language): FlightFacts {
+  const answers = onlyWhatIsAsked(form);
   const reason = causeMatters(disruptionType(answers)) ? answered(answers.reason) : 'NONE';
   return {
     ...tripOf(answers),
+    codeShare: answers.codeShare ?? undefined,
     passengers: answers.passengers,
+    stayedBehind: answers.stayedBehind || undefined,
+    packageHoliday: answers.packageHoliday || undefined,
     reason,
     earlierFlightReason: reason === 'KNOCK_ON' ? answers.earlierFlightReason : undefined,
     disruption: disruptionOf(answers, language),
@@ -49,62 +49,91 @@ function disruptionOf(answers: Answers, language: Language): Disruption {
         volunteered: answers.denial === 'VOLUNTEERED',
         justified: answers.denial === 'JUSTIFIED',
         documentsWereValid: answers.denial === 'DOCUMENTS_VALID',
-        waivedInWriting: questionsFor(answers).waived ? answered(answers.waived) : undefined,
-        reroute: rerouteOf(answers),
+        waivedInWriting: answers.waived ?? undefined,
+        ...replacementOf(answers),
       };
     case 'DOWNGRADE':
-      return {
-        type,
-        fare: answered(readMoney(fareOf(answers), language).value),
-        leg: isConnecting(answers)
-          ? legsOf(routeToCheck(answers))[answered(answers.leg)]
-          : undefined,
-      };
+      return downgradeOf(answers, language);
   }
 }
 
 function delayOf(answers: Answers): Delay {
-  const { minutesLater, times } = gapIfAsked(answers, 'delay');
-  const divertedNearby = answers.trouble === 'DIVERTED';
+  const delay = readGapNamed(answers, 'delay').value;
+  const retimedBy = readGapNamed(answers, 'retimedBy').value;
   return {
     type: 'DELAY',
-    delayMinutes: Math.min(minutesLater, LONGEST_DELAY_MINUTES),
-    travelled: divertedNearby || answers.travelled,
-    arrivalTimes: times,
+    delayMinutes: Math.min(delay?.minutesLater ?? 0, LONGEST_DELAY_MINUTES),
+    travelled: answers.travelled === 'FLEW',
+    madeOwnWay: answers.travelled === 'OWN_WAY' || undefined,
+    retimed: retimedBy && {
+      laterByMinutes: retimedBy.minutesLater,
+      noticeDays: answered(readNotice(answers).value),
+    },
+    arrivalTimes: delay?.times,
     endedWhen: delayEndsWhen(answers),
-    divertedNearby,
+    divertedNearby: answers.trouble === 'DIVERTED',
   };
 }
 
 function cancellationOf(answers: Answers): Cancellation {
-  const reroute = rerouteOf(answers);
+  const { change, notice } = answers;
   if (answers.trouble === 'DIVERTED') {
     const form = answers.diversion === 'TURNED_BACK' ? 'TURNED_BACK' : 'DIVERTED';
-    return { type: 'CANCEL', noticeDays: 0, reroute, form };
+    return { type: 'CANCEL', noticeDays: 0, form, ...replacementOf(answers) };
   }
   return {
     type: 'CANCEL',
     noticeDays: answered(readNotice(answers).value),
-    toldOn: answers.notice.byDate ? answered(answers.notice.toldOn) : undefined,
-    form: answers.movedEarlier ? 'MOVED_EARLIER' : undefined,
-    reroute,
+    toldOn: notice.byDate ? answered(notice.toldOn) : undefined,
+    form: change === 'CANCELLED' ? undefined : change,
+    wish: answers.isAhead ? (answers.wish ?? 'ARRANGED') : undefined,
+    ...replacementOf(answers),
   };
 }
 
-function rerouteOf(answers: Answers): Reroute | null {
-  if (!questionsFor(answers).replacementArrival) return null;
-  const departure = gapIfAsked(answers, 'replacementDeparture');
-  const arrival = gapIfAsked(answers, 'replacementArrival');
+function replacementOf(answers: Answers) {
+  const { replacement, replacementFrom: from, replacementTo: to, secondTrouble } = answers;
+  const reroute = rerouteOf(answers);
+  const hadLongNotice = (readNotice(answers).value ?? 0) >= ENOUGH_NOTICE_DAYS;
+  const rerouteTellsIt = reroute !== null || (replacement === 'NONE' && !hadLongNotice);
   return {
-    departsEarlyMinutes: Math.abs(departure.minutesLater),
-    arrivesLateMinutes: arrival.minutesLater,
-    taken: answers.replacement === 'TAKEN',
-    departureTimes: departure.times,
-    arrivalTimes: arrival.times,
+    reroute,
+    offer: rerouteTellsIt ? undefined : (replacement ?? undefined),
+    replacementAirports: from && to ? { from, to } : undefined,
+    secondTrouble:
+      secondTrouble && secondTrouble !== 'NONE'
+        ? {
+            type: secondTrouble,
+            lateMinutes: minutesLater(answers, 'secondDelay'),
+            sameAirline: answered(answers.secondSameAirline),
+            reason: answers.secondReason ?? 'NONE',
+          }
+        : undefined,
   };
 }
 
-function gapIfAsked(answers: Answers, name: GapName): GapValue {
-  if (!questionsFor(answers)[name]) return { minutesLater: 0 };
-  return answered(readGap(answers[name], gapSetting(answers, name)).value);
+/** Of a flight that was only moved earlier, the arrival moves with the departure. */
+function rerouteOf(answers: Answers): Reroute | null {
+  const departure = readGapNamed(answers, 'replacementDeparture').value;
+  const arrival = readGapNamed(answers, 'replacementArrival').value;
+  const arrivesLateMinutes = (arrival ?? departure)?.minutesLater;
+  if (arrivesLateMinutes === undefined) return null;
+  return {
+    departsEarlyMinutes: Math.abs(departure?.minutesLater ?? 0),
+    arrivesLateMinutes,
+    taken: answers.replacement === 'TAKEN',
+    departureTimes: departure?.times,
+    arrivalTimes: arrival?.times,
+  };
+}
+
+function downgradeOf(answers: Answers, language: Language): Downgrade {
+  const trip = tripOf(answers);
+  const fare = fareOf(answers);
+  return {
+    type: 'DOWNGRADE',
+    fare: readMoney(fare, language).value ?? moneyOf(0, fare.currency),
+    miles: readMiles(answers.miles).value,
+    leg: trip.disruptedLeg === undefined ? undefined : legsOf(trip)[trip.disruptedLeg],
+  };
 }

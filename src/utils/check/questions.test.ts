@@ -1,47 +1,71 @@
-import { carrier } from '../../../dev/samples/buildClaim';
-import { answersWith, noticeOf } from '../../../test/support/answers';
+import { answersWith, noticeOf, typedGap } from '../../../test/support/answers';
 import { AMENDED } from '../../../test/support/flights';
-import { delayEndsWhen, fareOf, noticeTurnsOnTheHour, questionsFor } from './questions';
-import { sisterAirlines } from './trip';
-
-function asked(changes) {
-  const questions = questionsFor(answersWith(changes));
-  return Object.keys(questions).filter(name => questions[name]);
-}
+import { questionsFor } from './questions';
+import { delayEndsWhen, fareOf, noticeTurnsOnTheHour } from './readings';
 
 const cancelled = days => ({ trouble: 'CANCEL', notice: noticeOf(days) });
+const declined = (days, hours) => ({
+  ...cancelled(days),
+  replacement: 'DECLINED',
+  replacementArrival: typedGap(hours),
+});
 const volunteered = { trouble: 'DENIED', denial: 'VOLUNTEERED' };
+const bumped = { trouble: 'DENIED', denial: 'BUMPED' };
 const inTheUs = { from: 'JFK', to: 'LAX' };
+const connecting = { via: ['MUC'], oneBooking: true };
+const movedEarlier = (days, hours) => ({
+  ...cancelled(days),
+  change: 'MOVED_EARLIER',
+  replacementDeparture: typedGap(hours),
+});
 
 test.each([
-  ['a delay', {}, ['travelled', 'delay']],
-  ['a delayed flight that was skipped', { travelled: false }, ['travelled']],
-  ['13 days of notice', cancelled('13'), ['notice', 'replacement']],
-  ['14 days of notice', cancelled('14'), ['notice']],
-  ['a cancellation that no law covers', { ...cancelled('3'), ...inTheUs }, ['notice']],
-  ['an overbooking', { trouble: 'DENIED', denial: 'BUMPED' }, ['denial', 'replacement']],
+  ['a delay', {}, 'travelled delay'],
+  ['a delay of 3 h 19', { delay: typedGap('3', '19') }, 'travelled delay retimed'],
+  ['a short flight 4 h late', { delay: typedGap('4') }, 'travelled delay'],
+  ['a long flight 4 h late', { to: 'JFK', delay: typedGap('4') }, 'travelled delay retimed'],
+  ['a delayed flight that was skipped', { travelled: 'GAVE_UP' }, 'travelled'],
+  ['a replacement with 14 days of notice', declined('14', '1'), 'change notice replacement'],
   [
-    'an overbooking that no law covers',
-    { trouble: 'DENIED', denial: 'BUMPED', ...inTheUs },
-    ['denial'],
+    'a replacement that lands far too late',
+    declined('3', '2'),
+    'change notice replacement replacementArrival',
   ],
-  ['a justified refusal', { trouble: 'DENIED', denial: 'JUSTIFIED' }, ['denial']],
-  ['volunteering', volunteered, ['denial']],
   [
-    'volunteering under the amended law',
-    { ...volunteered, flightDate: AMENDED },
-    ['denial', 'waived'],
+    'a replacement that lands soon enough',
+    declined('7', '2'),
+    'change notice replacement replacementArrival leftEarlier',
   ],
-  ['a diversion nearby', { trouble: 'DIVERTED', diversion: 'NEARBY' }, ['diversion', 'delay']],
-  ['turning back', { trouble: 'DIVERTED', diversion: 'TURNED_BACK' }, ['diversion', 'replacement']],
-  ['a downgrade', { trouble: 'DOWNGRADE' }, ['fare']],
+  [
+    'a move that is too large for the notice',
+    movedEarlier('3', '2'),
+    'change notice replacementDeparture replacement',
+  ],
+  [
+    'a move that the notice allows',
+    movedEarlier('7', '2'),
+    'change notice replacementDeparture replacementArrival replacement',
+  ],
+  ['a cancellation that no law covers', { ...cancelled('3'), ...inTheUs }, 'change notice'],
+  ['an overbooking', bumped, 'denial replacement'],
+  ['an overbooking that no law covers', { ...bumped, ...inTheUs }, 'denial'],
+  ['a justified refusal', { trouble: 'DENIED', denial: 'JUSTIFIED' }, 'denial'],
+  ['volunteering', volunteered, 'denial'],
+  [
+    'signing the sum away under the amended law',
+    { ...volunteered, flightDate: AMENDED, waived: true },
+    'denial waived',
+  ],
+  ['a diversion nearby', { trouble: 'DIVERTED', diversion: 'NEARBY' }, 'diversion delay'],
+  ['turning back', { trouble: 'DIVERTED', diversion: 'TURNED_BACK' }, 'diversion replacement'],
+  ['a downgrade', { trouble: 'DOWNGRADE', paidWith: 'MONEY' }, 'paidWith fare'],
   [
     'a downgrade on a connection',
-    { trouble: 'DOWNGRADE', via: ['MUC'], oneBooking: true },
-    ['downgradedLeg', 'fare'],
+    { trouble: 'DOWNGRADE', paidWith: 'MILES', ...connecting },
+    'troubleLeg paidWith miles',
   ],
 ])('after %s, only what can change the answer is asked', (_, changes, questions) => {
-  expect(asked(changes)).toEqual(questions);
+  expect(questionsFor(answersWith(changes)).join(' ')).toBe(questions);
 });
 
 test.each([
@@ -57,7 +81,7 @@ test.each([
   ['2026-11-14', [7, 14]],
   [AMENDED, []],
 ])('for a flight on %s, the hour of the notice matters at %j days', (flightDate, days) => {
-  const answers = answersWith({ flightDate });
+  const answers = answersWith({ flightDate, trouble: 'CANCEL' });
 
   expect([0, 6, 7, 8, 13, 14, 15].filter(count => noticeTurnsOnTheHour(answers, count))).toEqual(
     days,
@@ -69,17 +93,4 @@ test.each([
   ['LHR', 'GBP'],
 ])('a fare from %s starts in %s', (from, currency) => {
   expect(fareOf(answersWith({ from })).currency).toBe(currency);
-});
-
-test.each([
-  ['U2', 'FAO', 'LPL', ['DS', 'EC', 'U2']],
-  ['W6', 'BUD', 'LTN', ['W4', 'W6', 'W9']],
-  ['RK', 'ALC', 'STN', ['AL', 'FR', 'LW', 'RK', 'RR']],
-  ['U2', 'LPL', 'FAO', []],
-  ['FR', 'DUB', 'MAD', []],
-  ['LH', 'FRA', 'LHR', []],
-])('%s from %s to %s calls for a choice among %j', (airline, from, to, codes) => {
-  const sisters = sisterAirlines(carrier(airline), { from, via: [], to }, '2026-11-14');
-
-  expect(sisters.map(({ iata }) => iata).sort()).toEqual(codes);
 });

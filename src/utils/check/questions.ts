@@ -1,108 +1,172 @@
-import { daysBetween } from '../calendar/days';
-import { airportOf } from '../directory/airports';
-import type { Problem } from '../forms/problems';
-import { answered, type Reading } from '../forms/reading';
-import { wholeNumber } from '../forms/text';
-import type { TypedMoney } from '../forms/readMoney';
-import type { Delay, Disruption } from '../flight/rules/facts';
 import { endsOf } from '../directory/route';
-import { BAND_ENDS_KM } from '../flight/rules/ruleSets';
+import { isOnlyJustLate } from '../flight/rules/closeCall';
+import { MOST_MINUTES_MADE_UP, MOVED_EARLIER_LIMIT_MINUTES } from '../flight/rules/facts';
+import { noticeTierFor, type RuleSet } from '../flight/rules/ruleSets';
+import { present, type Optional } from '../present';
 import type { Answers } from './answers';
-import type { GapSetting } from './gap';
-import { isConnecting, legMatters, routeToCheck, rulesInPlay, tripOf } from './trip';
+import { isConnecting, legMatters } from './connections';
+import { readGapNamed, readNotice } from './readings';
+import { NO_STORY, type GapName, type Story } from './story';
+import { partnerThatAnswers, rulesInPlay, tripOf } from './trip';
 
-/** How the law classes what went wrong. A diversion is a delay or a cancellation. */
-export function disruptionType({ trouble, diversion }: Answers): Disruption['type'] {
-  if (trouble !== 'DIVERTED') return trouble;
-  return diversion === 'NEARBY' ? 'DELAY' : 'CANCEL';
+export type Question = Exclude<keyof Story, 'stayedBehind'>;
+
+type Asked = Optional<Question>[];
+
+/** The fourth step's questions, in order. Only those that can change the answer are asked. */
+export function questionsFor(answers: Answers): Question[] {
+  return present([...aboutTheTrouble(answers), partnerThatAnswers(answers) && 'codeShare']);
 }
 
-/** Which of the fourth step's questions can change the answer. The others are not asked. */
-export function questionsFor(answers: Answers) {
-  const { trouble, diversion, denial } = answers;
-  const ruleSets = rulesInPlay(tripOf(answers));
-  const wasMovedEarlier = trouble === 'CANCEL' && answers.movedEarlier;
-
-  const noticeDays = readNotice(answers).value ?? 0;
-  const isShortNotice =
-    trouble === 'CANCEL' && ruleSets.some(rules => noticeDays < rules.notice.enoughDays);
-
-  const waived =
-    trouble === 'DENIED' &&
-    denial === 'VOLUNTEERED' &&
-    ruleSets.some(rules => rules.volunteers.keepTheSum);
-  const wasTurnedAway =
-    trouble === 'DENIED' && (denial === 'BUMPED' || denial === 'DOCUMENTS_VALID');
-  const neverArrived = trouble === 'DIVERTED' && diversion !== null && diversion !== 'NEARBY';
-
-  const keptTheSum = waived && answers.waived === false;
-  const replacement =
-    ruleSets.length > 0 && (isShortNotice || wasTurnedAway || neverArrived || keptTheSum);
-  const wasOffered = answers.replacement === 'TAKEN' || answers.replacement === 'DECLINED';
-
+/** Blanks the answer to every question that is not asked, so that none can count unseen. */
+export function onlyWhatIsAsked(answers: Answers): Answers {
+  const asked = questionsFor(answers).map(question => [question, answers[question]]);
   return {
-    diversion: trouble === 'DIVERTED',
-    travelled: trouble === 'DELAY',
-    delay: trouble === 'DELAY' ? answers.travelled : disruptionType(answers) === 'DELAY',
-    notice: trouble === 'CANCEL',
-    denial: trouble === 'DENIED',
-    waived,
-    replacement,
-    /** The moved flight is its own replacement, so "none" is not an answer. */
-    wasMovedEarlier,
-    leftEarlier: isShortNotice && wasOffered && !wasMovedEarlier,
-    replacementDeparture: isShortNotice && wasOffered && (wasMovedEarlier || answers.leftEarlier),
-    replacementArrival: replacement && wasOffered,
-    downgradedLeg: trouble === 'DOWNGRADE' && isConnecting(answers) && !legMatters(answers),
-    fare: trouble === 'DOWNGRADE',
+    ...answers,
+    ...NO_STORY,
+    ...Object.fromEntries(asked),
+    stayedBehind: partyMayHaveSplit(answers) ? answers.stayedBehind : 0,
+    packageHoliday: mayWantARefund(answers) ? answers.packageHoliday : null,
   };
 }
-export type Questions = ReturnType<typeof questionsFor>;
 
-/** Where two laws differ we ask for the earlier moment, which overstates the delay under neither. */
-export function delayEndsWhen(answers: Answers): NonNullable<Delay['endedWhen']> {
-  if (answers.trouble === 'DIVERTED') return 'TRANSFER';
-  const byParking = rulesInPlay(tripOf(answers)).some(rules => rules.delay.endsWhen === 'PARKED');
-  return byParking ? 'PARKED' : 'DOORS_OPEN';
+/** Whether some of the party may have given up while the others went on. */
+export function partyMayHaveSplit(answers: Answers): boolean {
+  const { passengers, isAhead } = answers;
+  return passengers > 1 && !isAhead && questionsFor(answers).includes('replacement');
 }
 
-/** Until the passenger chooses, the fare is in the currency of the law that applies. */
-export function fareOf(answers: Answers): TypedMoney {
-  const currency = rulesInPlay(tripOf(answers))[0]?.sums.currency ?? 'EUR';
-  return answers.fare ?? { text: '', currency };
+/** Whether a ticket may have gone unused. Who refunds it depends on how it was bought. */
+export function mayWantARefund(answers: Answers): boolean {
+  if (rulesInPlay(tripOf(answers)).length === 0) return false;
+  if (answers.trouble === 'DELAY') return answers.travelled !== 'FLEW';
+  if (!questionsFor(answers).includes('replacement')) return false;
+  if (answers.replacement === 'TAKEN')
+    return partyMayHaveSplit(answers) && answers.stayedBehind > 0;
+  return !answers.isAhead || answers.wish === 'REFUND';
 }
 
-export type GapName = 'delay' | 'replacementDeparture' | 'replacementArrival';
-
-export function gapSetting(answers: Answers, name: GapName): GapSetting {
-  const { from, via, to } = routeToCheck(answers);
-  const flightDate = answered(answers.flightDate);
-  const isLong = via.length > 0 || endsOf({ from, to }).distanceKm > BAND_ENDS_KM.B2;
-  const journey = isLong ? 'LONG' : 'SHORT';
-  switch (name) {
-    case 'delay':
-      return { flightDate, journey, timeZone: airportOf(to).timeZone, only: 'LATER' };
-    case 'replacementDeparture':
-      return { flightDate, timeZone: airportOf(from).timeZone, only: 'EARLIER' };
-    case 'replacementArrival':
-      return { flightDate, journey, timeZone: airportOf(to).timeZone };
+function aboutTheTrouble(answers: Answers): Asked {
+  const whichLeg = isConnecting(answers) && !legMatters(answers) && 'troubleLeg';
+  switch (answers.trouble) {
+    case 'DELAY':
+      return ['travelled', ...(answers.travelled === 'GAVE_UP' ? [] : aboutTheDelay(answers))];
+    case 'CANCEL':
+      return ['change', whichLeg, 'notice', ...aboutTheCancellation(answers)];
+    case 'DENIED':
+      return ['denial', whichLeg, ...aboutTheDenial(answers)];
+    case 'DIVERTED':
+      if (answers.diversion === 'NEARBY') return ['diversion', ...aboutTheDelay(answers)];
+      return ['diversion', ...aboutTheReplacement(answers, rulesInPlay(tripOf(answers)))];
+    case 'DOWNGRADE': {
+      const { paidWith } = answers;
+      return [
+        whichLeg,
+        'paidWith',
+        paidWith !== 'MONEY' && 'miles',
+        paidWith !== 'MILES' && 'fare',
+      ];
+    }
   }
 }
 
-export function readNotice({ notice, flightDate }: Answers): Reading<number, Problem> {
-  if (!notice.byDate) {
-    const days = wholeNumber(notice.days);
-    return days === undefined ? { problem: 'noticeMissing' } : { value: days };
-  }
-  if (!notice.toldOn) return { problem: 'toldOnMissing' };
-  const days = daysBetween(notice.toldOn, answered(flightDate));
-  return days < 0 ? { problem: 'toldAfterFlight' } : { value: days };
+function aboutTheDelay(answers: Answers): Asked {
+  if (answers.retimed) return ['delay', 'retimed', 'retimedBy', 'notice'];
+  const trip = tripOf(answers);
+  const minutes = minutesLater(answers, 'delay');
+  const isClose = rulesInPlay(trip).some(rules => isOnlyJustLate(minutes, endsOf(trip), rules));
+  return ['delay', isClose && 'retimed'];
 }
 
-/** At exactly one or two weeks, hearing later in the day than the flight was due falls short. */
-export function noticeTurnsOnTheHour(answers: Answers, days: number): boolean {
-  return rulesInPlay(tripOf(answers)).some(({ notice }) => {
-    const limits = [notice.enoughDays, ...notice.tiers.map(tier => tier.fromDays)];
-    return notice.runsToTheHour && days > 0 && limits.includes(days);
-  });
+function aboutTheCancellation(answers: Answers): Asked {
+  const ruleSets = rulesInPlay(tripOf(answers));
+  if (ruleSets.length === 0) return [];
+
+  const noticeDays = readNotice(answers).value ?? 0;
+  const paying = ruleSets.filter(rules => noticeDays < rules.notice.enoughDays);
+  const wish = answers.isAhead && answers.replacement !== 'TAKEN' && 'wish';
+  switch (answers.change) {
+    case 'CANCELLED':
+      return [...aboutTheReplacement(answers, paying), wish];
+    case 'MOVED_EARLIER': {
+      const early = -minutesLater(answers, 'replacementDeparture');
+      const arrivalDecides =
+        early > MOVED_EARLIER_LIMIT_MINUTES &&
+        noticeTiers(answers, paying).some(tier => early <= tier.earlyByAtMostMinutes);
+      return ['replacementDeparture', arrivalDecides && 'replacementArrival', 'replacement', wish];
+    }
+  }
+}
+
+function aboutTheDenial(answers: Answers): Asked {
+  const ruleSets = rulesInPlay(tripOf(answers));
+  if (answers.denial === 'JUSTIFIED') return [];
+  if (answers.denial !== 'VOLUNTEERED') return aboutTheReplacement(answers, ruleSets);
+
+  const paying = ruleSets.filter(rules => rules.volunteers.keepTheSum);
+  if (paying.length === 0) return [];
+  return ['waived', ...(answers.waived ? [] : aboutTheReplacement(answers, paying))];
+}
+
+/** `paying` are the laws under which a fixed sum may be due. With none, the times cannot matter. */
+function aboutTheReplacement(answers: Answers, paying: RuleSet[]): Asked {
+  if (rulesInPlay(tripOf(answers)).length === 0) return [];
+  const wasTaken = answers.replacement === 'TAKEN';
+  const wasOffered = wasTaken || answers.replacement === 'DECLINED';
+  return [
+    'replacement',
+    ...(wasOffered && paying.length > 0 ? aboutItsTimes(answers, paying) : []),
+    ...(wasTaken && answers.diversion !== 'DIVERTED' ? aboutItsAirports(answers) : []),
+  ];
+}
+
+function aboutItsTimes(answers: Answers, paying: RuleSet[]): Asked {
+  const second = aboutItsOwnTrouble(answers, paying);
+  const lateByItsTimetable =
+    minutesLater(answers, 'replacementArrival') -
+    (second.includes('secondDelay') ? minutesLater(answers, 'secondDelay') : 0);
+  const departureDecides =
+    answers.trouble === 'CANCEL' &&
+    (noticeTiers(answers, paying).some(tier => lateByItsTimetable < tier.lateByUnderMinutes) ||
+      paying.some(rules => rules.earlierReplacement && answers.replacement === 'TAKEN'));
+  const asksDeparture = departureDecides || arrivesImpossiblyEarly(answers, 0);
+  return [
+    'replacementArrival',
+    ...second,
+    asksDeparture && 'leftEarlier',
+    asksDeparture && answers.leftEarlier && 'replacementDeparture',
+  ];
+}
+
+function aboutItsOwnTrouble(answers: Answers, paying: RuleSet[]): Asked {
+  const late = minutesLater(answers, 'replacementArrival');
+  const wasFlown = answers.replacement === 'TAKEN' && !answers.isAhead;
+  if (!wasFlown || paying.every(rules => Math.abs(late) < rules.delay.fromMinutes)) return [];
+  if (answers.secondTrouble === 'NONE') return ['secondTrouble'];
+  return [
+    'secondTrouble',
+    'secondDelay',
+    'secondSameAirline',
+    answers.secondSameAirline && answers.secondTrouble !== 'DENIED' && 'secondReason',
+  ];
+}
+
+function aboutItsAirports({ sameAirports }: Answers): Asked {
+  return sameAirports ? ['sameAirports'] : ['sameAirports', 'replacementFrom', 'replacementTo'];
+}
+
+/** A direct replacement for a connection can save any number of hours, so it is never doubted. */
+export function arrivesImpossiblyEarly(answers: Answers, leftEarlyMinutes: number): boolean {
+  const { via, disruptedLeg = 0 } = tripOf(answers);
+  const madeUp = -minutesLater(answers, 'replacementArrival') - leftEarlyMinutes;
+  return disruptedLeg === via.length && madeUp > MOST_MINUTES_MADE_UP;
+}
+
+function noticeTiers(answers: Answers, ruleSets: RuleSet[]) {
+  return present(ruleSets.map(rules => noticeTierFor(rules, readNotice(answers).value ?? 0)));
+}
+
+/** Zero until the gap can be read. */
+export function minutesLater(answers: Answers, name: GapName): number {
+  return readGapNamed(answers, name).value?.minutesLater ?? 0;
 }

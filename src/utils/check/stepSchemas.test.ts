@@ -2,6 +2,7 @@ import { carrier } from '../../../dev/samples/buildClaim';
 import { answersWith, noticeOf, typedGap } from '../../../test/support/answers';
 import { AMENDED } from '../../../test/support/flights';
 import { problemsIn } from '../forms/problems';
+import { withChoice } from './answers';
 import { stepSchema } from './stepSchemas';
 
 function problemsOn(step, changes) {
@@ -29,7 +30,12 @@ test.each([
   ['details', 'denialMissing', { trouble: 'DENIED' }],
   ['details', 'waiverMissing', { trouble: 'DENIED', denial: 'VOLUNTEERED', flightDate: AMENDED }],
   ['details', 'diversionMissing', { trouble: 'DIVERTED' }],
-  ['details', 'amountMissing', { trouble: 'DOWNGRADE' }],
+  ['details', 'amountMissing', { trouble: 'DOWNGRADE', paidWith: 'MONEY' }],
+  ['details', 'milesUnreadable', { trouble: 'DOWNGRADE', paidWith: 'MILES', miles: '62.5k' }],
+  ['details', 'noticeStillToCome', { ...cancelled, flightDate: '2027-03-01', isAhead: true }],
+  ['flight', 'operatorMissing', { flightNumber: 'AA 8701' }],
+  ['flight', 'sameAirlineMissing', { via: ['MUC'], oneBooking: true }],
+  ['reason', 'packageMissing', { ...cancelled, replacement: 'NONE' }],
   ['reason', 'reasonMissing', { reason: null }],
 ])('the %s step stops at %s', (step, problem, changes) => {
   expect(problemsOn(step, changes)[0]).toBe(problem);
@@ -37,7 +43,7 @@ test.each([
 
 test.each([
   ['flight', 'a flight today', { flightDate: '2027-01-08' }],
-  ['flight', 'another airline’s flight number', { flightNumber: 'AA 8701' }],
+  ['flight', 'a flight cancelled ahead', { flightDate: '2027-01-09', isAhead: true }],
   ['details', 'no delay at all', { delay: typedGap('0') }],
   ['details', 'a delay of 72 hours', { delay: typedGap('72') }],
   [
@@ -45,15 +51,22 @@ test.each([
     'a bad answer that is no longer asked for',
     { ...cancelled, replacement: 'NONE', delay: typedGap('x') },
   ],
-  ['reason', 'denied boarding with no reason', { trouble: 'DENIED', reason: null }],
+  [
+    'reason',
+    'denied boarding with no reason',
+    { trouble: 'DENIED', replacement: 'TAKEN', reason: null },
+  ],
 ])('the %s step accepts %s', (step, _, changes) => {
   expect(problemsOn(step, changes)).toEqual([]);
 });
 
 test('"nothing was offered" does not answer whether an earlier flight was taken', () => {
-  const changes = { ...cancelled, replacement: 'NONE', movedEarlier: true };
+  const offeredNothing = answersWith({ ...cancelled, replacement: 'NONE' });
+  const moved = withChoice(offeredNothing, 'change', 'MOVED_EARLIER');
 
-  expect(problemsOn('details', changes)).toEqual(['replacementMissing']);
+  expect(problemsOn('details', { ...moved, replacementDeparture: typedGap('5') })).toEqual([
+    'replacementMissing',
+  ]);
 });
 
 test('problems come in the order of the questions', () => {

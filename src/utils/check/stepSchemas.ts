@@ -1,24 +1,17 @@
 import { mixed, number, object, string, type Schema } from 'yup';
 import type { CalendarDay } from '../calendar/days';
+import { causeMatters } from '../flight/rules/causes';
+import { MOST_PASSENGERS } from '../flight/rules/facts';
 import { fieldRule, type Problem } from '../forms/problems';
 import { oneLine, textUpTo } from '../forms/text';
 import type { Language } from '../i18n/languages';
-import { causeMatters } from '../flight/rules/causes';
-import { readMoney } from '../forms/readMoney';
-import { LONGEST_DELAY_MINUTES, MOST_PASSENGERS } from '../flight/rules/facts';
 import type { Answers } from './answers';
-import { readFlightNumber } from './flightNumber';
-import { readGap } from './gap';
-import {
-  disruptionType,
-  fareOf,
-  gapSetting,
-  questionsFor,
-  readNotice,
-  type GapName,
-  type Questions,
-} from './questions';
-import { hasSeparateTickets, hasSeveralAirlines, legMatters } from './trip';
+import { hasSeparateTickets, isConnecting, legMatters } from './connections';
+import { readFlightNumberParts } from './flightNumber';
+import { firstOpenQuestion } from './openQuestion';
+import { airlinesNamed, operatorOf, operatorQuestion } from './operator';
+import { mayWantARefund } from './questions';
+import { disruptionType } from './trip';
 
 export const STEPS = ['route', 'flight', 'trouble', 'details', 'reason'] as const;
 export type Step = (typeof STEPS)[number];
@@ -38,9 +31,9 @@ export function stepSchema(
     case 'flight':
       return flightSchema(today, claimedOn);
     case 'trouble':
-      return object({ trouble: string().required() });
+      return troubleSchema;
     case 'details':
-      return detailsSchema(language);
+      return detailsSchema(today, language);
     case 'reason':
       return reasonSchema;
   }
@@ -53,6 +46,7 @@ const routeSchema = object({
     const repeats = via.some((stop, index) => [from, to, ...via.slice(0, index)].includes(stop));
     return repeats && 'repeatedAirport';
   }),
+  isAddingConnection: rule(({ isAddingConnection }) => isAddingConnection && 'connectionMissing'),
   oneBooking: rule(
     ({ via, oneBooking }) => via.length > 0 && oneBooking === null && 'bookingMissing',
   ),
@@ -61,43 +55,45 @@ const routeSchema = object({
 
 function flightSchema(today: CalendarDay, claimedOn: CalendarDay) {
   return object({
+    sameAirline: rule(
+      answers => isConnecting(answers) && answers.sameAirline === null && 'sameAirlineMissing',
+    ),
     airline: mixed().required('airlineMissing' satisfies Problem),
     laterAirlines: rule(
-      answers =>
-        hasSeveralAirlines(answers) &&
-        answers.via.some((_, index) => !answers.laterAirlines[index]) &&
-        'legAirlineMissing',
+      answers => airlinesNamed(answers).slice(1).includes(null) && 'legAirlineMissing',
     ),
     leg: rule(answers => legMatters(answers) && legProblem(answers)),
-    flightNumber: rule(({ flightNumber }) => readFlightNumber(flightNumber).problem),
-    flightDate: rule(({ flightDate }) => {
+    flightNumber: rule(({ flightNumber }) => readFlightNumberParts(flightNumber).problem),
+    operator: rule(
+      answers => operatorQuestion(answers) !== null && !operatorOf(answers) && 'operatorMissing',
+    ),
+    flightDate: rule(({ flightDate, isAhead, trouble }) => {
       if (!flightDate) return 'dateMissing';
-      return flightDate > today ? 'dateInFuture' : flightDate > claimedOn && 'dateAfterClaim';
+      if (flightDate > today) return !isAhead && 'dateInFuture';
+      return flightDate > claimedOn && trouble !== 'CANCEL' && 'dateAfterClaim';
     }),
   });
 }
 
-function detailsSchema(language: Language) {
-  const whenAsked = (
-    question: keyof Questions,
-    findProblem: (answers: Answers) => Problem | false | undefined,
-  ) => rule(answers => questionsFor(answers)[question] && findProblem(answers));
+const troubleSchema = object({
+  trouble: rule(
+    ({ isAhead, trouble }) => isAhead === true && trouble !== 'CANCEL' && 'dateInFuture',
+  ),
+});
 
-  return object({
-    diversion: whenAsked('diversion', ({ diversion }) => !diversion && 'diversionMissing'),
-    delay: whenAsked('delay', delayProblem),
-    notice: whenAsked('notice', answers => readNotice(answers).problem),
-    denial: whenAsked('denial', ({ denial }) => !denial && 'denialMissing'),
-    waived: whenAsked('waived', ({ waived }) => waived === null && 'waiverMissing'),
-    replacement: whenAsked('replacement', replacementProblem),
-    replacementDeparture: whenAsked('replacementDeparture', gapProblem('replacementDeparture')),
-    replacementArrival: whenAsked('replacementArrival', gapProblem('replacementArrival')),
-    leg: whenAsked('downgradedLeg', legProblem),
-    fare: whenAsked('fare', answers => readMoney(fareOf(answers), language).problem),
-  });
+function detailsSchema(today: CalendarDay, language: Language) {
+  return mixed<Answers>()
+    .defined()
+    .test((answers, context) => {
+      const open = firstOpenQuestion(answers, { today, language });
+      return open ? context.createError({ path: open.question, message: open.problem }) : true;
+    });
 }
 
 const reasonSchema = object({
+  packageHoliday: rule(
+    answers => mayWantARefund(answers) && answers.packageHoliday === null && 'packageMissing',
+  ),
   reason: rule(
     answers => causeMatters(disruptionType(answers)) && !answers.reason && 'reasonMissing',
   ),
@@ -115,19 +111,4 @@ export const unlistedAirlineSchema = object({
 
 function legProblem({ leg }: Answers): Problem | false {
   return leg === null && 'legMissing';
-}
-
-function gapProblem(name: GapName) {
-  return (answers: Answers) => readGap(answers[name], gapSetting(answers, name)).problem;
-}
-
-function delayProblem(answers: Answers): Problem | false | undefined {
-  const { value, problem } = readGap(answers.delay, gapSetting(answers, 'delay'));
-  if (problem) return problem;
-  return !answers.delay.byClock && value.minutesLater > LONGEST_DELAY_MINUTES && 'delayOver72Hours';
-}
-
-function replacementProblem(answers: Answers): Problem | false {
-  const isLeftOver = answers.replacement === 'NONE' && questionsFor(answers).wasMovedEarlier;
-  return (!answers.replacement || isLeftOver) && 'replacementMissing';
 }

@@ -8,3 +8,8 @@ export function rulingsUnder(regime: Regime, ids: readonly RulingId[]): RulingId
   if (regime === 'EU') return ids.filter(id => rulingOf(id).court === 'EU');
   return [...ids.filter(id => rulingOf(id).bindsUk), ...ids.filter(id => !rulingOf(id).bindsUk)];
 }
+
+/** Whether the courts of this regime must follow at least one of these rulings. */
+export function bindsUnder(regime: Regime, ids: readonly RulingId[]): boolean {
+  return regime === 'EU' || ids.some(id => rulingOf(id).bindsUk);
+}

@@ -1,4 +1,4 @@
-import { wasMovedTooLittle, type FlightFacts } from './facts';
+import { MOST_MINUTES_MADE_UP, wasMovedTooLittle, type FlightFacts } from './facts';
 import { RULE_SETS } from './ruleSets';
 import { isCovered, type Basis, type CoveredVerdict, type Verdict } from './verdict';
 
@@ -25,10 +25,13 @@ export function careStartsAtMinutes({ ruleSet, band }: Basis): number {
   return RULE_SETS[ruleSet].care.fromWaitMinutes[band];
 }
 
-/** A direct flight makes up an hour and a half in the air at the very most. */
 export function longestPossibleWait({ disruption, via }: FlightFacts): number {
-  const flewDirect = disruption.type === 'DELAY' && disruption.travelled && via.length === 0;
-  return flewDirect ? disruption.delayMinutes + 90 : Infinity;
+  const flewDirect =
+    disruption.type === 'DELAY' &&
+    disruption.travelled &&
+    !disruption.divertedNearby &&
+    via.length === 0;
+  return flewDirect ? disruption.delayMinutes + MOST_MINUTES_MADE_UP : Infinity;
 }
 
 /** Claiming costs alone is worth offering when the fixed sum is not due, or is a long shot. */

@@ -5,12 +5,17 @@ import { coversOf, whyNotCovered, type Cover } from './cover';
 import type { FlightFacts } from './facts';
 import { failedRule } from './failedRule';
 import { findingsOf, lowestRating } from './findings';
-import { bandOf, reductionOf, sumAcrossBandEdge, sumPerPassenger } from './sums';
+import { RULE_SETS } from './ruleSets';
+import { secondSumOf } from './secondSum';
+import { bandOf, milesOwed, reductionOf, sumAcrossBandEdge, sumPerPassenger } from './sums';
 import { timeLimitsOf } from './timeLimits';
 import { isCovered, type Basis, type Verdict } from './verdict';
 
 /** What the airline owes for this journey as of `today`, under the law that serves it best. */
 export function checkFlight(facts: FlightFacts, today: CalendarDay): Verdict {
+  if (facts.flightDate < RULE_SETS.EU_2004.appliesFrom) {
+    return { eligible: false, failed: 'BEFORE_REGULATION' };
+  }
   const ends = endsOf(facts);
   const verdicts = coversOf(facts, ends).map(cover => checkUnder(cover, facts, ends, today));
   const paying = verdicts.filter(verdict => verdict.eligible);
@@ -55,14 +60,18 @@ function checkUnder(cover: Cover, facts: FlightFacts, ends: Ends, today: Calenda
     return { ...basis, eligible: false, failed: 'ASKED_TOO_LATE', article: rules.request?.article };
   }
 
-  const perPassenger = sumPerPassenger(disruption, band, rules);
+  const { currency, minorUnits } = sumPerPassenger(disruption, band, rules);
+  const secondSum = secondSumOf(facts, band, rules);
+  const perPassenger = { currency, minorUnits: minorUnits + (secondSum?.minorUnits ?? 0) };
   const deadline = earlierOf(limits.askBy ?? limits.courtDeadline, limits.courtDeadline);
-  const reasons = findingsOf(facts, ends, cover, { today, deadline });
+  const reasons = findingsOf(facts, ends, cover, { band, today, deadline });
   return {
     ...basis,
     eligible: true,
     perPassenger,
     total: times(perPassenger, facts.passengers),
+    secondSum,
+    miles: milesOwed(facts, band),
     reduction: reductionOf(disruption, band, rules),
     strength: lowestRating(reasons),
     reasons,

@@ -3,7 +3,7 @@ import type { Carrier } from '../../directory/carrier';
 import { legsOf, type Ends } from '../../directory/route';
 import { CHANNEL_ISLANDS, isInEurope, regionOf } from '../../directory/territories';
 import type { Regime } from '../../law/regime';
-import { airlineAtFault, type FlightFacts, type Trip } from './facts';
+import { airlineAtFault, type DisruptionKind, type FlightFacts, type Trip } from './facts';
 import { RULE_SETS, type RuleSet } from './ruleSets';
 import type { Basis, UncoveredVerdict } from './verdict';
 
@@ -11,7 +11,8 @@ import type { Basis, UncoveredVerdict } from './verdict';
 export type Cover = Pick<Basis, 'airline' | 'answersForPartner' | 'coveredBy'> & { rules: RuleSet };
 
 /** Which laws apply follows from the trip. What went wrong can change which airline answers. */
-type TripFacts = Trip & Partial<Pick<FlightFacts, 'disruption' | 'preferredLaw'>>;
+type TripFacts = Trip &
+  Pick<FlightFacts, 'codeShare' | 'preferredLaw'> & { disruption?: DisruptionKind };
 
 /** Every law that applies, the default first. */
 export function coversOf(facts: TripFacts, ends: Ends): Cover[] {
@@ -53,7 +54,8 @@ function coverUnder(regime: Regime, facts: TripFacts, ends: Ends): Cover | undef
 
 /**
  * Whom to claim from, best first. On one booking a European airline also answers for its partner's
- * flight, and is easier to pursue than a foreign partner that ran late abroad.
+ * flight, and is easier to pursue than a foreign partner that ran late abroad. Without a code-share
+ * that is doubtful, so it comes last.
  */
 function airlinesToTry(facts: TripFacts, atFault: Carrier): Carrier[] {
   const type = facts.disruption?.type;
@@ -65,7 +67,9 @@ function airlinesToTry(facts: TripFacts, atFault: Carrier): Carrier[] {
     type === 'DELAY' &&
     isAbroad(atFault.licenceCountry) &&
     isAbroad(airportOf(leg.from).countryCode);
-  return ranLateAbroad ? [...european, atFault] : [atFault, ...european];
+  return ranLateAbroad && facts.codeShare !== false
+    ? [...european, atFault]
+    : [atFault, ...european];
 }
 
 function isAbroad(territory: string): boolean {

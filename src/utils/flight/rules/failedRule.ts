@@ -2,6 +2,7 @@ import { airportOf } from '../../directory/airports';
 import { legsOf } from '../../directory/route';
 import type { Authority } from '../../law/authority';
 import {
+  gotThere,
   wasMovedTooLittle,
   type Cancellation,
   type Delay,
@@ -38,11 +39,11 @@ function wentWrongInsideGreenland(facts: FlightFacts): boolean {
 }
 
 function delayFailure(delay: Delay, rules: RuleSet): Failure | null {
-  if (!delay.travelled) return { failed: 'DID_NOT_TRAVEL', ruling: 'laudamotion-no-show' };
-  if (delay.delayMinutes < rules.delay.fromMinutes) {
-    return { failed: 'DELAY_TOO_SHORT', ...delayAuthority(rules) };
-  }
-  return null;
+  if (!gotThere(delay)) return { failed: 'DID_NOT_TRAVEL', ruling: 'laudamotion-no-show' };
+  if (delay.delayMinutes >= rules.delay.fromMinutes) return null;
+  return delay.madeOwnWay
+    ? { failed: 'DELAY_TOO_SHORT', ruling: 'laudamotion-self-rebook' }
+    : { failed: 'DELAY_TOO_SHORT', ...delayAuthority(rules) };
 }
 
 function cancellationFailure(cancellation: Cancellation, rules: RuleSet): Failure | null {

@@ -2,12 +2,17 @@ import { daysBetween, type CalendarDay } from '../../calendar/days';
 import { contactFor } from '../../directory/airlineContact';
 import type { Ends } from '../../directory/route';
 import { regionOf, SAINT_BARTHELEMY } from '../../directory/territories';
+import { POINTS } from '../../law/points';
+import { bindsUnder } from '../../law/regime';
 import { STRENGTHS, type Strength } from '../../law/strength';
 import { causeAuthority, causeMatters, CAUSES } from './causes';
 import type { Cover } from './cover';
 import { rootCauseOf, type Disruption, type FlightFacts } from './facts';
 import { delayAuthority } from './failedRule';
-import { DEADLINE_IS_NEAR_DAYS, type RuleSet } from './ruleSets';
+import { classingPoint } from './points';
+import { DEADLINE_IS_NEAR_DAYS, type Band, type RuleSet } from './ruleSets';
+import { secondSumFinding } from './secondSum';
+import { timetableFinding } from './timetable';
 import type { Finding } from './verdict';
 
 /** Everything that speaks for or against a claim that is owed on its face. */
@@ -15,14 +20,18 @@ export function findingsOf(
   facts: FlightFacts,
   ends: Ends,
   cover: Cover,
-  dates: { today: CalendarDay; deadline: CalendarDay },
+  { band, today, deadline }: { band: Band; today: CalendarDay; deadline: CalendarDay },
 ): Finding[] {
   return [
     entitlementFinding(facts.disruption, cover.rules),
+    ownWayFinding(facts.disruption),
+    timetableFinding(facts, band, cover.rules),
+    lateRulingFinding(facts.disruption, cover.rules),
     causeFinding(facts, cover.rules),
+    secondSumFinding(facts, band, cover.rules),
     partnerFinding(facts, cover),
     doubtFinding(facts, ends, cover),
-    deadlineFinding(daysBetween(dates.today, dates.deadline)),
+    deadlineFinding(daysBetween(today, deadline)),
     contactFinding(cover),
   ].filter(finding => finding !== null);
 }
@@ -47,6 +56,19 @@ function entitlementFinding(disruption: Disruption, rules: RuleSet): Finding {
   }
 }
 
+/** The courts have refused only those who never checked in, or arrived under three hours late. */
+function ownWayFinding(disruption: Disruption): Finding | null {
+  if (disruption.type !== 'DELAY' || !disruption.madeOwnWay) return null;
+  return { code: 'OWN_WAY', rating: 'MODERATE', ruling: 'laudamotion-self-rebook' };
+}
+
+/** A UK court may take an EU ruling from 2021 on into account, but need not follow it. */
+function lateRulingFinding(disruption: Disruption, { regime }: RuleSet): Finding | null {
+  const point = classingPoint(disruption);
+  if (!point || bindsUnder(regime, POINTS[point])) return null;
+  return { code: 'RULING_DOES_NOT_BIND', rating: 'MODERATE', ruling: POINTS[point][0] };
+}
+
 function causeFinding(facts: FlightFacts, rules: RuleSet): Finding {
   if (!causeMatters(facts.disruption.type)) return { code: 'CAUSE_IRRELEVANT', rating: 'STRONG' };
   const cause = rootCauseOf(facts);
@@ -55,8 +77,11 @@ function causeFinding(facts: FlightFacts, rules: RuleSet): Finding {
 }
 
 /** Both rulings concern delays, so a cancellation rests on them only by analogy. */
-function partnerFinding({ disruption }: FlightFacts, cover: Cover): Finding | null {
+function partnerFinding({ disruption, codeShare }: FlightFacts, cover: Cover): Finding | null {
   if (!cover.answersForPartner) return null;
+  if (codeShare === false) {
+    return { code: 'NO_CODE_SHARE', rating: 'MODERATE', ruling: 'flightright-2022' };
+  }
   return {
     code: 'ANSWERS_FOR_PARTNER',
     rating: disruption.type === 'DELAY' ? 'STRONG' : 'MODERATE',

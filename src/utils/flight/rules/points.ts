@@ -1,6 +1,6 @@
 import type { Route } from '../../directory/route';
 import type { Point } from '../../law/points';
-import type { DeniedBoarding } from './facts';
+import type { DeniedBoarding, Disruption } from './facts';
 import type { Basis } from './verdict';
 
 /** Why this airline answers for every leg. Empty where that needs no ruling. */
@@ -12,4 +12,10 @@ export function connectionPoints({ via }: Route, { coveredBy, answersForPartner 
 
 export function denialPoint({ documentsWereValid }: DeniedBoarding): Point {
   return documentsWereValid ? 'DOCUMENTS' : 'NO_EXCUSE_FOR_DENIAL';
+}
+
+/** The point by which something else counts as a delay or a cancellation. */
+export function classingPoint(disruption: Disruption): Point | undefined {
+  if (disruption.type === 'CANCEL') return disruption.form;
+  return disruption.type === 'DELAY' && disruption.divertedNearby ? 'DIVERTED_NEARBY' : undefined;
 }

@@ -11,6 +11,9 @@ export const BAND_POINTS: Record<Band, string> = { B1: '(a)', B2: '(b)', B3: '(c
 /** Article 10(2), the same under every rule set. */
 export const DOWNGRADE_PERCENT: Record<Band, number> = { B1: 30, B2: 50, B3: 75 };
 
+/** Article 5, the same under every rule set. */
+export const ENOUGH_NOTICE_DAYS = 14;
+
 /** Our own caution, not the law's: a claim this near its deadline is at best Moderate. */
 export const DEADLINE_IS_NEAR_DAYS = 60;
 
@@ -93,7 +96,7 @@ const EU_2004: RuleSet = {
     article: '5(1)(c)',
     proofArticle: '5(4)',
     runsToTheHour: true,
-    enoughDays: 14,
+    enoughDays: ENOUGH_NOTICE_DAYS,
     tiers: [
       { fromDays: 7, earlyByAtMostMinutes: 120, lateByUnderMinutes: 240 },
       { fromDays: 0, earlyByAtMostMinutes: 60, lateByUnderMinutes: 120 },
@@ -132,7 +135,7 @@ const EU_2027: RuleSet = {
     article: '5(5)',
     proofArticle: '5(5)',
     runsToTheHour: false,
-    enoughDays: 14,
+    enoughDays: ENOUGH_NOTICE_DAYS,
     tiers: [{ fromDays: 0, earlyByAtMostMinutes: 60, lateByUnderMinutes: 120 }],
   },
   deniedBoarding: { article: '4(4)', groundsArticle: '2(j)' },

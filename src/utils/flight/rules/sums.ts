@@ -1,18 +1,19 @@
-import { moneyOf, percentOf, type Money } from '../../money/money';
-import type { Disruption, Reroute } from './facts';
 import type { Ends } from '../../directory/route';
-import { BAND_ENDS_KM, DOWNGRADE_PERCENT, type Band, type RuleSet } from './ruleSets';
 import {
   FRENCH_OVERSEAS_DEPARTMENTS,
   isFrenchOverseas,
   isInEurope,
 } from '../../directory/territories';
+import { moneyOf, percentOf, type Money } from '../../money/money';
+import type { Disruption, DisruptionKind, FlightFacts, Reroute } from './facts';
+import { failedRule } from './failedRule';
+import { BAND_ENDS_KM, DOWNGRADE_PERCENT, type Band, type RuleSet } from './ruleSets';
 import type { Reduction } from './verdict';
 
 /** Airlines use other coordinates than ours, so a distance this near an edge may be disputed. */
 const BAND_EDGE_MARGIN_KM = 10;
 
-export function bandOf(disruption: Disruption, ends: Ends, rules: RuleSet): Band {
+export function bandOf(disruption: DisruptionKind, ends: Ends, rules: RuleSet): Band {
   if (ends.distanceKm <= BAND_ENDS_KM.B1) return 'B1';
   if (ends.distanceKm <= BAND_ENDS_KM.B2) return 'B2';
   return isCapped(disruption, ends, rules) ? 'B2' : 'B3';
@@ -26,6 +27,17 @@ export function sumPerPassenger(disruption: Disruption, band: Band, rules: RuleS
   if (disruption.type === 'DOWNGRADE') return percentOf(disruption.fare, DOWNGRADE_PERCENT[band]);
   const percentOff = reductionOf(disruption, band, rules)?.percent ?? 0;
   return percentOf(fullSum(band, rules), 100 - percentOff);
+}
+
+/** What one passenger would get on these facts. Null where a rule stands in the way. */
+export function sumIfDue(facts: FlightFacts, band: Band, rules: RuleSet): Money | null {
+  return failedRule(facts, rules) ? null : sumPerPassenger(facts.disruption, band, rules);
+}
+
+export function milesOwed({ disruption, passengers }: FlightFacts, band: Band) {
+  if (disruption.type !== 'DOWNGRADE' || !disruption.miles) return undefined;
+  const perPassenger = Math.round((disruption.miles * DOWNGRADE_PERCENT[band]) / 100);
+  return { perPassenger, total: perPassenger * passengers };
 }
 
 export function sumAcrossBandEdge(
@@ -62,7 +74,7 @@ export function reductionOf(disruption: Disruption, band: Band, rules: RuleSet):
   return earlierCut ?? cutForArrivingPromptly(reroute, band, rules);
 }
 
-function isCapped(disruption: Disruption, { from, to }: Ends, rules: RuleSet): boolean {
+function isCapped(disruption: DisruptionKind, { from, to }: Ends, rules: RuleSet): boolean {
   const territories = [from.countryCode, to.countryCode];
   const linksEuropeToOverseasFrance =
     territories.some(one => FRENCH_OVERSEAS_DEPARTMENTS.includes(one)) &&

@@ -18,7 +18,12 @@ const findingSchema = v.object({
     'DOWNGRADED',
     'CAUSE',
     'CAUSE_IRRELEVANT',
+    'OWN_WAY',
+    'TIMETABLE_CHANGED',
+    'SECOND_SUM',
+    'RULING_DOES_NOT_BIND',
     'ANSWERS_FOR_PARTNER',
+    'NO_CODE_SHARE',
     'SWISS_DELAY',
     'SAINT_BARTHELEMY',
     'UK_COVER_DOUBTFUL',
@@ -56,8 +61,13 @@ export type Reduction = v.InferOutput<typeof reductionSchema>;
 const eligibleSchema = v.object({
   ...basisSchema.entries,
   eligible: v.literal(true),
+  /** Any `secondSum` included. */
   perPassenger: moneySchema,
   total: moneySchema,
+  /** Each passenger's sum for a replacement that went wrong in its turn. */
+  secondSum: v.optional(moneySchema),
+  /** The share of a fare that was paid in miles. */
+  miles: v.optional(v.object({ perPassenger: v.number(), total: v.number() })),
   reduction: v.nullable(reductionSchema),
   strength: v.picklist(STRENGTHS),
   reasons: v.array(findingSchema),
@@ -103,7 +113,12 @@ export type CoveredVerdict = v.InferOutput<typeof coveredVerdictSchema>;
 
 export type UncoveredVerdict = Authority & {
   eligible: false;
-  failed: 'US_DOMESTIC' | 'OUTSIDE_EUROPE' | 'FOREIGN_AIRLINE_INBOUND' | 'TIME_LIMIT';
+  failed:
+    | 'US_DOMESTIC'
+    | 'OUTSIDE_EUROPE'
+    | 'FOREIGN_AIRLINE_INBOUND'
+    | 'BEFORE_REGULATION'
+    | 'TIME_LIMIT';
 };
 
 export type Verdict = CoveredVerdict | UncoveredVerdict;

@@ -1,0 +1,45 @@
+import { Words } from '../../i18n/words';
+import { describeDelay } from '../describeDelay';
+import { rootCauseOf, type FlightFacts } from '../rules/facts';
+import { delayByNewTimetable } from '../rules/timetable';
+import type { EligibleVerdict, Finding } from '../rules/verdict';
+
+export function explainFinding(
+  { code, rating }: Finding,
+  facts: FlightFacts,
+  verdict: EligibleVerdict,
+  words: Words,
+): string {
+  const { t } = words;
+  const { disruption } = facts;
+  switch (code) {
+    case 'CAUSE':
+      return t(`grounds.${rootCauseOf(facts)}.advice`);
+    case 'LONG_DELAY':
+      return t('result.findings.LONG_DELAY', {
+        delay:
+          disruption.type === 'DELAY' ? describeDelay(words, disruption.delayMinutes) : undefined,
+      });
+    case 'SHORT_NOTICE':
+      return disruption.type === 'CANCEL' && disruption.form
+        ? t(`result.countsAsCancelled.${disruption.form}`)
+        : t('result.findings.SHORT_NOTICE');
+    case 'TIMETABLE_CHANGED':
+      return t(`result.findings.TIMETABLE_CHANGED.${rating}`, {
+        delay: words.duration(disruption.type === 'DELAY' ? delayByNewTimetable(disruption) : 0),
+      });
+    case 'SECOND_SUM':
+      return t(`result.findings.SECOND_SUM.${rating === 'STRONG' ? rating : 'MODERATE'}`, {
+        sum: verdict.secondSum && words.money(verdict.secondSum),
+      });
+    case 'ANSWERS_FOR_PARTNER':
+    case 'NO_CODE_SHARE':
+      return t(`result.findings.${code}`, { airline: verdict.airline.name });
+    case 'DEADLINE_PASSED':
+      return t(`result.findings.DEADLINE_PASSED.${verdict.regime}`, {
+        countries: words.list(verdict.stillOpenIn.map(country => words.country(country))),
+      });
+    default:
+      return t(`result.findings.${code}`);
+  }
+}

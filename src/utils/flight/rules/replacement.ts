@@ -1,0 +1,27 @@
+import { stopsOf, type Leg, type Route } from '../../directory/route';
+import type { Cancellation, DeniedBoarding, Disruption, ReplacementOffer, Trip } from './facts';
+import { ENOUGH_NOTICE_DAYS } from './ruleSets';
+
+/** After these, the airline owes another way to travel. */
+export type Replaceable = Cancellation | DeniedBoarding;
+
+export function isReplaceable(disruption: Disruption): disruption is Replaceable {
+  return disruption.type === 'CANCEL' || disruption.type === 'DENIED';
+}
+
+/** What the airline offered. Undefined where the passenger was never asked. */
+export function offerOf(disruption: Replaceable): ReplacementOffer | undefined {
+  if (disruption.offer) return disruption.offer;
+  if (disruption.reroute) return disruption.reroute.taken ? 'TAKEN' : 'DECLINED';
+  return timesCanMatter(disruption) ? 'NONE' : undefined;
+}
+
+function timesCanMatter(disruption: Replaceable): boolean {
+  if (disruption.type === 'CANCEL') return disruption.noticeDays < ENOUGH_NOTICE_DAYS;
+  return disruption.volunteered ? disruption.waivedInWriting === false : !disruption.justified;
+}
+
+/** The airports between which a replacement had to carry the passenger. */
+export function stretchToReplace(trip: Route & Pick<Trip, 'disruptedLeg'>): Leg {
+  return { from: stopsOf(trip)[trip.disruptedLeg ?? 0] ?? trip.from, to: trip.to };
+}

@@ -1,0 +1,48 @@
+import type { Money } from '../../money/money';
+import { CAUSES } from './causes';
+import type { Disruption, FlightFacts, SecondTrouble } from './facts';
+import { isReplaceable } from './replacement';
+import type { Band, RuleSet } from './ruleSets';
+import { sumIfDue } from './sums';
+import type { Finding } from './verdict';
+
+/**
+ * Finnair, C-832/18: a replacement that goes wrong earns a sum of its own. The first trouble must
+ * earn its sum by the replacement's timetable, or the same lost hours would be paid twice.
+ */
+export function secondSumOf(facts: FlightFacts, band: Band, rules: RuleSet): Money | undefined {
+  const first = facts.disruption;
+  if (!isReplaceable(first)) return undefined;
+  const { reroute, secondTrouble } = first;
+  if (!reroute || !secondTrouble?.sameAirline) return undefined;
+
+  const sumFor = (disruption: Disruption) =>
+    sumIfDue({ ...facts, disruption }, band, rules) ?? undefined;
+  const arrivesLateMinutes = reroute.arrivesLateMinutes - secondTrouble.lateMinutes;
+  const asTimetabled = { ...first, reroute: { ...reroute, arrivesLateMinutes } };
+  return sumFor(asTimetabled) && sumFor(asDisruption(secondTrouble));
+}
+
+/** An excuse for the second trouble leaves the first sum standing, so it never makes a claim Weak. */
+export function secondSumFinding(facts: FlightFacts, band: Band, rules: RuleSet): Finding | null {
+  const trouble = secondTroubleOf(facts.disruption);
+  if (!trouble || !secondSumOf(facts, band, rules)) return null;
+  const rating = CAUSES[trouble.reason].rating === 'STRONG' ? 'STRONG' : 'MODERATE';
+  return { code: 'SECOND_SUM', rating, ruling: 'finnair-double' };
+}
+
+export function secondTroubleOf(disruption: Disruption): SecondTrouble | undefined {
+  return isReplaceable(disruption) ? disruption.secondTrouble : undefined;
+}
+
+function asDisruption({ type, lateMinutes }: SecondTrouble): Disruption {
+  const reroute = { departsEarlyMinutes: 0, arrivesLateMinutes: lateMinutes, taken: true };
+  switch (type) {
+    case 'DELAY':
+      return { type, delayMinutes: lateMinutes, travelled: true };
+    case 'CANCEL':
+      return { type, noticeDays: 0, reroute };
+    case 'DENIED':
+      return { type, volunteered: false, justified: false, reroute };
+  }
+}
