@@ -27,10 +27,18 @@ test.each([
   ['2026-11-14', ['2026-11-14T01:30Z']],
   ['2026-03-29', []],
   ['2026-10-25', ['2026-10-25T00:30Z', '2026-10-25T01:30Z']],
+  ['2050-10-30', ['2050-10-30T00:30Z', '2050-10-30T01:30Z']],
 ])('on %s the clocks in Berlin showed 02:30 at %j', (day, instants) => {
   const minutes = instants.map(instant => Date.parse(instant) / 60_000);
 
   expect(momentsShowing(day, '02:30', 'Europe/Berlin')).toEqual(minutes);
+});
+
+test('on 26 October 2031, 220 minutes pass in Frankfurt between 00:30 and 03:10', () => {
+  const [due] = momentsShowing('2031-10-26', '00:30', 'Europe/Berlin');
+  const [arrived] = momentsShowing('2031-10-26', '03:10', 'Europe/Berlin');
+
+  expect(arrived - due).toBe(220);
 });
 
 test('the clocks of every airport can be read', () => {

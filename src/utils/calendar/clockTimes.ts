@@ -1,5 +1,9 @@
-import moment from 'moment-timezone/builds/moment-timezone-with-data-1970-2030';
+import moment from 'moment-timezone/moment-timezone';
+import clockChanges from '../../../assets/data/clockChanges.json';
 import type { CalendarDay } from './days';
+
+// Our own table, because Hermes's Intl does not know every airport's zone.
+moment.tz.load(clockChanges);
 
 const MINUTE = 60_000;
 const DAY = 24 * 60 * MINUTE;
