@@ -1,5 +1,7 @@
+import { Platform } from 'react-native';
 import { Dirs, FileSystem } from 'react-native-file-access';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
+import { request } from 'react-native-permissions';
 import { photos } from './photos';
 
 jest.mock('react-native-file-access', () =>
@@ -9,6 +11,7 @@ jest.mock('react-native-image-picker', () => ({
   launchCamera: jest.fn(),
   launchImageLibrary: jest.fn(),
 }));
+jest.mock('react-native-permissions', () => jest.requireActual('react-native-permissions/mock'));
 
 const JPEG = '/9j/4AAQSkZJRg==';
 const PNG = 'iVBORw0KGgoAAAAN';
@@ -17,6 +20,7 @@ const picture = (base64: string) => ({ assets: [{ uri: 'file:///tmp/scaled.jpg',
 
 beforeEach(() => {
   jest.clearAllMocks();
+  jest.replaceProperty(Platform, 'OS', 'ios');
   jest.mocked(launchCamera).mockResolvedValue(picture(JPEG));
   jest.mocked(launchImageLibrary).mockResolvedValue(picture(PNG));
 });
@@ -73,4 +77,19 @@ test("any other failure rejects with the picker's message", async () => {
 test('refuses a GIF, which iOS hands over unscaled', async () => {
   jest.mocked(launchImageLibrary).mockResolvedValue(picture(GIF));
   await expect(photos.pick('LIBRARY')).rejects.toThrow('neither a JPEG nor a PNG');
+});
+
+test.each(['blocked', 'unavailable'])(
+  'a camera that is %s on iOS opens no viewfinder',
+  async status => {
+    jest.mocked(request).mockResolvedValueOnce(status);
+    expect(await photos.pick('CAMERA')).toEqual({ status: 'NOT_ALLOWED' });
+    expect(launchCamera).not.toHaveBeenCalled();
+  },
+);
+
+test('Android’s camera app needs no permission of ours', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  await photos.pick('CAMERA');
+  expect(request).not.toHaveBeenCalled();
 });

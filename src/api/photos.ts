@@ -1,5 +1,7 @@
+import { Platform } from 'react-native';
 import { Dirs, FileSystem } from 'react-native-file-access';
 import { launchCamera, launchImageLibrary, type OptionsCommon } from 'react-native-image-picker';
+import { PERMISSIONS, request, RESULTS } from 'react-native-permissions';
 
 export type PhotoSource = 'CAMERA' | 'LIBRARY';
 
@@ -38,8 +40,15 @@ async function removeTemporaryCopies(reportedUri: string): Promise<void> {
   }
 }
 
+/** On iOS the picker does not ask, and shows a refused camera as a black viewfinder. */
+async function isCameraRefused(): Promise<boolean> {
+  return Platform.OS === 'ios' && (await request(PERMISSIONS.IOS.CAMERA)) !== RESULTS.GRANTED;
+}
+
 export const photos: PhotoPicker = {
   async pick(source) {
+    if (source === 'CAMERA' && (await isCameraRefused())) return { status: 'NOT_ALLOWED' };
+
     const launch = source === 'CAMERA' ? launchCamera : launchImageLibrary;
     const { didCancel, errorCode, errorMessage, assets } = await launch(OPTIONS);
     if (didCancel) return { status: 'CANCELLED' };

@@ -1,5 +1,6 @@
+import { readdirSync } from 'node:fs';
 import { displayName, name } from '../../app.json';
-import { version } from '../../package.json';
+import { dependencies, version } from '../../package.json';
 import { LANGUAGES } from '../../src/utils/i18n/languages';
 import { captures, FONT_FILES, pngHeader, read } from './files';
 
@@ -77,6 +78,25 @@ test('declares no tracking and no collected data', () => {
 
 test('leaves out the disk-space call, which the privacy manifest does not declare', () => {
   expect(read('ios/Podfile')).toContain('$RNFANoPrivacyAPI = true');
+});
+
+test('compiles in the camera handler, without which asking for the camera throws', () => {
+  expect(read('ios/Podfile')).toContain("setup_permissions(['Camera'])");
+});
+
+test('targets an iOS version that every library supports', () => {
+  const podspecs = Object.keys(dependencies).flatMap(library =>
+    readdirSync(`node_modules/${library}`)
+      .filter(file => file.endsWith('.podspec'))
+      .map(file => read(`node_modules/${library}/${file}`)),
+  );
+  const needed = captures(podspecs.join(), /ios(?:\.deployment_target)?\W+(\d+\.\d+)/g).map(Number);
+  const targeted = [
+    ...captures(read('ios/Podfile'), /platform :ios, '(.+)'/g),
+    ...captures(project, /IPHONEOS_DEPLOYMENT_TARGET = (.+);/g),
+  ].map(Number);
+
+  expect(new Set(targeted)).toEqual(new Set([Math.max(...needed)]));
 });
 
 test('takes the signing team from the environment', () => {
