@@ -9,7 +9,7 @@ const extensions = ['.web.js', '.mjs', '.js', '.ts', '.tsx', '.json'];
 
 export default defineConfig({
   root: import.meta.dirname,
-  plugins: [react()],
+  plugins: [react({ compiler: true })],
   resolve: { alias: [{ find: /^react-native$/, replacement: 'react-native-web' }], extensions },
   optimizeDeps: { rolldownOptions: { resolve: { extensions } } },
   define: { global: 'globalThis' },
