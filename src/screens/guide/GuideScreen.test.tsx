@@ -26,3 +26,23 @@ test.each([
 
   expect(shown().includes('the same at any distance')).toBe(isGiven);
 });
+
+test('once the amended law applies, it comes before the older waits', async () => {
+  await openGuideOffline('2027-10-23');
+
+  expect(shown()).toMatch(/the same at any distance.*Flights up to 1,500 km\n2 h/s);
+});
+
+test('the guide covers other airlines, missed connections, denied boarding and diversions', async () => {
+  await openGuideOffline();
+
+  expect(shown()).toMatch(
+    /Other airlines’ flights.*Missed a connection.*Denied boarding.*Diverted/s,
+  );
+});
+
+test('the guide gives the sums in both currencies', async () => {
+  await openGuideOffline();
+
+  expect(shown()).toMatch(/€250 \/ £220.*€400 \/ £350.*€600 \/ £520/s);
+});

@@ -1,7 +1,7 @@
 import table from '../../../assets/data/brands.json';
 import { present } from '../present';
 import { carrierOf } from './airlineContact';
-import { allAirlines, findAirline } from './airlines';
+import { findAirline, findAirlineByCode } from './airlines';
 import type { Carrier } from './carrier';
 
 /** Companies that sell under one name, by their IATA codes. */
@@ -57,7 +57,7 @@ function companiesUsing(code: string, named: Carrier): Carrier[] {
 }
 
 function ownerOf(code: string): Carrier | undefined {
-  const owner = allAirlines().find(({ iata, icao }) => code === iata || code === icao);
+  const owner = findAirlineByCode(code);
   return owner && carrierOf(owner);
 }
 
