@@ -32,7 +32,7 @@ export function DetailsStep({ form, question: cameToChange }: StepProps) {
   const formFor = (question: Question): Form<Answers> => ({
     ...form,
     change(fields) {
-      setInHand(isChoice(question) ? undefined : question);
+      setInHand(question);
       return form.change(fields);
     },
   });
@@ -44,7 +44,11 @@ export function DetailsStep({ form, question: cameToChange }: StepProps) {
         {shown.map(question =>
           question === next || question === inHand ? (
             <OpenQuestion key={question} scrollsIntoView={!inHand && shown.length > 1}>
-              <QuestionField question={question} form={formFor(question)} />
+              <QuestionField
+                question={question}
+                form={formFor(question)}
+                onPicked={() => setInHand(undefined)}
+              />
             </OpenQuestion>
           ) : (
             <RowGroup key={question}>

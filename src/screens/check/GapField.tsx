@@ -3,6 +3,7 @@ import { daysOf, readGap, type Gap } from '../../utils/check/gap';
 import { gapAirport, gapSetting } from '../../utils/check/readings';
 import type { GapName } from '../../utils/check/story';
 import { gapTexts, wordingOf } from '../../utils/check/wording';
+import type { Problem } from '../../utils/forms/problems';
 import { LinkButton } from '../components/Button';
 import { ChipField } from '../components/Choices';
 import { Field } from '../components/Field';
@@ -13,8 +14,13 @@ import { Text } from '../components/Text';
 import { ClockField } from './ClockField';
 import type { StepProps } from './StepFrame';
 
+/** These wait for a control further down, and the footer already asks for it. */
+const STILL_TO_COME: Problem[] = ['timeMissing', 'directionMissing'];
+
+type Props = StepProps & { name: GapName; onDirection?(): void };
+
 /** Asks how early or late something was: as hours and minutes, or from two clock times. */
-export function GapField({ name, form }: StepProps & { name: GapName }) {
+export function GapField({ name, form, onDirection }: Props) {
   const words = useWords();
   const { t } = words;
   const gap = form.values[name];
@@ -34,8 +40,7 @@ export function GapField({ name, form }: StepProps & { name: GapName }) {
       <Field
         label={label}
         hint={gap.byClock ? t('check.gap.localTime', { city }) : hint}
-        // The second time is still to come when the first is left, and the footer already asks for it.
-        problem={problem === 'timeMissing' ? undefined : problem}
+        problem={problem && STILL_TO_COME.includes(problem) ? undefined : problem}
       >
         {gap.byClock ? (
           <>
@@ -80,7 +85,10 @@ export function GapField({ name, form }: StepProps & { name: GapName }) {
             { value: 'LATER', label: t('check.gap.LATER') },
             { value: 'EARLIER', label: t('check.gap.EARLIER') },
           ]}
-          onChange={direction => change({ direction })}
+          onChange={direction => {
+            change({ direction });
+            onDirection?.();
+          }}
         />
       )}
       {gap.byClock && minutesLater !== undefined && (

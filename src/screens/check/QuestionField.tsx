@@ -1,6 +1,6 @@
 import { useWords } from '../../store/hooks';
-import { withChoice } from '../../utils/check/answers';
-import { questionsFor } from '../../utils/check/questions';
+import { withChoice, type Answers } from '../../utils/check/answers';
+import { questionsFor, type Question } from '../../utils/check/questions';
 import { fareOf } from '../../utils/check/readings';
 import { tripOf } from '../../utils/check/trip';
 import {
@@ -16,22 +16,30 @@ import { ChipField } from '../components/Choices';
 import { Field } from '../components/Field';
 import { TextField } from '../components/Input';
 import { MoneyField } from '../components/MoneyField';
-import type { Question } from '../../utils/check/questions';
 import { ShortList } from '../components/ShortList';
+import type { Form } from '../hooks/useForm';
 import { AirportField } from './AirportField';
 import { GapField } from './GapField';
 import { NoticeField } from './NoticeField';
 import { COMMON_REASONS } from './ReasonStep';
-import type { StepProps } from './StepFrame';
 
 /** Labels up to this long fit side by side. */
 const CHIP_LABEL_LENGTH = 16;
 
+type Props<Name> = {
+  question: Name;
+  form: Form<Answers>;
+  /** The answer ended with a tap, so there is nothing more to type. */
+  onPicked(): void;
+};
+
 /** The control that answers one of the fourth step's questions. */
-export function QuestionField({ question, form }: StepProps & { question: Question }) {
+export function QuestionField({ question, form, onPicked }: Props<Question>) {
   const words = useWords();
   const { values, change } = form;
-  if (isChoice(question)) return <ChoiceQuestionField question={question} form={form} />;
+  if (isChoice(question)) {
+    return <ChoiceQuestionField question={question} form={form} onPicked={onPicked} />;
+  }
 
   const field = { ...wordingOf(question, values, words), ...form.field(question) };
   switch (question) {
@@ -57,7 +65,10 @@ export function QuestionField({ question, form }: StepProps & { question: Questi
           label={field.label}
           value={values[question]}
           suggested={question === 'replacementFrom' ? from : to}
-          onChange={iata => change({ [question]: iata })}
+          onChange={iata => {
+            change({ [question]: iata });
+            onPicked();
+          }}
         />
       );
     }
@@ -75,11 +86,11 @@ export function QuestionField({ question, form }: StepProps & { question: Questi
         </>
       );
     default:
-      return <GapField name={question} form={form} />;
+      return <GapField name={question} form={form} onDirection={onPicked} />;
   }
 }
 
-function ChoiceQuestionField({ question, form }: StepProps & { question: ChoiceQuestion }) {
+function ChoiceQuestionField({ question, form, onPicked }: Props<ChoiceQuestion>) {
   const words = useWords();
   const { values } = form;
   const value = values[question];
@@ -90,7 +101,10 @@ function ChoiceQuestionField({ question, form }: StepProps & { question: ChoiceQ
   const choices = {
     options: choicesOf(question, values, words),
     value,
-    onChange: (choice: Choice['value']) => form.change(withChoice(values, question, choice)),
+    onChange: (choice: Choice['value']) => {
+      form.change(withChoice(values, question, choice));
+      onPicked();
+    },
   };
 
   const areShort = choices.options.every(
