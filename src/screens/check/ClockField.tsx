@@ -1,4 +1,5 @@
 import { useWords } from '../../store/hooks';
+import { withColon } from '../../utils/calendar/clockTimes';
 import type { CalendarDay } from '../../utils/calendar/days';
 import { cameTwice, type TypedTime } from '../../utils/check/gap';
 import { ChipField } from '../components/Choices';
@@ -31,7 +32,7 @@ export function ClockField({ label, value, day, flightDate, timeZone, onChange, 
             placeholder={t('check.gap.timePlaceholder')}
             maxLength={12}
             value={value.text}
-            onChangeText={text => onChange({ ...value, text })}
+            onChangeText={text => onChange({ ...value, text: withColon(text) })}
             onBlur={onBlur}
           />
         </Stack>

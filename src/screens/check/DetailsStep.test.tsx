@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 import { control, openApp, shown, tap, type } from '../../../test/support/app';
 import { AMENDED } from '../../../test/support/flights';
 import { passenger } from '../../../test/support/passenger';
@@ -21,6 +21,15 @@ describe('a delay', () => {
     await type('Hours', '3,5');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/Use whole numbers/);
+  });
+
+  test('can be timed on a keypad that has no colon', async () => {
+    await reachDetails('It arrived late');
+    await tap('Work it out for me');
+
+    await userEvent.type(screen.getByLabelText('Due to arrive'), '2125');
+
+    expect(screen.getByLabelText('Due to arrive')).toHaveDisplayValue('21:25');
   });
 
   test('is worked out over several days', async () => {

@@ -1,5 +1,5 @@
 import { allAirports } from '../directory/airports';
-import { momentsShowing, readTime } from './clockTimes';
+import { momentsShowing, readTime, withColon } from './clockTimes';
 
 test.each([
   ['21:25', '21:25'],
@@ -21,6 +21,17 @@ test.each([
 
 test.each(['', '24:00', '21:60', '21:5', '13pm', '21255', 'noon'])('"%s" is not a time', typed => {
   expect(readTime(typed)).toBeUndefined();
+});
+
+test.each([
+  ['2125', '21:25'],
+  ['925', '9:25'],
+  ['0036', '00:36'],
+  ['21:25', '21:25'],
+  ['21.25', '21.25'],
+  ['21:5', '21:5'],
+])('the keys %s, pressed one by one, show %s', (keys, text) => {
+  expect([...keys].reduce((shown, key) => withColon(shown + key))).toBe(text);
 });
 
 test.each([

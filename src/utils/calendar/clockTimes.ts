@@ -27,6 +27,13 @@ export function readTime(typed: string): string | undefined {
   return `${String(hour).padStart(2, '0')}:${minute}`;
 }
 
+/** A phone's keypad has no colon, so one is put in as the digits come: "212", then "2:125". */
+export function withColon(typed: string): string {
+  if (!/^(\d{3,4}|\d:\d{3})$/.test(typed)) return typed;
+  const digits = typed.replace(':', '');
+  return `${digits.slice(0, -2)}:${digits.slice(-2)}`;
+}
+
 /**
  * When an airport's clocks showed this time, in minutes since 1970. There are two answers on the
  * night the clocks go back, and none for the hour that they skip.
