@@ -1,9 +1,7 @@
-import { useEffect } from 'react';
 import { useWords } from '../../store/hooks';
 import { MOST_CONNECTIONS } from '../../utils/check/answers';
 import { hasSeparateTickets } from '../../utils/check/connections';
 import { airportOf } from '../../utils/directory/airports';
-import { searchAirports } from '../../utils/directory/searchAirports';
 import { IconButton, LinkButton } from '../components/Button';
 import { ChoiceField } from '../components/Choices';
 import { Inline, Stack } from '../components/Layout';
@@ -17,12 +15,6 @@ export function RouteStep({ form }: StepProps) {
   const { t } = useWords();
   const { values, problems, change } = form;
   const { from, to, via } = values;
-
-  // The first search builds the index. Doing it while the screen slides in spares the first key.
-  useEffect(() => {
-    const timer = setTimeout(() => searchAirports('LHR'), 50);
-    return () => clearTimeout(timer);
-  }, []);
 
   return (
     <>

@@ -63,7 +63,7 @@ function codesOf({ iata, icao, cityCode, formerCodes }: Airport): string[] {
 
 function namesOf({ city, name, cityNames, aliases }: Airport): string[] {
   const names = name === city ? [city] : [city, name];
-  if (cityNames) names.push(...new Set(Object.values(cityNames)));
+  if (cityNames) names.push(...Object.values(cityNames));
   if (aliases) names.push(...aliases);
   return names;
 }

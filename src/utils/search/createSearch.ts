@@ -1,5 +1,5 @@
-import { toEntry, withoutFiller, type Description } from './entry';
-import { rankOf, type QueryReading } from './ranking';
+import { toEntries, type Description, type Entry } from './entry';
+import { rankingFor, type QueryReading } from './ranking';
 import { plainWords } from './spelling';
 import { createCorrector } from './typos';
 import { createWordIndex, type WordIndex } from './wordIndex';
@@ -29,11 +29,17 @@ export function createSearch<T>(
   return query => {
     const words = withoutFiller(plainWords(query), fillerWords).slice(0, MAX_WORDS);
     if (words.length === 0) return [];
-    index ??= createWordIndex(items.map((item, at) => toEntry(describe(item), at, fillerWords)));
+    index ??= createWordIndex(toEntries(items.map(describe), fillerWords));
     return findPositions(index, words, fillerWords)
       .map(position => items[position])
       .filter(item => item !== undefined);
   };
+}
+
+/** A query that is nothing but filler keeps its words. */
+function withoutFiller(words: string[], fillerWords: string[]): string[] {
+  const telling = words.filter(word => !fillerWords.includes(word));
+  return telling.length > 0 ? telling : words;
 }
 
 function findPositions(index: WordIndex, words: string[], fillerWords: string[]): number[] {
@@ -44,23 +50,39 @@ function findPositions(index: WordIndex, words: string[], fillerWords: string[])
   }
   const isUnlikely = words.length === 1 && found.every(position => position >= UNLIKELY_POSITION);
   if (found.length > 0 && !isUnlikely) return found;
-  return bestPositions(index, [asTyped, ...correctedReadings(index, words)]);
+  const corrected = correctedReadings(index, words);
+  return corrected.length > 0 ? bestPositions(index, [asTyped, ...corrected]) : found;
 }
 
 /** Each item takes the rank of the reading that suits it best. */
 function bestPositions(index: WordIndex, readings: QueryReading[]): number[] {
-  const ranks = new Map<number, number>();
-  for (const reading of readings) {
-    const longest = reading.words.reduce((a, b) => (b.length > a.length ? b : a));
-    for (const entry of [...new Set([longest, reading.joined])].flatMap(index.find)) {
-      const rank = rankOf(entry, reading);
-      if (rank < (ranks.get(entry.position) ?? Infinity)) ranks.set(entry.position, rank);
-    }
+  const matches = readings.flatMap(reading => bestMatches(index, reading)).sort(byRank);
+  return [...new Set(matches.map(match => match.position))].slice(0, MAX_RESULTS);
+}
+
+type Match = { position: number; rank: number };
+
+const byRank = (one: Match, other: Match) => one.rank - other.rank;
+
+/** One letter matches a thousand airports, so only the best so far are kept and sorted. */
+function bestMatches(index: WordIndex, reading: QueryReading): Match[] {
+  const rankOf = rankingFor(reading);
+  let best: Match[] = [];
+  let rankToBeat = Infinity;
+  for (const entry of candidatesFor(index, reading)) {
+    const rank = rankOf(entry);
+    if (rank >= rankToBeat) continue;
+    best = [...best, { position: entry.position, rank }].sort(byRank).slice(0, MAX_RESULTS);
+    rankToBeat = best[MAX_RESULTS - 1]?.rank ?? Infinity;
   }
-  return [...ranks]
-    .sort((a, b) => a[1] - b[1])
-    .slice(0, MAX_RESULTS)
-    .map(([position]) => position);
+  return best;
+}
+
+/** Several words match one by one, or closed up as one name. */
+function candidatesFor(index: WordIndex, { words, joined }: QueryReading): Entry[] {
+  if (words.length === 1) return index.find(joined);
+  const longest = words.reduce((a, b) => (b.length > a.length ? b : a));
+  return [...new Set([...index.find(longest), ...index.find(joined)])];
 }
 
 /** Half typed or mistyped: "heathrow airp", "heathrow airprot". */

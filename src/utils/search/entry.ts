@@ -1,49 +1,56 @@
-import { spellingsOf } from './spelling';
+import { withEverySpelling } from './spelling';
 
 export type Description = {
   /** Matched only in full. */
   codes: string[];
-  /** The main name first. */
+  /** The main name first. None may hold a "|" or a line break. */
   names: string[];
   /** Plain words that narrow a search but rank below any name, such as an airport's country. */
   keywords?: string[];
 };
 
-/** An item as the search sees it. All its text is lower-case and plain. */
+/** An item as the search sees it. Each text is plain lower-case words between bars: "|lhr|egll|". */
 export type Entry = {
   /** The item's place in the list, where the likeliest comes first. */
   position: number;
-  codes: string[];
+  codes: string;
   /** Each name, with and without its filler, and with the spaces closed up: "newyork". */
-  names: string[];
+  names: string;
   /** Those names, and the words that they are made of. */
-  nameWords: string[];
-  keywords: string[];
-  /** Every word and code, each after a space. */
+  nameWords: string;
+  keywords: string;
+  /** All of the above. */
   text: string;
 };
 
-export function toEntry(description: Description, position: number, fillerWords: string[]): Entry {
-  const names: string[] = [];
-  const parts: string[] = [];
-  description.names.forEach(name =>
-    spellingsOf(name).forEach(words => {
-      names.push(words.join(''));
-      if (words.length === 1) return;
-      parts.push(...words);
-      const telling = withoutFiller(words, fillerWords);
-      if (telling.length < words.length) names.push(telling.join(''));
-    }),
+/**
+ * The names are worked on as one text with a line for each item: "|london|london heathrow|".
+ * Hermes only interprets, so a few long string operations beat thousands of short ones.
+ */
+export function toEntries(descriptions: Description[], fillerWords: string[]): Entry[] {
+  const allNames = withEverySpelling(
+    descriptions.map(({ names }) => betweenBars(names)).join('\n'),
   );
-  const codes = description.codes.map(code => code.toLowerCase());
-  const nameWords = names.concat(parts);
-  const keywords = description.keywords ?? [];
-  const text = ` ${nameWords.concat(codes, keywords).join(' ')}`;
-  return { position, codes, names, nameWords, keywords, text };
+  const filler = new RegExp(`([ |])(?:${fillerWords.join('|')})\\b`, 'g');
+
+  const words = allNames.replace(/ /g, '|').split('\n');
+  const wholeNames = allNames.replace(/ /g, '').split('\n');
+  const shortNames = allNames.replace(filler, '$1').replace(/ /g, '').split('\n');
+
+  return descriptions.map((description, position) => {
+    const codes = betweenBars(description.codes).toLowerCase();
+    const names = together(wholeNames[position], shortNames[position]);
+    const nameWords = together(names, words[position]);
+    const keywords = betweenBars(description.keywords ?? []);
+    return { position, codes, names, nameWords, keywords, text: nameWords + codes + keywords };
+  });
 }
 
-/** Text that is nothing but filler keeps its words. */
-export function withoutFiller(words: string[], fillerWords: string[]): string[] {
-  const telling = words.filter(word => !fillerWords.includes(word));
-  return telling.length > 0 ? telling : words;
+function betweenBars(words: string[]): string {
+  return `|${words.join('|')}|`;
+}
+
+/** Most names are one word with no filler, and are not worth repeating. */
+function together(one = '', other = ''): string {
+  return one === other ? one : one + other;
 }

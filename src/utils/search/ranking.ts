@@ -13,32 +13,39 @@ const HANDICAP = { mainName: 1, otherWords: 8, keywords: 40, typoInWholeName: 8,
 const POSITION_OFFSET = 20;
 
 /** Lower is better, and Infinity is no match. A code or whole name, typed right, beats the rest. */
-export function rankOf(entry: Entry, reading: QueryReading): number {
-  const position = entry.position + POSITION_OFFSET;
-  const isWholeName = entry.names.includes(reading.joined);
-  if (reading.corrected) {
-    return isWholeName
-      ? position * HANDICAP.typoInWholeName
-      : position * HANDICAP.typoInPart * partialHandicap(entry, reading);
+export function rankingFor({ words, joined, corrected }: QueryReading): (entry: Entry) => number {
+  const query = asInAnEntry(joined);
+  const parts = words.map(asInAnEntry);
+
+  function partialHandicap({ names, nameWords, codes, keywords }: Entry): number {
+    const nameAt = names.indexOf(query.start);
+    if (nameAt === 0) return HANDICAP.mainName;
+    if (nameAt > 0) return HANDICAP.otherWords;
+
+    let handicap = HANDICAP.otherWords;
+    for (const { start, whole } of parts) {
+      if (nameWords.includes(start) || codes.includes(whole)) continue;
+      if (!keywords.includes(start)) return Infinity;
+      handicap = HANDICAP.keywords;
+    }
+    return handicap;
   }
-  // Below zero, so ahead of every partial match, and still in order of position.
-  if (isWholeName || entry.codes.includes(reading.joined)) return -1 / position;
-  return position * partialHandicap(entry, reading);
+
+  return entry => {
+    const position = entry.position + POSITION_OFFSET;
+    const isWholeName = entry.names.includes(query.whole);
+    if (corrected) {
+      return isWholeName
+        ? position * HANDICAP.typoInWholeName
+        : position * HANDICAP.typoInPart * partialHandicap(entry);
+    }
+    // Below zero, so ahead of every partial match, and still in order of position.
+    if (isWholeName || entry.codes.includes(query.whole)) return -1 / position;
+    return position * partialHandicap(entry);
+  };
 }
 
-function partialHandicap(entry: Entry, { words, joined }: QueryReading): number {
-  if (entry.names[0]?.startsWith(joined)) return HANDICAP.mainName;
-  if (anyStartsWith(entry.names, joined)) return HANDICAP.otherWords;
-
-  const unmatched = words.filter(
-    word => !anyStartsWith(entry.nameWords, word) && !entry.codes.includes(word),
-  );
-  if (unmatched.length === 0) return HANDICAP.otherWords;
-  return unmatched.every(word => anyStartsWith(entry.keywords, word))
-    ? HANDICAP.keywords
-    : Infinity;
-}
-
-function anyStartsWith(words: string[], start: string): boolean {
-  return words.some(word => word.startsWith(start));
+/** A word as the start of a longer one, and on its own. */
+function asInAnEntry(word: string) {
+  return { start: `|${word}`, whole: `|${word}|` };
 }

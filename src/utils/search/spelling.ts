@@ -15,8 +15,8 @@ const PLAIN_LETTERS: Record<string, string> = {
 /** How German and Nordic letters are written on a keyboard that lacks them. */
 const TWO_LETTER_FORMS: Record<string, string> = { ä: 'ae', ö: 'oe', ü: 'ue', ø: 'oe', å: 'aa' };
 
-/** Unaccented letters and spaces, not starting with "Saint" or "St". */
-const HAS_ONE_SPELLING = /^(?!saint |st )[a-z ]+$/;
+/** A name, with the bar before it, that starts with "Saint" or "St" or has one of those letters. */
+const HAS_SECOND_SPELLING = /\|(?:(?:saint|st)\b|[^|äöüøå]*[äöüøå])[^|]*/g;
 
 /** Lower-case words without accents or punctuation: "Łódź–Lublinek" gives lodz and lublinek. */
 export function plainWords(text: string): string[] {
@@ -30,14 +30,22 @@ export function plainWords(text: string): string[] {
 
 /** The plain words of each way to type a name: München is also Muenchen, and St also Saint. */
 export function spellingsOf(name: string): string[][] {
-  const lowerCase = name.toLowerCase();
-  // Most names have one plain spelling, and skipping the rest for them speeds up indexing.
-  if (HAS_ONE_SPELLING.test(lowerCase)) return [lowerCase.split(' ')];
+  return withEverySpelling(`|${name}`).split('|').slice(1).map(plainWords);
+}
 
-  const other = lowerCase
+/** Makes names between bars plain, and adds how else they are typed: "|munchen|muenchen|". */
+export function withEverySpelling(names: string): string {
+  return names
+    .toLowerCase()
+    .replace(HAS_SECOND_SPELLING, name => name + secondSpelling(name))
+    .normalize('NFD')
+    .replace(/[^a-z0-9 |\n]/g, plainCharacter);
+}
+
+function secondSpelling(name: string): string {
+  return name
     .replace(/[äöüøå]/g, letter => TWO_LETTER_FORMS[letter] ?? letter)
-    .replace(/^(saint|st)\b/, word => (word === 'st' ? 'saint' : 'st'));
-  return other === lowerCase ? [plainWords(name)] : [plainWords(name), plainWords(other)];
+    .replace(/^\|(saint|st)\b/, word => (word === '|st' ? '|saint' : '|st'));
 }
 
 function plainCharacter(character: string): string {

@@ -27,14 +27,21 @@ export function createWordIndex(entries: Entry[]): WordIndex {
   }
 
   function correct(typed: string): string[] {
-    corrector ??= createCorrector(entries.flatMap(entry => entry.nameWords.concat(entry.keywords)));
+    corrector ??= createCorrector(wordsOf(entries));
     return corrector(typed);
   }
 
   return { find, correct };
 }
 
+function wordsOf(entries: Entry[]): string[] {
+  return entries
+    .map(entry => entry.nameWords + entry.keywords)
+    .join('')
+    .split('|');
+}
+
 function withWordStarting(start: string, entries: Entry[]): Entry[] {
-  const afterSpace = ` ${start}`;
-  return entries.filter(entry => entry.text.includes(afterSpace));
+  const afterBar = `|${start}`;
+  return entries.filter(entry => entry.text.includes(afterBar));
 }
