@@ -28,7 +28,7 @@ export function fileAt(uri: string, bytes: number): PickedFile {
 }
 
 /** Some of Android's cloud drives give no size, but a copy has one. */
-async function measuredCopyOf(uri: string): Promise<PickedFile> {
+export async function measuredCopyOf(uri: string): Promise<PickedFile> {
   const copy = shareablePath('picked');
   await removeIfThere(copy);
   await FileSystem.cp(uri, copy);
