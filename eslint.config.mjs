@@ -42,6 +42,7 @@ const UTILS_IN_ORDER = [
   'claims',
   'letters',
   'check',
+  'settings',
   'backup',
 ];
 const utilsFolders = readdirSync(new URL('src/utils', import.meta.url), { withFileTypes: true })

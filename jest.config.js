@@ -1,6 +1,7 @@
 module.exports = {
   preset: '@react-native/jest-preset',
   setupFiles: ['./test/setup.js'],
+  setupFilesAfterEnv: ['./test/failOnErrors.js'],
   testMatch: ['**/*.test.{ts,tsx}'],
   testTimeout: 60000,
   transformIgnorePatterns: [

@@ -3,13 +3,12 @@ import { createRoot } from 'react-dom/client';
 import { createReader } from '../src/api/reader';
 import type { Services } from '../src/api/services';
 import { App } from '../src/App';
-import { claimKey } from '../src/store/savedFormat';
 import { openBrowserDisk } from './preview/browserDisk';
 import { chooseFile } from './preview/browserFiles';
 import { Controls } from './preview/Controls';
 import { loadFonts } from './preview/fonts';
 import { ReaderFrame } from './preview/ReaderFrame';
-import { loadSampleClaims } from './samples/sampleClaims';
+import { loadDamagedClaims, loadSampleClaims } from './samples/sampleClaims';
 import { createFakePhone } from './standIns/fakePhone';
 
 const [disk] = await Promise.all([openBrowserDisk(), loadFonts()]);
@@ -43,7 +42,7 @@ createRoot(panel).render(
     phone={phone}
     onRestart={() => restartApp()}
     onReinstall={() => restartApp(phone.reinstall)}
-    onAddDamaged={() => restartApp(() => services.storage.setMany({ [claimKey('damaged')]: '{' }))}
+    onAddDamaged={() => restartApp(() => loadDamagedClaims(services))}
     onLoadSamples={() => restartApp(() => loadSampleClaims(services))}
   />,
 );

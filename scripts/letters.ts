@@ -18,7 +18,7 @@ import {
 } from '../dev/samples/buildClaim';
 import { plusDays } from '../src/utils/calendar/days';
 import type { Claim } from '../src/utils/claims/claim';
-import type { LetterKind } from '../src/utils/claims/events';
+import type { LetterKind } from '../src/utils/claims/letterKinds';
 import { toText } from '../src/utils/documents/toText';
 import { bestLanguage } from '../src/utils/i18n/languages';
 import { writeLetter } from '../src/utils/letters/writeLetter';
@@ -93,7 +93,18 @@ const specimens: [LetterKind, Claim[]][] = [
   ],
   ['DECLINE_OFFER', [withHistory(sent(plain), ['2026-12-01', offer('VOUCHER', euros(100))])]],
   ['CHASE_AGREED', [withHistory(sent(plain), ['2026-12-01', agreement(euros(250))])]],
-  ['BALANCE', [withHistory(sent(family), ['2026-12-01', payment(euros(138.5), 'COSTS')])]],
+  [
+    'BALANCE',
+    [
+      withHistory(sent(family), [
+        '2026-12-01',
+        payment(
+          euros(138.5),
+          family.costs.map(({ id }) => id),
+        ),
+      ]),
+    ],
+  ],
   ['COMPLAINT', [refused(plain, 'CREW')]],
   ['BEFORE_ACTION', [withHistory(refused(family, 'ATC'), ['2026-12-20', decision(true)])]],
 ];
@@ -101,7 +112,7 @@ const specimens: [LetterKind, Claim[]][] = [
 const language = bestLanguage(process.argv.slice(2));
 for (const [kind, claims] of specimens) {
   for (const claim of claims) {
-    const date = plusDays(claim.facts.flightDate, 55);
+    const date = plusDays(claim.journey.flightDate, 55);
     console.log(`\n======== ${kind}\n`);
     console.log(toText(writeLetter(claim, kind, { language, date, intervalDays: 14 })));
   }

@@ -1,12 +1,18 @@
 import { noonOn, plusDays, type CalendarDay } from '../../src/utils/calendar/days';
+import type { Attachment } from '../../src/utils/claims/attachments';
 import type { Claim, Details } from '../../src/utils/claims/claim';
-import type { BalanceKind, Happening, LetterKind, Stamp } from '../../src/utils/claims/events';
-import { newClaim } from '../../src/utils/claims/newClaim';
-import { record } from '../../src/utils/claims/transitions';
+import { withCheck } from '../../src/utils/claims/editing';
+import type { ClaimStep, Stamp } from '../../src/utils/claims/events';
+import { FIXED_SUM } from '../../src/utils/claims/items';
+import type { LetterKind } from '../../src/utils/claims/letterKinds';
+import type { Checked } from '../../src/utils/claims/matter';
+import { newClaim, type ClaimDraft } from '../../src/utils/claims/newClaim';
+import { withStep } from '../../src/utils/claims/steps';
 import { carrierOf, contactFor } from '../../src/utils/directory/airlineContact';
 import { findAirline } from '../../src/utils/directory/airlines';
 import type { Carrier } from '../../src/utils/directory/carrier';
 import type { Leg } from '../../src/utils/directory/route';
+import { verdictAfterEdit } from '../../src/utils/flight/recheck';
 import { checkFlight } from '../../src/utils/flight/rules/checkFlight';
 import type {
   Cancellation,
@@ -16,7 +22,7 @@ import type {
   FlightFacts,
 } from '../../src/utils/flight/rules/facts';
 import { isCovered } from '../../src/utils/flight/rules/verdict';
-import { writeLetter } from '../../src/utils/letters/writeLetter';
+import { writeVersion } from '../../src/utils/letters/versions';
 import { moneyOf, type Money } from '../../src/utils/money/money';
 import type { Cost, CostKind } from '../../src/utils/terms/costs';
 import type { Ground } from '../../src/utils/terms/grounds';
@@ -68,7 +74,11 @@ export function stampOn(on: CalendarDay): Stamp {
   return { id: nextId(), on, at: noonOn(on).toISOString() };
 }
 
-type Extras = Partial<Omit<Claim, 'details'>> & { details?: Partial<Details> };
+type Extras = Partial<Omit<Claim, 'details'>> & {
+  details?: Partial<Details>;
+  flightNumber?: string;
+  costsOnly?: boolean;
+};
 
 /** A draft made the day after the flight. */
 export function buildClaim(changes: Partial<FlightFacts> = {}, extras: Extras = {}): Claim {
@@ -84,48 +94,72 @@ export function buildClaim(changes: Partial<FlightFacts> = {}, extras: Extras = 
     caseNumber: '',
     ...extras.details,
   };
-  const flightNumber = `${facts.airline.iata} 1331`;
-  const draft = {
+  const {
+    flightNumber = `${facts.airline.iata} 1331`,
+    costsOnly = !verdict.eligible,
+    ...fields
+  } = extras;
+  const draft: ClaimDraft = {
     id: nextId(),
-    flight: { facts, flightNumber, verdict, costsOnly: !verdict.eligible },
+    checked: { flightNumber, matter: { kind: 'FLIGHT', facts, verdict, costsOnly } },
     details,
     contact: contactFor(verdict.airline),
   };
-  return { ...newClaim(draft, true, stampOn(madeOn)), ...extras, details };
+  return { ...newClaim(draft, true, stampOn(madeOn)), ...fields, details };
 }
 
 export function cost(kind: CostKind, amount: Money, extras: Partial<Cost> = {}): Cost {
-  return { id: nextId(), kind, amount, description: '', paidOn: null, receipts: [], ...extras };
+  return { id: nextId(), kind, amount, description: '', paidOn: null, ...extras };
 }
 
-export function refusal(ground: Ground, note = ''): Happening {
+export function receipt(fileName: string, { id: costId }: Cost): Attachment {
+  return { id: nextId(), fileName, mimeType: 'image/jpeg', kind: 'RECEIPT', costId };
+}
+
+export function refusal(ground: Ground, note = ''): ClaimStep {
   return { type: 'REFUSED', ground, note };
 }
 
-export function offer(kind: 'VOUCHER' | 'LOWER_SUM', value: Money): Happening {
+export function offer(kind: 'VOUCHER' | 'LOWER_SUM', value: Money): ClaimStep {
   return { type: 'OFFERED', offer: { kind, value }, note: '' };
 }
 
-export function agreement(amount: Money): Happening {
-  return { type: 'AGREED', amount, note: '' };
+export function agreement(amount: Money, covers = [FIXED_SUM]): ClaimStep {
+  return { type: 'AGREED', amount, covers, daysToPay: 14, note: '' };
 }
 
-export function decision(won: boolean): Happening {
-  return { type: 'DECIDED', won, note: '' };
+export function decision(won: boolean): ClaimStep {
+  return { type: 'DECIDED', won, daysToPay: 14, note: '' };
 }
 
-export function payment(amount: Money, towards: BalanceKind = 'COMPENSATION'): Happening {
-  return { type: 'PAYMENT', towards, amount, clears: [amount], note: '' };
+export function payment(
+  amount: Money,
+  covers = [FIXED_SUM],
+  settledUpTo: Money[] | null = null,
+): ClaimStep {
+  return { type: 'PAYMENT', amount, covers, settledUpTo, note: '' };
 }
 
 /** Plays a claim's history. A letter's kind stands for writing it in English and sending it. */
 export function withHistory(
   claim: Claim,
-  ...steps: [CalendarDay, Happening | LetterKind][]
+  ...steps: [CalendarDay, ClaimStep | LetterKind][]
 ): Claim {
   return steps.reduce((soFar, [date, step]) => {
-    if (typeof step !== 'string') return record(soFar, step, stampOn(date));
-    const letter = writeLetter(soFar, step, { language: 'en', date, intervalDays: 14 });
-    return record(soFar, { type: 'LETTER_SENT', kind: step, letter }, stampOn(date));
+    if (typeof step !== 'string') return withStep(soFar, step, stampOn(date));
+    const version = writeVersion(soFar, step, { language: 'en', date, intervalDays: 14 });
+    return withStep(soFar, { type: 'LETTER_SENT', ...version }, stampOn(date));
   }, claim);
+}
+
+/** What the wizard hands over when these facts of a claim are changed. */
+export function rechecked(claim: Claim, changes: Partial<FlightFacts>): Checked {
+  const facts = { ...claim.matter.facts, ...changes };
+  const verdict = verdictAfterEdit(claim.matter, facts, claim.createdOn);
+  if (!isCovered(verdict)) throw new Error(`The edit ends the claim: ${verdict.failed}`);
+  return { flightNumber: claim.journey.flightNumber, matter: { ...claim.matter, facts, verdict } };
+}
+
+export function withEdit(claim: Claim, changes: Partial<FlightFacts>, on: CalendarDay): Claim {
+  return withCheck(claim, rechecked(claim, changes), stampOn(on));
 }

@@ -1,9 +1,9 @@
+import sampleReceipt from '../standIns/sampleReceipt.json';
 import type { Services } from '../../src/api/services';
-import { encode } from '../../src/store/savedFormat';
+import { claimKey, encode } from '../../src/store/savedFormat';
 import { dayOf, plusDays, type CalendarDay } from '../../src/utils/calendar/days';
 import type { Claim } from '../../src/utils/claims/claim';
 import { TEST_TOKEN } from '../standIns/purchases';
-import sampleReceipt from '../standIns/sampleReceipt.json';
 import {
   buildClaim,
   cancelled,
@@ -13,6 +13,7 @@ import {
   lateBy,
   payment,
   pounds,
+  receipt,
   refusal,
   withHistory,
 } from './buildClaim';
@@ -27,6 +28,16 @@ export async function loadSampleClaims({ clock, receipts, storage }: Services): 
   await storage.setMany(
     encode({ claims: sampleClaims(dayOf(now)), entitlement: { freeClaimUsed: true, unlock } }),
   );
+}
+
+/** Saves a record that cannot be read, and a claim whose unknown airport makes editing it throw. */
+export function loadDamagedClaims({ clock, storage }: Services): Promise<void> {
+  const claim = buildClaim({ from: 'FCO', flightDate: plusDays(dayOf(clock.now()), -175) });
+  const matter = { ...claim.matter, facts: { ...claim.matter.facts, from: '???' } };
+  return storage.setMany({
+    ...encode({ claims: [{ ...claim, matter }] }),
+    [claimKey('damaged')]: '{',
+  });
 }
 
 function sampleClaims(today: CalendarDay): Claim[] {
@@ -60,6 +71,7 @@ function sampleClaims(today: CalendarDay): Claim[] {
     },
     { flightNumber: 'BA 117' },
   );
+  const meal = cost('MEALS', euros(12.5), { paidOn: ago(60) });
   const refused = buildClaim(
     {
       from: 'FAO',
@@ -72,8 +84,9 @@ function sampleClaims(today: CalendarDay): Claim[] {
     {
       flightNumber: 'EZY 3366',
       details: { passengerNames: ['Sam Okafor', 'Jo Okafor'], caseNumber: '18822043' },
+      attachments: [receipt(RECEIPT, meal)],
       costs: [
-        cost('MEALS', euros(12.5), { paidOn: ago(60), receipts: [RECEIPT] }),
+        meal,
         cost('HOTEL', euros(138), { description: 'one night in Faro' }),
         cost('REPLACEMENT', pounds(412)),
       ],
@@ -98,5 +111,5 @@ function sampleClaims(today: CalendarDay): Claim[] {
     ),
     draft,
     withHistory(paid, [ago(150), 'DEMAND'], [ago(101), payment(euros(250))]),
-  ].map(claim => ({ ...claim, id: `sample-${claim.facts.from}`, isFreeClaim: false }));
+  ].map(claim => ({ ...claim, id: `sample-${claim.journey.from.iata}`, isFreeClaim: false }));
 }

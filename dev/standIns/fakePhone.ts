@@ -1,10 +1,11 @@
-import { addDays } from 'date-fns/addDays';
 import { nanoid } from 'nanoid/non-secure';
 import type { Services } from '../../src/api/services';
 import { createFakeArchives } from './archives';
+import { createFakeClock } from './clock';
 import { FakeDatePicker } from './DatePicker';
 import { createFakeDevice } from './device';
 import { createMemoryDisk, folderOf, type Disk } from './disk';
+import { fakeErrorLog } from './errors';
 import { armFault } from './faults';
 import { createOutbox } from './outbox';
 import { createPhoneState, type PurchaseChoice } from './phoneState';
@@ -33,7 +34,7 @@ export function createFakePhone(options: FakePhoneOptions = {}) {
   const { now, languages = ['en'], disk = createMemoryDisk() } = options;
   const state = createPhoneState(disk);
   const appFolder = folderOf(disk, 'app');
-  const clock = { now: () => addDays(now ?? new Date(), state.getState().daysAhead) };
+  const { service: clock, tick } = createFakeClock(state, now);
   const outbox = createOutbox(state);
   const device = createFakeDevice(languages, () => outbox.add({ kind: 'SETTINGS' }));
   const pickers = createFakePickers();
@@ -48,6 +49,7 @@ export function createFakePhone(options: FakePhoneOptions = {}) {
     clock,
     connection: { isOnline: async () => state.getState().online },
     device: device.service,
+    errors: fakeErrorLog,
     files: { pick: pickers.pickFile, writeForSharing: outbox.writeToCache },
     ids: { next: () => nanoid() },
     links: outbox.links,
@@ -75,6 +77,11 @@ export function createFakePhone(options: FakePhoneOptions = {}) {
       state.setState({ daysAhead: state.getState().daysAhead + days });
       reminders.deliverDue();
       device.returnToForeground();
+    },
+    /** The app stays open and in front meanwhile. */
+    passMidnight(): void {
+      state.setState({ daysAhead: state.getState().daysAhead + 1 });
+      tick();
     },
     /** What the person answers when asked. After that, it is a trip to the phone's settings. */
     setNotificationAnswer(notificationAnswer: 'GRANTED' | 'DENIED'): void {

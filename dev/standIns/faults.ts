@@ -1,5 +1,7 @@
 import type { Fault, PhoneState } from './phoneState';
 
+export class SimulatedFault extends Error {}
+
 export function armFault(state: PhoneState, fault: Fault): void {
   state.setState(({ armedFaults }) => ({ armedFaults: [...armedFaults, fault] }));
 }
@@ -9,6 +11,6 @@ export function failIfArmed(state: PhoneState, fault: Fault): void {
   const { armedFaults } = state.getState();
   if (armedFaults.includes(fault)) {
     state.setState({ armedFaults: armedFaults.filter(armed => armed !== fault) });
-    throw new Error(`The fake phone was told to fail: ${fault}`);
+    throw new SimulatedFault(`The fake phone was told to fail: ${fault}`);
   }
 }

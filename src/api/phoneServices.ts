@@ -4,6 +4,7 @@ import { clock } from './clock';
 import { createConnection } from './connection';
 import { DatePicker } from './DatePicker';
 import { device } from './device';
+import { errors } from './errors';
 import { files } from './files';
 import { ids } from './ids';
 import { links } from './links';
@@ -25,6 +26,7 @@ export const phoneServices: Services = {
   clock,
   connection: createConnection(),
   device,
+  errors,
   files,
   ids,
   links,

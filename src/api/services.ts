@@ -5,6 +5,7 @@ import type { Clock } from './clock';
 import type { Connection } from './connection';
 import type { DatePickerProps } from './DatePicker';
 import type { Device } from './device';
+import type { ErrorLog } from './errors';
 import type { Files } from './files';
 import type { Ids } from './ids';
 import type { Links } from './links';
@@ -25,6 +26,7 @@ export type Services = {
   clock: Clock;
   connection: Connection;
   device: Device;
+  errors: ErrorLog;
   files: Files;
   ids: Ids;
   links: Links;

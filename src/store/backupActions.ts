@@ -8,16 +8,18 @@ import {
   type Backup,
   type BackupProblem,
 } from '../utils/backup/backupFile';
-import { planImport, type ImportPlan } from '../utils/backup/importPlan';
+import { claimsToImport, planImport, type ImportChoices } from '../utils/backup/importPlan';
+import { fileNamesOf } from '../utils/claims/attachments';
 import type { Claim } from '../utils/claims/claim';
-import { receiptsOf } from '../utils/terms/costs';
-import { demandSentOn, isOpen } from '../utils/claims/history';
+import { isOpen } from '../utils/claims/status';
 import { fileName } from '../utils/documents/fileName';
 import type { Reading } from '../utils/forms/reading';
 import { present } from '../utils/present';
-import { catchUp } from './catchUp';
+import { areSameSettings, DEFAULT_SETTINGS, type Settings } from '../utils/settings/settings';
 import type { Core } from './core';
-import { askToRemind } from './reminderSync';
+import { followPhone } from './followPhone';
+import { offerReminders } from './reminderSync';
+import { withRevision } from './revise';
 import { claimIdOf } from './savedFormat';
 import { withFreeClaim } from './state';
 
@@ -29,31 +31,37 @@ export function totalBytes(claims: SizedClaim[]): number {
 
 export function createBackupActions(core: Core) {
   const { services, store, inTurn, save } = core;
-  const { clock, files, receipts, sharing } = services;
+  const { clock, errors, files, receipts, sharing } = services;
 
   async function measure(claims: Claim[]): Promise<SizedClaim[]> {
     const sizes = await receipts.sizes();
     return claims.map(claim => ({ id: claim.id, bytes: bytesInBackup(claim, sizes) }));
   }
 
-  function previewImport(backup: Backup): ImportPlan {
-    const { claims, unreadable } = store.getState();
+  function previewImport(backup: Backup) {
+    const { claims, settings, unreadable } = store.getState();
     const newer = unreadable.filter(record => record.problem === 'NEWER');
-    return planImport(backup.claims, claims, present(newer.map(({ key }) => claimIdOf(key))));
+    return {
+      plan: planImport(backup.claims, claims, present(newer.map(({ key }) => claimIdOf(key)))),
+      hasOtherSettings: !areSameSettings(backup.settings ?? settings, settings),
+      hasOwnSettings: !areSameSettings(settings, DEFAULT_SETTINGS),
+    };
   }
 
-  /** Also puts back any photo that a claim already on the phone has lost. */
-  async function restoreReceipts(backup: Backup, incoming: Claim[]) {
+  /** Also puts back any photo that a claim already on the phone has lost. Returns how many it wrote. */
+  async function restoreReceipts(backup: Backup, incoming: Claim[]): Promise<number> {
     const onDisk = await receipts.sizes();
     const claims = [...incoming, ...store.getState().claims.values()];
-    for (const name of new Set(claims.flatMap(claim => receiptsOf(claim.costs)))) {
-      const base64 = backup.receipts[name];
-      if (base64 && !onDisk.has(name)) await receipts.write(name, base64);
-    }
+    const named = new Set(claims.flatMap(fileNamesOf));
+    const lacking = Object.entries(backup.receipts).filter(
+      ([name]) => named.has(name) && !onDisk.has(name),
+    );
+    for (const [name, base64] of lacking) await receipts.write(name, base64);
+    return lacking.length;
   }
 
   /** A phone has one free claim: its own, or if it has had none, the backup's. */
-  async function saveWithOneFreeClaim(incoming: Claim[]) {
+  async function saveWithOneFreeClaim(incoming: Claim[], settings: Settings | null) {
     const state = store.getState();
     const free = incoming.find(claim => claim.isFreeClaim);
     const entitlement = free ? withFreeClaim(state.entitlement, free.id) : state.entitlement;
@@ -61,6 +69,7 @@ export function createBackupActions(core: Core) {
       state.claims.get(id)?.isFreeClaim ?? id === entitlement.freeClaimId;
     await save({
       claims: incoming.map(claim => ({ ...claim, isFreeClaim: isFree(claim.id) })),
+      settings: settings ?? undefined,
       entitlement: entitlement === state.entitlement ? undefined : entitlement,
     });
   }
@@ -80,10 +89,10 @@ export function createBackupActions(core: Core) {
         throw new Error('Too much for one backup');
       }
 
-      const backup: Backup = { claims, receipts: {} };
+      const backup: Backup = { claims, settings: store.getState().settings, receipts: {} };
       let photosLeftOut = 0;
-      for (const name of claims.flatMap(claim => receiptsOf(claim.costs))) {
-        const base64 = await receipts.read(name).catch(() => null);
+      for (const name of claims.flatMap(fileNamesOf)) {
+        const base64 = await receipts.read(name).catch(error => errors.report('FILES', error));
         if (base64) backup.receipts[name] = base64;
         else photosLeftOut++;
       }
@@ -103,17 +112,20 @@ export function createBackupActions(core: Core) {
     previewImport,
 
     /** Photos first, then every claim in one transaction, so an interrupted import can be repeated. */
-    importBackup: (backup: Backup) =>
+    importBackup: (backup: Backup, choices: ImportChoices) =>
       inTurn(async () => {
-        const { added, updated } = previewImport(backup);
-        const incoming = [...added, ...updated];
-        await restoreReceipts(backup, incoming);
-        await saveWithOneFreeClaim(incoming);
-        await catchUp(core);
+        const { plan } = previewImport(backup);
+        // A choice is a change of its own: the other phone may have chosen the other way.
+        const incoming = claimsToImport(plan, store.getState().claims, choices).map(claim =>
+          choices.keep[claim.id] ? withRevision(claim, core.stamp()) : claim,
+        );
+        const photos = await restoreReceipts(backup, incoming);
+        await saveWithOneFreeClaim(incoming, choices.takeSettings ? backup.settings : null);
+        await followPhone(core);
+        if (incoming.some(isOpen)) offerReminders(core);
 
-        // A claim sent from the old phone has no first letter here at which to ask.
-        const needsReminders = incoming.some(claim => isOpen(claim) && demandSentOn(claim));
-        if (needsReminders && store.getState().permission !== 'GRANTED') askToRemind(core);
+        const taken = incoming.filter(({ id }) => choices.keep[id] !== 'PHONE');
+        return { changedAnything: taken.length > 0 || photos > 0 || choices.takeSettings };
       }),
   };
 }

@@ -1,9 +1,11 @@
 import { createStore } from 'zustand/vanilla';
 import type { Services } from '../api/services';
 import { dayOf, type CalendarDay } from '../utils/calendar/days';
+import type { Claim } from '../utils/claims/claim';
 import type { Stamp } from '../utils/claims/events';
 import { bestLanguage } from '../utils/i18n/languages';
 import { createQueue } from '../utils/queue';
+import { removeFilesLetGo } from './receiptFiles';
 import { claimKey, encode, NOTHING_SAVED, setAsideKey, type Change } from './savedFormat';
 import type { AppState } from './state';
 
@@ -17,7 +19,6 @@ export function createCore(services: Services) {
     today: dayOf(clock.now()),
     phoneLanguage: bestLanguage(device.languages()),
     permission: 'NOT_ASKED',
-    chasesUnsaved: false,
     remindersUnset: false,
   }));
 
@@ -28,27 +29,40 @@ export function createCore(services: Services) {
     const state = store.getState();
     if (state.phase !== 'READY') throw new Error('Nothing is written until the records are read');
 
-    const entries = encode(change);
+    const entries = { ...state.upgraded, ...encode(change) };
     const replaced = state.unreadable.filter(({ key }) => key in entries);
     for (const { key, text } of replaced) entries[setAsideKey(key, ids.next())] = text;
     await storage.setMany(entries);
 
-    const claims = new Map(state.claims);
-    for (const claim of change.claims ?? []) claims.set(claim.id, claim);
+    const changed = change.claims?.map(claim => [claim.id, claim] as const);
     store.setState({
-      claims,
+      claims: changed ? new Map([...state.claims, ...changed]) : state.claims,
       settings: change.settings ?? state.settings,
       entitlement: change.entitlement ?? state.entitlement,
-      unreadable: state.unreadable.filter(record => !replaced.includes(record)),
-      hasSetAside: state.hasSetAside || replaced.length > 0,
+      unfinished: change.unfinished ?? state.unfinished,
+      upgraded: {},
+      ...(replaced.length > 0 && {
+        unreadable: state.unreadable.filter(record => !replaced.includes(record)),
+        hasSetAside: true,
+      }),
     });
+    await removeFilesLetGo(services, state, store.getState());
   }
 
   async function removeClaim(id: string): Promise<void> {
+    // First, so that neither a form nor an upgrade still to be written outlives the claim.
+    const { unfinished, upgraded } = store.getState();
+    const others = unfinished.filter(form => form.id.claimId !== id);
+    if (others.length < unfinished.length || claimKey(id) in upgraded)
+      await save({ unfinished: others });
+
+    const state = store.getState();
     await storage.remove(claimKey(id));
-    const claims = new Map(store.getState().claims);
+
+    const claims = new Map(state.claims);
     claims.delete(id);
     store.setState({ claims });
+    await removeFilesLetGo(services, state, store.getState());
   }
 
   function stamp(on?: CalendarDay): Stamp {
@@ -56,7 +70,13 @@ export function createCore(services: Services) {
     return { id: ids.next(), at: now.toISOString(), on: on ?? dayOf(now) };
   }
 
-  return { services, store, inTurn, save, removeClaim, stamp };
+  function claimOf(id: string): Claim {
+    const claim = store.getState().claims.get(id);
+    if (!claim) throw new Error(`No claim ${id}`);
+    return claim;
+  }
+
+  return { services, store, inTurn, save, removeClaim, stamp, claimOf };
 }
 
 export type Core = ReturnType<typeof createCore>;

@@ -1,29 +1,49 @@
 import type { Services } from '../api/services';
 import { dayOf } from '../utils/calendar/days';
+import type { Settings } from '../utils/settings/settings';
 import { createBackupActions } from './backupActions';
-import { catchUp } from './catchUp';
 import { createClaimActions } from './claimActions';
 import { createCore } from './core';
-import { sweepReceipts } from './receiptFiles';
+import { followPhone } from './followPhone';
+import { createFormActions } from './formActions';
+import { sweepFiles } from './receiptFiles';
 import { askToRemind, syncReminders } from './reminderSync';
-import { decode, type Settings } from './savedFormat';
+import { decode } from './savedFormat';
+import { createSendingActions } from './sendingActions';
+import { createStepActions } from './stepActions';
 
 export function createAppStore(services: Services) {
   const core = createCore(services);
   const { store, inTurn, save, stamp } = core;
+  const { clock, device, errors, purchases, storage } = services;
+
+  async function readSaved() {
+    try {
+      store.setState({ ...decode(await storage.readAll()), phase: 'READY' });
+    } catch (error) {
+      errors.report('LOAD', error);
+      store.setState({ phase: 'READ_FAILED' });
+    }
+  }
 
   const load = () =>
     inTurn(async () => {
-      try {
-        store.setState({ ...decode(await services.storage.readAll()), phase: 'READY' });
-      } catch {
-        store.setState({ phase: 'READ_FAILED' });
-      }
-      await catchUp(core);
-      await Promise.allSettled([sweepReceipts(core)]);
+      await readSaved();
+      await followPhone(core);
+      const state = store.getState();
+      if (state.phase !== 'READY') return;
+
+      // If this write fails, the old records stand, and the next save carries the upgrade.
+      const hasUpgrades = Object.keys(state.upgraded).length > 0;
+      if (hasUpgrades) await save({}).catch(error => errors.report('UPGRADE', error));
+      await sweepFiles(services, state).catch(error => errors.report('FILES', error));
     });
 
-  const refresh = () => inTurn(() => catchUp(core));
+  const refresh = () => inTurn(() => followPhone(core));
+
+  function refreshIfNewDay() {
+    if (dayOf(clock.now()) !== store.getState().today) refresh();
+  }
 
   const saveUnlock = (token: string) =>
     inTurn(async () => {
@@ -35,15 +55,13 @@ export function createAppStore(services: Services) {
 
   const actions = {
     ...createClaimActions(core),
+    ...createStepActions(core),
+    ...createSendingActions(core),
+    ...createFormActions(core),
     ...createBackupActions(core),
     load,
     refresh,
     askToRemind: () => askToRemind(core),
-
-    /** For an app left open past midnight. */
-    async refreshIfNewDay() {
-      if (dayOf(services.clock.now()) !== store.getState().today) await refresh();
-    },
 
     changeSettings: (fields: Partial<Settings>) =>
       inTurn(async () => {
@@ -55,7 +73,11 @@ export function createAppStore(services: Services) {
   /** Reads what is saved and starts listening to the phone. Returns the way to stop. */
   function start(): () => void {
     load();
-    const stops = [services.purchases.start(saveUnlock), services.device.onForeground(refresh)];
+    const stops = [
+      purchases.start(saveUnlock),
+      device.onForeground(refresh),
+      clock.onMinute(refreshIfNewDay),
+    ];
     return () => stops.forEach(stop => stop());
   }
 

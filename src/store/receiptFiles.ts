@@ -1,21 +1,46 @@
-import { receiptsOf } from '../utils/terms/costs';
-import type { Core } from './core';
+import type { Services } from '../api/services';
+import { fileNamesOf } from '../utils/claims/attachments';
+import type { Claim } from '../utils/claims/claim';
+import type { Saved } from './savedFormat';
+import type { UnfinishedForm } from './unfinishedForms';
 
-/** It never throws: a file that stays behind is swept up at the next launch. */
-export async function removeReceipts({ services }: Core, names: string[]): Promise<void> {
-  await Promise.allSettled(names.map(name => services.receipts.remove(name)));
+/** Removes the files that a save has left with no claim or form to name them. */
+export async function removeFilesLetGo(
+  services: Services,
+  before: Saved,
+  after: Saved,
+): Promise<void> {
+  const changed =
+    before.claims === after.claims
+      ? []
+      : [...before.claims.values()].filter(
+          claim => claim.attachments !== after.claims.get(claim.id)?.attachments,
+        );
+  const stillInAForm = filesNamedBy([], after.unfinished);
+  const names = filesNamedBy(changed, before.unfinished).filter(
+    name => !stillInAForm.includes(name),
+  );
+  if (names.length > 0) await removeUnused(services, names, after);
 }
 
 /**
- * Removes photos that no claim names. An unreadable record may name any of them, also once it is
- * set aside, so then none go.
+ * Removes every file that nothing names. An unreadable record may name any of them, also once it
+ * is set aside, so then none go.
  */
-export async function sweepReceipts(core: Core): Promise<void> {
-  const { phase, claims, unreadable, hasSetAside } = core.store.getState();
-  if (phase !== 'READY' || unreadable.length > 0 || hasSetAside) return;
+export async function sweepFiles(services: Services, saved: Saved): Promise<void> {
+  if (saved.unreadable.length > 0 || saved.hasSetAside) return;
+  const onDisk = await services.receipts.sizes();
+  await removeUnused(services, [...onDisk.keys()], saved);
+}
 
-  const inUse = new Set([...claims.values()].flatMap(claim => receiptsOf(claim.costs)));
-  const onDisk = await core.services.receipts.sizes();
-  const strays = [...onDisk.keys()].filter(name => !inUse.has(name));
-  await removeReceipts(core, strays);
+/** It never throws: a file that stays behind is swept up at the next launch. */
+async function removeUnused({ receipts, errors }: Services, names: string[], saved: Saved) {
+  const inUse = new Set(filesNamedBy([...saved.claims.values()], saved.unfinished));
+  for (const name of names.filter(one => !inUse.has(one))) {
+    await receipts.remove(name).catch(error => errors.report('FILES', error));
+  }
+}
+
+function filesNamedBy(claims: Claim[], forms: UnfinishedForm[]): string[] {
+  return [...claims.flatMap(fileNamesOf), ...forms.flatMap(form => form.fileNames)];
 }

@@ -6,7 +6,7 @@ import { present } from '../utils/present';
 import type { Core } from './core';
 import { appLanguage, canEscalate, type AppState } from './state';
 
-/** Android holds 50 and iOS 64. The soonest are set, and the rest follow at a later launch. */
+/** Android holds 50 and iOS 64. The rest follow at a later launch. */
 const MOST_REMINDERS = 50;
 
 /**
@@ -14,9 +14,10 @@ const MOST_REMINDERS = 50;
  * before it stands. After one claim changed, only its reminders are worked out again.
  */
 export async function syncReminders({ services, store }: Core, changedId?: string): Promise<void> {
-  const { reminders, clock } = services;
+  const { reminders, clock, errors } = services;
   try {
     const permission = await reminders.permissionStatus();
+    store.setState({ permission });
     const pending = await reminders.pending();
     const state = store.getState();
 
@@ -24,7 +25,7 @@ export async function syncReminders({ services, store }: Core, changedId?: strin
     const unchanged = changedId ? pending.filter(({ claimId }) => claimId !== changedId) : [];
     const wanted =
       permission === 'GRANTED'
-        ? soonest([...unchanged, ...remindersAhead(state, claims, clock.now())])
+        ? mostNeeded([...unchanged, ...remindersAhead(state, claims, clock.now())])
         : [];
 
     const wantedKeys = new Set(wanted.map(keyOf));
@@ -41,44 +42,52 @@ export async function syncReminders({ services, store }: Core, changedId?: strin
     for (const { claimId, at, ...message } of missing) {
       await reminders.schedule(claimId, at, { ...message, channelName });
     }
-    store.setState({ permission, remindersUnset: changedId ? state.remindersUnset : false });
-  } catch {
+    store.setState({ remindersUnset: changedId ? state.remindersUnset : false });
+  } catch (error) {
+    errors.report('REMINDERS', error);
     store.setState({ remindersUnset: true });
   }
 }
 
 /** It never throws either. Whatever came of the question, the sync reads the permission anew. */
 export async function askToRemind(core: Core): Promise<void> {
-  await Promise.allSettled([core.services.reminders.requestPermission()]);
+  const { reminders, errors } = core.services;
+  await reminders.requestPermission().catch(error => errors.report('REMINDERS', error));
   await core.inTurn(() => syncReminders(core));
+}
+
+/** Not awaited: the phone's question may stay open for a long time, and the save is done. */
+export function offerReminders(core: Core): void {
+  if (core.store.getState().permission !== 'GRANTED') askToRemind(core);
 }
 
 function remindersAhead(state: AppState, claims: Claim[], now: Date): PendingReminder[] {
   const words = wordsFor(appLanguage(state));
   const ahead = claims
     .filter(claim => canEscalate(state, claim))
-    .flatMap(claim =>
-      remindersFor(claim, state.settings.intervalDays).map(reminder => ({ claim, ...reminder })),
-    )
-    .filter(({ at }) => at > now);
+    .flatMap(claim => remindersFor(claim, now).map(one => ({ ...one, claim, claimId: claim.id })));
 
-  return soonest(ahead).map(({ claim, kind, at, day }) => ({
-    claimId: claim.id,
-    kind,
+  return mostNeeded(ahead).map(({ claim, claimId, about, daysAhead, at, day }) => ({
+    claimId,
+    kind: daysAhead > 0 ? `${about}-${daysAhead}` : about,
     at,
-    title: words.t(`reminders.${kind}.title`),
-    body: words.t(`reminders.${kind}.body`, {
-      airline: claim.verdict.airline.name,
-      flight: claim.flightNumber,
+    title: words.t(`reminders.${about}.title`),
+    body: words.t(`reminders.${about}.body`, {
+      airline: claim.airline.name,
+      flight: claim.journey.flightNumber,
       date: words.day(day),
     }),
   }));
 }
 
-function soonest<Reminder extends { at: Date }>(reminders: Reminder[]): Reminder[] {
-  return [...reminders]
-    .sort((one, other) => one.at.getTime() - other.at.getTime())
-    .slice(0, MOST_REMINDERS);
+/** Each claim's next reminder goes before any claim's later ones, and then the soonest first. */
+function mostNeeded<One extends { claimId: string; at: Date }>(reminders: One[]): One[] {
+  const soonestFirst = [...reminders].sort((one, other) => one.at.getTime() - other.at.getTime());
+  const nextByClaim = new Map<string, One>();
+  for (const one of soonestFirst) {
+    if (!nextByClaim.has(one.claimId)) nextByClaim.set(one.claimId, one);
+  }
+  return [...new Set([...nextByClaim.values(), ...soonestFirst])].slice(0, MOST_REMINDERS);
 }
 
 function keyOf({ claimId, kind, at, body }: PendingReminder): string {

@@ -2,7 +2,7 @@ import { buildClaim } from '../../dev/samples/buildClaim';
 import { decode, encode } from './savedFormat';
 
 const claim = buildClaim({}, { id: 'a' });
-const recordOf = data => JSON.stringify({ format: 1, data });
+const recordOf = data => JSON.stringify({ format: 2, data });
 
 test.each([
   ['no text', ''],
@@ -24,7 +24,7 @@ test('an unreadable claim still counts as the free one', () => {
 
 test.each([
   ['breaks its schema', { createdOn: 'yesterday' }],
-  ['is too long to read back', { flightNumber: 'x'.repeat(2_100_000) }],
+  ['is too long to read back', { brand: 'x'.repeat(2_100_000) }],
 ])('a claim that %s is never written', (_, fields) => {
   expect(() => encode({ claims: [{ ...claim, ...fields }] })).toThrow(/Invalid/);
 });

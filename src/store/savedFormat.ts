@@ -1,25 +1,15 @@
 import * as v from 'valibot';
+import { upgradeClaim } from '../utils/backup/format1/upgradeClaim';
 import { storableClaimSchema } from '../utils/backup/storableClaim';
+import { instantSchema } from '../utils/calendar/days';
 import { claimSchema, type Claim } from '../utils/claims/claim';
-import { instantSchema } from '../utils/claims/events';
 import type { Reading } from '../utils/forms/reading';
-import { LANGUAGES } from '../utils/i18n/languages';
-import { REGIMES } from '../utils/law/regime';
+import { DEFAULT_SETTINGS, settingsSchema, type Settings } from '../utils/settings/settings';
+import { unfinishedFormSchema, type UnfinishedForm } from './unfinishedForms';
 
-const FORMAT = 1;
+const FORMAT = 2;
 const CLAIM_PREFIX = 'claim:';
 const SET_ASIDE_PREFIX = 'set-aside:';
-
-export const REMINDER_INTERVALS = [7, 14, 21] as const;
-
-const settingsSchema = v.object({
-  intervalDays: v.picklist(REMINDER_INTERVALS),
-  /** Null leaves the choice to the rules, the phone's language and the app's language in turn. */
-  preferredLaw: v.nullable(v.picklist(REGIMES)),
-  language: v.nullable(v.picklist(LANGUAGES)),
-  letterLanguage: v.nullable(v.picklist(LANGUAGES)),
-});
-export type Settings = v.InferOutput<typeof settingsSchema>;
 
 const entitlementSchema = v.object({
   freeClaimUsed: v.boolean(),
@@ -28,6 +18,8 @@ const entitlementSchema = v.object({
   unlock: v.nullable(v.object({ token: v.string(), purchasedAt: instantSchema })),
 });
 export type Entitlement = v.InferOutput<typeof entitlementSchema>;
+
+const unfinishedSchema = v.array(unfinishedFormSchema);
 
 const envelopeSchema = v.pipe(
   v.string(),
@@ -41,20 +33,30 @@ export type Saved = {
   claims: ReadonlyMap<string, Claim>;
   settings: Settings;
   entitlement: Entitlement;
+  unfinished: UnfinishedForm[];
   unreadable: UnreadableRecord[];
+  /** Records that were read in an older format, as they are to be written with the next save. */
+  upgraded: Record<string, string>;
   hasSetAside: boolean;
 };
 
 export const NOTHING_SAVED: Saved = {
   claims: new Map(),
-  settings: { intervalDays: 14, preferredLaw: null, language: null, letterLanguage: null },
+  settings: DEFAULT_SETTINGS,
   entitlement: { freeClaimUsed: false, unlock: null },
+  unfinished: [],
   unreadable: [],
+  upgraded: {},
   hasSetAside: false,
 };
 
 /** Records to write together. */
-export type Change = { claims?: Claim[]; settings?: Settings; entitlement?: Entitlement };
+export type Change = {
+  claims?: Claim[];
+  settings?: Settings;
+  entitlement?: Entitlement;
+  unfinished?: UnfinishedForm[];
+};
 
 export function claimKey(id: string): string {
   return CLAIM_PREFIX + id;
@@ -70,31 +72,45 @@ export function setAsideKey(key: string, uniqueId: string): string {
 }
 
 /** Throws rather than write a record that could not be read back. */
-export function encode({ claims = [], settings, entitlement }: Change): Record<string, string> {
+export function encode(change: Change): Record<string, string> {
+  const { claims = [], settings, entitlement, unfinished } = change;
   const entries: Record<string, string> = {};
   for (const claim of claims)
     entries[claimKey(claim.id)] = encodeRecord(storableClaimSchema, claim);
   if (settings) entries.settings = encodeRecord(settingsSchema, settings);
   if (entitlement) entries.entitlement = encodeRecord(entitlementSchema, entitlement);
+  if (unfinished) entries.unfinished = encodeRecord(unfinishedSchema, unfinished);
   return entries;
 }
+
+/** Turns a record's data from format 1 into format 2. */
+type Upgrade = (data: unknown) => unknown;
 
 export function decode(entries: Record<string, string>): Saved {
   const keys = Object.keys(entries);
   const unreadable: UnreadableRecord[] = [];
+  const upgraded: Saved['upgraded'] = {};
 
-  function read<Schema extends v.GenericSchema>(key: string, schema: Schema) {
+  function read<Schema extends v.GenericSchema>(
+    key: string,
+    schema: Schema,
+    upgrade: Upgrade = data => data,
+  ) {
     const text = entries[key];
     if (text === undefined) return undefined;
-    const { value, problem } = decodeRecord(schema, text);
+    const { value, problem } = decodeRecord(schema, text, upgrade);
     if (problem) unreadable.push({ key, text, problem });
-    return value;
+    if (value?.wasUpgraded) upgraded[key] = encodeRecord(schema, value.data);
+    return value?.data;
   }
 
+  const settings = read('settings', settingsSchema);
   const claims = new Map<string, Claim>();
   for (const key of keys.filter(claimIdOf)) {
     const isUnderItsOwnKey = v.check((claim: Claim) => claimKey(claim.id) === key);
-    const claim = read(key, v.pipe(claimSchema, isUnderItsOwnKey));
+    const claim = read(key, v.pipe(claimSchema, isUnderItsOwnKey), data =>
+      upgradeClaim(data, settings?.intervalDays),
+    );
     if (claim) claims.set(claim.id, claim);
   }
 
@@ -102,12 +118,14 @@ export function decode(entries: Record<string, string>): Saved {
   const hasClaimedOrBought = keys.some(key => key === 'entitlement' || claimIdOf(key));
   return {
     claims,
-    settings: read('settings', settingsSchema) ?? NOTHING_SAVED.settings,
+    settings: settings ?? DEFAULT_SETTINGS,
     entitlement: read('entitlement', entitlementSchema) ?? {
       freeClaimUsed: hasClaimedOrBought,
       unlock: null,
     },
+    unfinished: read('unfinished', unfinishedSchema) ?? [],
     unreadable,
+    upgraded,
     hasSetAside: keys.some(key => key.startsWith(SET_ASIDE_PREFIX)),
   };
 }
@@ -119,11 +137,14 @@ function encodeRecord(schema: v.GenericSchema, data: unknown): string {
 function decodeRecord<Schema extends v.GenericSchema>(
   schema: Schema,
   text: string,
-): Reading<v.InferOutput<Schema>, UnreadableRecord['problem']> {
+  upgrade: Upgrade,
+): Reading<{ data: v.InferOutput<Schema>; wasUpgraded: boolean }, UnreadableRecord['problem']> {
   const envelope = v.safeParse(envelopeSchema, text);
   if (!envelope.success) return { problem: 'DAMAGED' };
-  if (envelope.output.format > FORMAT) return { problem: 'NEWER' };
+  const { format, data } = envelope.output;
+  if (format > FORMAT) return { problem: 'NEWER' };
 
-  const record = v.safeParse(schema, envelope.output.data, { abortEarly: true });
-  return record.success ? { value: record.output } : { problem: 'DAMAGED' };
+  const wasUpgraded = format === 1;
+  const record = v.safeParse(schema, wasUpgraded ? upgrade(data) : data, { abortEarly: true });
+  return record.success ? { value: { data: record.output, wasUpgraded } } : { problem: 'DAMAGED' };
 }

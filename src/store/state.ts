@@ -9,8 +9,7 @@ export type AppState = Saved & {
   today: CalendarDay;
   phoneLanguage: Language;
   permission: NotificationPermission;
-  /** Work that no tap started and that went wrong. It is tried again in the foreground. */
-  chasesUnsaved: boolean;
+  /** The phone turned a reminder down. It is tried again in the foreground. */
   remindersUnset: boolean;
 };
 
@@ -39,4 +38,13 @@ export function withFreeClaim(entitlement: Entitlement, claimId: string): Entitl
 /** Escalation and reminders come with the free claim, and with the unlock for all others. */
 export function canEscalate(state: AppState, claim: Claim): boolean {
   return claim.isFreeClaim || isUnlocked(state);
+}
+
+export type ReminderState = 'ON' | 'LOCKED' | 'OFF' | 'UNSET';
+
+/** Whether this claim's reminders will come, and if not, why. */
+export function remindersOn(state: AppState, claim: Claim): ReminderState {
+  if (!canEscalate(state, claim)) return 'LOCKED';
+  if (state.permission !== 'GRANTED') return 'OFF';
+  return state.remindersUnset ? 'UNSET' : 'ON';
 }

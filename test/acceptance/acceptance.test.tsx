@@ -95,9 +95,9 @@ test('9. buying the unlock lets the second claim save', async () => {
   await openApp({ claims: [buildClaim()] });
   await passenger.checkDelay({ to: 'Paris' });
 
-  await tap('Create claim', 'Buy for €4.99');
-  await passenger.createClaim();
-  await tap('Back');
+  await tap('Create claim', 'Buy for €4.99', 'Continue');
+  await passenger.enterDetails({ bookingRef: 'PAR15X' });
+  await tap('Save claim', 'Back');
 
   expect(shown()).toContain('€500 waiting');
 });
@@ -109,7 +109,7 @@ test('9. after a reinstall, Restore unlocks again', async () => {
   await phone.reinstall();
   await launch(phone);
 
-  await tap('Settings', 'Unlock Landed Late', 'Restore purchase');
+  await tap('Settings', 'Unlock Landed Late', 'Restore purchase', 'Continue');
 
   expect(shown()).toContain('Unlocked for good');
 });

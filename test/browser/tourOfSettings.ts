@@ -1,11 +1,9 @@
 import { buildClaim } from '../../dev/samples/buildClaim';
 import { writeBackup } from '../../src/utils/backup/backupFile';
+import { DEFAULT_SETTINGS } from '../../src/utils/settings/settings';
 import type { Tour } from './tour';
 
 const toParis = buildClaim({ to: 'CDG', flightDate: '2027-01-02' });
-
-/** No airport has this code, so editing the flight makes the screen throw. */
-const claimFromNowhere = { ...toParis, facts: { ...toParis.facts, from: '???' } };
 
 async function settings({ t, tap, back, stop }: Tour) {
   await tap(t('settings.title'));
@@ -33,7 +31,13 @@ async function backup({ t, tap, see, stop, toggleControl, preview }: Tour) {
   await chooseFile('A shopping list');
   await see(t('backup.problems.NOT_A_BACKUP'));
   await stop('backup-wrong-file');
-  await chooseFile(writeBackup({ claims: [claimFromNowhere], receipts: {} }));
+  await chooseFile(
+    writeBackup({
+      claims: [toParis],
+      settings: { ...DEFAULT_SETTINGS, intervalDays: 21 },
+      receipts: {},
+    }),
+  );
   await see(t('backup.plan.title'));
   await stop('backup-import');
   await tap(t('backup.plan.confirm'));
@@ -45,14 +49,14 @@ async function backup({ t, tap, see, stop, toggleControl, preview }: Tour) {
 }
 
 async function damagedClaim({ t, see, stop, pressControl }: Tour) {
-  await see('CDG');
+  await see(t('home.groups.NEEDS_YOU'));
   await pressControl('Add a damaged claim');
   await see(t('faults.damaged', { count: 1 }));
   await stop('home-damaged-claim');
 }
 
 async function screenThatThrows({ t, tap, see, stop, preview }: Tour) {
-  await preview.app.getByText('CDG', { exact: true }).click();
+  await preview.app.getByText('FCO', { exact: true }).click();
   const errorsBefore = preview.errors.length;
   await tap(t('claim.menu.open'), t('claim.menu.editFlight'));
   await see(t('faults.crashed.title'));
@@ -62,7 +66,7 @@ async function screenThatThrows({ t, tap, see, stop, preview }: Tour) {
 }
 
 async function failedRead({ t, see, stop, pressControl }: Tour) {
-  await see('DUB');
+  await see(t('home.groups.NEEDS_YOU'));
   await pressControl('Fail the next read');
   await pressControl('Restart');
   await see(t('faults.readFailed.title'));

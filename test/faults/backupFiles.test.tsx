@@ -1,4 +1,5 @@
 import { buildClaim } from '../../dev/samples/buildClaim';
+import { SimulatedFault } from '../../dev/standIns/faults';
 import { control, shown, tap } from '../support/app';
 import {
   alert,
@@ -29,10 +30,17 @@ test.each([
   ['a PDF', '%PDF-1.7', NOT_A_BACKUP],
   ['another app’s JSON', '{"app":"other","format":1}', NOT_A_BACKUP],
   ['a cut-off backup', file.slice(0, -200), /cut off/],
-  ['a newer backup', edited({ format: 2, claims: 'unknown' }), /newer version/],
+  ['a newer backup', edited({ format: 3, claims: 'unknown' }), /newer version/],
   ['one damaged claim among good ones', edited({ claims: [claim, { id: 'x' }] }), DAMAGED],
   ['the same claim twice', edited({ claims: [claim, claim] }), DAMAGED],
   ['a claim too long for the phone to read back', edited({ claims: [endless] }), DAMAGED],
+  [
+    'an instant with half an offset',
+    file.replace(claim.events[0].at, '2027-01-05T12:00:00+01'),
+    DAMAGED,
+  ],
+  ['the year 9999', file.replace('"on":"2027', '"on":"9999'), DAMAGED],
+  ['an unknown airport', file.replaceAll('"MAD"', '"ZZZ"'), DAMAGED],
   ['markup in place of a photo', edited({ receipts: { 'meal.jpg': '"><b>AAA' } }), DAMAGED],
   ['a photo with padding inside it', edited({ receipts: { 'meal.jpg': 'AA==AAAA' } }), DAMAGED],
   ['a photo named outside its folder', edited({ receipts: { '../meal.jpg': PHOTO } }), DAMAGED],
@@ -51,7 +59,7 @@ test.each([
   ['a file that the phone cannot read is reported', 1000, /couldn’t be read/],
 ])('%s', async (_, bytes, cause) => {
   const phone = await openWith([]);
-  const readText = () => Promise.reject(new Error('I/O error'));
+  const readText = () => Promise.reject(new SimulatedFault('I/O error'));
   jest.spyOn(phone.services.files, 'pick').mockResolvedValue({ bytes, readText });
 
   await tap('Settings', 'Backup', 'Choose a backup');
@@ -73,7 +81,7 @@ test.each([
 
 test('a backup that cannot be written shows an error and shares nothing', async () => {
   const phone = await openWith([claim]);
-  jest.spyOn(phone.services.files, 'writeForSharing').mockRejectedValue(new Error('Full'));
+  jest.spyOn(phone.services.files, 'writeForSharing').mockRejectedValue(new SimulatedFault('Full'));
 
   await exportFile(phone);
 
@@ -82,7 +90,8 @@ test('a backup that cannot be written shows an error and shares nothing', async 
 });
 
 describe('claims that are too large for one backup', () => {
-  const other = buildClaim({ to: 'CDG' }, { costs: claimWithMeal(['other.jpg']).costs });
+  const { costs, attachments } = claimWithMeal(['other.jpg']);
+  const other = buildClaim({ to: 'CDG' }, { costs, attachments });
 
   /** 80 MB of photos make 107 MB of text. */
   async function exportTooMuch() {

@@ -1,4 +1,5 @@
 import { buildClaim } from '../../dev/samples/buildClaim';
+import { SimulatedFault } from '../../dev/standIns/faults';
 import { wordsFor } from '../../src/utils/i18n/words';
 import { control, shown, tap } from '../support/app';
 import { openWith, ROUTE } from './support';
@@ -6,7 +7,7 @@ import { openWith, ROUTE } from './support';
 /** Makes every screen that words something this way throw while it is drawn. */
 function breakWording(method) {
   return jest.spyOn(wordsFor('en'), method).mockImplementation(() => {
-    throw new Error('A bug');
+    throw new SimulatedFault('A bug');
   });
 }
 

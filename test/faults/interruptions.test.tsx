@@ -43,7 +43,7 @@ test('a payment that could not be saved is saved by Restore', async () => {
   phone.failNextWrite();
   await buy();
 
-  await tap('Restore purchase');
+  await tap('Restore purchase', 'Continue');
 
   expect(shown()).toContain('Unlocked for good');
 });
@@ -82,7 +82,8 @@ test('stopped between saving and scheduling, the reminder is set at the next lau
   const phone = await openWith([buildClaim()]);
   await tap(ROUTE);
   stopAt(phone.services.reminders, 'schedule');
-  await passenger.markSent();
+  await tap('Mark as sent');
+  await tapInHaste('Save');
 
   await restart(phone);
   await onPhone(() => phone.advanceDays(14));

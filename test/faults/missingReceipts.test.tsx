@@ -1,3 +1,4 @@
+import { SimulatedFault } from '../../dev/standIns/faults';
 import { shown, tap } from '../support/app';
 import {
   alert,
@@ -45,7 +46,9 @@ test('a backup is made without a missing photo, with a warning', async () => {
 
 test('a photo that cannot be read does not stop the backup', async () => {
   const phone = await openWith([claim]);
-  jest.spyOn(phone.services.receipts, 'read').mockRejectedValueOnce(new Error('I/O error'));
+  jest
+    .spyOn(phone.services.receipts, 'read')
+    .mockRejectedValueOnce(new SimulatedFault('I/O error'));
 
   const file = await exportFile(phone);
 

@@ -1,9 +1,17 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { buildClaim, cancelled, cost, euros, withHistory } from '../../dev/samples/buildClaim';
 import sampleReceipt from '../../dev/standIns/sampleReceipt.json';
+import {
+  buildClaim,
+  cancelled,
+  cost,
+  euros,
+  receipt,
+  withHistory,
+} from '../../dev/samples/buildClaim';
 import { decode } from '../../src/store/savedFormat';
 import { writeBackup } from '../../src/utils/backup/backupFile';
-import { receiptsOf } from '../../src/utils/terms/costs';
+import { fileNamesOf } from '../../src/utils/claims/attachments';
+import { DEFAULT_SETTINGS } from '../../src/utils/settings/settings';
 import { control, launch, onPhone, phoneWith, tap } from '../support/app';
 
 export const PHOTO = sampleReceipt.pngBase64;
@@ -16,14 +24,15 @@ export function sent(claim = buildClaim()) {
 
 /** A cancelled flight, with a meal of €12.50 and these receipts for it. */
 export function claimWithMeal(receipts = ['meal.jpg']) {
+  const meal = cost('MEALS', euros(12.5));
   return buildClaim(
     { disruption: cancelled() },
-    { costs: [cost('MEALS', euros(12.5), { receipts })] },
+    { costs: [meal], attachments: receipts.map(name => receipt(name, meal)) },
   );
 }
 
 function photosOf(claims) {
-  return claims.flatMap(claim => receiptsOf(claim.costs)).map(name => [name, PHOTO]);
+  return claims.flatMap(fileNamesOf).map(name => [name, PHOTO]);
 }
 
 /** Opens the app with these claims and their photos. `records` are raw texts saved over them. */
@@ -65,7 +74,11 @@ export function alert() {
 }
 
 export function backupOf(...claims) {
-  return writeBackup({ claims, receipts: Object.fromEntries(photosOf(claims)) });
+  return writeBackup({
+    claims,
+    settings: DEFAULT_SETTINGS,
+    receipts: Object.fromEntries(photosOf(claims)),
+  });
 }
 
 /** From Home to the question, or to the reason why the file was refused. */

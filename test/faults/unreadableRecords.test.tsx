@@ -14,7 +14,7 @@ import {
 } from './support';
 
 const CUT_OFF = '{"format":1,"data":{"id":"';
-const FROM_THE_FUTURE = '{"format":2,"data":{"shape":"unknown"}}';
+const FROM_THE_FUTURE = '{"format":3,"data":{"shape":"unknown"}}';
 
 const good = buildClaim({ to: 'CDG' }, { isFreeClaim: false });
 const bad = claimWithMeal(['meal.jpg', 'later.jpg']);

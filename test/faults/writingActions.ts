@@ -1,5 +1,5 @@
-import { buildClaim, payment, withHistory } from '../../dev/samples/buildClaim';
-import { moneyOf } from '../../src/utils/money/money';
+import { buildClaim, withHistory } from '../../dev/samples/buildClaim';
+import { withRemoved } from '../../src/utils/claims/steps';
 import { tap, type } from '../support/app';
 import { passenger } from '../support/passenger';
 import { claimWithMeal, ROUTE, sent } from './support';
@@ -10,10 +10,7 @@ const overdue = withHistory(draft, ['2026-12-01', 'DEMAND']);
 const referred = withHistory(waiting, ['2027-01-05', { type: 'REFERRED' }]);
 const closed = withHistory(waiting, ['2027-01-05', { type: 'CLOSED' }]);
 const withMeal = claimWithMeal();
-const nothingLeftToPay = {
-  ...withHistory(sent(withMeal), ['2027-01-05', payment(moneyOf(250, 'EUR'))]),
-  costs: [],
-};
+const withoutItsLetter = withRemoved(waiting, waiting.events[0].id, true);
 
 async function enterAmountAfter(...controls) {
   await tap(ROUTE, ...controls);
@@ -79,8 +76,9 @@ export const WRITING_ACTIONS = [
   ['recording an agreement', [waiting], replyWithSum('They agreed to pay'), 'Save'],
   ['recording a payment', [waiting], replyWithSum('They paid'), 'Save'],
   ['recording a decision', [referred], reply('My case was decided', 'I won'), 'Save'],
-  ['marking a claim paid', [nothingLeftToPay], onClaim(), 'Mark as paid'],
-  ['undoing a step', [referred], inMenu('Undo the last step'), 'Undo'],
+  ['correcting a step', [referred], onClaim('Case referred', 'Correct the day'), 'Save'],
+  ['removing a step', [referred], onClaim('Case referred'), 'Remove this step'],
+  ['bringing a step back', [withoutItsLetter], onClaim('Letter sent'), 'Bring it back'],
   ['closing a claim', [waiting], inMenu(), 'Close claim'],
   ['reopening a claim', [closed], onClaim(), 'Reopen claim'],
   ['reopening from the menu', [closed], inMenu(), 'Reopen claim'],

@@ -69,7 +69,7 @@ test('a UK claim is written in English on a German phone', async () => {
   const claim = buildClaim({ from: 'LHR', airline: carrier('BA') });
   await openApp({ claims: [claim], languages: ['de'] });
 
-  await tap(german.route(claim.places), german.t('steps.SEND_DEMAND.action'));
+  await tap(german.route(claim.journey), german.t('steps.SEND_DEMAND.action'));
 
   expect(shown()).toContain('Dear Sir or Madam');
 });

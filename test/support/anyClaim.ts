@@ -13,9 +13,10 @@ import {
   refusal,
   withHistory,
 } from '../../dev/samples/buildClaim';
-import { BALANCE_KINDS, LETTER_KINDS } from '../../src/utils/claims/events';
-import { wasReferred } from '../../src/utils/claims/history';
-import { canMoveTo } from '../../src/utils/claims/transitions';
+import { canBeReferred } from '../../src/utils/claims/forum';
+import { FIXED_SUM, UNLISTED_COSTS } from '../../src/utils/claims/items';
+import { LETTER_KINDS } from '../../src/utils/claims/letterKinds';
+import { wasReferred } from '../../src/utils/claims/moves';
 import { availableLetters } from '../../src/utils/letters/availability';
 import { CURRENCY_CODES } from '../../src/utils/money/money';
 import { GROUNDS, REASONS } from '../../src/utils/terms/grounds';
@@ -105,8 +106,10 @@ const step = oneof(
   { arbitrary: constantFrom(...LETTER_KINDS), weight: 3 },
   { arbitrary: constantFrom(...GROUNDS).map(ground => refusal(ground)), weight: 3 },
   fc.tuple(constantFrom('VOUCHER', 'LOWER_SUM'), money).map(([kind, value]) => offer(kind, value)),
-  fc.tuple(money, constantFrom(...BALANCE_KINDS)).map(([sum, towards]) => payment(sum, towards)),
-  money.map(agreement),
+  fc
+    .tuple(money, constantFrom(FIXED_SUM, UNLISTED_COSTS))
+    .map(([sum, item]) => payment(sum, [item])),
+  money.map(sum => agreement(sum)),
   constantFrom({ type: 'REFERRED' }, decision(true), decision(false)),
 );
 
@@ -126,6 +129,6 @@ function withStep(claim, next) {
 
 function isOffered(claim, next) {
   if (typeof next === 'string') return availableLetters(claim).includes(next);
-  if (next.type === 'REFERRED') return canMoveTo(claim, 'REFERRED');
+  if (next.type === 'REFERRED') return canBeReferred(claim);
   return next.type !== 'DECIDED' || wasReferred(claim);
 }

@@ -3,6 +3,7 @@ import { AccessibilityInfo } from 'react-native';
 import { createFakePhone } from '../../dev/standIns/fakePhone';
 import { App } from '../../src/App';
 import { encode } from '../../src/store/savedFormat';
+import { textsIn } from '../../src/utils/i18n/texts';
 
 /** A phone whose clock stands at ten in the morning, holding these claims. */
 export async function phoneWith({
@@ -34,7 +35,7 @@ export async function openApp(options = {}) {
 /** Opens the app on a phone that holds this one claim, and taps its card. */
 export async function openClaim(claim, options = {}) {
   const phone = await openApp({ ...options, claims: [claim] });
-  await tap(new RegExp(escaped(claim.flightNumber)));
+  await tap(new RegExp(escaped(claim.journey.flightNumber)));
   return phone;
 }
 
@@ -58,7 +59,9 @@ export function settle() {
 /** A control by its name, or by the start of it: "Letters" finds "Letters, 1 sent". */
 export function control(name) {
   const pattern = typeof name === 'string' ? new RegExp(`^${escaped(name)}(,|$)`) : name;
-  return screen.getAllByRole(/button|radio|checkbox/, { name: pattern }).at(-1);
+  const found = screen.queryAllByRole(/button|radio|checkbox/, { name: pattern }).at(-1);
+  if (!found) throw new Error(`No control is called ${name}. The screen shows:\n${shown()}`);
+  return found;
 }
 
 export async function tap(...names) {
@@ -80,6 +83,14 @@ export function shown() {
     .getAllByText(/./)
     .map(text => text.children.join(''))
     .join('\n');
+}
+
+/** What the first badge on the screen says of its claim. */
+export function badge() {
+  const badges = Object.values(textsIn('en').claim.status);
+  return shown()
+    .split('\n')
+    .find(line => badges.includes(line));
 }
 
 /** What a screen reader was given to speak while this was done. */

@@ -3,14 +3,22 @@ import { passenger } from './passenger';
 
 // Unless it says otherwise, each of these starts and ends on the claim's own screen.
 
-export async function recordRefusal(ground) {
-  await tap('Record a reply', 'They refused', 'More reasons', ground, 'Save');
+export async function recordRefusal(ground, { on } = {}) {
+  await tap('Record a reply', 'They refused', 'More reasons', ground);
+  if (on) await passenger.pickDay('Day it came', on);
+  await tap('Save');
 }
 
-export async function recordPayment(amount, towards = 'Compensation') {
-  await tap('Record a reply', 'They paid', towards);
+/** `ticks` are the controls to tap once the amount is in, such as the items that it covers. */
+export const recordPayment = (amount, answers) => recordSum('They paid', amount, answers);
+export const recordAgreement = (amount, answers) =>
+  recordSum('They agreed to pay', amount, answers);
+
+async function recordSum(reply, amount, { on, ticks = [] } = {}) {
+  await tap('Record a reply', reply);
+  if (on) await passenger.pickDay('Day it came', on);
   await type('Amount', amount);
-  await tap('Save');
+  await tap(...ticks, 'Save');
 }
 
 /** Takes pairs such as ['Hotel', '€138.50']. */
@@ -28,4 +36,18 @@ export async function addExpenses(...expenses) {
 export async function claimAndSend() {
   await passenger.createClaim();
   await passenger.markSent();
+}
+
+/** Stops at the question that follows Save changes, if there is one. */
+export async function changeAirlineTo(name) {
+  await tap('More actions', 'Edit the flight', 'Next', 'Airline');
+  await passenger.search('Airline', name);
+  await type('Flight number', '1331');
+  await tap('Next', 'Next', 'Next', 'See my result', 'Save changes');
+}
+
+/** `change` is the wizard's button: 'One more passenger' or 'One passenger fewer'. */
+export async function changePassengers(change) {
+  await tap('More actions', 'Edit the flight', 'Next', 'Next', 'Next', 'Next', change);
+  await tap('See my result', 'Save changes', 'Change the sum');
 }

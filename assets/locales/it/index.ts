@@ -8,7 +8,9 @@ import costs from './costs.json';
 import countries from './countries.json';
 import courts from './courts.json';
 import currencies from './currencies.json';
+import deadlines from './deadlines.json';
 import details from './details.json';
+import doubts from './doubts.json';
 import faults from './faults.json';
 import forum from './forum.json';
 import grounds from './grounds.json';
@@ -26,6 +28,7 @@ import result from './result.json';
 import sending from './sending.json';
 import settings from './settings.json';
 import steps from './steps.json';
+import timeline from './timeline.json';
 
 export const it = {
   about,
@@ -38,7 +41,9 @@ export const it = {
   countries,
   courts,
   currencies,
+  deadlines,
   details,
+  doubts,
   faults,
   forum,
   grounds,
@@ -56,4 +61,5 @@ export const it = {
   sending,
   settings,
   steps,
+  timeline,
 };

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useWords } from '../../store/hooks';
 import type { Claim } from '../../utils/claims/claim';
-import type { LetterKind } from '../../utils/claims/events';
+import type { LetterKind } from '../../utils/claims/letterKinds';
 import { Icon } from '../components/Icon';
 import { Inline, Stack } from '../components/Layout';
 import { Row } from '../components/Row';

@@ -45,7 +45,7 @@ export function AirlinePageScreen({ claim, route }: ClaimScreenProps<'AirlinePag
   return (
     <Screen
       scrolls={false}
-      title={claim.verdict.airline.name}
+      title={claim.airline.name}
       action={
         <>
           {history && <PreviousPageButton history={history} />}

@@ -1,10 +1,9 @@
 import { ScrollView, StyleSheet } from 'react-native';
 import { useServices, useWords } from '../../store/hooks';
 import type { Claim } from '../../utils/claims/claim';
-import { namesOnClaim } from '../../utils/claims/details';
-import type { LetterKind } from '../../utils/claims/events';
-import { availableLetters } from '../../utils/letters/availability';
-import { writeLetter } from '../../utils/letters/writeLetter';
+import { namesOnClaim } from '../../utils/claims/detailsForm';
+import type { LetterKind } from '../../utils/claims/letterKinds';
+import { writeVersion } from '../../utils/letters/versions';
 import { present } from '../../utils/present';
 import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
@@ -30,24 +29,21 @@ export function CopyBar({ claim, kind, task }: Props) {
   const gate = useUnlockGate(claim);
   const current = useCurrentLetter(claim);
 
-  const draft = (of: LetterKind) => ({ kind: of, write: () => writeLetter(claim, of, options) });
-  const main = kind ? draft(kind) : current;
-  const offersShort =
-    main?.kind === 'DEMAND' &&
-    gate.allowsLetter('SHORT_DEMAND') &&
-    availableLetters(claim).includes('SHORT_DEMAND');
-  const letters = present([main, offersShort && draft('SHORT_DEMAND')]);
+  const main = kind ?? current;
+  const offersShort = main === 'DEMAND' && gate.allowsLetter('SHORT_DEMAND');
+  const letters = present<LetterKind>([main, offersShort && 'SHORT_DEMAND']);
 
   const { bookingRef, caseNumber, address } = claim.details;
-  const flightDay = words.day(claim.facts.flightDate);
+  const flightDay = words.day(claim.journey.flightDate);
   const items = present([
     fact(t('details.bookingRef'), bookingRef),
-    fact(t('check.flight.number'), claim.flightNumber.replace(' ', '')),
+    fact(t('check.flight.number'), claim.journey.flightNumber.replace(' ', '')),
     ...letters.map(letter => {
-      const label = t(`letters.kinds.${letter.kind}.name`);
+      const label = t(`letters.kinds.${letter}.name`);
       return {
         label,
-        onPress: () => copy(letter.kind, letter.write(), t('airlinePage.copied', { label })),
+        onPress: () =>
+          copy(writeVersion(claim, letter, options), t('airlinePage.copied', { label })),
       };
     }),
     ...namesOnClaim(claim).map(name => fact(name, name)),

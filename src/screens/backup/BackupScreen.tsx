@@ -3,6 +3,7 @@ import { totalBytes } from '../../store/backupActions';
 import { useActions, useAppState, useWords } from '../../store/hooks';
 import { claimIdOf } from '../../store/savedFormat';
 import { fitsInOneBackup, type Backup } from '../../utils/backup/backupFile';
+import type { ImportChoices } from '../../utils/backup/importPlan';
 import { Button } from '../components/Button';
 import { Point } from '../components/Notice';
 import { Screen } from '../components/Screen';
@@ -37,10 +38,11 @@ export function BackupScreen({ navigation }: ScreenProps<'Backup'>) {
       setPicked(reading?.value ?? null);
     }, t('backup.problems.UNREADABLE'));
 
-  function importPicked(backup: Backup) {
+  function importPicked(backup: Backup, choices: ImportChoices) {
     setPicked(null);
     task.run(async () => {
-      await actions.importBackup(backup);
+      const { changedAnything } = await actions.importBackup(backup, choices);
+      if (!changedAnything) return { tone: 'info', text: t('backup.import.nothingNew') };
       return { tone: 'good', text: t('backup.import.done') };
     }, t('backup.import.failed'));
   }
@@ -68,8 +70,8 @@ export function BackupScreen({ navigation }: ScreenProps<'Backup'>) {
       </Topic>
       {picked && (
         <ImportSheet
-          plan={actions.previewImport(picked)}
-          onConfirm={() => importPicked(picked)}
+          backup={picked}
+          onConfirm={choices => importPicked(picked, choices)}
           onCancel={() => setPicked(null)}
         />
       )}

@@ -77,7 +77,7 @@ function ClaimChoice({ id, bytes, ...choice }: SizedClaim & { checked: boolean; 
       <ChoiceCard
         {...choice}
         role="checkbox"
-        label={words.route(claim.places)}
+        label={words.route(claim.journey)}
         detail={`${describeFlight(words, claim)} · ${size}`}
       />
     </View>

@@ -1,12 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useWords } from '../../store/hooks';
 import type { Claim } from '../../utils/claims/claim';
-import { allEventsOf, isOpen, statusOf } from '../../utils/claims/history';
-import { claimableKinds } from '../../utils/flight/rules/costKinds';
+import { termsOf } from '../../utils/claims/matter';
+import { everyLetterSent } from '../../utils/claims/moves';
+import { isOpen, isPaid } from '../../utils/claims/status';
+import { writeVersion } from '../../utils/letters/versions';
 import { totalOf } from '../../utils/terms/costs';
 import { AirlinePageLink } from '../airlinePage/AirlinePageLink';
 import { Row, RowGroup } from '../components/Row';
 import { useCurrentLetter } from '../hooks/useCurrentLetter';
+import { useLetterOptions } from '../hooks/useLetterOptions';
 import { useSending } from '../hooks/useSending';
 import type { Task } from '../hooks/useTask';
 import { useUnlockGate } from '../hooks/useUnlockGate';
@@ -17,11 +20,12 @@ export function ClaimActions({ claim, task }: { claim: Claim; task: Task }) {
   const navigation = useNavigation();
   const gate = useUnlockGate(claim);
   const sending = useSending(claim, task);
-  const letter = useCurrentLetter(claim);
+  const kind = useCurrentLetter(claim);
+  const options = useLetterOptions(claim);
 
   const { id: claimId, contact, costs } = claim;
-  const lettersSent = allEventsOf(claim, 'LETTER_SENT').length;
-  const takesCosts = costs.length > 0 || claimableKinds(claim.facts, claim.verdict).length > 0;
+  const lettersSent = everyLetterSent(claim).length;
+  const takesCosts = costs.length > 0 || termsOf(claim).costKinds.length > 0;
 
   return (
     <>
@@ -34,7 +38,7 @@ export function ClaimActions({ claim, task }: { claim: Claim; task: Task }) {
           }
           onPress={() => navigation.navigate('Letters', { claimId })}
         />
-        {statusOf(claim) !== 'PAID' && (
+        {!isPaid(claim) && (
           <Row
             icon="message-reply-text-outline"
             label={t('reply.title')}
@@ -50,7 +54,7 @@ export function ClaimActions({ claim, task }: { claim: Claim; task: Task }) {
           />
         )}
         <AirlinePageLink claim={claim} task={task} />
-        {letter && isOpen(claim) && (
+        {kind && (
           <Row
             icon="email-outline"
             label={t('claim.actions.email')}
@@ -59,7 +63,7 @@ export function ClaimActions({ claim, task }: { claim: Claim; task: Task }) {
                 ? t('sending.emailRefused')
                 : contact.email || t('claim.actions.noEmail')
             }
-            onPress={() => sending.email(letter.kind, letter.write())}
+            onPress={() => sending.email(writeVersion(claim, kind, options))}
           />
         )}
       </RowGroup>

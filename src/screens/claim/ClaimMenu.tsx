@@ -2,9 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useActions, useWords } from '../../store/hooks';
 import type { Claim } from '../../utils/claims/claim';
-import { describeEvent } from '../../utils/claims/describe';
-import { isOpen, undoableEvent } from '../../utils/claims/history';
-import { canMoveTo } from '../../utils/claims/transitions';
+import { isOpen, isPaid } from '../../utils/claims/status';
 import { Stack } from '../components/Layout';
 import { Row } from '../components/Row';
 import { Question, Sheet } from '../components/Sheet';
@@ -14,14 +12,11 @@ import type { StackNavigation } from '../navigation/routes';
 type Props = { claim: Claim; task: Task; onClose(): void };
 
 export function ClaimMenu({ claim, task, onClose }: Props) {
-  const words = useWords();
-  const { t } = words;
+  const { t } = useWords();
   const navigation = useNavigation<StackNavigation>();
   const actions = useActions();
-  const [asking, setAsking] = useState<'undo' | 'delete' | null>(null);
+  const [isAskingToDelete, setIsAskingToDelete] = useState(false);
   const claimId = claim.id;
-  const lastEvent = undoableEvent(claim);
-  const step = lastEvent && describeEvent(words, lastEvent);
 
   function edit(screen: 'EditDetails' | 'Check') {
     onClose();
@@ -33,23 +28,20 @@ export function ClaimMenu({ claim, task, onClose }: Props) {
     task.save(write);
   }
 
-  const confirmed = {
-    undo: () => actions.undoLastStep(claimId),
-    async delete() {
-      await actions.deleteClaim(claimId);
-      if (navigation.isFocused()) navigation.goBack();
-    },
-  };
+  async function deleteClaim() {
+    await actions.deleteClaim(claimId);
+    if (navigation.isFocused()) navigation.goBack();
+  }
 
   return (
     <Sheet onClose={onClose}>
-      {asking ? (
+      {isAskingToDelete ? (
         <Question
           destructive
-          title={t(`claim.${asking}.title`)}
-          body={t(`claim.${asking}.body`, { step })}
-          confirmLabel={t(`claim.${asking}.confirm`)}
-          onConfirm={() => save(confirmed[asking])}
+          title={t('claim.delete.title')}
+          body={t('claim.delete.body')}
+          confirmLabel={t('claim.delete.confirm')}
+          onConfirm={() => save(deleteClaim)}
           onCancel={onClose}
         />
       ) : (
@@ -65,33 +57,25 @@ export function ClaimMenu({ claim, task, onClose }: Props) {
             label={t('claim.menu.editFlight')}
             onPress={() => edit('Check')}
           />
-          {step && (
-            <Row
-              icon="undo"
-              label={t('claim.menu.undo')}
-              detail={step}
-              onPress={() => setAsking('undo')}
-            />
-          )}
-          {!isOpen(claim) && (
+          {!isOpen(claim) && !isPaid(claim) && (
             <Row
               icon="restore"
               label={t('steps.CLOSED.action')}
-              onPress={() => save(() => actions.reopenClaim(claimId))}
+              onPress={() => save(() => actions.recordStep(claimId, { type: 'REOPENED' }))}
             />
           )}
-          {canMoveTo(claim, 'CLOSED') && (
+          {isOpen(claim) && (
             <Row
               icon="archive-outline"
               label={t('claim.menu.close')}
-              onPress={() => save(() => actions.recordEvent(claimId, { type: 'CLOSED' }))}
+              onPress={() => save(() => actions.recordStep(claimId, { type: 'CLOSED' }))}
             />
           )}
           <Row
             icon="trash-can-outline"
             color="danger"
             label={t('claim.menu.delete')}
-            onPress={() => setAsking('delete')}
+            onPress={() => setIsAskingToDelete(true)}
           />
         </Stack>
       )}

@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useIntervalDays, useToday, useWords } from '../../store/hooks';
-import { statusToShow } from '../../utils/claims/dates';
+import { useToday, useWords } from '../../store/hooks';
 import { describeFlight, describeSum } from '../../utils/claims/describe';
+import { badgeOf } from '../../utils/claims/status';
 import { IconButton } from '../components/Button';
 import { Spread, Stack } from '../components/Layout';
 import { Screen } from '../components/Screen';
@@ -9,22 +9,22 @@ import { StatusBadge } from '../components/StatusBadge';
 import { Text } from '../components/Text';
 import { useTask } from '../hooks/useTask';
 import type { ClaimScreenProps } from '../navigation/routes';
+import { Timeline } from '../timeline/Timeline';
 import { Balances } from './Balances';
 import { ClaimActions } from './ClaimActions';
 import { ClaimMenu } from './ClaimMenu';
 import { ClaimNotices } from './ClaimNotices';
 import { NextStepCard } from './NextStepCard';
-import { Timeline } from './Timeline';
 
 export function ClaimScreen({ claim }: ClaimScreenProps<'Claim'>) {
   const words = useWords();
   const task = useTask();
-  const status = statusToShow(claim, useToday(), useIntervalDays());
+  const badge = badgeOf(claim, useToday());
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 
   return (
     <Screen
-      title={words.route(claim.places)}
+      title={words.route(claim.journey)}
       message={task.message}
       action={
         <IconButton
@@ -37,7 +37,7 @@ export function ClaimScreen({ claim }: ClaimScreenProps<'Claim'>) {
       <Stack>
         <Spread>
           <Text variant="title">{describeSum(words, claim)}</Text>
-          <StatusBadge status={status} />
+          <StatusBadge badge={badge} />
         </Spread>
         <Text variant="caption" color="muted">
           {describeFlight(words, claim)}

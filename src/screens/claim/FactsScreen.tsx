@@ -1,29 +1,31 @@
 import { useWords } from '../../store/hooks';
-import { hasReachedAirline } from '../../utils/claims/dates';
+import { deadlinesOf } from '../../utils/claims/deadlines';
 import { describeFlight } from '../../utils/claims/describe';
-import { namesOnClaim } from '../../utils/claims/details';
+import { namesOnClaim } from '../../utils/claims/detailsForm';
+import { hasReachedAirline } from '../../utils/claims/moves';
 import { Stack } from '../components/Layout';
 import { Fact, Row, RowGroup } from '../components/Row';
 import { Screen } from '../components/Screen';
 import { Ticket } from '../components/Ticket';
 import type { ClaimScreenProps } from '../navigation/routes';
 import { BandCard } from '../result/BandCard';
-import { DeadlineCard } from '../result/DeadlineCard';
+import { FlightDeadlineCard } from '../result/DeadlineCard';
 import { StrengthCard } from '../result/StrengthCard';
 
 export function FactsScreen({ claim, navigation }: ClaimScreenProps<'Facts'>) {
   const words = useWords();
   const { t } = words;
-  const { id: claimId, facts, verdict, places, details } = claim;
+  const { id: claimId, journey, matter, details } = claim;
+  const { facts, verdict } = matter;
 
   return (
     <Screen title={t('claim.facts.title')}>
-      <Ticket places={places} caption={describeFlight(words, claim)}>
+      <Ticket places={journey} caption={describeFlight(words, claim)}>
         <Stack gap="s">
-          {places.via.length > 0 && (
+          {journey.via.length > 0 && (
             <Fact
               label={t('claim.facts.via')}
-              value={words.list(places.via.map(place => words.airport(place)))}
+              value={words.list(journey.via.map(place => words.airport(place)))}
             />
           )}
           <Fact
@@ -35,14 +37,16 @@ export function FactsScreen({ claim, navigation }: ClaimScreenProps<'Facts'>) {
             <Fact label={t('claim.facts.caseNumber')} value={details.caseNumber} />
           )}
           <Fact label={t('claim.facts.law')} value={t(`law.regimes.${verdict.regime}`)} />
-          <Fact label={t('forum.courtDeadline')} value={words.day(verdict.courtDeadline)} />
+          {deadlinesOf(claim).map(({ kind, day }) => (
+            <Fact key={kind} label={t(`deadlines.${kind}.label`)} value={words.day(day)} />
+          ))}
         </Stack>
       </Ticket>
-      {verdict.eligible && !claim.costsOnly && (
+      {verdict.eligible && !matter.costsOnly && (
         <>
           <StrengthCard facts={facts} verdict={verdict} />
           <BandCard facts={facts} verdict={verdict} />
-          {!hasReachedAirline(claim) && <DeadlineCard verdict={verdict} />}
+          {!hasReachedAirline(claim) && <FlightDeadlineCard verdict={verdict} />}
         </>
       )}
       <RowGroup>

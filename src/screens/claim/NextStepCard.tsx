@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { useActions, useIntervalDays, useToday, useWords } from '../../store/hooks';
+import { useActions, useToday, useWords } from '../../store/hooks';
 import { daysBetween } from '../../utils/calendar/days';
 import type { Claim } from '../../utils/claims/claim';
 import { describeSum, forumName } from '../../utils/claims/describe';
 import { forumFor } from '../../utils/claims/forum';
-import { isOpen } from '../../utils/claims/history';
-import { LETTER_FOR_STEP, nextStep, type NextStep } from '../../utils/claims/nextStep';
+import { termsOf } from '../../utils/claims/matter';
+import { isWaiting, LETTER_FOR_STEP, nextStep, type NextStep } from '../../utils/claims/nextStep';
+import { isOpen } from '../../utils/claims/status';
 import { Button } from '../components/Button';
 import { Card, Stack } from '../components/Layout';
 import { Heading, Text } from '../components/Text';
@@ -15,37 +16,29 @@ import type { Task } from '../hooks/useTask';
 import { useUnlockGate } from '../hooks/useUnlockGate';
 import { MarkSent } from '../letters/MarkSent';
 
-/** These ask for patience, so their button does not call for a tap. */
-const QUIET_STEPS: NextStep['kind'][] = [
-  'AWAIT_REPLY',
-  'AWAIT_PAYMENT',
-  'AWAIT_FORUM',
-  'AWAIT_DECISION',
-  'WEIGH_LOSS',
-  'CLOSED',
-];
-
 type Props = { claim: Claim; task: Task };
 
 export function NextStepCard({ claim, task }: Props) {
   const words = useWords();
   const { t } = words;
   const today = useToday();
-  const step = nextStep(claim, today, useIntervalDays());
+  const step = nextStep(claim, today);
   const act = useStepAction({ claim, task });
   const forum = forumFor(claim);
 
   const title = t(`steps.${step.kind}.title`);
   // Each step's text uses only some of these values.
   const body = t(`steps.${step.kind}.body`, {
-    airline: claim.verdict.airline.name,
+    airline: claim.airline.name,
     sum: describeSum(words, claim),
     forum: forum ? forumName(words, claim, forum) : undefined,
-    deadline: words.day(claim.verdict.courtDeadline),
+    deadline: words.day(termsOf(claim).courtDeadline),
     date: 'until' in step ? words.nearDay(step.until, today) : undefined,
     days: 'since' in step ? daysBetween(step.since, today) : undefined,
   });
   useAnnouncement(title);
+  // These ask for patience or thought, so their button does not call for a tap.
+  const isQuiet = isWaiting(step) || step.kind === 'WEIGH_LOSS' || step.kind === 'CLOSED';
 
   return (
     <Card>
@@ -61,14 +54,12 @@ export function NextStepCard({ claim, task }: Props) {
       {step.kind !== 'PAID' && (
         <Button
           label={t(`steps.${step.kind}.action`)}
-          look={QUIET_STEPS.includes(step.kind) ? 'secondary' : 'accent'}
+          look={isQuiet ? 'secondary' : 'accent'}
           busy={task.busy}
           onPress={() => act(step)}
         />
       )}
-      {step.kind === 'SEND_DEMAND' && (
-        <MarkSent claim={claim} kind="DEMAND" task={task} look="secondary" />
-      )}
+      {step.kind === 'SEND_DEMAND' && <MarkSent claim={claim} kind="DEMAND" look="secondary" />}
     </Card>
   );
 }
@@ -80,8 +71,8 @@ function useStepAction({ claim, task }: Props) {
   const { shareCaseFile } = useSending(claim, task);
   const claimId = claim.id;
 
-  return ({ kind }: NextStep) => {
-    switch (kind) {
+  return (step: NextStep) => {
+    switch (step.kind) {
       case 'ADD_COSTS':
         return navigation.navigate('Costs', { claimId });
       case 'AWAIT_REPLY':
@@ -97,13 +88,14 @@ function useStepAction({ claim, task }: Props) {
         return gate.openScreen('Forum');
       case 'COURT':
         return gate.ifAllowed(shareCaseFile);
-      case 'MARK_SETTLED':
-        return task.save(() => actions.recordEvent(claimId, { type: 'SETTLED' }));
+      case 'EXPLAIN_PAYMENT':
+        return navigation.navigate('Reply', { claimId, kind: 'PAYMENT', eventId: step.eventId });
       case 'CLOSED':
-        return task.save(() => actions.reopenClaim(claimId));
+        return task.save(() => actions.recordStep(claimId, { type: 'REOPENED' }));
+      case 'PAID':
+        return;
+      default:
+        return gate.openLetter(LETTER_FOR_STEP[step.kind]);
     }
-    // Every other step that has a button is done by sending a letter.
-    const letter = LETTER_FOR_STEP[kind];
-    if (letter) gate.openLetter(letter);
   };
 }

@@ -6,14 +6,19 @@ import { QuestionSheet } from './Sheet';
 /** The locale file whose `discard` texts ask the question. */
 type Wording = { wording?: 'common' | 'airlinePage' };
 
-export function AskBeforeLeaving({ when, wording }: Wording & { when: boolean }) {
+type Props = Wording & { when: boolean; onLeave?(): void };
+
+export function AskBeforeLeaving({ when, wording, onLeave }: Props) {
   const [question, setQuestion] = useState<{ leave(): void } | null>(null);
   useBackGuard(when, leave => setQuestion({ leave }));
   return (
     question && (
       <DiscardSheet
         wording={wording}
-        onDiscard={question.leave}
+        onDiscard={() => {
+          onLeave?.();
+          question.leave();
+        }}
         onClose={() => setQuestion(null)}
       />
     )

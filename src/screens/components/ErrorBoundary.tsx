@@ -1,12 +1,20 @@
 import { Component, type ReactNode } from 'react';
 
-type Props = { fallback(retry: () => void): ReactNode; children: ReactNode };
+type Props = {
+  fallback(retry: () => void): ReactNode;
+  onError(error: unknown): void;
+  children: ReactNode;
+};
 
 export class ErrorBoundary extends Component<Props, { hasFailed: boolean }> {
   state = { hasFailed: false };
 
   static getDerivedStateFromError() {
     return { hasFailed: true };
+  }
+
+  componentDidCatch(error: unknown) {
+    this.props.onError(error);
   }
 
   render() {

@@ -42,7 +42,7 @@ export function FormScreen<Values extends object>(props: Props<Values>) {
       footer={<Button label={submitLabel} busy={task.busy} onPress={submit} />}
     >
       <Stack gap="xl">{children}</Stack>
-      <AskBeforeLeaving when={form.isChanged} />
+      <AskBeforeLeaving when={form.isChanged} onLeave={form.discard} />
     </Screen>
   );
 }

@@ -1,29 +1,34 @@
 import { StyleSheet, View } from 'react-native';
 import { useWords } from '../../store/hooks';
-import type { Status } from '../../utils/claims/events';
+import type { Badge } from '../../utils/claims/status';
 import { useColors, type Tone } from '../theme/colors';
 import { radius, space } from '../theme/metrics';
 import { Text } from './Text';
 
-const TONES: Record<Status, Tone> = {
+const TONES: Record<Badge, Tone> = {
   DRAFT: 'muted',
   SENT: 'info',
   CHASE_DUE: 'warning',
   ESCALATED: 'info',
   REFERRED: 'info',
   REJECTED: 'danger',
+  OFFERED: 'warning',
+  AGREED: 'info',
+  PART_PAID: 'warning',
+  WON: 'good',
+  LOST: 'danger',
   PAID: 'good',
   CLOSED: 'muted',
 };
 
-export function StatusBadge({ status }: { status: Status }) {
+export function StatusBadge({ badge }: { badge: Badge }) {
   const { t } = useWords();
   const colors = useColors();
-  const tone = TONES[status];
+  const tone = TONES[badge];
   return (
     <View style={[styles.badge, { backgroundColor: colors[`${tone}Ground`] }]}>
       <Text variant="captionStrong" color={tone}>
-        {t(`claim.status.${status}`)}
+        {t(`claim.status.${badge}`)}
       </Text>
     </View>
   );

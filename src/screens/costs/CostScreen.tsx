@@ -1,38 +1,49 @@
 import { useState } from 'react';
 import { useActions, useServices, useToday, useWords } from '../../store/hooks';
+import type { FormId } from '../../store/unfinishedForms';
+import { fileNamesOf, receiptsOf } from '../../utils/claims/attachments';
 import {
   costForm,
+  costFormRules,
   costFormSchema,
+  isDatedTooEarly,
+  mayHaveRepaid,
   MOST_RECEIPTS_PER_CLAIM,
   readCostForm,
+  type CostForm,
+  type EnteredCost,
 } from '../../utils/claims/costForm';
-import { claimableKinds } from '../../utils/flight/rules/costKinds';
+import { termsOf } from '../../utils/claims/matter';
 import { present } from '../../utils/present';
-import { receiptsOf } from '../../utils/terms/costs';
 import { IconButton } from '../components/Button';
-import { ChipField } from '../components/Choices';
+import { ChipField, YesNoField } from '../components/Choices';
 import { DayField } from '../components/DayField';
 import { FormScreen } from '../components/FormScreen';
 import { TextField } from '../components/Input';
 import { MoneyField } from '../components/MoneyField';
 import { QuestionSheet } from '../components/Sheet';
+import { useDoubleCheck } from '../hooks/useDoubleCheck';
 import { useForm } from '../hooks/useForm';
 import { useTask } from '../hooks/useTask';
 import type { ClaimScreenProps } from '../navigation/routes';
 import { ReceiptsField } from './ReceiptsField';
 
 export function CostScreen({ claim, navigation, route }: ClaimScreenProps<'Cost'>) {
-  const { t, language } = useWords();
+  const words = useWords();
+  const { t, language } = words;
   const today = useToday();
   const { ids } = useServices();
   const actions = useActions();
   const task = useTask();
+  const doubleCheck = useDoubleCheck();
   const [costId] = useState(() => route.params.costId ?? ids.next());
   const [isAskingToDelete, setIsAskingToDelete] = useState(false);
 
   const saved = claim.costs.find(cost => cost.id === route.params.costId);
-  const others = claim.costs.filter(cost => cost.id !== costId);
-  const kinds = new Set(present([...claimableKinds(claim.facts, claim.verdict), saved?.kind]));
+  const formId: FormId = { form: 'COST', claimId: claim.id, costId: route.params.costId };
+  const repaid = words.sums(mayHaveRepaid(claim, costId));
+  const otherPhotos = claim.attachments.length - receiptsOf(claim, costId).length;
+  const kinds = new Set(present([...termsOf(claim).costKinds, saved?.kind]));
 
   const finishWith = (write: () => Promise<void>) =>
     task.save(async () => {
@@ -40,13 +51,21 @@ export function CostScreen({ claim, navigation, route }: ClaimScreenProps<'Cost'
       navigation.popTo('Costs', { claimId: claim.id });
     });
 
-  const form = useForm({
+  function save(entered: EnteredCost) {
+    const doubt = isDatedTooEarly(claim, entered.cost) && {
+      title: t('doubts.costDay.title'),
+      body: t('doubts.costDay.body', { date: words.day(claim.journey.flightDate) }),
+    };
+    return doubleCheck.unlessDoubted(doubt, () =>
+      finishWith(() => actions.saveCost(claim.id, entered, formId)),
+    );
+  }
+
+  const form = useForm<CostForm>({
     initialValues: costForm(claim, saved, language),
-    schema: costFormSchema(others, language),
-    onSubmit: entered =>
-      finishWith(() =>
-        actions.saveCost(claim.id, readCostForm(costId, entered, language), entered.photos),
-      ),
+    keeping: { id: formId, schema: costFormSchema, fileNamesIn: fileNamesOf },
+    schema: costFormRules(claim, costId, language),
+    onSubmit: entered => save(readCostForm(costId, entered, language)),
   });
   const { values, change } = form;
 
@@ -80,6 +99,14 @@ export function CostScreen({ claim, navigation, route }: ClaimScreenProps<'Cost'
         value={values.amount}
         onChange={amount => change({ amount })}
       />
+      {repaid !== '' && (
+        <YesNoField
+          label={t('costs.wasRepaid', { sum: repaid })}
+          problem={form.field('wasRepaid').problem}
+          value={values.wasRepaid}
+          onChange={wasRepaid => change({ wasRepaid })}
+        />
+      )}
       <TextField
         {...form.textField('description')}
         autoCorrect
@@ -89,15 +116,15 @@ export function CostScreen({ claim, navigation, route }: ClaimScreenProps<'Cost'
       <DayField
         label={t('costs.paidOn')}
         value={values.paidOn}
-        opensOn={claim.facts.flightDate}
+        opensOn={claim.journey.flightDate}
         latest={today}
         onChange={paidOn => change({ paidOn })}
       />
       <ReceiptsField
-        photos={values.photos}
-        room={MOST_RECEIPTS_PER_CLAIM - receiptsOf(others).length}
+        photos={values.attachments}
+        room={MOST_RECEIPTS_PER_CLAIM - otherPhotos}
         task={task}
-        onChange={photos => change({ photos })}
+        onChange={attachments => change({ attachments })}
       />
       {isAskingToDelete && (
         <QuestionSheet
@@ -112,6 +139,7 @@ export function CostScreen({ claim, navigation, route }: ClaimScreenProps<'Cost'
           onCancel={() => setIsAskingToDelete(false)}
         />
       )}
+      {doubleCheck.sheet}
     </FormScreen>
   );
 }

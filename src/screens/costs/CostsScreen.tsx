@@ -1,8 +1,10 @@
 import { useWords } from '../../store/hooks';
-import { balanceOf } from '../../utils/claims/balances';
-import { hasReachedAirline } from '../../utils/claims/dates';
-import { isOpen } from '../../utils/claims/history';
-import { claimableKinds } from '../../utils/flight/rules/costKinds';
+import { receiptsOf } from '../../utils/claims/attachments';
+import { openIn, openItems } from '../../utils/claims/balances';
+import { termsOf } from '../../utils/claims/matter';
+import { hasReachedAirline } from '../../utils/claims/moves';
+import { progressOf } from '../../utils/claims/progress';
+import { canWrite } from '../../utils/letters/availability';
 import { present } from '../../utils/present';
 import { totalOf, type Cost, type CostKind } from '../../utils/terms/costs';
 import { Button, LinkButton } from '../components/Button';
@@ -28,20 +30,25 @@ export function CostsScreen({ claim, navigation }: ClaimScreenProps<'Costs'>) {
   const words = useWords();
   const { t } = words;
   const { id: claimId, costs } = claim;
-  const canAdd = claimableKinds(claim.facts, claim.verdict).length > 0;
+  const canAdd = termsOf(claim).costKinds.length > 0;
   const { openLetter } = useUnlockGate(claim);
-  const { open, received } = balanceOf(claim, 'COSTS');
-  const repaid = words.sums(received);
-  const offersALetter = isOpen(claim) && hasReachedAirline(claim) && open.length > 0;
+  const unpaid = new Map(openItems(claim).map(item => [item.id, item.open]));
+  const offersALetter =
+    hasReachedAirline(claim) && canWrite(claim, 'BALANCE') && openIn(claim, 'COSTS').length > 0;
 
-  const detailOf = ({ description, paidOn, receipts }: Cost) =>
-    present([
+  function detailOf({ id, description, paidOn, amount }: Cost) {
+    const count = receiptsOf(claim, id).length;
+    const open = unpaid.get(id);
+    return present([
       description,
       paidOn && words.day(paidOn),
-      receipts.length > 0
-        ? t('costs.receiptCount', { count: receipts.length })
-        : t('costs.noReceipt'),
+      count > 0 ? t('costs.receiptCount', { count }) : t('costs.noReceipt'),
+      !open && t('reply.covers.paid'),
+      open &&
+        open.minorUnits < amount.minorUnits &&
+        t('reply.covers.open', { sum: words.money(open) }),
     ]).join(' · ');
+  }
 
   return (
     <Screen
@@ -56,8 +63,7 @@ export function CostsScreen({ claim, navigation }: ClaimScreenProps<'Costs'>) {
         )
       }
     >
-      {!isOpen(claim) && <Notice tone="info" text={t('costs.claimEnded')} />}
-      {repaid ? <Notice tone="info" text={t('costs.repaid', { sum: repaid })} /> : null}
+      {progressOf(claim).isClosed && <Notice tone="info" text={t('costs.claimEnded')} />}
       {costs.length === 0 ? (
         <EmptyState
           icon="receipt-text-outline"

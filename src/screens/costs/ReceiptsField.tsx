@@ -1,8 +1,9 @@
 import { useEffect, useState } from 'react';
 import { Image, StyleSheet } from 'react-native';
 import type { PhotoSource } from '../../api/photos';
-import { useServices, useWords } from '../../store/hooks';
-import { MOST_RECEIPTS_PER_CLAIM, type ReceiptPhoto } from '../../utils/claims/costForm';
+import { useActions, useServices, useWords } from '../../store/hooks';
+import type { Attachment } from '../../utils/claims/attachments';
+import { MOST_RECEIPTS_PER_CLAIM } from '../../utils/claims/costForm';
 import { photoUri } from '../../utils/documents/document';
 import { Button, LinkButton } from '../components/Button';
 import { Field } from '../components/Field';
@@ -11,25 +12,23 @@ import { Notice } from '../components/Notice';
 import type { Task } from '../hooks/useTask';
 
 type Props = {
-  photos: ReceiptPhoto[];
+  photos: Attachment[];
   /** How many photos this cost may have. */
   room: number;
   task: Task;
-  onChange(photos: ReceiptPhoto[]): void;
+  onChange(photos: Attachment[]): void;
 };
 
 export function ReceiptsField({ photos, room, task, onChange }: Props) {
   const { t } = useWords();
   const services = useServices();
+  const { keepReceipt } = useActions();
 
   const add = (source: PhotoSource) =>
     task.run(async () => {
       const outcome = await services.photos.pick(source);
       if (outcome.status === 'PICKED') {
-        onChange([
-          ...photos,
-          { name: `${services.ids.next()}.jpg`, unsavedBase64: outcome.base64 },
-        ]);
+        onChange([...photos, await keepReceipt(outcome.base64)]);
       } else if (outcome.status !== 'CANCELLED') {
         return { tone: 'warning', text: t(`costs.receipts.${outcome.status}`) };
       }
@@ -38,7 +37,7 @@ export function ReceiptsField({ photos, room, task, onChange }: Props) {
   return (
     <Field label={t('costs.receipts.label')} hint={t('costs.receipts.hint')}>
       {photos.map(photo => (
-        <Card key={photo.name} gap="xs">
+        <Card key={photo.id} gap="xs">
           <Picture photo={photo} />
           <LinkButton
             centred
@@ -70,15 +69,18 @@ export function ReceiptsField({ photos, room, task, onChange }: Props) {
   );
 }
 
-function Picture({ photo: { name, unsavedBase64 } }: { photo: ReceiptPhoto }) {
+function Picture({ photo: { fileName } }: { photo: Attachment }) {
   const { t } = useWords();
-  const { receipts } = useServices();
+  const { receipts, errors } = useServices();
   // Undefined while the file is being read, and null when it cannot be.
-  const [base64, setBase64] = useState<string | null | undefined>(unsavedBase64);
+  const [base64, setBase64] = useState<string | null>();
 
   useEffect(() => {
-    if (!unsavedBase64) receipts.read(name).then(setBase64, () => setBase64(null));
-  }, [name, receipts, unsavedBase64]);
+    receipts.read(fileName).then(setBase64, error => {
+      errors.report('FILES', error);
+      setBase64(null);
+    });
+  }, [errors, fileName, receipts]);
 
   if (base64 === null) return <Notice tone="warning" text={t('costs.receipts.missing')} />;
   if (base64 === undefined) return null;

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useWords } from '../../store/hooks';
-import type { DetailsForm } from '../../utils/claims/details';
+import type { DetailsForm } from '../../utils/claims/detailsForm';
 import type { AirlineContact } from '../../utils/directory/airlineContact';
 import { present } from '../../utils/present';
 import { LinkButton } from '../components/Button';

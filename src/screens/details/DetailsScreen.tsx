@@ -6,38 +6,51 @@ import {
   detailsFormSchema,
   readDetailsForm,
   type DetailsForm,
-} from '../../utils/claims/details';
+} from '../../utils/claims/detailsForm';
+import { respondentOf } from '../../utils/claims/matter';
+import type { ClaimDraft } from '../../utils/claims/newClaim';
 import { contactFor } from '../../utils/directory/airlineContact';
 import { FormScreen } from '../components/FormScreen';
 import { Text } from '../components/Text';
+import { useDoubleCheck } from '../hooks/useDoubleCheck';
 import { useForm } from '../hooks/useForm';
 import { useTask } from '../hooks/useTask';
 import type { ScreenProps } from '../navigation/routes';
 import { AddresseeFields, PassengerFields } from './DetailsFields';
 
 export function DetailsScreen({ navigation, route }: ScreenProps<'Details'>) {
-  const { flight } = route.params;
+  const { checked } = route.params;
   const words = useWords();
   const { t } = words;
   const { ids } = useServices();
-  const { createClaim } = useActions();
+  const { createClaim, isClaimedAlready } = useActions();
+  const doubleCheck = useDoubleCheck();
   const task = useTask();
   const [claimId] = useState(() => ids.next());
-  const contact = contactToEdit(contactFor(flight.verdict.airline), words);
+  const contact = contactToEdit(contactFor(respondentOf(checked.matter)), words);
 
-  const save = (values: DetailsForm) =>
+  const save = (draft: ClaimDraft) =>
     task.save(async () => {
-      await createClaim({ id: claimId, flight, ...readDetailsForm(values, contact) });
+      await createClaim(draft);
       navigation.reset({
         index: 1,
         routes: [{ name: 'Home' }, { name: 'Claim', params: { claimId } }],
       });
     });
 
+  function submit(values: DetailsForm) {
+    const draft = { id: claimId, checked, ...readDetailsForm(values, contact) };
+    const doubt = isClaimedAlready(draft) && {
+      title: t('doubts.sameClaim.title'),
+      body: t('doubts.sameClaim.body'),
+    };
+    return doubleCheck.unlessDoubted(doubt, () => save(draft));
+  }
+
   const form = useForm({
-    initialValues: detailsForm(flight.facts.passengers, contact),
+    initialValues: detailsForm(checked.matter.facts.passengers, contact),
     schema: detailsFormSchema,
-    onSubmit: save,
+    onSubmit: submit,
   });
 
   return (
@@ -45,6 +58,7 @@ export function DetailsScreen({ navigation, route }: ScreenProps<'Details'>) {
       <Text color="muted">{t('details.intro')}</Text>
       <PassengerFields form={form} />
       <AddresseeFields form={form} contact={contact} />
+      {doubleCheck.sheet}
     </FormScreen>
   );
 }

@@ -4,7 +4,7 @@ import {
   detailsForm,
   detailsFormSchema,
   readDetailsForm,
-} from '../../utils/claims/details';
+} from '../../utils/claims/detailsForm';
 import { FormScreen } from '../components/FormScreen';
 import { TextField } from '../components/Input';
 import { useForm } from '../hooks/useForm';
@@ -19,7 +19,7 @@ export function EditDetailsScreen({ claim, navigation }: ClaimScreenProps<'EditD
   const task = useTask();
   const contact = contactToEdit(claim.contact, words);
   const form = useForm({
-    initialValues: detailsForm(claim.facts.passengers, contact, claim.details),
+    initialValues: detailsForm(claim.journey.passengers, contact, claim.details),
     schema: detailsFormSchema,
     onSubmit: values =>
       task.save(async () => {

@@ -1,16 +1,12 @@
 import { useServices, useToday, useWords } from '../../store/hooks';
 import type { Claim } from '../../utils/claims/claim';
 import { forumName } from '../../utils/claims/describe';
-import {
-  forumClosesOn,
-  forumOpensOn,
-  forumWait,
-  forumWindows,
-  type Forum,
-} from '../../utils/claims/forum';
-import { wasReferred } from '../../utils/claims/history';
+import { forumClosesOn, forumOpensOn } from '../../utils/claims/forum';
+import { termsOf } from '../../utils/claims/matter';
+import { wasReferred } from '../../utils/claims/moves';
 import { regulatorOf, UK_MEMBER_LIST_URL } from '../../utils/directory/regulators';
 import { availableLetters } from '../../utils/letters/availability';
+import type { Forum } from '../../utils/terms/terms';
 import { Button, LinkButton } from '../components/Button';
 import { Card, Stack } from '../components/Layout';
 import { Notice } from '../components/Notice';
@@ -33,7 +29,7 @@ export function LeadCard({ claim, forum, task }: Props & { forum: Forum }) {
     <Card>
       <Stack gap="xs">
         <Text variant="caption" color="muted">
-          {t('forum.lead', { country: words.country(claim.verdict.regulatorId) })}
+          {t('forum.lead', { country: words.country(termsOf(claim).regulatorId) })}
         </Text>
         <Heading variant="heading">{forumName(words, claim, forum)}</Heading>
         <Text variant="small">
@@ -51,7 +47,7 @@ export function LeadCard({ claim, forum, task }: Props & { forum: Forum }) {
         <Text variant="small">{t(`forum.schemes.${forum.ukSchemeId}`)}</Text>
       )}
       {forum.kind === 'REGULATOR' && <RegulatorNotes claim={claim} task={task} />}
-      {isKnown && claim.verdict.regime === 'UK' && (
+      {isKnown && termsOf(claim).regulatorId === 'GB' && (
         <LinkButton
           icon="open-in-new"
           label={t('forum.caaList')}
@@ -66,18 +62,18 @@ function ForumDates({ claim, forum }: { claim: Claim; forum: Forum }) {
   const words = useWords();
   const { t } = words;
   const today = useToday();
-  const { count, unit } = forumWait(claim, forum);
+  const { count, unit } = forum.wait;
   const opensOn = forumOpensOn(claim, forum);
   const closesOn = forumClosesOn(claim, forum);
 
   return (
     <Stack gap="s">
       {opensOn && <Fact label={t('forum.opensOn')} value={words.day(opensOn)} />}
-      {closesOn && <Fact label={t('forum.closesOn')} value={words.day(closesOn)} />}
+      {closesOn && <Fact label={t('deadlines.FORUM.label')} value={words.day(closesOn)} />}
       <Text variant="caption" color="muted">
         {t(`forum.wait.${unit}`, { count })}
       </Text>
-      {forumWindows(claim, forum).map(
+      {forum.windows.map(
         ({ from, months }) =>
           (from === 'DEMAND' || from === 'REFUSAL') && (
             <Text key={from} variant="caption" color="muted">
@@ -125,7 +121,7 @@ export function RegulatorCard({ claim, task }: Props) {
   const words = useWords();
   const { t } = words;
   const open = useBrowser(task);
-  const { id, url } = regulatorOf(claim.verdict.regulatorId);
+  const { id, url } = regulatorOf(termsOf(claim).regulatorId);
   return (
     <Topic icon="bank-outline" title={t('forum.regulator', { country: words.country(id) })}>
       <Text variant="smallStrong">{t(`regulators.${id}.name`)}</Text>
@@ -143,7 +139,7 @@ export function RegulatorCard({ claim, task }: Props) {
 function RegulatorNotes({ claim, task }: Props) {
   const { t } = useWords();
   const open = useBrowser(task);
-  const { id, urlIsHomePage, alternateUrl, otherBody } = regulatorOf(claim.verdict.regulatorId);
+  const { id, urlIsHomePage, alternateUrl, otherBody } = regulatorOf(termsOf(claim).regulatorId);
   return (
     <Stack>
       <Text variant="small">{t(`regulators.${id}.note`)}</Text>
@@ -162,13 +158,14 @@ function RegulatorNotes({ claim, task }: Props) {
   );
 }
 
-export function CourtCard({ claim: { verdict } }: { claim: Claim }) {
+export function CourtCard({ claim }: { claim: Claim }) {
   const words = useWords();
   const { t } = words;
+  const { courtDeadline, regulatorId } = termsOf(claim);
   return (
     <Topic icon="gavel" title={t('forum.court')}>
-      <Fact label={t('forum.courtDeadline')} value={words.day(verdict.courtDeadline)} />
-      <Text variant="small">{t(`regulators.${verdict.regulatorId}.limit`)}</Text>
+      <Fact label={t('deadlines.COURT.label')} value={words.day(courtDeadline)} />
+      <Text variant="small">{t(`regulators.${regulatorId}.limit`)}</Text>
       <Text variant="small">{t('forum.clockKeepsRunning')}</Text>
     </Topic>
   );

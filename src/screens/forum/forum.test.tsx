@@ -4,7 +4,7 @@ import { FROM_LONDON, sentClaim, UNDER_2027_LAW } from '../../../test/support/co
 
 async function openForum(claim = sentClaim(), today = '2027-01-08') {
   const phone = await openApp({ claims: [claim], today });
-  await tap(new RegExp(`^${claim.places.from.city} to `), 'Take it further');
+  await tap(new RegExp(`^${claim.journey.from.city} to `), 'Take it further');
   return phone;
 }
 

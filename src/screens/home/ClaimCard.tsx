@@ -1,13 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
-import { useIntervalDays, useToday, useWords } from '../../store/hooks';
-import { daysBetween } from '../../utils/calendar/days';
+import { useAppState, useToday, useWords } from '../../store/hooks';
+import { remindersOn, type ReminderState } from '../../store/state';
+import { daysBetween, type CalendarDay } from '../../utils/calendar/days';
 import type { Claim } from '../../utils/claims/claim';
-import { statusToShow } from '../../utils/claims/dates';
-import { describeFlight, describeSum } from '../../utils/claims/describe';
-import { lastEventOf } from '../../utils/claims/history';
+import { nextDayToAct, pressingDeadlines } from '../../utils/claims/deadlines';
+import { describeFlight, describeSum, describeTimeLeft } from '../../utils/claims/describe';
 import { nextStep } from '../../utils/claims/nextStep';
+import { progressOf } from '../../utils/claims/progress';
+import { badgeOf } from '../../utils/claims/status';
+import { Words } from '../../utils/i18n/words';
+import { present } from '../../utils/present';
 import { Spread, Stack } from '../components/Layout';
+import { Point } from '../components/Notice';
 import { StatusBadge } from '../components/StatusBadge';
 import { Text } from '../components/Text';
 import { Ticket } from '../components/Ticket';
@@ -17,48 +22,67 @@ import { space } from '../theme/metrics';
 export function ClaimCard({ claim }: { claim: Claim }) {
   const navigation = useNavigation();
   const words = useWords();
-  const status = statusToShow(claim, useToday(), useIntervalDays());
+  const today = useToday();
+  const reminders = useAppState(state => remindersOn(state, claim));
+  const badge = badgeOf(claim, today);
   const flight = describeFlight(words, claim);
   const sum = describeSum(words, claim);
-  const progress = useProgressLine(claim);
+  const progress = progressLine(words, claim, today, reminders);
+  const [deadline] = pressingDeadlines(claim, today);
+  const timeLeft = deadline && describeTimeLeft(words, deadline, today);
+  const noReminder =
+    reminders !== 'ON' &&
+    nextDayToAct(claim, today) !== null &&
+    words.t(`home.noReminder.${reminders}`);
   const spoken = [
-    words.route(claim.places),
+    words.route(claim.journey),
     flight,
     sum,
-    words.t(`claim.status.${status}`),
+    words.t(`claim.status.${badge}`),
     progress,
+    timeLeft,
+    noReminder,
   ];
 
   return (
     <Touchable
-      aria-label={spoken.join(', ')}
+      aria-label={present(spoken).join(', ')}
       onPress={() => navigation.navigate('Claim', { claimId: claim.id })}
       style={styles.card}
     >
-      <Ticket places={claim.places} caption={flight}>
-        <Spread>
-          <Stack>
-            <Text variant="heading">{sum}</Text>
-            <Text variant="caption" color="muted">
-              {progress}
-            </Text>
-          </Stack>
-          <StatusBadge status={status} />
-        </Spread>
+      <Ticket places={claim.journey} caption={flight}>
+        <Stack gap="s">
+          <Spread>
+            <Stack>
+              <Text variant="heading">{sum}</Text>
+              <Text variant="caption" color="muted">
+                {progress}
+              </Text>
+            </Stack>
+            <StatusBadge badge={badge} />
+          </Spread>
+          {timeLeft && <Point tone="warning" text={timeLeft} />}
+          {noReminder && <Point tone="muted" text={noReminder} />}
+        </Stack>
       </Ticket>
     </Touchable>
   );
 }
 
-function useProgressLine(claim: Claim): string {
-  const words = useWords();
+function progressLine(
+  words: Words,
+  claim: Claim,
+  today: CalendarDay,
+  reminders: ReminderState,
+): string {
   const { t } = words;
-  const today = useToday();
-  const step = nextStep(claim, today, useIntervalDays());
-  const payment = lastEventOf(claim, 'PAYMENT');
+  const step = nextStep(claim, today);
+  const payment = progressOf(claim).payments.at(-1);
 
   if (step.kind === 'AWAIT_REPLY' || step.kind === 'AWAIT_PAYMENT') {
-    return t('home.reminderOn', { date: words.nearDay(step.until, today) });
+    return t(reminders === 'ON' ? 'home.reminderOn' : 'home.chaseOn', {
+      date: words.nearDay(step.until, today),
+    });
   }
   if (step.kind === 'FINAL_NOTICE')
     return t('home.noReply', { count: daysBetween(step.since, today) });

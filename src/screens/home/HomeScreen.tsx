@@ -1,11 +1,5 @@
-import { useIsFocused } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
-import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useAppState, useWords } from '../../store/hooks';
-import { overallTotals } from '../../utils/claims/balances';
-import type { Claim } from '../../utils/claims/claim';
-import { present } from '../../utils/present';
+import { useWords } from '../../store/hooks';
 import { IconButton } from '../components/Button';
 import { Icon } from '../components/Icon';
 import { Stack } from '../components/Layout';
@@ -13,17 +7,17 @@ import { SafeFrame } from '../components/Screen';
 import { Scroller } from '../components/Scroller';
 import { Heading, Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
-import { GuideLink } from '../guide/GuideLink';
 import type { ScreenProps } from '../navigation/routes';
 import { useColors } from '../theme/colors';
 import { radius, space } from '../theme/metrics';
-import { ClaimCard } from './ClaimCard';
+import { ClaimList } from './ClaimList';
 import { HomeNotices } from './HomeNotices';
+import { useStateWhileInFront } from './useStateWhileInFront';
 import { Welcome } from './Welcome';
 
 export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
   const { t } = useWords();
-  const claims = useClaimList();
+  const claims = useStateWhileInFront(state => state.claims);
   const startCheck = () => navigation.navigate('Check', {});
 
   return (
@@ -38,55 +32,18 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
           onPress={() => navigation.navigate('Settings')}
         />
       </View>
-      {claims.length === 0 ? (
+      {claims.size === 0 ? (
         <Scroller>
           <HomeNotices />
           <Welcome onCheck={startCheck} />
         </Scroller>
       ) : (
         <Stack fill>
-          <FlashList
-            data={claims}
-            keyExtractor={claim => claim.id}
-            renderItem={({ item }) => <ClaimCard claim={item} />}
-            maintainVisibleContentPosition={{ disabled: true }}
-            contentContainerStyle={styles.list}
-            ListHeaderComponent={<Summary claims={claims} />}
-            ListFooterComponent={<GuideLink />}
-          />
+          <ClaimList claims={claims} />
           <CheckButton onPress={startCheck} />
         </Stack>
       )}
     </SafeFrame>
-  );
-}
-
-/** The list waits while Home is covered, so that a save elsewhere never sorts or totals it. */
-function useClaimList(): Claim[] {
-  const saved = useAppState(state => state.claims);
-  const isInFront = useIsFocused();
-  const [listed, setListed] = useState(saved);
-  if (isInFront && listed !== saved) setListed(saved);
-  return useMemo(() => [...listed.values()].sort(newestFirst), [listed]);
-}
-
-function newestFirst(one: Claim, other: Claim): number {
-  if (one.createdAt === other.createdAt) return 0;
-  return one.createdAt > other.createdAt ? -1 : 1;
-}
-
-function Summary({ claims }: { claims: Claim[] }) {
-  const words = useWords();
-  const { waiting, paid } = useMemo(() => overallTotals(claims), [claims]);
-  const totals = present([
-    waiting.length > 0 && words.t('home.waiting', { sum: words.sums(waiting) }),
-    paid.length > 0 && words.t('home.paid', { sum: words.sums(paid) }),
-  ]);
-  return (
-    <View style={styles.summary}>
-      {totals.length > 0 && <Text color="muted">{totals.join(' · ')}</Text>}
-      <HomeNotices />
-    </View>
   );
 }
 
@@ -111,8 +68,6 @@ const FLOATING_BUTTON_HEIGHT = 56;
 
 const styles = StyleSheet.create({
   titleBar: { flexDirection: 'row', alignItems: 'center', padding: space.xs, paddingLeft: space.l },
-  summary: { gap: space.m, paddingBottom: space.m },
-  list: { paddingHorizontal: space.l, paddingBottom: 2 * FLOATING_BUTTON_HEIGHT + space.l },
   floating: {
     position: 'absolute',
     right: space.l,

@@ -1,17 +1,26 @@
 import { getIn, useFormik } from 'formik';
 import type { Schema } from 'yup';
 import { problemsIn } from '../../utils/forms/problems';
+import { useKeptValues, useResumedValues, type Keeping } from './useUnfinished';
 
-type Config<Values> = { initialValues: Values; schema: Schema; onSubmit(values: Values): unknown };
+type Config<Values> = {
+  initialValues: Values;
+  schema: Schema;
+  /** With this, what is typed survives the app being stopped. */
+  keeping?: Keeping<Values>;
+  onSubmit(values: Values): unknown;
+};
 
 /** Formik, with the problems worked out during the render so that a button never lags its form. */
 export function useForm<Values extends object>({
   initialValues,
   schema,
+  keeping,
   onSubmit,
 }: Config<Values>) {
+  const resumed = useResumedValues(keeping);
   const formik = useFormik<Values>({
-    initialValues,
+    initialValues: resumed ?? initialValues,
     validate: values => problemsIn(schema, values),
     validateOnChange: false,
     validateOnBlur: false,
@@ -24,6 +33,8 @@ export function useForm<Values extends object>({
   const problems = problemsIn(schema, formik.values);
   // Formik validates only on submit, so it holds errors only after a submit that was turned down.
   const wasTurnedDown = !formik.isValid;
+  const isChanged = formik.dirty || resumed !== undefined;
+  const discard = useKeptValues(keeping, formik.values, isChanged);
 
   /** A field shows its problem once the passenger has left it, or has tried to go on. */
   function field(path: string) {
@@ -51,7 +62,8 @@ export function useForm<Values extends object>({
     problems,
     firstProblem: Object.values(problems)[0],
     wasTurnedDown,
-    isChanged: formik.dirty,
+    isChanged,
+    discard,
     field,
     textField,
     change: (fields: Partial<Values>) => formik.setValues(values => ({ ...values, ...fields })),

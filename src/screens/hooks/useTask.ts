@@ -1,5 +1,7 @@
-import { useRef, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useRef, useState } from 'react';
 import { useServices, useWords } from '../../store/hooks';
+import { ClaimFullError } from '../../utils/backup/storableClaim';
 import type { Message } from '../components/Notice';
 
 /** It may return a message to show when it is done. */
@@ -8,10 +10,14 @@ type Work = () => Promise<Message | void>;
 /** Runs what a tap starts: once at a time, with a busy state, and with any failure put into words. */
 export function useTask() {
   const { t } = useWords();
-  const { connection } = useServices();
+  const { connection, errors } = useServices();
+  const navigation = useNavigation();
   const isRunning = useRef(false);
   const [busy, setBusy] = useState(false);
   const [message, setMessage] = useState<Message | null>(null);
+
+  // By the time the passenger comes back, it may no longer be true.
+  useEffect(() => navigation.addListener('blur', () => setMessage(null)), [navigation]);
 
   async function run(work: Work, failure: string = t('common.failed')) {
     if (isRunning.current) return;
@@ -20,8 +26,10 @@ export function useTask() {
     setMessage(null);
     try {
       setMessage((await work()) ?? null);
-    } catch {
-      setMessage({ tone: 'danger', text: failure });
+    } catch (error) {
+      const isFull = error instanceof ClaimFullError;
+      if (!isFull) errors.report('TASK', error);
+      setMessage({ tone: 'danger', text: isFull ? t('faults.claimFull') : failure });
     }
     isRunning.current = false;
     setBusy(false);

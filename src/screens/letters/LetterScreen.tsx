@@ -1,17 +1,20 @@
 import { useActions, useWords } from '../../store/hooks';
-import { goesToTheAirline } from '../../utils/claims/events';
+import { goesToTheAirline } from '../../utils/claims/letterKinds';
 import { lengthInAForm } from '../../utils/documents/toText';
 import { LANGUAGE_OPTIONS } from '../../utils/i18n/languages';
+import { canWrite } from '../../utils/letters/availability';
 import { FORM_LIMIT } from '../../utils/letters/shortDemand';
-import { writeLetter } from '../../utils/letters/writeLetter';
+import { writeVersion } from '../../utils/letters/versions';
 import { AirlinePageLink } from '../airlinePage/AirlinePageLink';
 import { ChoiceRow } from '../components/ChoiceRow';
 import { Notice } from '../components/Notice';
 import { RowGroup } from '../components/Row';
 import { Screen } from '../components/Screen';
 import { useLetterOptions } from '../hooks/useLetterOptions';
+import { useSending } from '../hooks/useSending';
 import { useTask } from '../hooks/useTask';
 import type { ClaimScreenProps } from '../navigation/routes';
+import { Gone } from '../navigation/withClaim';
 import { MarkSent } from './MarkSent';
 import { Paper } from './Paper';
 import { SendBar } from './SendBar';
@@ -22,16 +25,20 @@ export function LetterScreen({ claim, route }: ClaimScreenProps<'Letter'>) {
   const { t } = words;
   const { editClaim } = useActions();
   const task = useTask();
-  const letter = writeLetter(claim, kind, useLetterOptions(claim));
+  const sending = useSending(claim, task);
+  const options = useLetterOptions(claim);
+  if (!canWrite(claim, kind)) return <Gone />;
 
+  const version = writeVersion(claim, kind, options);
+  const { letter } = version;
   return (
     <Screen
       title={t(`letters.kinds.${kind}.name`)}
       message={task.message}
       footer={
         <>
-          <SendBar claim={claim} kind={kind} letter={letter} task={task} />
-          <MarkSent claim={claim} kind={kind} task={task} />
+          <SendBar sending={sending} version={version} />
+          <MarkSent claim={claim} kind={kind} />
         </>
       }
     >

@@ -1,5 +1,5 @@
 import { useWords } from '../../store/hooks';
-import { allEventsOf } from '../../utils/claims/history';
+import { everyLetterSent } from '../../utils/claims/moves';
 import { availableLetters } from '../../utils/letters/availability';
 import { EmptyState } from '../components/EmptyState';
 import { Row, RowGroup } from '../components/Row';
@@ -12,7 +12,7 @@ export function LettersScreen({ claim, navigation }: ClaimScreenProps<'Letters'>
   const words = useWords();
   const { t } = words;
   const gate = useUnlockGate(claim);
-  const sent = allEventsOf(claim, 'LETTER_SENT');
+  const sent = everyLetterSent(claim);
   const available = availableLetters(claim);
 
   return (
@@ -21,11 +21,11 @@ export function LettersScreen({ claim, navigation }: ClaimScreenProps<'Letters'>
         <>
           <Heading>{t('sending.sent')}</Heading>
           <RowGroup>
-            {sent.map(({ id, on, what }) => (
+            {sent.map(({ id, on, kind }) => (
               <Row
                 key={id}
                 icon="file-check-outline"
-                label={t(`letters.kinds.${what.kind}.name`)}
+                label={t(`letters.kinds.${kind}.name`)}
                 detail={t('sending.sentOn', { date: words.day(on) })}
                 onPress={() =>
                   navigation.navigate('SentLetter', { claimId: claim.id, eventId: id })

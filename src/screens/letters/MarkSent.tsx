@@ -3,55 +3,66 @@ import { useState } from 'react';
 import { useActions, useWords } from '../../store/hooks';
 import type { CalendarDay } from '../../utils/calendar/days';
 import type { Claim } from '../../utils/claims/claim';
-import type { LetterKind } from '../../utils/claims/events';
-import { copySentOn } from '../../utils/claims/handedOut';
-import { writeLetter } from '../../utils/letters/writeLetter';
+import type { LetterKind } from '../../utils/claims/letterKinds';
+import { dayForNewStep } from '../../utils/claims/steps';
+import { versionOn, versionsThatLeft } from '../../utils/letters/versions';
 import { Button } from '../components/Button';
-import { SentDaySheet } from '../components/SentDaySheet';
+import { DaySheet } from '../components/DaySheet';
+import type { Message } from '../components/Notice';
+import { doubtAboutReferral } from '../forum/MarkReferred';
 import { useLetterOptions } from '../hooks/useLetterOptions';
-import type { Task } from '../hooks/useTask';
 import type { StackNavigation } from '../navigation/routes';
+import { VersionField, type VersionChoice } from './VersionField';
 
-type Props = { claim: Claim; kind: LetterKind; task: Task; look?: 'primary' | 'secondary' };
+type Props = { claim: Claim; kind: LetterKind };
 
-/** Keeps the letter as it read on the day it went, then shows the claim. */
-export function MarkSent({ claim, kind, task, look }: Props) {
+export function MarkSent({ look, ...letter }: Props & { look?: 'primary' | 'secondary' }) {
   const { t } = useWords();
-  const navigation = useNavigation<StackNavigation>();
-  const { recordEvent } = useActions();
-  const options = useLetterOptions(claim);
   const [isAsking, setIsAsking] = useState(false);
-
-  const markSent = (date: CalendarDay) =>
-    task.save(async () => {
-      const sent = copySentOn(claim.handedOut, kind, date) ?? {
-        kind,
-        letter: writeLetter(claim, kind, { ...options, date }),
-      };
-      await recordEvent(
-        claim.id,
-        { type: 'LETTER_SENT', kind: sent.kind, letter: sent.letter },
-        date,
-      );
-      navigation.popTo('Claim', { claimId: claim.id });
-    });
-
   return (
     <>
-      <Button
-        label={t('sending.markSent')}
-        look={look}
-        busy={task.busy}
-        onPress={() => setIsAsking(true)}
-      />
-      {isAsking && (
-        <SentDaySheet
-          claim={claim}
-          kind={kind}
-          onConfirm={markSent}
-          onClose={() => setIsAsking(false)}
-        />
-      )}
+      <Button label={t('sending.markSent')} look={look} onPress={() => setIsAsking(true)} />
+      {isAsking && <MarkSentSheet {...letter} onClose={() => setIsAsking(false)} />}
     </>
+  );
+}
+
+/** Keeps the text that really went, on the day it went, and then shows the claim. */
+function MarkSentSheet({ claim, kind, onClose }: Props & { onClose(): void }) {
+  const words = useWords();
+  const { t } = words;
+  const navigation = useNavigation<StackNavigation>();
+  const { recordStep } = useActions();
+  const options = useLetterOptions(claim);
+  const [{ versions, isInDoubt }] = useState(() => versionsThatLeft(claim, kind));
+  const [choice, setChoice] = useState<VersionChoice | null>(
+    isInDoubt ? null : (versions[0] ?? 'CURRENT'),
+  );
+  const [chosenDay, setChosenDay] = useState<CalendarDay | null>(null);
+  const copy = choice === 'CURRENT' ? null : choice;
+  const day = chosenDay ?? copy?.writtenOn ?? dayForNewStep(claim, options.date);
+
+  async function save(): Promise<Message | void> {
+    if (!choice) return { tone: 'danger', text: t('sending.versions.missing') };
+    const version = copy ?? versionOn(day, claim, kind, options);
+    if (!version) return { tone: 'danger', text: t('sending.sentDay.tooEarly') };
+
+    await recordStep(claim.id, { type: 'LETTER_SENT', ...version }, day);
+    navigation.popTo('Claim', { claimId: claim.id });
+  }
+
+  return (
+    <DaySheet
+      claim={claim}
+      title={t('sending.sentDay.title')}
+      label={t('sending.sentDay.label')}
+      day={day}
+      doubt={kind === 'COMPLAINT' && doubtAboutReferral(words, claim, day)}
+      onChange={setChosenDay}
+      onSave={save}
+      onClose={onClose}
+    >
+      {isInDoubt && <VersionField versions={versions} value={choice} onChange={setChoice} />}
+    </DaySheet>
   );
 }

@@ -1,41 +1,31 @@
 import { StyleSheet, View } from 'react-native';
 import { useWords } from '../../store/hooks';
-import type { Claim } from '../../utils/claims/claim';
-import type { LetterKind } from '../../utils/claims/events';
-import type { Letter } from '../../utils/documents/document';
+import type { Version } from '../../utils/claims/letterKinds';
 import { Icon, type IconName } from '../components/Icon';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
-import { useSending } from '../hooks/useSending';
-import type { Task } from '../hooks/useTask';
+import type { Sending } from '../hooks/useSending';
 import { space } from '../theme/metrics';
 
-type Props = { claim: Claim; kind: LetterKind; letter: Letter; task: Task };
-
-export function SendBar({ claim, kind, letter, task }: Props) {
+export function SendBar({ sending, version }: { sending: Sending; version: Version }) {
   const { t } = useWords();
-  const sending = useSending(claim, task);
   return (
     <View style={styles.bar}>
-      <Tool
-        icon="content-copy"
-        label={t('sending.copy')}
-        onPress={() => sending.copy(kind, letter)}
-      />
+      <Tool icon="content-copy" label={t('sending.copy')} onPress={() => sending.copy(version)} />
       <Tool
         icon="email-outline"
         label={t('sending.email')}
-        onPress={() => sending.email(kind, letter)}
+        onPress={() => sending.email(version)}
       />
       <Tool
         icon="export-variant"
         label={t('sending.share')}
-        onPress={() => sending.shareText(kind, letter)}
+        onPress={() => sending.shareText(version)}
       />
       <Tool
         icon="file-pdf-box"
         label={t('sending.pdf')}
-        onPress={() => sending.sharePdf(kind, letter)}
+        onPress={() => sending.sharePdf(version)}
       />
     </View>
   );

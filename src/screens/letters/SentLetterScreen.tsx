@@ -1,7 +1,8 @@
 import { useWords } from '../../store/hooks';
-import { allEventsOf, wasWrittenElsewhere } from '../../utils/claims/history';
+import { wasWrittenElsewhere } from '../../utils/claims/moves';
 import { Notice } from '../components/Notice';
 import { Screen } from '../components/Screen';
+import { useSending } from '../hooks/useSending';
 import { useTask } from '../hooks/useTask';
 import type { ClaimScreenProps } from '../navigation/routes';
 import { Gone } from '../navigation/withClaim';
@@ -11,23 +12,23 @@ import { SendBar } from './SendBar';
 export function SentLetterScreen({ claim, route }: ClaimScreenProps<'SentLetter'>) {
   const words = useWords();
   const task = useTask();
-  const event = allEventsOf(claim, 'LETTER_SENT').find(({ id }) => id === route.params.eventId);
-  if (!event) return <Gone />;
+  const sending = useSending(claim, task, { isSent: true });
+  const event = claim.events.find(({ id }) => id === route.params.eventId);
+  if (event?.type !== 'LETTER_SENT') return <Gone />;
 
-  const { kind, letter } = event.what;
   const date = words.day(event.on);
   return (
     <Screen
-      title={words.t(`letters.kinds.${kind}.name`)}
+      title={words.t(`letters.kinds.${event.kind}.name`)}
       message={task.message}
-      footer={<SendBar claim={claim} kind={kind} letter={letter} task={task} />}
+      footer={<SendBar sending={sending} version={event} />}
     >
       {wasWrittenElsewhere(claim, event) ? (
         <Notice tone="info" text={words.t('sending.writtenElsewhere', { date })} />
       ) : (
         <Notice tone="good" text={words.t('sending.asSent', { date })} />
       )}
-      <Paper letter={letter} />
+      <Paper letter={event.letter} />
     </Screen>
   );
 }

@@ -1,4 +1,5 @@
 import { buildClaim, carrier, withHistory } from '../../../dev/samples/buildClaim';
+import { SimulatedFault } from '../../../dev/standIns/faults';
 import { openClaim, shown, tap } from '../../../test/support/app';
 
 const draft = buildClaim();
@@ -43,7 +44,7 @@ test('the PDF is named after the letter, the flight and its day', async () => {
 
 test('a PDF that cannot be made is reported', async () => {
   const phone = await openDemand();
-  jest.spyOn(phone.services.pdf, 'make').mockRejectedValue(new Error('disk full'));
+  jest.spyOn(phone.services.pdf, 'make').mockRejectedValue(new SimulatedFault('disk full'));
 
   await tap('PDF');
 

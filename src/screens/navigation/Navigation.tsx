@@ -5,7 +5,7 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useState } from 'react';
-import { useActions, useServices } from '../../store/hooks';
+import { useServices } from '../../store/hooks';
 import { AirlinePageScreen } from '../airlinePage/AirlinePageScreen';
 import { BackupScreen } from '../backup/BackupScreen';
 import { ChooseClaimsScreen } from '../backup/ChooseClaimsScreen';
@@ -31,6 +31,7 @@ import { ResultScreen } from '../result/ResultScreen';
 import { AboutScreen } from '../settings/AboutScreen';
 import { SettingsScreen } from '../settings/SettingsScreen';
 import { useColors, useIsDark } from '../theme/colors';
+import { StepScreen } from '../timeline/StepScreen';
 import { openFromReminder } from './openFromReminder';
 import type { Routes } from './routes';
 import { ScreenBoundary } from './ScreenBoundary';
@@ -45,6 +46,7 @@ const EditDetails = withClaim<'EditDetails'>(EditDetailsScreen);
 const Letters = withClaim<'Letters'>(LettersScreen);
 const Letter = withClaim<'Letter'>(LetterScreen);
 const SentLetter = withClaim<'SentLetter'>(SentLetterScreen);
+const Step = withClaim<'Step'>(StepScreen);
 const Replies = withClaim<'Replies'>(RepliesScreen);
 const Reply = withClaim<'Reply'>(ReplyScreen);
 const Refusal = withClaim<'Refusal'>(RefusalScreen);
@@ -55,7 +57,6 @@ const AirlinePage = withClaim<'AirlinePage'>(AirlinePageScreen);
 
 export function Navigation() {
   const { reminders } = useServices();
-  const actions = useActions();
   const { background } = useColors();
   const dark = useIsDark();
   const navigation = useNavigationContainerRef<Routes>();
@@ -72,7 +73,6 @@ export function Navigation() {
       theme={{ ...DefaultTheme, dark, colors: { ...DefaultTheme.colors, background } }}
       documentTitle={{ enabled: false }}
       onReady={() => setIsReady(true)}
-      onStateChange={actions.refreshIfNewDay}
     >
       <Stack.Navigator
         screenOptions={{ headerShown: false }}
@@ -89,6 +89,7 @@ export function Navigation() {
         <Stack.Screen name="Letters" component={Letters} />
         <Stack.Screen name="Letter" component={Letter} />
         <Stack.Screen name="SentLetter" component={SentLetter} />
+        <Stack.Screen name="Step" component={Step} />
         <Stack.Screen name="Replies" component={Replies} />
         <Stack.Screen name="Reply" component={Reply} />
         <Stack.Screen name="Refusal" component={Refusal} />

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useWords } from '../../store/hooks';
+import { useServices, useWords } from '../../store/hooks';
 import { Button } from '../components/Button';
 import { EmptyState } from '../components/EmptyState';
 import { ErrorBoundary } from '../components/ErrorBoundary';
@@ -9,7 +9,15 @@ import { Scroller } from '../components/Scroller';
 
 /** A screen that throws takes only itself down, and leaves a way back. */
 export function ScreenBoundary({ children }: { children: ReactNode }) {
-  return <ErrorBoundary fallback={retry => <Crashed onRetry={retry} />}>{children}</ErrorBoundary>;
+  const { errors } = useServices();
+  return (
+    <ErrorBoundary
+      onError={error => errors.report('SCREEN', error)}
+      fallback={retry => <Crashed onRetry={retry} />}
+    >
+      {children}
+    </ErrorBoundary>
+  );
 }
 
 function Crashed({ onRetry }: { onRetry(): void }) {

@@ -3,9 +3,10 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 import type { SizedClaim } from '../../store/backupActions';
-import type { CheckedFlight, Claim } from '../../utils/claims/claim';
-import type { LetterKind } from '../../utils/claims/events';
-import type { ReplyKind } from '../../utils/claims/replyForm';
+import type { Claim } from '../../utils/claims/claim';
+import type { ReplyKind } from '../../utils/claims/events';
+import type { LetterKind } from '../../utils/claims/letterKinds';
+import type { Checked } from '../../utils/claims/matter';
 import type { FlightFacts } from '../../utils/flight/rules/facts';
 
 type OfClaim = { claimId: string };
@@ -19,8 +20,9 @@ export type ClaimRoutes = {
   Letters: OfClaim;
   Letter: OfClaim & { kind: LetterKind };
   SentLetter: OfClaim & { eventId: string };
+  Step: OfClaim & { eventId: string };
   Replies: OfClaim;
-  Reply: OfClaim & { kind: ReplyKind };
+  Reply: OfClaim & { kind: ReplyKind; eventId?: string };
   Refusal: OfClaim;
   Costs: OfClaim;
   Cost: OfClaim & { costId?: string };
@@ -34,7 +36,7 @@ export type Routes = ClaimRoutes & {
   /** With a `claimId`, the wizard edits that claim. */
   Check: Partial<OfClaim> & Pick<FlightFacts, 'chosenLaw'>;
   Result: AnsweredFlight;
-  Details: { flight: CheckedFlight };
+  Details: { checked: Checked };
   Guide: undefined;
   Paywall: undefined;
   Settings: undefined;

@@ -1,4 +1,3 @@
-import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
 import { useAppState, useServices, useWords } from '../../store/hooks';
 import { isUnlocked } from '../../store/state';
@@ -8,22 +7,39 @@ import { Card, Stack } from '../components/Layout';
 import { Notice, Point } from '../components/Notice';
 import { Screen } from '../components/Screen';
 import { Heading, Text } from '../components/Text';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { usePurchase } from '../hooks/usePurchase';
 import { useTask } from '../hooks/useTask';
 import type { ScreenProps } from '../navigation/routes';
 
 export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>) {
+  return useAppState(isUnlocked) ? <Unlocked onContinue={navigation.goBack} /> : <Offer />;
+}
+
+function Unlocked({ onContinue }: { onContinue(): void }) {
+  const { t } = useWords();
+  useAnnouncement(t('paywall.unlocked.title'));
+  return (
+    <Screen
+      title={t('paywall.title')}
+      footer={<Button look="accent" label={t('paywall.unlocked.action')} onPress={onContinue} />}
+    >
+      <Hero>
+        <Heading variant="title" color="accent">
+          {t('paywall.unlocked.title')}
+        </Heading>
+        <Text color="onHero">{t('paywall.unlocked.body')}</Text>
+      </Hero>
+      <Benefits />
+    </Screen>
+  );
+}
+
+function Offer() {
   const { t } = useWords();
   const task = useTask();
   const { buy, restore } = usePurchase(task);
   const { price, askAgain } = usePrice();
-  const unlocked = useAppState(isUnlocked);
-
-  useFocusEffect(
-    useCallback(() => {
-      if (unlocked) navigation.goBack();
-    }, [navigation, unlocked]),
-  );
 
   return (
     <Screen
@@ -59,16 +75,23 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>) {
           <LinkButton label={t('common.tryAgain')} onPress={askAgain} />
         </Notice>
       )}
-      <Card>
-        <Point tone="good" text={t('paywall.benefits.claims')} />
-        <Point tone="good" text={t('paywall.benefits.letters')} />
-        <Point tone="good" text={t('paywall.benefits.reminders')} />
-        <Point tone="good" text={t('paywall.benefits.noShare')} />
-      </Card>
+      <Benefits />
       <Text variant="caption" color="muted" centred>
         {t('paywall.stillFree')}
       </Text>
     </Screen>
+  );
+}
+
+function Benefits() {
+  const { t } = useWords();
+  return (
+    <Card>
+      <Point tone="good" text={t('paywall.benefits.claims')} />
+      <Point tone="good" text={t('paywall.benefits.letters')} />
+      <Point tone="good" text={t('paywall.benefits.reminders')} />
+      <Point tone="good" text={t('paywall.benefits.noShare')} />
+    </Card>
   );
 }
 

@@ -38,7 +38,7 @@ describe('without the unlock, the passenger can still', () => {
 
     await passenger.markSent();
 
-    expect(shown()).toContain('Chase this claim on 22 Jan');
+    expect(shown()).toContain('Come back to this claim by 22 Jan');
   });
 
   test('record a payment', async () => {
@@ -74,7 +74,7 @@ test('a screen reader is told which letters are locked', async () => {
 test('after buying, the final notice opens', async () => {
   await openClaim(overdue);
 
-  await tap('Read the final notice', 'Buy for €4.99', 'Read the final notice');
+  await tap('Read the final notice', 'Buy for €4.99', 'Continue');
 
   expect(control('Mark as sent')).toBeOnTheScreen();
 });

@@ -1,10 +1,7 @@
 import { useToday, useWords } from '../../store/hooks';
-import { earlierStory } from '../../utils/claims/changedStory';
-import { lastEventOf } from '../../utils/claims/history';
-import { assessRefusal, type Holds } from '../../utils/claims/refusals';
-import { causeAuthority } from '../../utils/flight/rules/causes';
-import { citeAuthority, statePoint } from '../../utils/law/cite';
-import { RULE_SETS } from '../../utils/flight/rules/ruleSets';
+import { lastMoveOf } from '../../utils/claims/moves';
+import { pleadingOf } from '../../utils/claims/pleadingOf';
+import type { Holds } from '../../utils/terms/pleading';
 import { Button } from '../components/Button';
 import { Stack } from '../components/Layout';
 import { Notice } from '../components/Notice';
@@ -21,13 +18,11 @@ export function RefusalScreen({ claim, navigation }: ClaimScreenProps<'Refusal'>
   const words = useWords();
   const { t } = words;
   const today = useToday();
-  const ground = lastEventOf(claim, 'REFUSED')?.what.ground;
+  const ground = lastMoveOf(claim, 'REFUSED')?.ground;
   if (!ground) return <Gone />;
 
-  const rules = RULE_SETS[claim.verdict.ruleSet];
-  const assessment = assessRefusal(claim, ground, today);
-  const { holds, points } = assessment;
-  const before = earlierStory(claim, ground);
+  const advice = pleadingOf(claim, words, today).adviceOnRefusal(ground);
+  const { holds, source, earlierStory: before, rulings } = advice;
 
   return (
     <Screen
@@ -43,15 +38,13 @@ export function RefusalScreen({ claim, navigation }: ClaimScreenProps<'Refusal'>
         <Text color="muted">{t('refusal.theySaid', { ground: t(`grounds.${ground}.label`) })}</Text>
         <Heading variant="title">{t(`refusal.holds.${holds}.title`)}</Heading>
       </Stack>
-      {assessment.answer === 'CAUSE' ? (
-        <Notice tone={TONES[holds]} text={t(`grounds.${assessment.cause}.advice`)}>
+      <Notice tone={TONES[holds]} text={advice.text}>
+        {source && (
           <Text variant="caption" color="muted">
-            {citeAuthority(words, causeAuthority(assessment.cause, claim.facts.disruption, rules))}
+            {source}
           </Text>
-        </Notice>
-      ) : (
-        <Notice tone={TONES[holds]} text={t(`refusal.answers.${assessment.answer}.advice`)} />
-      )}
+        )}
+      </Notice>
       {before && (
         <Topic icon="swap-horizontal" title={t('refusal.changedStory.title')}>
           <Text variant="small">
@@ -59,11 +52,11 @@ export function RefusalScreen({ claim, navigation }: ClaimScreenProps<'Refusal'>
           </Text>
         </Topic>
       )}
-      {points.length > 0 && (
+      {rulings.length > 0 && (
         <Topic icon="scale-balance" title={t('refusal.rulings')}>
-          {points.map(point => (
-            <Text key={point} variant="small">
-              {statePoint(words, point, rules.regime)}
+          {rulings.map(ruling => (
+            <Text key={ruling} variant="small">
+              {ruling}
             </Text>
           ))}
         </Topic>

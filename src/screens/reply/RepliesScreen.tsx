@@ -1,6 +1,6 @@
 import { useWords } from '../../store/hooks';
-import { wasReferred } from '../../utils/claims/history';
-import type { ReplyKind } from '../../utils/claims/replyForm';
+import type { ReplyKind } from '../../utils/claims/events';
+import { wasReferred } from '../../utils/claims/moves';
 import type { IconName } from '../components/Icon';
 import { Row, RowGroup } from '../components/Row';
 import { Screen } from '../components/Screen';

@@ -1,26 +1,16 @@
 import type { ComponentType } from 'react';
 import { useWords } from '../../store/hooks';
-import { balanceOf, outstanding } from '../../utils/claims/balances';
-import type { Claim } from '../../utils/claims/claim';
-import { BALANCE_KINDS, OFFER_KINDS, type BalanceKind } from '../../utils/claims/events';
-import {
-  asksForAmount,
-  fallsShort,
-  type ReplyForm,
-  type ReplyKind,
-} from '../../utils/claims/replyForm';
-import type { Money } from '../../utils/money/money';
-import { OBJECTIONS, REASONS, VAGUE_GROUNDS, type Ground } from '../../utils/terms/grounds';
-import { ChipField, ChoiceCard, ChoiceField } from '../components/Choices';
+import { OFFER_KINDS, type ReplyKind } from '../../utils/claims/events';
+import { termsOf } from '../../utils/claims/matter';
+import { asksForAmount } from '../../utils/claims/replies/replyForm';
+import type { Ground } from '../../utils/terms/grounds';
+import { ChipField, ChoiceField } from '../components/Choices';
 import { Field } from '../components/Field';
 import { TextField } from '../components/Input';
-import { MoneyField } from '../components/MoneyField';
 import { ShortList } from '../components/ShortList';
-import type { Form } from '../hooks/useForm';
+import { AgreementFields, AmountField, PaymentFields, type ReplyFieldsProps } from './MoneyFields';
 
-type Props = { claim: Claim; form: Form<ReplyForm> };
-
-export const REPLY_FIELDS: Record<ReplyKind, ComponentType<Props>> = {
+export const REPLY_FIELDS: Record<ReplyKind, ComponentType<ReplyFieldsProps>> = {
   REFUSED: RefusalFields,
   OFFERED: OfferFields,
   AGREED: AgreementFields,
@@ -28,8 +18,9 @@ export const REPLY_FIELDS: Record<ReplyKind, ComponentType<Props>> = {
   DECIDED: DecisionFields,
 };
 
-function RefusalFields({ form }: Props) {
+function RefusalFields({ setting, form }: ReplyFieldsProps) {
   const { t } = useWords();
+  const { causes, objections } = termsOf(setting.claim).grounds;
   const optionFor = (value: Ground) => ({ value, label: t(`grounds.${value}.label`) });
   const choice = {
     value: form.values.ground,
@@ -41,17 +32,17 @@ function RefusalFields({ form }: Props) {
         <ShortList
           {...choice}
           label={t('reply.causes')}
-          options={[...VAGUE_GROUNDS, ...REASONS].map(optionFor)}
+          options={causes.map(optionFor)}
           common={4}
           moreLabel={t('check.reason.more')}
         />
       </Field>
-      <ChoiceField {...choice} label={t('reply.objections')} options={OBJECTIONS.map(optionFor)} />
+      <ChoiceField {...choice} label={t('reply.objections')} options={objections.map(optionFor)} />
     </>
   );
 }
 
-function OfferFields({ claim, form }: Props) {
+function OfferFields({ setting, form }: ReplyFieldsProps) {
   const { t } = useWords();
   return (
     <>
@@ -65,54 +56,12 @@ function OfferFields({ claim, form }: Props) {
       {form.values.offer === 'MILES' && (
         <TextField {...form.textField('miles')} label={t('reply.miles')} inputMode="numeric" />
       )}
-      {asksForAmount('OFFERED', form.values) && <Amount form={form} owed={outstanding(claim)} />}
+      {asksForAmount('OFFERED', form.values) && <AmountField setting={setting} form={form} />}
     </>
   );
 }
 
-function AgreementFields({ claim, form }: Props) {
-  return <Amount form={form} owed={outstanding(claim)} />;
-}
-
-function PaymentFields({ claim, form }: Props) {
-  const { t, language } = useWords();
-  const { values, change } = form;
-
-  function setTowards(towards: BalanceKind) {
-    const owed = balanceOf(claim, towards).open[0];
-    const isUntyped = values.amount.text === '';
-    change({
-      towards,
-      amount: owed && isUntyped ? { text: '', currency: owed.currency } : values.amount,
-    });
-  }
-
-  return (
-    <>
-      {!claim.costsOnly && (
-        <ChipField
-          label={t('reply.towards')}
-          hint={claim.costs.length > 0 ? t('reply.towardsHint') : undefined}
-          value={values.towards}
-          options={BALANCE_KINDS.map(value => ({ value, label: t(`claim.balances.${value}`) }))}
-          onChange={setTowards}
-        />
-      )}
-      <Amount form={form} owed={balanceOf(claim, values.towards).open} />
-      {fallsShort(claim, values, language) && (
-        <ChoiceCard
-          role="checkbox"
-          label={t('reply.settles')}
-          detail={t('reply.settlesDetail')}
-          checked={values.settles}
-          onPress={() => change({ settles: !values.settles })}
-        />
-      )}
-    </>
-  );
-}
-
-function DecisionFields({ form }: Props) {
+function DecisionFields({ form }: ReplyFieldsProps) {
   const { t } = useWords();
   return (
     <ChipField
@@ -124,19 +73,6 @@ function DecisionFields({ form }: Props) {
         { value: false, label: t('reply.lost') },
       ]}
       onChange={won => form.change({ won })}
-    />
-  );
-}
-
-function Amount({ form, owed }: { form: Form<ReplyForm>; owed: Money[] }) {
-  const words = useWords();
-  return (
-    <MoneyField
-      {...form.field('amount')}
-      label={words.t('common.amount')}
-      hint={owed.length > 0 ? words.t('reply.owed', { sum: words.sums(owed) }) : undefined}
-      value={form.values.amount}
-      onChange={amount => form.change({ amount })}
     />
   );
 }

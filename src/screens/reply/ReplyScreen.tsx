@@ -1,27 +1,58 @@
-import { useActions, useToday, useWords } from '../../store/hooks';
-import { emptyReplyForm, readReplyForm, replyFormSchema } from '../../utils/claims/replyForm';
+import { useActions, useIntervalDays, useToday, useWords } from '../../store/hooks';
+import type { FormId } from '../../store/unfinishedForms';
+import { isReply } from '../../utils/claims/events';
+import { termsOf } from '../../utils/claims/matter';
+import { readReplyForm, replyFormRules } from '../../utils/claims/replies/readReplyForm';
+import { replyForm, replyFormSchema, type ReplyForm } from '../../utils/claims/replies/replyForm';
+import { suspectAmount } from '../../utils/claims/replies/suspectAmount';
+import { dayForNewStep } from '../../utils/claims/steps';
 import { DayField } from '../components/DayField';
 import { FormScreen } from '../components/FormScreen';
 import { TextField } from '../components/Input';
+import { useDoubleCheck, type Doubt } from '../hooks/useDoubleCheck';
 import { useForm } from '../hooks/useForm';
 import { useTask } from '../hooks/useTask';
 import type { ClaimScreenProps } from '../navigation/routes';
 import { REPLY_FIELDS } from './ReplyFields';
 
+/** Records a reply or, given an `eventId`, corrects that one. */
 export function ReplyScreen({ claim, navigation, route }: ClaimScreenProps<'Reply'>) {
-  const { kind } = route.params;
-  const { t, language } = useWords();
-  const today = useToday();
-  const { recordEvent } = useActions();
+  const { claimId, kind, eventId } = route.params;
+  const words = useWords();
+  const { t, language } = words;
+  const today = dayForNewStep(claim, useToday());
+  const intervalDays = useIntervalDays();
+  const { recordStep, correctStep } = useActions();
   const task = useTask();
+  const doubleCheck = useDoubleCheck();
+
+  const saved = claim.events.filter(isReply).find(({ id }) => id === eventId);
+  const setting = { claim, kind, saved, language };
+  const formId: FormId = { form: 'REPLY', claimId, kind, eventId };
+
+  const save = (values: ReplyForm) =>
+    task.save(async () => {
+      const step = readReplyForm(values, setting, intervalDays);
+      if (saved) await correctStep(claimId, saved.id, step, values.on, formId);
+      else await recordStep(claimId, step, values.on, formId);
+      navigation.popTo('Claim', { claimId });
+    });
+
+  function doubtAbout(values: ReplyForm): Doubt | null {
+    const suspect = suspectAmount(values, setting);
+    if (!suspect) return null;
+    const owed = words.sums(suspect.owed);
+    return {
+      title: t('doubts.amount.title', { sum: words.money(suspect.amount) }),
+      body: owed ? t('doubts.amount.moreThanOwed', { owed }) : t('doubts.amount.nothingOwed'),
+    };
+  }
+
   const form = useForm({
-    initialValues: emptyReplyForm(claim, today),
-    schema: replyFormSchema(claim, kind, language),
-    onSubmit: values =>
-      task.save(async () => {
-        await recordEvent(claim.id, readReplyForm(claim, kind, values, language), values.on);
-        navigation.popTo('Claim', { claimId: claim.id });
-      }),
+    initialValues: replyForm(setting, today),
+    keeping: { id: formId, schema: replyFormSchema },
+    schema: replyFormRules(setting),
+    onSubmit: values => doubleCheck.unlessDoubted(doubtAbout(values), () => save(values)),
   });
 
   const Fields = REPLY_FIELDS[kind];
@@ -32,11 +63,11 @@ export function ReplyScreen({ claim, navigation, route }: ClaimScreenProps<'Repl
       form={form}
       task={task}
     >
-      <Fields claim={claim} form={form} />
+      <Fields setting={setting} form={form} />
       <DayField
         label={t('reply.day')}
         value={form.values.on}
-        earliest={claim.facts.flightDate}
+        earliest={termsOf(claim).troubleBeganOn}
         latest={today}
         onChange={on => form.change({ on })}
       />
@@ -47,6 +78,7 @@ export function ReplyScreen({ claim, navigation, route }: ClaimScreenProps<'Repl
         label={t('reply.note')}
         hint={t('reply.noteHint')}
       />
+      {doubleCheck.sheet}
     </FormScreen>
   );
 }

@@ -62,8 +62,10 @@ test('a reply goes on the timeline with its day and the airline’s words', asyn
 
 test('a reply that could not be saved can be saved again without retyping', async () => {
   const phone = await openClaim();
+  await tap('Record a reply', 'They paid');
+  await type('Amount', '100');
   phone.failNextWrite();
-  await recordPayment('100');
+  await tap('Save');
   expect(shown()).toContain('Couldn’t save');
 
   await tap('Save');

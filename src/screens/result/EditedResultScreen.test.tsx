@@ -133,8 +133,9 @@ describe('a claim for costs alone', () => {
 test('a wait that the corrected delay rules out leaves the letter', async () => {
   await openClaim(buildClaim({ disruption: { ...lateBy(360), waitMinutes: 300 } }));
 
-  await editDelayTo('3');
-  await tap('Save changes', 'Read the letter');
+  await tap('More actions', 'Edit the flight', 'Next', 'Next', 'Next');
+  await passenger.enterDelay(180);
+  await tap('Next', 'See my result', 'Save changes', 'Read the letter');
 
   expect(shown()).toContain('with a delay of 3 hours');
   expect(shown()).not.toContain('5 hours');

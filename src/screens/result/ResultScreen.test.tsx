@@ -37,7 +37,7 @@ describe('a sum that is due', () => {
     ['it had to hear from you by 14 Jan 2027', { from: 'ARN' }],
     ['may still be in time in: Spain', { from: 'WAW', to: 'MAD', day: '2025-06-01' }],
     ['a nine-month limit starts in the EU on 23 Oct 2027', { today: '2027-09-01' }],
-    ['2 Aug 2028\\sYou have nine months to ask', { day: AMENDED, today: '2027-12-01' }],
+    ['2 Aug 2028\\sYour claim must reach the airline by', { day: AMENDED, today: '2027-12-01' }],
   ])('is explained where it needs to be: %s', async (note, delay) => {
     await resultFor(delay);
 

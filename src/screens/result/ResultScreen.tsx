@@ -1,27 +1,28 @@
 import { useAppState, useToday, useWords } from '../../store/hooks';
 import { canCreateClaim } from '../../store/state';
-import type { CheckedFlight } from '../../utils/claims/claim';
+import type { FlightMatter } from '../../utils/flight/flightMatter';
 import { canClaimCostsOnly } from '../../utils/flight/rules/care';
 import { checkFlight } from '../../utils/flight/rules/checkFlight';
 import { isCovered } from '../../utils/flight/rules/verdict';
 import { Button } from '../components/Button';
 import { Screen } from '../components/Screen';
+import { usePaywall } from '../hooks/usePaywall';
 import type { ScreenProps } from '../navigation/routes';
 import { useResultFacts } from './useResultFacts';
 import { VerdictView } from './VerdictView';
 
 export function ResultScreen({ navigation, route }: ScreenProps<'Result'>) {
   const { t } = useWords();
-  const canCreate = useAppState(canCreateClaim);
+  const ifAllowed = usePaywall(useAppState(canCreateClaim));
   const preferredLaw = useAppState(state => state.settings.preferredLaw ?? undefined);
   const [facts, setFacts] = useResultFacts({ ...route.params.facts, preferredLaw });
   const verdict = checkFlight(facts, useToday());
 
-  function createClaim({ costsOnly }: Pick<CheckedFlight, 'costsOnly'>) {
+  function createClaim({ costsOnly }: Pick<FlightMatter, 'costsOnly'>) {
     if (!isCovered(verdict)) return;
-    const flight = { facts, flightNumber: route.params.flightNumber, verdict, costsOnly };
-    if (canCreate) navigation.navigate('Details', { flight });
-    else navigation.navigate('Paywall');
+    const matter: FlightMatter = { kind: 'FLIGHT', facts, verdict, costsOnly };
+    const checked = { flightNumber: route.params.flightNumber, matter };
+    ifAllowed(() => navigation.navigate('Details', { checked }));
   }
 
   const offersCosts = canClaimCostsOnly(facts, verdict);

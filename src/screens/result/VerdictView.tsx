@@ -5,7 +5,7 @@ import { isCovered, type Verdict } from '../../utils/flight/rules/verdict';
 import { Text } from '../components/Text';
 import { BandCard } from './BandCard';
 import { CareCard } from './CareCard';
-import { DeadlineCard } from './DeadlineCard';
+import { FlightDeadlineCard } from './DeadlineCard';
 import { NothingDue } from './NothingDue';
 import { OtherLawCard } from './OtherLawCard';
 import { StillDue } from './StillDue';
@@ -27,7 +27,7 @@ export function VerdictView({ facts, verdict, onChange }: Props) {
           <StrengthCard facts={facts} verdict={verdict} />
           {care}
           <BandCard facts={facts} verdict={verdict} />
-          <DeadlineCard verdict={verdict} />
+          <FlightDeadlineCard verdict={verdict} />
           {verdict.otherLaw && (
             <OtherLawCard
               other={verdict.otherLaw}

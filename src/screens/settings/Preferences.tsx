@@ -1,7 +1,7 @@
 import { useActions, useAppState, useServices, useWords } from '../../store/hooks';
-import { REMINDER_INTERVALS, type Settings } from '../../store/savedFormat';
 import { LANGUAGE_OPTIONS } from '../../utils/i18n/languages';
 import { REGIMES } from '../../utils/law/regime';
+import { REMINDER_INTERVALS, type Settings } from '../../utils/settings/settings';
 import { ChoiceRow } from '../components/ChoiceRow';
 import { Row, RowGroup } from '../components/Row';
 import type { Task } from '../hooks/useTask';

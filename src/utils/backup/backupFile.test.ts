@@ -1,13 +1,13 @@
-import { buildClaim, cost } from '../../../dev/samples/buildClaim';
+import { buildClaim, cost, receipt } from '../../../dev/samples/buildClaim';
 import { moneyOf } from '../money/money';
 import { bytesInBackup, readBackup, writeBackup } from './backupFile';
 
 const meal = cost('MEALS', moneyOf(9, 'EUR'), {
   description: '寿司'.repeat(40),
-  receipts: ['a.jpg'],
 });
-const claim = buildClaim({}, { costs: [meal] });
-const backupWith = photo => writeBackup({ claims: [claim], receipts: { 'a.jpg': photo } });
+const claim = buildClaim({}, { costs: [meal], attachments: [receipt('a.jpg', meal)] });
+const backupWith = photo =>
+  writeBackup({ claims: [claim], settings: null, receipts: { 'a.jpg': photo } });
 
 test.each([1, 2, 3, 100_000])('a claim with a photo of %i bytes is never underestimated', bytes => {
   const file = backupWith(Buffer.alloc(bytes).toString('base64'));

@@ -1,14 +1,15 @@
 import * as v from 'valibot';
+import { fileNameSchema, fileNamesOf } from '../claims/attachments';
 import type { Claim } from '../claims/claim';
-import { receiptNameSchema, receiptsOf } from '../terms/costs';
+import { findAirport } from '../directory/airports';
+import { stopsOf } from '../directory/route';
 import type { Reading } from '../forms/reading';
-import { storableClaimSchema } from './storableClaim';
-
-// Hermes has it, but React Native's types leave it out.
-declare const TextEncoder: new () => { encode(text: string): Uint8Array };
+import { settingsSchema } from '../settings/settings';
+import { upgradeClaim } from './format1/upgradeClaim';
+import { bytesIn, storableClaimSchema } from './storableClaim';
 
 const APP = 'landed-late';
-const BACKUP_FORMAT = 1;
+const BACKUP_FORMAT = 2;
 
 export const LARGEST_BACKUP_BYTES = 100_000_000;
 
@@ -34,7 +35,9 @@ const contentsSchema = v.object({
     v.array(storableClaimSchema),
     v.check(claims => new Set(claims.map(claim => claim.id)).size === claims.length),
   ),
-  receipts: v.record(receiptNameSchema, v.pipe(v.string(), v.check(isBase64))),
+  /** Null in a backup of format 1. */
+  settings: v.nullable(settingsSchema),
+  receipts: v.record(fileNameSchema, v.pipe(v.string(), v.check(isBase64))),
 });
 export type Backup = v.InferOutput<typeof contentsSchema>;
 
@@ -58,14 +61,28 @@ export function readBackup(text: string): Reading<Backup, BackupProblem> {
   if (!v.is(headerSchema, json)) return { problem: 'NOT_A_BACKUP' };
   if (json.format > BACKUP_FORMAT) return { problem: 'NEWER' };
 
-  const contents = v.safeParse(contentsSchema, json, { abortEarly: true });
-  return contents.success ? { value: contents.output } : { problem: 'DAMAGED' };
+  const contents = v.safeParse(contentsSchema, json.format === 1 ? upgraded(json) : json, {
+    abortEarly: true,
+  });
+  const isSound = contents.success && contents.output.claims.every(hasKnownAirports);
+  return isSound ? { value: contents.output } : { problem: 'DAMAGED' };
+}
+
+/** Editing a claim looks its airports up again. */
+function hasKnownAirports({ journey, matter }: Claim): boolean {
+  const named = [journey.from, ...journey.via, journey.to].map(place => place.iata);
+  return [...named, ...stopsOf(matter.facts)].every(findAirport);
+}
+
+function upgraded(backup: unknown): unknown {
+  if (!v.is(v.looseObject({ claims: v.array(v.unknown()) }), backup)) return undefined;
+  return { ...backup, claims: backup.claims.map(claim => upgradeClaim(claim)), settings: null };
 }
 
 /** At least what this claim adds to a backup. Base64 makes four bytes of every three. */
 export function bytesInBackup(claim: Claim, receiptSizes: Map<string, number>): number {
-  const textBytes = new TextEncoder().encode(JSON.stringify(claim)).length;
-  const photoBytes = receiptsOf(claim.costs)
+  const textBytes = bytesIn(claim);
+  const photoBytes = fileNamesOf(claim)
     .map(name => Math.ceil((receiptSizes.get(name) ?? 0) / 3) * 4 + BYTES_AROUND_A_RECEIPT)
     .reduce((sum, bytes) => sum + bytes, 0);
   return textBytes + photoBytes;

@@ -1,4 +1,6 @@
 import type { Claim } from '../claims/claim';
+import { withCopies } from '../claims/copies';
+import { answered } from '../forms/reading';
 
 /** What importing would do with each claim in a backup. */
 export type ImportPlan = {
@@ -6,8 +8,14 @@ export type ImportPlan = {
   updated: Claim[];
   /** The phone has the same revision, or a later one. */
   upToDate: Claim[];
-  /** Changed both here and in the backup. The phone's own changes stay. */
+  /** Changed both here and in the backup, so the passenger chooses. */
   diverged: Claim[];
+};
+
+export type ImportChoices = {
+  /** By the id of each claim that has diverged. */
+  keep: Partial<Record<string, 'PHONE' | 'BACKUP'>>;
+  takeSettings: boolean;
 };
 
 /** `newerIds` are claims on the phone that only a later version of the app can read. */
@@ -26,6 +34,30 @@ export function planImport(
   return plan;
 }
 
+export function claimsToImport(
+  plan: ImportPlan,
+  onPhone: ReadonlyMap<string, Claim>,
+  { keep }: ImportChoices,
+): Claim[] {
+  const decided = plan.diverged.filter(({ id }) => keep[id]);
+  const merged = [...plan.updated, ...decided].map(incoming => {
+    const local = answered(onPhone.get(incoming.id));
+    return keep[incoming.id] === 'PHONE'
+      ? superseding(local, incoming)
+      : superseding(incoming, local);
+  });
+  return [...plan.added, ...merged];
+}
+
+/** With the other's revisions the choice is never asked again. Letters that left either phone stay. */
+function superseding(kept: Claim, other: Claim): Claim {
+  return {
+    ...kept,
+    revisions: [...new Set([...other.revisions, ...kept.revisions])],
+    copies: withCopies(other.copies, kept.copies),
+  };
+}
+
 function compare(incoming: Claim, local: Claim | undefined): keyof ImportPlan {
   if (!local) return 'added';
   if (hasEveryChangeOf(local, incoming)) return 'upToDate';
@@ -33,5 +65,6 @@ function compare(incoming: Claim, local: Claim | undefined): keyof ImportPlan {
 }
 
 function hasEveryChangeOf(claim: Claim, other: Claim): boolean {
-  return other.revisions.every((revision, index) => claim.revisions[index] === revision);
+  const revisions = new Set(claim.revisions);
+  return other.revisions.every(revision => revisions.has(revision));
 }

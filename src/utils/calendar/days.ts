@@ -9,10 +9,18 @@ import * as v from 'valibot';
 /** 'YYYY-MM-DD': the same day in every time zone. Days compare correctly with `<` and `>`. */
 export type CalendarDay = string;
 
+/** The years are bounded, so that every limit counted from a day is a day of this form too. */
 export const calendarDaySchema = v.pipe(
   v.string(),
   v.isoDate(),
-  v.check(day => isValid(parseISO(day))),
+  v.check(day => isValid(parseISO(day)) && day > '1900' && day < '2200'),
+);
+
+/** A moment in UTC, as `toISOString` writes it. */
+export const instantSchema = v.pipe(
+  v.string(),
+  v.isoTimestamp(),
+  v.check(instant => instant.endsWith('Z') && v.is(calendarDaySchema, instant.slice(0, 10))),
 );
 
 /** The day that the phone's own calendar shows at this instant. */
@@ -44,4 +52,9 @@ export function endOfYear(day: CalendarDay): CalendarDay {
 
 export function earlierOf(one: CalendarDay, other: CalendarDay): CalendarDay {
   return one < other ? one : other;
+}
+
+/** For `sort`, earliest first. It also orders instants. */
+export function compareDays(one: CalendarDay, other: CalendarDay): number {
+  return Number(one > other) - Number(one < other);
 }

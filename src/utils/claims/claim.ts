@@ -1,13 +1,14 @@
 import * as v from 'valibot';
-import { calendarDaySchema } from '../calendar/days';
+import { calendarDaySchema, instantSchema } from '../calendar/days';
 import { airlineContactSchema } from '../directory/airlineContact';
-import { flightFactsSchema } from '../flight/rules/facts';
-import { coveredVerdictSchema } from '../flight/rules/verdict';
+import { carrierSchema } from '../directory/carrier';
 import { LANGUAGES } from '../i18n/languages';
-import { placeSchema } from '../i18n/place';
 import { costSchema } from '../terms/costs';
-import { eventSchema, instantSchema } from './events';
-import { handedOutSchema } from './handedOut';
+import { journeySchema } from '../terms/journey';
+import { attachmentSchema } from './attachments';
+import { copySchema } from './copies';
+import { eventSchema } from './events';
+import { matterSchema } from './matter';
 
 const detailsSchema = v.object({
   /** The claimant first. There may be fewer names than passengers. */
@@ -19,14 +20,12 @@ const detailsSchema = v.object({
 });
 export type Details = v.InferOutput<typeof detailsSchema>;
 
-const checkedFlightSchema = v.object({
-  facts: flightFactsSchema,
-  flightNumber: v.string(),
-  verdict: coveredVerdictSchema,
-  /** The passenger claims their costs and no fixed sum. */
-  costsOnly: v.boolean(),
-});
-export type CheckedFlight = v.InferOutput<typeof checkedFlightSchema>;
+const respondentEntries = {
+  airline: carrierSchema,
+  /** The code of the airline whose office handles the claim. Each event names one too. */
+  brand: v.string(),
+  contact: airlineContactSchema,
+};
 
 export const claimSchema = v.object({
   id: v.pipe(v.string(), v.regex(/^[\w-]{1,64}$/)),
@@ -36,14 +35,18 @@ export const claimSchema = v.object({
   createdAt: instantSchema,
   updatedAt: instantSchema,
   isFreeClaim: v.boolean(),
-  ...checkedFlightSchema.entries,
-  places: v.object({ from: placeSchema, via: v.array(placeSchema), to: placeSchema }),
+  journey: journeySchema,
+  matter: matterSchema,
+  ...respondentEntries,
+  /** Those that the claim was against before, the latest first, kept for changing back. */
+  formerAirlines: v.array(v.object({ ...respondentEntries, caseNumber: v.string() })),
   details: detailsSchema,
-  contact: airlineContactSchema,
-  /** Null follows the default in Settings. */
+  /** Null until the passenger chooses one for this claim. */
   letterLanguage: v.nullable(v.picklist(LANGUAGES)),
   costs: v.array(costSchema),
+  attachments: v.array(attachmentSchema),
+  /** In the order they were entered, removed ones included. */
   events: v.array(eventSchema),
-  handedOut: v.array(handedOutSchema),
+  copies: v.array(copySchema),
 });
 export type Claim = v.InferOutput<typeof claimSchema>;

@@ -1,59 +1,87 @@
+import * as v from 'valibot';
 import { object } from 'yup';
-import type { CalendarDay } from '../calendar/days';
+import { calendarDaySchema, plusDays } from '../calendar/days';
 import { fieldRule } from '../forms/problems';
 import { answered } from '../forms/reading';
+import { asTyped, readMoney } from '../forms/readMoney';
 import { oneLine, textUpTo } from '../forms/text';
 import type { Language } from '../i18n/languages';
-import { asTyped, readMoney, type TypedMoney } from '../forms/readMoney';
-import { RULE_SETS } from '../flight/rules/ruleSets';
+import { moneySchema, totalByCurrency, type Money } from '../money/money';
+import { clashesWith, costSchema, type Cost } from '../terms/costs';
+import { attachmentSchema, receiptsOf, type Attachment } from './attachments';
+import { paymentsForUnlistedCosts } from './balances';
 import type { Claim } from './claim';
-import { clashesWith, type Cost, type CostKind } from '../terms/costs';
+import { termsOf } from './matter';
 
 /** Keeps a case file small enough to print on a phone, and a claim small enough to back up. */
 export const MOST_RECEIPTS_PER_CLAIM = 40;
 
-/** A photo carries its picture only until the cost is saved. */
-export type ReceiptPhoto = { name: string; unsavedBase64?: string };
+export const costFormSchema = v.object({
+  kind: v.nullable(costSchema.entries.kind),
+  amount: v.object({ text: v.string(), currency: moneySchema.entries.currency }),
+  description: v.string(),
+  paidOn: v.nullable(calendarDaySchema),
+  /** Whether a payment for costs that were not listed covered this one. */
+  wasRepaid: v.nullable(v.boolean()),
+  attachments: v.array(attachmentSchema),
+});
+export type CostForm = v.InferOutput<typeof costFormSchema>;
 
-export type CostForm = {
-  kind: CostKind | null;
-  amount: TypedMoney;
-  description: string;
-  paidOn: CalendarDay | null;
-  photos: ReceiptPhoto[];
-};
+/** A cost with what belongs to it elsewhere in the claim. */
+export type EnteredCost = { cost: Cost; attachments: Attachment[]; wasRepaid: boolean };
 
 export function costForm(claim: Claim, cost: Cost | undefined, language: Language): CostForm {
-  const currency =
-    claim.costs.at(-1)?.amount.currency ?? RULE_SETS[claim.verdict.ruleSet].sums.currency;
+  const currency = claim.costs.at(-1)?.amount.currency ?? termsOf(claim).currency;
   return {
     kind: cost?.kind ?? null,
     amount: cost ? asTyped(cost.amount, language) : { text: '', currency },
     description: cost?.description ?? '',
     paidOn: cost?.paidOn ?? null,
-    photos: cost?.receipts.map(name => ({ name })) ?? [],
+    wasRepaid: null,
+    attachments: cost ? receiptsOf(claim, cost.id) : [],
   };
 }
 
-export function costFormSchema(otherCosts: Cost[], language: Language) {
+/** What the airline has paid that may have been for this cost. Empty for a cost already listed. */
+export function mayHaveRepaid(claim: Claim, costId: string): Money[] {
+  if (claim.costs.some(({ id }) => id === costId)) return [];
+  return totalByCurrency(paymentsForUnlistedCosts(claim).map(payment => payment.amount));
+}
+
+export function costFormRules(claim: Claim, costId: string, language: Language) {
   const rule = fieldRule<CostForm>;
+  const others = claim.costs.filter(({ id }) => id !== costId);
   return object({
     kind: rule(({ kind }) =>
-      kind ? clashesWith(kind, otherCosts) && 'refundAndReplacement' : 'costKindMissing',
+      kind ? clashesWith(kind, others) && 'refundAndReplacement' : 'costKindMissing',
     ),
     amount: rule(form => readMoney(form.amount, language).problem),
+    wasRepaid: rule(
+      ({ wasRepaid }) =>
+        wasRepaid === null && mayHaveRepaid(claim, costId).length > 0 && 'repaidMissing',
+    ),
     description: textUpTo(80),
   });
 }
 
-/** The form must have passed its schema. */
-export function readCostForm(id: string, form: CostForm, language: Language): Cost {
+/** The form must have passed its rules. */
+export function readCostForm(id: string, form: CostForm, language: Language): EnteredCost {
   return {
-    id,
-    kind: answered(form.kind),
-    amount: answered(readMoney(form.amount, language).value),
-    description: oneLine(form.description),
-    paidOn: form.paidOn,
-    receipts: form.photos.map(photo => photo.name),
+    cost: {
+      id,
+      kind: answered(form.kind),
+      amount: answered(readMoney(form.amount, language).value),
+      description: oneLine(form.description),
+      paidOn: form.paidOn,
+    },
+    attachments: form.attachments.map(attachment => ({ ...attachment, costId: id })),
+    wasRepaid: form.wasRepaid === true,
   };
+}
+
+/** An unused ticket was bought long before. Anything else dated so early is likely a slip. */
+export function isDatedTooEarly(claim: Claim, { kind, paidOn }: Cost): boolean {
+  return (
+    kind !== 'REFUND' && paidOn !== null && paidOn < plusDays(termsOf(claim).troubleBeganOn, -1)
+  );
 }

@@ -1,48 +1,68 @@
-import type { Words } from '../i18n/words';
-import { headlineSums } from './balances';
-import type { CheckedFlight, Claim } from './claim';
+import { daysBetween, type CalendarDay } from '../calendar/days';
+import { Words } from '../i18n/words';
+import { present } from '../present';
+import type { Deadline, Forum } from '../terms/terms';
+import type { Claim } from './claim';
 import type { ClaimEvent, Offer } from './events';
-import type { Forum } from './forum';
+import { purposeOf, type Item } from './items';
+import { termsOf } from './matter';
+import { headlineSums } from './overview';
+import type { TimelineEntry } from './timeline';
 
 /** "Aer Lingus EI 440 · 14 Nov 2026" */
-export function describeFlight(words: Words, { verdict, flightNumber, facts }: CheckedFlight) {
-  return `${verdict.airline.name} ${flightNumber} · ${words.day(facts.flightDate)}`;
+export function describeFlight(words: Words, { airline, journey }: Claim): string {
+  return `${airline.name} ${journey.flightNumber} · ${words.day(journey.flightDate)}`;
 }
 
 /** One line for the timeline and the case file's chronology. */
-export function describeEvent(words: Words, { what }: ClaimEvent): string {
+export function describeEvent(words: Words, event: TimelineEntry): string {
   const { t } = words;
-  switch (what.type) {
+  switch (event.type) {
     case 'LETTER_SENT':
-      return t(`letters.kinds.${what.kind}.sent`);
+      return t(`letters.kinds.${event.kind}.sent`);
     case 'REFUSED':
-      return t('claim.events.REFUSED', { ground: t(`grounds.${what.ground}.label`) });
+      return t('claim.events.REFUSED', { ground: t(`grounds.${event.ground}.label`) });
     case 'OFFERED':
-      return t(`claim.events.OFFERED.${what.offer.kind}`, { value: offerValue(words, what.offer) });
+      return t(`claim.events.OFFERED.${event.offer.kind}`, {
+        value: offerValue(words, event.offer),
+      });
     case 'AGREED':
-      return t('claim.events.AGREED', { sum: words.money(what.amount) });
+      return t('claim.events.AGREED', { sum: words.money(event.amount) });
     case 'PAYMENT':
-      return t(`claim.events.PAYMENT.${what.towards}`, { sum: words.money(what.amount) });
+      return t(`claim.events.PAYMENT.${purposeOf(event)}`, { sum: words.money(event.amount) });
     case 'DECIDED':
-      return t(what.won ? 'claim.events.DECIDED.won' : 'claim.events.DECIDED.lost');
+      return t(event.won ? 'claim.events.DECIDED.won' : 'claim.events.DECIDED.lost');
     default:
-      return t(`claim.events.${what.type}`);
+      return t(`claim.events.${event.type}`);
   }
 }
 
 /** The passenger's note on a reply. Empty for other events. */
-export function noteOf({ what }: ClaimEvent): string {
-  return 'note' in what ? what.note : '';
+export function noteOf(event: TimelineEntry): string {
+  return 'note' in event ? event.note : '';
+}
+
+/** Null for a step with the airline that the claim is now against. */
+export function formerAirlineOf({ t }: Words, claim: Claim, { brand }: ClaimEvent): string | null {
+  if (brand === claim.brand) return null;
+  const airline = claim.formerAirlines.find(former => former.brand === brand)?.airline.name;
+  return airline ? t('timeline.withAirline', { airline }) : t('timeline.withEarlierAirline');
+}
+
+/** "Compensation", or "Hotel, one night in Faro". */
+export function describeItem({ t }: Words, { balance, cost }: Item): string {
+  if (!cost) return t(`claim.balances.${balance}`);
+  return present([t(`costs.kinds.${cost.kind}`), cost.description]).join(', ');
 }
 
 export function offerValue(words: Words, offer: Offer): string {
   return offer.kind === 'MILES' ? words.number(offer.miles) : words.money(offer.value);
 }
 
-export function forumName({ t }: Words, { verdict }: Claim, forum: Forum): string {
+export function forumName({ t }: Words, claim: Claim, forum: Forum): string {
   switch (forum.kind) {
     case 'REGULATOR':
-      return t(`regulators.${verdict.regulatorId}.name`);
+      return t(`regulators.${termsOf(claim).regulatorId}.name`);
     case 'SCHEME':
       return forum.name;
     case 'UNKNOWN_SCHEME':
@@ -52,4 +72,20 @@ export function forumName({ t }: Words, { verdict }: Claim, forum: Forum): strin
 
 export function describeSum(words: Words, claim: Claim): string {
   return words.sums(headlineSums(claim)) || words.t('claim.noSumYet');
+}
+
+/** "9 days left to go to court" */
+export function describeTimeLeft(
+  { t }: Words,
+  { kind, day }: Deadline,
+  today: CalendarDay,
+): string {
+  const count = daysBetween(today, day);
+  if (count < 0) return t(`deadlines.${kind}.over`);
+  return count === 0 ? t(`deadlines.${kind}.lastDay`) : t(`deadlines.${kind}.left`, { count });
+}
+
+/** A sentence or two on what the deadline means, or on what follows now that it has passed. */
+export function explainDeadline(words: Words, { kind, day }: Deadline, today: CalendarDay): string {
+  return words.t(`deadlines.${kind}.${day < today ? 'passed' : 'ahead'}`, { date: words.day(day) });
 }

@@ -1,28 +1,20 @@
-import { buildClaim, carrier, euros, lateBy, stampOn } from '../../../dev/samples/buildClaim';
+import { buildClaim, carrier, euros, lateBy, withEdit } from '../../../dev/samples/buildClaim';
 import { sentClaim } from '../../../test/support/correspondence';
-import { withFlight, verdictAfterEdit } from './editing';
 
-function edited(claim, changes) {
-  const facts = { ...claim.facts, ...changes };
-  const verdict = verdictAfterEdit(claim, facts);
-  return withFlight(
-    claim,
-    { facts, verdict, flightNumber: claim.flightNumber, costsOnly: false },
-    stampOn('2027-01-08'),
-  );
-}
+const edited = (claim, changes) => withEdit(claim, changes, '2027-01-08');
 
 test('unchanged facts keep the saved verdict, even if the rules would now differ', () => {
   const claim = buildClaim();
-  const saved = { ...claim, verdict: { ...claim.verdict, total: euros(275) } };
+  const verdict = { ...claim.matter.verdict, total: euros(275) };
+  const saved = { ...claim, matter: { ...claim.matter, verdict } };
 
-  expect(edited(saved, {}).verdict.total).toEqual(euros(275));
+  expect(edited(saved, {}).matter.verdict.total).toEqual(euros(275));
 });
 
 test('changed facts are checked as of the day the claim was made', () => {
   const claim = buildClaim({ flightDate: '2015-03-01' });
 
-  expect(edited(claim, { passengers: 2 }).verdict.total).toEqual(euros(500));
+  expect(edited(claim, { passengers: 2 }).matter.verdict.total).toEqual(euros(500));
 });
 
 test('a sent letter stays as it was when the flight is edited', () => {

@@ -1,65 +1,56 @@
-import * as v from 'valibot';
 import { brandOf, contactFor } from '../directory/airlineContact';
-import { placesOf } from '../directory/places';
-import { longestPossibleWait } from '../flight/rules/care';
-import { checkFlight } from '../flight/rules/checkFlight';
-import { claimableKinds } from '../flight/rules/costKinds';
-import { flightFactsSchema, type FlightFacts } from '../flight/rules/facts';
-import type { Basis, Verdict } from '../flight/rules/verdict';
+import type { Carrier } from '../directory/carrier';
 import type { CostKind } from '../terms/costs';
-import { outstanding } from './balances';
-import type { CheckedFlight, Claim } from './claim';
+import type { Claim } from './claim';
 import type { Stamp } from './events';
-import { movesOf, statusOf } from './history';
-import { reopen, startOverWithNewAirline } from './transitions';
-
-/** The wizard's facts, plus the answers that the claim was given on its Result screen. */
-export function withResultAnswers(facts: FlightFacts, { facts: saved }: Claim): FlightFacts {
-  const waitMinutes = saved.disruption.type === 'DELAY' ? saved.disruption.waitMinutes : undefined;
-  const waitStillFits = (waitMinutes ?? 0) <= longestPossibleWait(facts);
-  const disruption =
-    facts.disruption.type === 'DELAY' && waitStillFits
-      ? { ...facts.disruption, waitMinutes }
-      : facts.disruption;
-  const chosenLaw = facts.chosenLaw ?? saved.chosenLaw;
-  return { ...facts, disruption, preferredLaw: saved.preferredLaw, chosenLaw };
-}
-
-/** The saved verdict stands unless the facts changed. Then it is as of the day the claim was made. */
-export function verdictAfterEdit(claim: Claim, facts: FlightFacts): Verdict {
-  const isUnchanged = inSchemaOrder(facts) === inSchemaOrder(claim.facts);
-  return isUnchanged ? claim.verdict : checkFlight(facts, claim.createdOn);
-}
+import { respondentOf, termsOf, type Checked, type Matter } from './matter';
+import { fieldsFrom } from './newClaim';
+import { progressOf } from './progress';
+import { withStep } from './steps';
 
 /** Letters to one airline say nothing about another, unless the two share a claims office. */
-export function mustStartOver(claim: Claim, { airline }: Basis): boolean {
-  return movesOf(claim).length > 0 && brandOf(airline) !== brandOf(claim.verdict.airline);
+export function leavesStepsBehind(claim: Claim, { matter }: Checked): boolean {
+  return progressOf(claim).moves.length > 0 && brandOf(respondentOf(matter)) !== claim.brand;
 }
 
-/** The kinds of cost on the claim that these facts would rule out. */
-export function costsRuledOut(claim: Claim, facts: FlightFacts, basis: Basis): CostKind[] {
-  const claimable = claimableKinds(facts, basis);
-  return [...new Set(claim.costs.map(cost => cost.kind))].filter(kind => !claimable.includes(kind));
+/** True when the edit names an airline with which the claim has steps from before. */
+export function bringsStepsBack(claim: Claim, { matter }: Checked): boolean {
+  const brand = brandOf(respondentOf(matter));
+  return brand !== claim.brand && progressOf({ ...claim, brand }).moves.length > 0;
 }
 
-/** A corrected address and an unsent letter stay, unless the claim is now against another airline. */
-export function withFlight(claim: Claim, flight: CheckedFlight, stamp: Stamp): Claim {
-  const before = claim.verdict.airline;
-  const after = flight.verdict.airline;
-  const isSameAirline = before.iata === after.iata && before.name === after.name;
-  const edited = {
-    ...claim,
-    ...flight,
-    places: placesOf(flight.facts),
-    contact: isSameAirline ? claim.contact : contactFor(after),
-    handedOut: isSameAirline ? claim.handedOut : [],
+/** The kinds of cost on the claim that this matter would rule out. */
+export function costsRuledOut(claim: Claim, matter: Matter): CostKind[] {
+  const { costKinds } = termsOf({ matter });
+  return [...new Set(claim.costs.map(cost => cost.kind))].filter(kind => !costKinds.includes(kind));
+}
+
+export function withCheck(claim: Claim, checked: Checked, stamp: Stamp): Claim {
+  const fields = fieldsFrom(checked);
+  if (isSameAirline(claim.airline, fields.airline))
+    return { ...claim, ...fields, brand: claim.brand };
+
+  const edited = { ...claim, ...fields, ...fieldsForAirline(claim, fields) };
+  const changesTheHistory = leavesStepsBehind(claim, checked) || bringsStepsBack(claim, checked);
+  return changesTheHistory ? withStep(edited, { type: 'AIRLINE_CHANGED' }, stamp) : edited;
+}
+
+/** The address and case number are put aside, and come back if the airline does. */
+function fieldsForAirline(claim: Claim, next: Pick<Claim, 'airline' | 'brand'>) {
+  const { airline, brand, contact, details } = claim;
+  const known = [
+    { airline, brand, contact, caseNumber: details.caseNumber },
+    ...claim.formerAirlines,
+  ];
+  const sameAirline = known.find(former => isSameAirline(former.airline, next.airline));
+  const sameOffice = known.find(former => former.brand === next.brand);
+  return {
+    contact: sameAirline?.contact ?? contactFor(next.airline),
+    details: { ...details, caseNumber: sameOffice?.caseNumber ?? '' },
+    formerAirlines: known.filter(former => former !== sameAirline),
   };
-
-  if (mustStartOver(claim, flight.verdict)) return startOverWithNewAirline(edited, stamp);
-  const isOwedMore = statusOf(claim) === 'PAID' && outstanding(edited).length > 0;
-  return isOwedMore ? reopen(edited, stamp) : edited;
 }
 
-function inSchemaOrder(facts: FlightFacts): string {
-  return JSON.stringify(v.parse(flightFactsSchema, facts));
+function isSameAirline(one: Carrier, other: Carrier): boolean {
+  return one.iata === other.iata && one.name === other.name;
 }

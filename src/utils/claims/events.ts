@@ -1,49 +1,13 @@
 import * as v from 'valibot';
-import { calendarDaySchema } from '../calendar/days';
-import { letterSchema } from '../documents/document';
+import { calendarDaySchema, compareDays, instantSchema, type CalendarDay } from '../calendar/days';
 import { moneySchema } from '../money/money';
 import { GROUNDS } from '../terms/grounds';
-
-const STATUSES = [
-  'DRAFT',
-  'SENT',
-  'CHASE_DUE',
-  'ESCALATED',
-  'REFERRED',
-  'REJECTED',
-  'PAID',
-  'CLOSED',
-] as const;
-export type Status = (typeof STATUSES)[number];
-
-export const LETTER_KINDS = [
-  'DEMAND',
-  'SHORT_DEMAND',
-  'REBUTTAL',
-  'DECLINE_OFFER',
-  'CHASE_AGREED',
-  'BALANCE',
-  'FINAL_NOTICE',
-  'COMPLAINT',
-  'BEFORE_ACTION',
-  'AUTHORISATION',
-] as const;
-export type LetterKind = (typeof LETTER_KINDS)[number];
-
-/** A complaint goes to the forum, and an authorisation to the other passengers. */
-export function goesToTheAirline(kind: LetterKind): boolean {
-  return kind !== 'COMPLAINT' && kind !== 'AUTHORISATION';
-}
-
-export function isDemand(kind: LetterKind): boolean {
-  return kind === 'DEMAND' || kind === 'SHORT_DEMAND';
-}
+import { versionSchema } from './letterKinds';
 
 export const OFFER_KINDS = ['VOUCHER', 'MILES', 'LOWER_SUM'] as const;
-export type OfferKind = (typeof OFFER_KINDS)[number];
 
-export const BALANCE_KINDS = ['COMPENSATION', 'COSTS'] as const;
-export type BalanceKind = (typeof BALANCE_KINDS)[number];
+export const REPLY_KINDS = ['PAYMENT', 'AGREED', 'OFFERED', 'REFUSED', 'DECIDED'] as const;
+export type ReplyKind = (typeof REPLY_KINDS)[number];
 
 const offerSchema = v.variant('kind', [
   v.object({ kind: v.picklist(['VOUCHER', 'LOWER_SUM']), value: moneySchema }),
@@ -51,56 +15,64 @@ const offerSchema = v.variant('kind', [
 ]);
 export type Offer = v.InferOutput<typeof offerSchema>;
 
-const happeningSchema = v.variant('type', [
-  v.object({
-    type: v.picklist([
-      'CREATED',
-      'CHASE_DUE',
-      'REFERRED',
-      'SETTLED',
-      'CLOSED',
-      'REOPENED',
-      'AIRLINE_CHANGED',
-    ]),
-  }),
-  v.object({
-    type: v.literal('LETTER_SENT'),
-    kind: v.picklist(LETTER_KINDS),
-    letter: letterSchema,
-  }),
-  v.object({ type: v.literal('REFUSED'), ground: v.picklist(GROUNDS), note: v.string() }),
-  v.object({ type: v.literal('OFFERED'), offer: offerSchema, note: v.string() }),
-  v.object({ type: v.literal('AGREED'), amount: moneySchema, note: v.string() }),
+const note = v.string();
+/** The ids of the items that a sum is for. */
+const covers = v.array(v.string());
+/** The passenger's interval when the step was recorded. */
+const daysToPay = v.pipe(v.number(), v.integer(), v.minValue(1), v.maxValue(365));
+
+const stepSchema = v.variant('type', [
+  v.object({ type: v.literal('LETTER_SENT'), ...versionSchema.entries }),
+  v.object({ type: v.literal('REFUSED'), ground: v.picklist(GROUNDS), note }),
+  v.object({ type: v.literal('OFFERED'), offer: offerSchema, note }),
+  v.object({ type: v.literal('AGREED'), amount: moneySchema, covers, daysToPay, note }),
   v.object({
     type: v.literal('PAYMENT'),
-    towards: v.picklist(BALANCE_KINDS),
     amount: moneySchema,
-    /** What came off the balance: the amount, or all that was open if it was accepted in full. */
-    clears: v.array(moneySchema),
-    note: v.string(),
+    covers,
+    /**
+     * The passenger's word for how much of those items is settled now, earlier payments included,
+     * in each of their currencies. Null where the amount simply comes off them.
+     */
+    settledUpTo: v.nullable(v.array(moneySchema)),
+    note,
   }),
-  v.object({ type: v.literal('DECIDED'), won: v.boolean(), note: v.string() }),
-  v.object({ type: v.literal('UNDONE'), eventIds: v.array(v.string()) }),
+  v.object({ type: v.literal('REFERRED') }),
+  v.object({ type: v.literal('DECIDED'), won: v.boolean(), daysToPay, note }),
+  v.object({ type: v.literal('CLOSED') }),
+  v.object({ type: v.literal('REOPENED') }),
+  v.object({ type: v.literal('AIRLINE_CHANGED') }),
 ]);
-export type Happening = v.InferOutput<typeof happeningSchema>;
-
-export const instantSchema = v.pipe(v.string(), v.isoTimestamp());
+/** Something that the passenger, the airline or a forum did. */
+export type ClaimStep = v.InferOutput<typeof stepSchema>;
+export type StepOf<Type extends ClaimStep['type']> = Extract<ClaimStep, { type: Type }>;
 
 const stampSchema = v.object({
   id: v.string(),
-  /** When it was recorded. */
+  /** When it was entered. Nothing is worked out from this. */
   at: instantSchema,
   /** The day it happened, which may be earlier. */
   on: calendarDaySchema,
 });
 export type Stamp = v.InferOutput<typeof stampSchema>;
 
-export const eventSchema = v.object({
-  ...stampSchema.entries,
-  from: v.picklist(STATUSES),
-  to: v.picklist(STATUSES),
-  what: happeningSchema,
-});
+/** A step as the claim holds it. */
+export const eventSchema = v.intersect([
+  v.object({ ...stampSchema.entries, brand: v.string(), removed: v.boolean() }),
+  stepSchema,
+]);
 export type ClaimEvent = v.InferOutput<typeof eventSchema>;
+export type EventOf<Type extends ClaimStep['type']> = Extract<ClaimEvent, { type: Type }>;
 
-export type EventOf<Type extends Happening['type']> = ClaimEvent & { what: { type: Type } };
+/** The one order of a claim's history: by the day it happened, then by entry. */
+export function inOrder<Dated extends { on: CalendarDay }>(entered: Dated[]): Dated[] {
+  // Not every version of Hermes keeps the order of equals in a sort.
+  return entered
+    .map((event, index) => ({ event, index }))
+    .sort((one, other) => compareDays(one.event.on, other.event.on) || one.index - other.index)
+    .map(({ event }) => event);
+}
+
+export function isReply(event: ClaimEvent): event is EventOf<ReplyKind> {
+  return REPLY_KINDS.some(kind => kind === event.type);
+}

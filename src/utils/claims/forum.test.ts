@@ -135,3 +135,13 @@ test('under the 2027 law a refusal leaves three months to go to the national bod
 
   expect(closesOn(claim)).toBe('2028-02-20');
 });
+
+test('a window runs from the first refusal, not from a later one', () => {
+  const claim = withHistory(
+    sentClaim(FROM_LONDON),
+    ['2027-01-05', refusal('WEATHER')],
+    ['2026-12-01', refusal('CREW')],
+  );
+
+  expect(closesOn(claim)).toBe('2027-12-01');
+});

@@ -1,35 +1,59 @@
-import type { AirlineContact } from '../directory/airlineContact';
-import type { CheckedFlight, Claim, Details } from './claim';
+import { brandOf, type AirlineContact } from '../directory/airlineContact';
+import { journeyOf } from '../terms/journey';
+import type { Claim, Details } from './claim';
 import type { Stamp } from './events';
-import { placesOf } from '../directory/places';
-import { record } from './transitions';
+import { respondentOf, type Checked } from './matter';
 
 /** What the passenger has told us by the time they create a claim. */
 export type ClaimDraft = {
   /** Chosen before saving, so that saving twice makes one claim. */
   id: string;
-  flight: CheckedFlight;
+  checked: Checked;
   details: Details;
   contact: AirlineContact;
 };
 
 export function newClaim(draft: ClaimDraft, isFreeClaim: boolean, stamp: Stamp): Claim {
-  const { id, flight, details, contact } = draft;
-  const claim: Claim = {
+  const { id, checked, details, contact } = draft;
+  return {
     id,
     revisions: [stamp.id],
     createdOn: stamp.on,
     createdAt: stamp.at,
     updatedAt: stamp.at,
     isFreeClaim,
-    ...flight,
-    places: placesOf(flight.facts),
-    details,
+    ...fieldsFrom(checked),
     contact,
+    formerAirlines: [],
+    details,
     letterLanguage: null,
     costs: [],
+    attachments: [],
     events: [],
-    handedOut: [],
+    copies: [],
   };
-  return record(claim, { type: 'CREATED' }, stamp);
+}
+
+/** The parts of a claim that follow from its check. */
+export function fieldsFrom({ flightNumber, matter }: Checked) {
+  const airline = respondentOf(matter);
+  return {
+    journey: journeyOf(matter.facts, flightNumber),
+    matter,
+    airline,
+    brand: brandOf(airline),
+  };
+}
+
+/** The same kind of claim, for the same flight and booking. */
+export function isClaimedAlready({ id, checked, details }: ClaimDraft, claims: Claim[]): boolean {
+  const { kind, facts } = checked.matter;
+  return claims.some(
+    claim =>
+      claim.id !== id &&
+      claim.matter.kind === kind &&
+      claim.journey.flightDate === facts.flightDate &&
+      claim.journey.from.iata === facts.from &&
+      claim.details.bookingRef === details.bookingRef,
+  );
 }

@@ -7,6 +7,7 @@ import {
   lateBy,
   offer,
   payment,
+  pounds,
   refusal,
   withHistory,
 } from '../../../dev/samples/buildClaim';
@@ -16,12 +17,13 @@ import { nextStep } from './nextStep';
 const DAY = '2026-12-01';
 const REFERRED = { type: 'REFERRED' };
 const VOUCHER = offer('VOUCHER', euros(100));
-const HOTEL_REPAID = payment(euros(80), 'COSTS');
+const HOTEL = cost('HOTEL', euros(80));
+const HOTEL_REPAID = payment(euros(80), [HOTEL.id]);
 const REBUTTED = ['DEMAND', refusal('CREW'), 'REBUTTAL'];
 
 function stepOn(today, steps, facts = {}) {
-  const claim = buildClaim(facts, { costs: [cost('HOTEL', euros(80))] });
-  return nextStep(withHistory(claim, ...steps.map(step => [DAY, step])), today, 14).kind;
+  const claim = buildClaim(facts, { costs: [HOTEL] });
+  return nextStep(withHistory(claim, ...steps.map(step => [DAY, step])), today).kind;
 }
 
 test.each([
@@ -34,6 +36,8 @@ test.each([
   ['a second refusal on a new ground', 'ANSWER_REFUSAL', [...REBUTTED, refusal('WEATHER')]],
   ['a second refusal on the same ground', 'GO_TO_FORUM', [...REBUTTED, refusal('CREW')]],
   ['a second refusal with no reason', 'GO_TO_FORUM', [...REBUTTED, refusal('NONE')]],
+  ['a refusal and a voucher', 'ANSWER_REFUSAL', ['DEMAND', refusal('CREW'), VOUCHER]],
+  ['a payment in an unexplained currency', 'EXPLAIN_PAYMENT', ['DEMAND', payment(pounds(214))]],
   ['an offer', 'ANSWER_OFFER', ['DEMAND', VOUCHER]],
   ['an agreement', 'AWAIT_PAYMENT', ['DEMAND', agreement(euros(250))]],
   ['a part payment', 'CLAIM_BALANCE', ['DEMAND', payment(euros(250))]],
@@ -55,6 +59,12 @@ test.each([
   ['a final notice', 'GO_TO_FORUM', ['DEMAND', 'FINAL_NOTICE']],
   ['a rebuttal', 'GO_TO_FORUM', REBUTTED],
   ['an agreement', 'CHASE_AGREED', ['DEMAND', agreement(euros(250))]],
+  [
+    'a part of the agreed sum',
+    'CHASE_AGREED',
+    ['DEMAND', agreement(euros(250)), payment(euros(50))],
+  ],
+  ['a part of the award', 'ENFORCE_DECISION', ['DEMAND', REFERRED, decision(true), HOTEL_REPAID]],
   ['a complaint', 'AWAIT_DECISION', ['DEMAND', 'COMPLAINT']],
   ['an award', 'ENFORCE_DECISION', ['DEMAND', REFERRED, decision(true)]],
   ['a letter before action', 'COURT', ['DEMAND', REFERRED, decision(true), 'BEFORE_ACTION']],
@@ -70,13 +80,13 @@ test('the airline has until the fourteenth day', () => {
 test('under the 2027 law the airline has 30 days, whatever the reminder interval', () => {
   const claim = withHistory(buildClaim(UNDER_2027_LAW), ['2027-11-05', 'DEMAND']);
 
-  expect(nextStep(claim, '2027-11-20', 7)).toEqual({ kind: 'AWAIT_REPLY', until: '2027-12-05' });
+  expect(nextStep(claim, '2027-11-20')).toEqual({ kind: 'AWAIT_REPLY', until: '2027-12-05' });
 });
 
 test('a UK claim waits for its scheme until eight weeks after the demand', () => {
   const claim = withHistory(sentClaim(FROM_LONDON), [DAY, 'FINAL_NOTICE']);
 
-  expect(nextStep(claim, '2026-12-20', 14)).toEqual({ kind: 'AWAIT_FORUM', until: '2027-01-11' });
+  expect(nextStep(claim, '2026-12-20')).toEqual({ kind: 'AWAIT_FORUM', until: '2027-01-11' });
 });
 
 test.each([
@@ -98,11 +108,11 @@ test('nobody is told to wait for a forum whose window closes before it opens', (
     ['2027-04-15', 'FINAL_NOTICE'],
   );
 
-  expect(nextStep(claim, '2027-05-01', 14).kind).toBe('BEFORE_ACTION');
+  expect(nextStep(claim, '2027-05-01').kind).toBe('BEFORE_ACTION');
 });
 
 test('a claim for expenses alone starts by listing them', () => {
   const claim = buildClaim({ disruption: { ...lateBy(150), waitMinutes: 120 } });
 
-  expect(nextStep(claim, DAY, 14).kind).toBe('ADD_COSTS');
+  expect(nextStep(claim, DAY).kind).toBe('ADD_COSTS');
 });

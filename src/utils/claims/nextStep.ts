@@ -1,15 +1,17 @@
 import type { CalendarDay } from '../calendar/days';
-import type { Ground } from '../terms/grounds';
-import { isCompensationOpen, outstanding, received } from './balances';
+import { openItems } from './balances';
 import type { Claim } from './claim';
-import { chaseDay } from './dates';
-import type { ClaimEvent, LetterKind } from './events';
-import { forumFor, forumOpensOn, forumStillOpen } from './forum';
-import { eventsOf, lastEventOf, movesOf, sentLetters, statusOf, wasReferred } from './history';
+import type { EventOf } from './events';
+import { forumFor, forumOpensAfter, forumStillOpen } from './forum';
+import type { LetterKind } from './letterKinds';
+import { lastMoveOf, sentLetters, wasReferred } from './moves';
+import { progressOf, type Move } from './progress';
+import { isPaid, timeRunsOutOn } from './status';
 
 export type NextStep =
   | { kind: 'AWAIT_REPLY' | 'AWAIT_PAYMENT' | 'AWAIT_FORUM'; until: CalendarDay }
   | { kind: 'FINAL_NOTICE'; since: CalendarDay }
+  | { kind: 'EXPLAIN_PAYMENT'; eventId: string }
   | {
       kind:
         | 'ADD_COSTS'
@@ -24,13 +26,12 @@ export type NextStep =
         | 'WEIGH_LOSS'
         | 'BEFORE_ACTION'
         | 'COURT'
-        | 'MARK_SETTLED'
         | 'PAID'
         | 'CLOSED';
     };
 
-/** The steps that are done by sending a letter. */
-export const LETTER_FOR_STEP: Partial<Record<NextStep['kind'], LetterKind>> = {
+/** The letter by which each step is done. Null where it is done in another way. */
+export const LETTER_FOR_STEP = {
   SEND_DEMAND: 'DEMAND',
   FINAL_NOTICE: 'FINAL_NOTICE',
   ANSWER_REFUSAL: 'REBUTTAL',
@@ -40,84 +41,90 @@ export const LETTER_FOR_STEP: Partial<Record<NextStep['kind'], LetterKind>> = {
   ENFORCE_DECISION: 'BEFORE_ACTION',
   WEIGH_LOSS: 'BEFORE_ACTION',
   BEFORE_ACTION: 'BEFORE_ACTION',
-};
+  ADD_COSTS: null,
+  EXPLAIN_PAYMENT: null,
+  AWAIT_REPLY: null,
+  AWAIT_PAYMENT: null,
+  AWAIT_FORUM: null,
+  GO_TO_FORUM: null,
+  AWAIT_DECISION: null,
+  COURT: null,
+  PAID: null,
+  CLOSED: null,
+} as const satisfies Record<NextStep['kind'], LetterKind | null>;
 
 /** The one thing to do now. */
-export function nextStep(claim: Claim, today: CalendarDay, intervalDays: number): NextStep {
-  const status = statusOf(claim);
-  if (status === 'PAID' || status === 'CLOSED') return { kind: status };
-  if (outstanding(claim).length === 0) {
-    return { kind: received(claim).length > 0 ? 'MARK_SETTLED' : 'ADD_COSTS' };
-  }
+export function nextStep(claim: Claim, today: CalendarDay): NextStep {
+  const { turn, isClosed, paymentInDoubt, refusalToAnswer, offerToAnswer } = progressOf(claim);
+  if (isPaid(claim)) return { kind: 'PAID' };
+  if (isClosed) return { kind: 'CLOSED' };
+  if (openItems(claim).length === 0) return { kind: 'ADD_COSTS' };
+  if (paymentInDoubt) return { kind: 'EXPLAIN_PAYMENT', eventId: paymentInDoubt.id };
+  if (refusalToAnswer && isWorthAnswering(claim, refusalToAnswer))
+    return { kind: 'ANSWER_REFUSAL' };
+  if (offerToAnswer) return { kind: 'ANSWER_OFFER' };
+  return turn ? stepAfter(turn, claim, today) : { kind: 'SEND_DEMAND' };
+}
 
-  const move = moveToAnswer(claim);
-  if (!move) return { kind: 'SEND_DEMAND' };
+/** True while the passenger can only wait. */
+export function isWaiting(step: NextStep): boolean {
+  return 'until' in step || step.kind === 'AWAIT_DECISION';
+}
 
-  const until = chaseDay(claim, intervalDays);
+function stepAfter(turn: Move, claim: Claim, today: CalendarDay): NextStep {
+  const until = timeRunsOutOn(turn);
   if (until && today < until) {
-    return { kind: move.what.type === 'LETTER_SENT' ? 'AWAIT_REPLY' : 'AWAIT_PAYMENT', until };
+    return { kind: turn.type === 'LETTER_SENT' ? 'AWAIT_REPLY' : 'AWAIT_PAYMENT', until };
   }
-  switch (move.what.type) {
-    case 'REFUSED':
-      return isWorthAnswering(claim, move.what.ground)
-        ? { kind: 'ANSWER_REFUSAL' }
-        : escalation(claim, move, today);
+  switch (turn.type) {
     case 'OFFERED':
       return { kind: 'ANSWER_OFFER' };
     case 'AGREED':
-      return { kind: 'CHASE_AGREED' };
+      return {
+        kind: progressOf(claim).agreedAndUnpaid.length > 0 ? 'CHASE_AGREED' : 'CLAIM_BALANCE',
+      };
     case 'PAYMENT':
       return { kind: awaitsDecision(claim) ? 'AWAIT_DECISION' : 'CLAIM_BALANCE' };
     case 'DECIDED':
-      return { kind: move.what.won ? 'ENFORCE_DECISION' : 'WEIGH_LOSS' };
-    default:
-      // The passenger moved last, with a letter or a referral.
-      return escalation(claim, move, today);
+      return { kind: turn.won ? 'ENFORCE_DECISION' : 'WEIGH_LOSS' };
+    case 'LETTER_SENT':
+    case 'REFUSED':
+    case 'REFERRED':
+      return escalation(turn, claim, today);
   }
 }
 
-/** The latest move, except that repaid costs hide no refusal, offer or demand still to be sent. */
-function moveToAnswer(claim: Claim): ClaimEvent | undefined {
-  const moves = movesOf(claim);
-  const earlier = moves
-    .filter(({ what }) => what.type !== 'PAYMENT' || what.towards !== 'COSTS')
-    .at(-1);
-  if (!earlier && isCompensationOpen(claim)) return undefined;
-  const needsAnswer = earlier?.what.type === 'REFUSED' || earlier?.what.type === 'OFFERED';
-  return needsAnswer ? earlier : moves.at(-1);
-}
-
 /** Each ground is answered once, and none after the claim has gone beyond the airline. */
-function isWorthAnswering(claim: Claim, ground: Ground): boolean {
+function isWorthAnswering(claim: Claim, { ground }: EventOf<'REFUSED'>): boolean {
   if (wasReferred(claim) || sentLetters(claim, 'BEFORE_ACTION').length > 0) return false;
   const rebuttal = sentLetters(claim, 'REBUTTAL').at(-1);
   if (!rebuttal) return true;
-  const answered = eventsOf(claim, 'REFUSED')
-    .filter(refusal => claim.events.indexOf(refusal) < claim.events.indexOf(rebuttal))
-    .map(refusal => refusal.what.ground);
-  return ground !== 'NONE' && !answered.includes(ground);
+
+  const { moves } = progressOf(claim);
+  const wasAnswered = moves
+    .slice(0, moves.indexOf(rebuttal))
+    .some(move => move.type === 'REFUSED' && move.ground === ground);
+  return ground !== 'NONE' && !wasAnswered;
 }
 
 /** A report to a regulator that only fines leads to no decision. */
 function awaitsDecision(claim: Claim): boolean {
-  return wasReferred(claim) && forumFor(claim) !== null && !lastEventOf(claim, 'DECIDED');
+  return wasReferred(claim) && forumFor(claim) !== null && !lastMoveOf(claim, 'DECIDED');
 }
 
 /** The airline has had its turn. Each rung is tried once: final notice, forum, court. */
-function escalation(claim: Claim, lastMove: ClaimEvent, today: CalendarDay): NextStep {
-  const { what } = lastMove;
-  if (what.type === 'LETTER_SENT' && what.kind === 'BEFORE_ACTION') return { kind: 'COURT' };
+function escalation(turn: Move, claim: Claim, today: CalendarDay): NextStep {
+  if (turn.type === 'LETTER_SENT' && turn.kind === 'BEFORE_ACTION') return { kind: 'COURT' };
   if (awaitsDecision(claim)) return { kind: 'AWAIT_DECISION' };
   if (sentLetters(claim, 'BEFORE_ACTION').length > 0) return { kind: 'COURT' };
   if (wasReferred(claim)) return { kind: 'BEFORE_ACTION' };
 
   // A rebuttal already names the forum, so it does the work of a final notice.
   if (sentLetters(claim, 'FINAL_NOTICE', 'REBUTTAL').length === 0) {
-    return { kind: 'FINAL_NOTICE', since: lastMove.on };
+    return { kind: 'FINAL_NOTICE', since: turn.on };
   }
 
-  const forum = forumStillOpen(claim, today);
-  if (!forum) return { kind: 'BEFORE_ACTION' };
-  const until = forumOpensOn(claim, forum);
-  return until && today < until ? { kind: 'AWAIT_FORUM', until } : { kind: 'GO_TO_FORUM' };
+  if (!forumStillOpen(claim, today)) return { kind: 'BEFORE_ACTION' };
+  const until = forumOpensAfter(claim, today);
+  return until ? { kind: 'AWAIT_FORUM', until } : { kind: 'GO_TO_FORUM' };
 }

@@ -11,10 +11,12 @@ import {
   withHistory,
 } from '../../../dev/samples/buildClaim';
 import { sentClaim, UNDER_2027_LAW } from '../../../test/support/correspondence';
-import { earlierStory } from './changedStory';
-import { assessRefusal } from './refusals';
+import { wordsFor } from '../i18n/words';
+import { pleadingOf } from './pleadingOf';
 
-const holds = (claim, ground, today = '2027-01-08') => assessRefusal(claim, ground, today).holds;
+const adviceOn = (claim, ground, today = '2027-01-08') =>
+  pleadingOf(claim, wordsFor('en'), today).adviceOnRefusal(ground);
+const holds = (...refused) => adviceOn(...refused).holds;
 const costs = [cost('HOTEL', euros(80))];
 
 describe('after a delay with no reason given on the day', () => {
@@ -106,7 +108,7 @@ test.each([
 test('a cause that differs from the one in an earlier refusal is a changed story', () => {
   const claim = withHistory(sentClaim({ reason: 'NONE' }), ['2026-12-01', refusal('CREW')]);
 
-  expect(earlierStory(claim, 'WEATHER')).toBe('CREW');
+  expect(adviceOn(claim, 'WEATHER').earlierStory).toBe('CREW');
 });
 
 test.each([
@@ -116,5 +118,5 @@ test.each([
   ['KNOCK_ON', 'WEATHER'],
   ['WEATHER', 'ATC'],
 ])('%s and then %s is no change of story', (reason, ground) => {
-  expect(earlierStory(sentClaim({ reason }), ground)).toBeUndefined();
+  expect(adviceOn(sentClaim({ reason }), ground).earlierStory).toBeUndefined();
 });

@@ -1,6 +1,7 @@
 import {
   agreement,
   buildClaim,
+  cost,
   euros,
   offer,
   payment,
@@ -9,26 +10,52 @@ import {
 } from '../../../dev/samples/buildClaim';
 import { sentClaim, UNDER_2027_LAW } from '../../../test/support/correspondence';
 import { dayOf } from '../calendar/days';
+import { UNLISTED_COSTS } from './items';
 import { remindersFor } from './reminders';
+import { withStep } from './steps';
 
-const daysOf = (claim, intervalDays = 14) =>
-  Object.fromEntries(remindersFor(claim, intervalDays).map(({ kind, at }) => [kind, dayOf(at)]));
+function daysOf(claim, now = new Date('2026-11-16T12:00')) {
+  const days = {};
+  for (const { about, at } of remindersFor(claim, now)) (days[about] ??= []).push(dayOf(at));
+  return days;
+}
 const after = step => withHistory(sentClaim(), ['2026-12-01', step]);
 
-test('a sent claim is chased, and warned 30 days before the forum and the court close', () => {
+test('a sent claim is chased, told when its forum opens, and warned 30, 7 and 1 days ahead', () => {
   expect(daysOf(sentClaim())).toEqual({
-    CHASE: '2026-11-30',
-    FORUM_WINDOW: '2027-10-17',
-    COURT_DEADLINE: '2031-10-15',
+    CHASE: ['2026-11-30'],
+    FORUM_OPENS: ['2026-12-16'],
+    FORUM: ['2027-10-17', '2027-11-09', '2027-11-15'],
+    COURT: ['2031-10-15', '2031-11-07', '2031-11-13'],
   });
 });
 
-test.each([
-  ['a final notice', '2026-12-22', 'FINAL_NOTICE'],
-  ['an agreement to pay', '2026-12-22', agreement(euros(250))],
-  ['a letter before action', '2026-12-15', 'BEFORE_ACTION'],
-])('with an interval of 21 days, %s of 1 December is chased on %s', (_, day, step) => {
-  expect(daysOf(after(step), 21).CHASE).toBe(day);
+test('a step recorded at 02:28 is still reminded of at ten in the morning', () => {
+  const at = new Date('2026-12-01T02:28');
+  const claim = withStep(sentClaim(), agreement(euros(250)), {
+    id: 'late',
+    on: dayOf(at),
+    at: at.toISOString(),
+  });
+
+  expect(remindersFor(claim, at)[0].at).toEqual(new Date('2026-12-15T10:00'));
+});
+
+test('on the eve of a deadline, the warning comes on its last morning', () => {
+  expect(daysOf(buildClaim(), new Date('2031-11-13T18:00'))).toEqual({ COURT: ['2031-11-14'] });
+});
+
+test('an agreement is chased after the interval that it was recorded with', () => {
+  expect(daysOf(after({ ...agreement(euros(250)), daysToPay: 21 })).CHASE).toEqual(['2026-12-22']);
+});
+
+test('nobody is told to chase once nothing is owed', () => {
+  const claim = sentClaim(
+    { reason: 'WEATHER' },
+    { costsOnly: true, costs: [cost('MEALS', euros(9))] },
+  );
+
+  expect(daysOf({ ...claim, costs: [] })).not.toHaveProperty('CHASE');
 });
 
 test('a refusal ends the chase', () => {
@@ -36,7 +63,7 @@ test('a refusal ends the chase', () => {
 });
 
 test('a referred claim keeps only the warning about court', () => {
-  expect(Object.keys(daysOf(after({ type: 'REFERRED' })))).toEqual(['COURT_DEADLINE']);
+  expect(Object.keys(daysOf(after({ type: 'REFERRED' })))).toEqual(['COURT']);
 });
 
 test.each([
@@ -48,10 +75,10 @@ test.each([
 
 describe('the warning about the nine months to ask under the 2027 law', () => {
   const warningAfter = step =>
-    daysOf(withHistory(buildClaim(UNDER_2027_LAW), ['2027-11-05', step])).DEADLINE;
+    daysOf(withHistory(buildClaim(UNDER_2027_LAW), ['2027-11-05', step])).ASK?.[0];
 
   test.each([
-    ['a repaid hotel', payment(euros(80), 'COSTS')],
+    ['a repaid hotel', payment(euros(80), [UNLISTED_COSTS])],
     ['a voucher that came unasked', offer('VOUCHER', euros(50))],
   ])('stays after %s', (_, step) => {
     expect(warningAfter(step)).toBe('2028-07-02');

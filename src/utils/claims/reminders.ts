@@ -1,46 +1,46 @@
-import { set } from 'date-fns/set';
-import { noonOn, plusDays, type CalendarDay } from '../calendar/days';
+import { setHours } from 'date-fns/setHours';
+import { dayOf, noonOn, plusDays, type CalendarDay } from '../calendar/days';
 import { present } from '../present';
+import type { Deadline } from '../terms/terms';
+import { openItems } from './balances';
 import type { Claim } from './claim';
-import { chaseDay, currentDeadline } from './dates';
-import { forumClosesOn, forumFor } from './forum';
-import { isOpen, movesOf, wasReferred } from './history';
+import { deadlinesOf } from './deadlines';
+import { forumOpensAfter } from './forum';
+import { chaseDay, isOpen } from './status';
 
-const WARNING_DAYS = 30;
+const WARNING_DAYS = [30, 7, 1];
+const REMINDER_HOUR = 10;
 
 export type Reminder = {
-  kind: 'CHASE' | 'DEADLINE' | 'COURT_DEADLINE' | 'FORUM_WINDOW';
-  at: Date;
-  /** The day that the reminder is about. */
+  about: Deadline['kind'] | 'CHASE' | 'FORUM_OPENS';
+  /** The day that it is about, and how many days before that it comes. */
   day: CalendarDay;
+  daysAhead: number;
+  at: Date;
 };
 
-/** Every reminder that this claim calls for, past ones included. */
-export function remindersFor(claim: Claim, intervalDays: number): Reminder[] {
+/** Those that the claim calls for from now on, the soonest first. */
+export function remindersFor(claim: Claim, now: Date): Reminder[] {
   if (!isOpen(claim)) return [];
 
-  const deadline = currentDeadline(claim);
-  const { courtDeadline } = claim.verdict;
-  const forum = wasReferred(claim) ? null : forumFor(claim);
-  const forumCloses = forum && forumClosesOn(claim, forum);
+  const chaseOn = chaseDay(claim);
+  const yesterday = plusDays(dayOf(now), -1);
+  const opensOn = openItems(claim).length > 0 ? forumOpensAfter(claim, yesterday) : null;
   return present([
-    chaseReminder(claim, intervalDays),
-    deadline !== courtDeadline && warning('DEADLINE', deadline),
-    warning('COURT_DEADLINE', courtDeadline),
-    forumCloses ? warning('FORUM_WINDOW', forumCloses) : null,
-  ]);
+    chaseOn !== null && reminder('CHASE', chaseOn),
+    opensOn !== null && reminder('FORUM_OPENS', opensOn),
+    ...deadlinesOf(claim).flatMap(deadline => warningsOf(deadline, now)),
+  ])
+    .filter(({ at }) => at > now)
+    .sort((one, other) => one.at.getTime() - other.at.getTime());
 }
 
-/** It comes at the time of day when the step was recorded, when the passenger was free to act. */
-function chaseReminder(claim: Claim, intervalDays: number): Reminder | null {
-  const day = chaseDay(claim, intervalDays);
-  const move = movesOf(claim).at(-1);
-  if (!day || !move) return null;
-  const recorded = new Date(move.at);
-  const at = set(noonOn(day), { hours: recorded.getHours(), minutes: recorded.getMinutes() });
-  return { kind: 'CHASE', at, day };
+/** A deadline too near for any of the usual warnings gets one on its last morning. */
+function warningsOf({ kind, day }: Deadline, now: Date): Reminder[] {
+  const usual = WARNING_DAYS.map(daysAhead => reminder(kind, day, daysAhead));
+  return usual.some(({ at }) => at > now) ? usual : [reminder(kind, day)];
 }
 
-function warning(kind: Reminder['kind'], day: CalendarDay): Reminder {
-  return { kind, at: noonOn(plusDays(day, -WARNING_DAYS)), day };
+function reminder(about: Reminder['about'], day: CalendarDay, daysAhead = 0): Reminder {
+  return { about, day, daysAhead, at: setHours(noonOn(plusDays(day, -daysAhead)), REMINDER_HOUR) };
 }

@@ -19,6 +19,15 @@ const LARGEST_AMOUNT = 999_999_999;
 /** As in "12,- €". */
 const DASH_FOR_NO_CENTS = /[.,][-–]+(?=\D*$)/;
 
+/** As in "CHF.120" or "Fr. 12.50", where the point ends the sign and starts no fraction. */
+const POINT_AFTER_A_SIGN = /([^\d\s.,])\./g;
+
+/** "€.50" may be fifty euros or fifty cents. */
+const SYMBOL_POINT_AND_CENTS = /^\s*[€£$]\.\d{1,2}\s*$/;
+
+/** As in "12€50", where the sign stands for the decimal mark. */
+const SIGN_BEFORE_THE_CENTS = /^(\d[\d\s]*)([^\d\s.,'’-]+)\s*(\d{2})$/;
+
 /** A figure with whatever stands before and after it, a minus excepted: "€ 12.5", "12 EUR". */
 const FIGURE_AMONG_SIGNS = /^([^\d.,-]*)([.,]?\d[\d.,'’\s]*)([^\d.,-]*)$/;
 
@@ -38,6 +47,8 @@ const SIGNS = new Map([
   ['$', ['USD', 'CAD', 'AUD', 'NZD', 'MXN', 'SGD', 'HKD']],
   ['US$', ['USD']],
   ['¥', ['JPY', 'CNY']],
+  ['FR', ['CHF']],
+  ['SFR', ['CHF']],
   ['KR', ['SEK', 'NOK', 'DKK', 'ISK']],
   ['ZŁ', ['PLN']],
   ['KČ', ['CZK']],
@@ -47,8 +58,13 @@ const SIGNS = new Map([
 
 /** Reads "12,50", "1,200.50" or "€ 12.5". A currency typed with the amount beats the chosen one. */
 export function readMoney(typed: TypedMoney, language: Language): Reading<Money, MoneyProblem> {
-  const text = typed.text.trim().replace(DASH_FOR_NO_CENTS, '');
+  const text = typed.text
+    .trim()
+    .replace(DASH_FOR_NO_CENTS, '')
+    .replace(POINT_AFTER_A_SIGN, '$1')
+    .replace(SIGN_BEFORE_THE_CENTS, '$1.$3 $2');
   if (text === '') return { problem: 'amountMissing' };
+  if (SYMBOL_POINT_AND_CENTS.test(typed.text)) return { problem: 'amountAmbiguous' };
 
   const parts = FIGURE_AMONG_SIGNS.exec(text);
   if (!parts) return { problem: 'amountUnreadable' };

@@ -1,32 +1,62 @@
-import { agreedAndUnpaid, outstanding } from '../claims/balances';
+import type { CalendarDay } from '../calendar/days';
+import { openItems } from '../claims/balances';
 import type { Claim } from '../claims/claim';
-import { hasReachedAirline } from '../claims/dates';
-import { LETTER_KINDS, type LetterKind } from '../claims/events';
-import { demandSentOn, isOpen, lastEventOf } from '../claims/history';
+import { goesToTheAirline, LETTER_KINDS, type LetterKind } from '../claims/letterKinds';
+import { termsOf } from '../claims/matter';
+import { hasReachedAirline, lastMoveOf, movesOf, sentLetters } from '../claims/moves';
+import { LETTER_FOR_STEP, nextStep } from '../claims/nextStep';
+import { progressOf } from '../claims/progress';
+import { isOpen } from '../claims/status';
 import type { Language } from '../i18n/languages';
+import { present } from '../present';
 
-/** The letters that would be true if written now. */
-export function availableLetters(claim: Claim): LetterKind[] {
-  if (!isOpen(claim) || outstanding(claim).length === 0) return [];
+/** Whether this letter would be true if written now. */
+export function canWrite(claim: Claim, kind: LetterKind): boolean {
+  const { payments, paymentInDoubt, agreedAndUnpaid } = progressOf(claim);
+  if (!isOpen(claim) || openItems(claim).length === 0 || paymentInDoubt) return false;
 
-  const isUnsent = demandSentOn(claim) === undefined;
-  const wasAsked = hasReachedAirline(claim);
-  const isAvailable: Record<LetterKind, boolean> = {
-    DEMAND: isUnsent,
-    SHORT_DEMAND: true,
-    REBUTTAL: lastEventOf(claim, 'REFUSED') !== undefined,
-    DECLINE_OFFER: lastEventOf(claim, 'OFFERED') !== undefined,
-    CHASE_AGREED: agreedAndUnpaid(claim).length > 0,
-    BALANCE: lastEventOf(claim, 'PAYMENT') !== undefined || (wasAsked && claim.costs.length > 0),
-    FINAL_NOTICE: wasAsked,
-    COMPLAINT: wasAsked,
-    BEFORE_ACTION: wasAsked,
-    AUTHORISATION: claim.facts.passengers > 1,
-  };
-  return LETTER_KINDS.filter(kind => isAvailable[kind]);
+  switch (kind) {
+    case 'DEMAND':
+    case 'SHORT_DEMAND':
+      return true;
+    case 'REBUTTAL':
+      return lastMoveOf(claim, 'REFUSED') !== undefined;
+    case 'DECLINE_OFFER':
+      return lastMoveOf(claim, 'OFFERED') !== undefined;
+    case 'CHASE_AGREED':
+      return agreedAndUnpaid.length > 0;
+    case 'BALANCE':
+      return payments.length > 0 || (hasReachedAirline(claim) && claim.costs.length > 0);
+    case 'FINAL_NOTICE':
+    case 'COMPLAINT':
+    case 'BEFORE_ACTION':
+      return hasReachedAirline(claim);
+    case 'AUTHORISATION':
+      return claim.journey.passengers > 1;
+  }
 }
 
-/** The claim's own choice. Failing that English for a UK claim, and otherwise the default. */
+/** The letters to choose from. A demand that has gone is among those sent. */
+export function availableLetters(claim: Claim): LetterKind[] {
+  const hasDemanded = sentLetters(claim, 'DEMAND', 'SHORT_DEMAND').length > 0;
+  return LETTER_KINDS.filter(kind => canWrite(claim, kind) && !(kind === 'DEMAND' && hasDemanded));
+}
+
+/** What to write to the airline today, the best first: the next step's letter, or the last again. */
+export function lettersForToday(claim: Claim, today: CalendarDay): LetterKind[] {
+  const lastSent = movesOf(claim, 'LETTER_SENT')
+    .map(({ kind }) => kind)
+    .filter(goesToTheAirline)
+    .at(-1);
+  return present<LetterKind>([
+    LETTER_FOR_STEP[nextStep(claim, today).kind],
+    lastSent,
+    'DEMAND',
+  ]).filter(kind => canWrite(claim, kind));
+}
+
+/** Once a letter has gone, the correspondence stays in its language whatever the default becomes. */
 export function letterLanguageOf(claim: Claim, byDefault: Language): Language {
-  return claim.letterLanguage ?? (claim.verdict.regime === 'UK' ? 'en' : byDefault);
+  const lastSent = lastMoveOf(claim, 'LETTER_SENT');
+  return claim.letterLanguage ?? lastSent?.letter.language ?? termsOf(claim).language ?? byDefault;
 }

@@ -1,43 +1,52 @@
 import { plusDays, type CalendarDay } from '../calendar/days';
 import type { Claim } from '../claims/claim';
-import { daysToReply } from '../claims/dates';
-import type { LetterKind } from '../claims/events';
+import { isDemand, type LetterKind } from '../claims/letterKinds';
+import { termsOf } from '../claims/matter';
+import { pleadingOf } from '../claims/pleadingOf';
 import type { Language } from '../i18n/languages';
-import { wordsFor, type Words } from '../i18n/words';
-import { citeArticle, statePoint } from '../law/cite';
-import type { Point } from '../law/points';
-import { RULE_SETS, type RuleSet } from '../flight/rules/ruleSets';
+import { Words, wordsFor } from '../i18n/words';
+import type { Journey } from '../terms/journey';
+import type { Pleading } from '../terms/pleading';
+
+const BEFORE_ACTION_DAYS = 14;
 
 export type LetterOptions = { language: Language; date: CalendarDay; intervalDays: number };
 
-/** What every paragraph is written from. */
+/** What every letter is written from. */
 export type Brief = {
   claim: Claim;
-  rules: RuleSet;
+  journey: Journey;
+  pleading: Pleading;
   /** The full name of the law, as a letter cites it. */
   law: string;
-  date: CalendarDay;
   replyBy: CalendarDay;
   words: Words;
   t: Words['t'];
   /** The number of passengers, which chooses between "I" and "we". */
   count: number;
-  article(reference: string): string;
-  point(point: Point): string;
 };
 
 export function briefFor(claim: Claim, kind: LetterKind, options: LetterOptions): Brief {
   const words = wordsFor(options.language);
+  const pleading = pleadingOf(claim, words, options.date);
   return {
     claim,
-    rules: RULE_SETS[claim.verdict.ruleSet],
-    law: words.t(`law.names.${claim.verdict.ruleSet}`),
-    date: options.date,
-    replyBy: plusDays(options.date, daysToReply(claim, kind, options.intervalDays)),
+    journey: claim.journey,
+    pleading,
+    law: pleading.law,
+    replyBy: replyDayFor(claim, kind, options),
     words,
     t: words.t,
-    count: claim.facts.passengers,
-    article: reference => citeArticle(words, reference),
-    point: point => statePoint(words, point, claim.verdict.regime),
+    count: claim.journey.passengers,
   };
+}
+
+/** A letter gives the airline the passenger's interval, or longer if the law does. */
+export function replyDayFor(
+  claim: Claim,
+  kind: LetterKind,
+  { date, intervalDays }: LetterOptions,
+): CalendarDay {
+  if (kind === 'BEFORE_ACTION') return plusDays(date, BEFORE_ACTION_DAYS);
+  return plusDays(date, Math.max(intervalDays, isDemand(kind) ? termsOf(claim).daysToReply : 0));
 }

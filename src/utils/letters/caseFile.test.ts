@@ -1,11 +1,12 @@
-import { cost, euros, refusal, stampOn, withHistory } from '../../../dev/samples/buildClaim';
+import { cost, euros, receipt, refusal, withHistory } from '../../../dev/samples/buildClaim';
 import { sentClaim } from '../../../test/support/correspondence';
-import { undo } from '../claims/transitions';
+import { withRemoved } from '../claims/steps';
 import { toHtml } from '../documents/toHtml';
 import { caseFile } from './caseFile';
 
+const hotel = cost('HOTEL', euros(80));
 const claim = withHistory(
-  sentClaim({}, { costs: [cost('HOTEL', euros(80), { receipts: ['hotel.jpg'] })] }),
+  sentClaim({}, { costs: [hotel], attachments: [receipt('hotel.jpg', hotel)] }),
   ['2026-12-01', refusal('CREW', 'The captain was ill.')],
 );
 
@@ -40,7 +41,7 @@ test('a reply comes with the passenger’s note of it', () => {
 });
 
 test('a step that was undone is left out', () => {
-  expect(toHtml(fileOf(undo(claim, stampOn('2026-12-02'))))).not.toContain('refused');
+  expect(toHtml(fileOf(withRemoved(claim, claim.events.at(-1).id, true)))).not.toContain('refused');
 });
 
 test('a receipt is captioned with its expense', () => {

@@ -1,14 +1,13 @@
+import { receiptsOf } from '../claims/attachments';
 import type { Claim } from '../claims/claim';
 import { describeEvent, noteOf } from '../claims/describe';
-import { eventsOf, wasWrittenElsewhere } from '../claims/history';
+import { movesOf, wasWrittenElsewhere } from '../claims/moves';
 import { lines, paragraph, type Block, type Printable } from '../documents/document';
+import { journeyNames } from '../terms/journey';
 import { briefFor, type Brief, type LetterOptions } from './brief';
 import { chronology } from './parts/chronology';
 import { describeCost, itemisedCosts } from './parts/costs';
-import { entitlement } from './parts/entitlement';
-import { reasonGiven } from './parts/excuse';
-import { whatHappened } from './parts/facts';
-import { journeyNames, references } from './parts/heading';
+import { references } from './parts/heading';
 import { account } from './parts/payment';
 
 /** Base64 by receipt name. Null where the file is missing. */
@@ -19,7 +18,7 @@ const PAGE_BREAK: Block = { type: 'pageBreak' };
 /** Everything that an adjudicator or a court needs, in one document. */
 export function caseFile(claim: Claim, photos: ReceiptPhotos, options: LetterOptions): Printable {
   const brief = briefFor(claim, 'COMPLAINT', options);
-  const { law, words, t } = brief;
+  const { pleading, law, words, t } = brief;
   const subject = t('letters.caseFile.subject', journeyNames(brief));
   const { passengerNames, address } = claim.details;
   const claimant = [passengerNames[0], ...address.split('\n')].filter(Boolean).join(', ');
@@ -34,9 +33,9 @@ export function caseFile(claim: Claim, photos: ReceiptPhotos, options: LetterOpt
     ),
     ...references(brief),
     ...section(t('letters.caseFile.summary'), [
-      ...whatHappened(brief),
-      ...paragraph(reasonGiven(brief)),
-      ...entitlement(brief),
+      ...pleading.whatHappened(),
+      ...paragraph(pleading.reasonGiven()),
+      ...pleading.whyItIsOwed(),
       ...account(brief),
     ]),
     ...section(t('letters.caseFile.chronology'), chronology(brief)),
@@ -50,7 +49,7 @@ export function caseFile(claim: Claim, photos: ReceiptPhotos, options: LetterOpt
 }
 
 function replies({ claim, words, t }: Brief): Block[] {
-  return eventsOf(claim, 'REFUSED', 'OFFERED', 'AGREED', 'PAYMENT', 'DECIDED').flatMap(reply =>
+  return movesOf(claim, 'REFUSED', 'OFFERED', 'AGREED', 'PAYMENT', 'DECIDED').flatMap(reply =>
     lines(
       t('letters.chronology.entry', {
         date: words.longDay(reply.on),
@@ -62,18 +61,18 @@ function replies({ claim, words, t }: Brief): Block[] {
 }
 
 function lettersAsSent({ claim, words, t }: Brief): Block[] {
-  const ours = eventsOf(claim, 'LETTER_SENT').filter(sent => !wasWrittenElsewhere(claim, sent));
-  return ours.flatMap(({ what, on }, index) => {
+  const ours = movesOf(claim, 'LETTER_SENT').filter(sent => !wasWrittenElsewhere(claim, sent));
+  return ours.flatMap(({ letter, on }, index) => {
     const heading = t('letters.caseFile.letter', { number: index + 1, date: words.longDay(on) });
-    return onNewPage(section(heading, what.letter.blocks));
+    return onNewPage(section(heading, letter.blocks));
   });
 }
 
 function receipts({ claim, words, t }: Brief, photos: ReceiptPhotos): Block[] {
   return claim.costs.flatMap(cost =>
-    cost.receipts.flatMap((name): Block[] => {
+    receiptsOf(claim, cost.id).flatMap(({ fileName }): Block[] => {
       const caption = describeCost(words, cost);
-      const base64 = photos.get(name);
+      const base64 = photos.get(fileName);
       return base64
         ? [{ type: 'photo', base64, caption }]
         : lines(caption, t('letters.caseFile.receiptMissing'));

@@ -1,48 +1,37 @@
 import { outstanding } from '../claims/balances';
-import { namesOnClaim } from '../claims/details';
+import { namesOnClaim } from '../claims/detailsForm';
 import { forumFor } from '../claims/forum';
-import { firstLetterOn, lastEventOf, repliesOf } from '../claims/history';
-import { assessRefusal } from '../claims/refusals';
+import { firstLetterOn, lastMoveOf, repliesOf } from '../claims/moves';
 import { paragraph, type TextBlock } from '../documents/document';
 import { present } from '../present';
+import { journeyNames } from '../terms/journey';
 import type { Brief } from './brief';
 import { chronology } from './parts/chronology';
 import { unpaidCosts } from './parts/costs';
-import { entitlement } from './parts/entitlement';
-import { pointsOnTheExcuse, whyItIsNoExcuse } from './parts/excuse';
-import { whatHappened } from './parts/facts';
-import { journeyNames } from './parts/heading';
-import {
-  account,
-  asComplaint,
-  brokenPromise,
-  moneyNotVouchers,
-  requestToPay,
-  whatComesNext,
-} from './parts/payment';
+import { account, brokenPromise, requestToPay, whatComesNext } from './parts/payment';
 
 export function finalNotice(brief: Brief): TextBlock[] {
-  const { t, law } = brief;
+  const { pleading, t, law } = brief;
   return [
     ...paragraph(
       ...storySoFar(brief),
       t('letters.finalNotice.opening', { law }),
-      asComplaint(brief),
+      pleading.asComplaint(),
     ),
     ...theClaim(brief),
-    ...paragraph(requestToPay(brief), moneyNotVouchers(brief)),
+    ...paragraph(requestToPay(brief), pleading.moneyNotVouchers()),
     ...paragraph(whatComesNext(brief), t('letters.finalNotice.noFurtherWarning')),
   ];
 }
 
 export function letterBeforeAction(brief: Brief): TextBlock[] {
   const { claim, law, words, t } = brief;
-  const decision = lastEventOf(claim, 'DECIDED');
+  const decision = lastMoveOf(claim, 'DECIDED');
   return [
     ...paragraph(
       t('letters.beforeAction.opening', { law }),
       ...storySoFar(brief),
-      decision?.what.won && t('letters.beforeAction.decided', { date: words.longDay(decision.on) }),
+      decision?.won && t('letters.beforeAction.decided', { date: words.longDay(decision.on) }),
     ),
     ...theClaim(brief),
     ...paragraph(requestToPay(brief), t('letters.beforeAction.ifDisputed')),
@@ -52,13 +41,13 @@ export function letterBeforeAction(brief: Brief): TextBlock[] {
 
 /** Written to the forum, or to the regulator as a report where no body takes the claim. */
 export function complaint(brief: Brief): TextBlock[] {
-  const { claim, law, words, t } = brief;
+  const { claim, pleading, law, words, t } = brief;
   const airline = claim.contact.legalName;
   return [
     ...paragraph(t('letters.complaint.opening', { airline, law })),
-    ...whatHappened(brief),
-    ...entitlement(brief),
-    ...whyItIsNoExcuse(brief),
+    ...pleading.whatHappened(),
+    ...pleading.whyItIsOwed(),
+    ...pleading.whyItIsNoExcuse(),
     ...whyTheRefusalFails(brief),
     ...unpaidCosts(brief),
     ...paragraph(t('letters.complaint.steps')),
@@ -99,7 +88,13 @@ export function authorisation(brief: Brief): TextBlock[] {
 
 /** The whole claim once more, since a new reader may not have the earlier letters. */
 function theClaim(brief: Brief): TextBlock[] {
-  return [...whatHappened(brief), ...entitlement(brief), ...unpaidCosts(brief), ...account(brief)];
+  const { pleading } = brief;
+  return [
+    ...pleading.whatHappened(),
+    ...pleading.whyItIsOwed(),
+    ...unpaidCosts(brief),
+    ...account(brief),
+  ];
 }
 
 function storySoFar(brief: Brief): string[] {
@@ -113,28 +108,22 @@ function storySoFar(brief: Brief): string[] {
 
 function whereItStands(brief: Brief): string[] {
   const { claim, words, t } = brief;
-  const answer = lastEventOf(claim, 'REFUSED', 'AGREED');
-  if (answer?.what.type === 'REFUSED') {
+  const answer = lastMoveOf(claim, 'REFUSED', 'AGREED');
+  if (answer?.type === 'REFUSED') {
     return [t('letters.history.refused', { date: words.longDay(answer.on) })];
   }
   const promise = brokenPromise(brief);
   if (promise.length > 0) return promise;
-  return [
-    t(lastEventOf(claim, 'PAYMENT') ? 'letters.history.unsettled' : 'letters.history.unpaid'),
-  ];
+  return [t(lastMoveOf(claim, 'PAYMENT') ? 'letters.history.unsettled' : 'letters.history.unpaid')];
 }
 
-/** The complaint answers the cause and the costs in paragraphs of their own. */
-function whyTheRefusalFails(brief: Brief): TextBlock[] {
-  const { claim, date, t, point } = brief;
-  const ground = lastEventOf(claim, 'REFUSED')?.what.ground;
+function whyTheRefusalFails({ claim, pleading, t }: Brief): TextBlock[] {
+  const ground = lastMoveOf(claim, 'REFUSED')?.ground;
   if (!ground || ground === 'NONE' || ground === 'OTHER') return [];
 
-  const madeElsewhere = [...pointsOnTheExcuse(brief), 'CARE_WHATEVER_THE_CAUSE'];
-  const { points } = assessRefusal(claim, ground, date);
   return paragraph(
     t('letters.complaint.refusal', { reason: t(`grounds.${ground}.phrase`) }),
-    ...points.filter(one => !madeElsewhere.includes(one)).map(point),
+    ...pleading.rulingsAgainstRefusal(ground),
   );
 }
 

@@ -1,14 +1,12 @@
-import { compensationOf, outstanding, received } from '../claims/balances';
-import { totalOf } from '../terms/costs';
-import { namesOnClaim } from '../claims/details';
+import { openIn, outstanding, received } from '../claims/balances';
+import { namesOnClaim } from '../claims/detailsForm';
 import { lines, paragraph, type Letter } from '../documents/document';
 import { lengthInAForm } from '../documents/toText';
 import { present } from '../present';
+import { totalOf } from '../terms/costs';
+import { journeyNames } from '../terms/journey';
 import type { Brief } from './brief';
-import { sumArticle } from './parts/entitlement';
-import { pointsOnTheExcuse } from './parts/excuse';
-import { disruption } from './parts/facts';
-import { journeyNames, references } from './parts/heading';
+import { references } from './parts/heading';
 
 /** Many airlines' web forms stop here. The short version of the demand stays under it. */
 export const FORM_LIMIT = 1000;
@@ -24,14 +22,14 @@ export function shortDemand(brief: Brief, subject: string): Letter {
     blocks: [
       ...lines(journey(brief)),
       ...references(brief, names),
-      ...paragraph(...story, ...compensation(brief), ...request),
+      ...paragraph(...story, ...brief.pleading.theSumInShort(), ...request),
       { type: 'footnote', text: brief.t('letters.short.notice') },
     ],
   });
 
   const everyone = namesOnClaim(brief.claim);
   const claimant = everyone.slice(0, 1);
-  const fullStory = disruption(brief);
+  const fullStory = brief.pleading.whatWentWrong();
   const outline = fullStory.slice(0, 2);
   const totals = requestWithTotals(brief);
   const fuller = [
@@ -46,31 +44,19 @@ export function shortDemand(brief: Brief, subject: string): Letter {
 }
 
 function journey(brief: Brief): string {
-  const via = brief.claim.facts.via.join(', ');
+  const via = brief.journey.via.map(place => place.iata).join(', ');
   return via
     ? brief.t('letters.short.flightVia', { ...journeyNames(brief), via })
     : brief.t('letters.short.flight', journeyNames(brief));
 }
 
-function compensation(brief: Brief): string[] {
-  const { claim, words, t } = brief;
-  return compensationOf(claim).map(sum =>
-    t('letters.short.compensation', {
-      sum: words.money(sum),
-      article: sumArticle(brief),
-      law: lawName(brief),
-      km: words.number(claim.verdict.distanceKm),
-    }),
-  );
-}
-
 function requestWithTotals(brief: Brief): string[] {
-  const { claim, words, t, replyBy } = brief;
+  const { claim, pleading, words, t, replyBy } = brief;
   const costs = words.sums(totalOf(claim.costs));
   const paid = words.sums(received(claim));
   return present([
-    pointsOnTheExcuse(brief).length > 0 && t('letters.short.proveIt'),
-    costs && t('letters.short.costs', { sum: costs, law: lawName(brief) }),
+    pleading.demandForProofInShort(),
+    costs && t('letters.short.costs', { sum: costs, law: pleading.shortLaw }),
     paid && t('letters.short.received', { sum: paid }),
     t('letters.short.pay', { sum: words.sums(outstanding(claim)), date: words.longDay(replyBy) }),
   ]);
@@ -79,11 +65,7 @@ function requestWithTotals(brief: Brief): string[] {
 function bareRequest(brief: Brief): string[] {
   const { claim, words, t, replyBy } = brief;
   return present([
-    claim.costs.length > 0 && t('letters.short.costsToFollow'),
+    openIn(claim, 'COSTS').length > 0 && t('letters.short.costsToFollow'),
     t('letters.short.payWhatIsOpen', { date: words.longDay(replyBy) }),
   ]);
-}
-
-function lawName({ rules, t }: Brief): string {
-  return t(`law.shortNames.${rules.regime}`);
 }

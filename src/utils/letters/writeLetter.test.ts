@@ -58,8 +58,8 @@ test.each(LANGUAGES)('in %s, the short version stays under 1,000 characters', la
 test('the letter that the next step calls for is always one that can be written', () => {
   fc.assert(
     fc.property(anyClaim(), fc.nat(400), (claim, days) => {
-      const kind = LETTER_FOR_STEP[nextStep(claim, plusDays(claim.createdOn, days), 14).kind];
-      fc.pre(kind !== undefined);
+      const kind = LETTER_FOR_STEP[nextStep(claim, plusDays(claim.createdOn, days)).kind];
+      fc.pre(kind !== null);
 
       expect(availableLetters(claim)).toContain(kind);
     }),

@@ -1,12 +1,14 @@
 import type { Claim } from '../claims/claim';
 import { forumName } from '../claims/describe';
-import type { LetterKind } from '../claims/events';
 import { forumFor } from '../claims/forum';
+import type { LetterKind } from '../claims/letterKinds';
+import { termsOf } from '../claims/matter';
 import { lines, paragraph, type Letter, type TextBlock } from '../documents/document';
+import { journeyNames } from '../terms/journey';
 import { briefFor, type Brief, type LetterOptions } from './brief';
 import { demand } from './demand';
 import { authorisation, complaint, finalNotice, letterBeforeAction } from './escalation';
-import { airlineAddress, journeyNames, references, sender } from './parts/heading';
+import { airlineAddress, references, sender } from './parts/heading';
 import { chaseAgreed, claimBalance, declineOffer, rebuttal } from './replies';
 import { shortDemand } from './shortDemand';
 
@@ -21,7 +23,7 @@ const BODIES = {
   BEFORE_ACTION: letterBeforeAction,
 };
 
-/** Any of the letters that `availableLetters` lists for the claim. */
+/** Any letter that `canWrite` allows. */
 export function writeLetter(claim: Claim, kind: LetterKind, options: LetterOptions): Letter {
   const brief = briefFor(claim, kind, options);
   const { words, t } = brief;
@@ -52,6 +54,6 @@ export function writeLetter(claim: Claim, kind: LetterKind, options: LetterOptio
 
 function forumAddress({ claim, words, t }: Brief): TextBlock[] {
   const forum = forumFor(claim);
-  const regulator = t(`regulators.${claim.verdict.regulatorId}.name`);
+  const regulator = t(`regulators.${termsOf(claim).regulatorId}.name`);
   return lines(forum ? forumName(words, claim, forum) : regulator);
 }

@@ -51,3 +51,8 @@ export function remaining(owed: Money[], paid: Money[]): Money[] {
   const deductions = paid.map(amount => times(amount, -1));
   return totalByCurrency([...owed, ...deductions]).filter(total => total.minorUnits > 0);
 }
+
+export function totalIn(currency: string, amounts: Money[]): Money {
+  const total = totalByCurrency(amounts).find(sum => sum.currency === currency);
+  return total ?? { currency, minorUnits: 0 };
+}

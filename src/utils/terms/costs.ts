@@ -7,9 +7,6 @@ export type CostKind = (typeof COST_KINDS)[number];
 
 export const CARE_KINDS: CostKind[] = ['MEALS', 'HOTEL', 'TRANSPORT'];
 
-/** A bare name, so that no saved or imported claim can point outside the receipts folder. */
-export const receiptNameSchema = v.pipe(v.string(), v.regex(/^[\w-]{1,64}\.jpg$/));
-
 export const costSchema = v.object({
   id: v.string(),
   kind: v.picklist(COST_KINDS),
@@ -17,7 +14,6 @@ export const costSchema = v.object({
   amount: moneySchema,
   /** Null when the passenger did not say. */
   paidOn: v.nullable(calendarDaySchema),
-  receipts: v.array(receiptNameSchema),
 });
 export type Cost = v.InferOutput<typeof costSchema>;
 
@@ -27,10 +23,6 @@ export function totalOf(costs: Cost[]): Money[] {
 
 export function includesCare(costs: Cost[]): boolean {
   return costs.some(cost => CARE_KINDS.includes(cost.kind));
-}
-
-export function receiptsOf(costs: Cost[]): string[] {
-  return costs.flatMap(cost => cost.receipts);
 }
 
 /** Article 8 gives a refund or another way to travel, never both. */

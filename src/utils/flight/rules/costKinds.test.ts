@@ -26,7 +26,7 @@ test.each([
   ['a justified refusal', [], denied({ justified: true })],
   ['a downgrade', [], downgraded(euros(300))],
 ])('after %s the airline owes %j', (_, kinds, disruption) => {
-  const { facts, verdict } = buildClaim({ disruption });
+  const { facts, verdict } = buildClaim({ disruption }).matter;
 
   expect(claimableKinds(facts, verdict)).toEqual(kinds);
 });

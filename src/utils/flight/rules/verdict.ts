@@ -74,7 +74,7 @@ const eligibleSchema = v.object({
   /** The day to claim by: the earlier of `askBy` and `courtDeadline`. */
   deadline: calendarDaySchema,
   /** The last day to ask the airline for the fixed sum, where the law sets one. */
-  askBy: v.nullish(calendarDaySchema, null),
+  askBy: v.nullable(calendarDaySchema),
   notifyAirlineBy: v.nullable(calendarDaySchema),
   /** Countries whose longest time limit has not passed. */
   stillOpenIn: v.array(v.picklist(REGULATOR_IDS)),

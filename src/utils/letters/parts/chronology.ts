@@ -1,16 +1,16 @@
 import { describeEvent } from '../../claims/describe';
-import { movesOf } from '../../claims/history';
+import { progressOf } from '../../claims/progress';
 import { list, type TextBlock } from '../../documents/document';
 import type { Brief } from '../brief';
 
 export function chronology({ claim, words, t }: Brief): TextBlock[] {
   const entries = [
     {
-      on: claim.facts.flightDate,
-      event: t('letters.chronology.flight', { flight: claim.flightNumber }),
+      on: claim.journey.flightDate,
+      event: t('letters.chronology.flight', { flight: claim.journey.flightNumber }),
     },
-    ...movesOf(claim).map(move => ({ on: move.on, event: describeEvent(words, move) })),
-  ].sort((one, other) => one.on.localeCompare(other.on));
+    ...progressOf(claim).moves.map(move => ({ on: move.on, event: describeEvent(words, move) })),
+  ];
 
   return list(
     ...entries.map(({ on, event }) =>

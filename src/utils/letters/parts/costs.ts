@@ -1,53 +1,39 @@
-import { balanceOf, isCompensationOpen } from '../../claims/balances';
-import { includesCare, totalOf, type Cost } from '../../terms/costs';
+import { openIn, openItems } from '../../claims/balances';
 import { list, paragraph, type TextBlock } from '../../documents/document';
+import { Words } from '../../i18n/words';
+import type { Money } from '../../money/money';
 import { present } from '../../present';
-import type { Words } from '../../i18n/words';
-import type { Point } from '../../law/points';
+import { totalOf, type Cost } from '../../terms/costs';
+import type { Ground } from '../../terms/grounds';
 import type { Brief } from '../brief';
 
-/** The costs, item by item, for as long as any are unpaid. A point already made is not repeated. */
-export function unpaidCosts(brief: Brief, pointsMade: Point[] = []): TextBlock[] {
-  const { claim, rules, t, article, point } = brief;
-  if (balanceOf(claim, 'COSTS').open.length === 0) return [];
-
-  const { costs, facts } = claim;
-  const kinds = costs.map(cost => cost.kind);
-  const newPoint = (one: Point) => !pointsMade.includes(one) && point(one);
-  // While compensation is claimed, the paragraph on the delay cites the ruling on transfers.
-  const isTransferAlone =
-    facts.disruption.type === 'DELAY' &&
-    facts.disruption.divertedNearby &&
-    !isCompensationOpen(claim);
+/** The costs that are unpaid, item by item. `answered` is a refusal that the letter has just met. */
+export function unpaidCosts(brief: Brief, answered?: Ground): TextBlock[] {
+  const { claim, pleading, words, t } = brief;
+  const unpaid = openItems(claim).flatMap(({ cost, open }) => {
+    if (!cost) return [];
+    const item = describeCost(words, cost);
+    const isPartPaid = open.minorUnits < cost.amount.minorUnits;
+    return isPartPaid ? t('letters.costs.partPaid', { item, sum: words.money(open) }) : item;
+  });
+  if (unpaid.length === 0) return [];
   return [
-    ...paragraph(
-      includesCare(costs) && t('letters.costs.care', { article: article(rules.care.article) }),
-      includesCare(costs) && newPoint('CARE_WHATEVER_THE_CAUSE'),
-      isTransferAlone && kinds.includes('TRANSPORT') && newPoint('DIVERTED_NEARBY'),
-      ...(kinds.includes('REPLACEMENT') ? rightToReplacement(brief) : []),
-      kinds.includes('REFUND') &&
-        t('letters.costs.refund', { article: article(rules.refund.article) }),
-      t('letters.costs.intro'),
-    ),
-    ...itemisedCosts(brief),
+    ...paragraph(...pleading.rightToCosts(answered), t('letters.costs.intro')),
+    ...withTotal(brief, unpaid, openIn(claim, 'COSTS')),
   ];
 }
 
-/** Only the amended EU text gives a right to be rerouted after a missed connection. */
-function rightToReplacement({ claim, rules, t, article, point }: Brief): string[] {
-  if (claim.facts.disruption.type === 'DELAY' && !rules.delay.connectionArticle) {
-    return [point('FURTHER_LOSS')];
-  }
-  return [
-    t('letters.costs.rerouting', { article: article(rules.rerouting.article) }),
-    point('EARLIEST_REROUTING'),
-  ];
+/** Every cost, paid or not. */
+export function itemisedCosts(brief: Brief): TextBlock[] {
+  const { claim, words } = brief;
+  const items = claim.costs.map(cost => describeCost(words, cost));
+  return withTotal(brief, items, totalOf(claim.costs));
 }
 
-export function itemisedCosts({ claim: { costs }, words, t }: Brief): TextBlock[] {
+function withTotal({ words, t }: Brief, items: string[], total: Money[]): TextBlock[] {
   return [
-    ...list(...costs.map(cost => describeCost(words, cost))),
-    ...paragraph(costs.length > 1 && t('letters.costs.total', { sum: words.sums(totalOf(costs)) })),
+    ...list(...items),
+    ...paragraph(items.length > 1 && t('letters.costs.total', { sum: words.sums(total) })),
   ];
 }
 

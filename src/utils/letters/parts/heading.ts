@@ -1,17 +1,7 @@
-import { namesOnClaim } from '../../claims/details';
+import { namesOnClaim } from '../../claims/detailsForm';
 import { lines, type TextBlock } from '../../documents/document';
 import { withCountryTranslated } from '../../i18n/addresses';
 import type { Brief } from '../brief';
-
-/** The values that name the journey in any sentence. */
-export function journeyNames({ claim, words }: Brief) {
-  return {
-    flight: claim.flightNumber,
-    from: words.airport(claim.places.from),
-    to: words.airport(claim.places.to),
-    date: words.longDay(claim.facts.flightDate),
-  };
-}
 
 export function sender({ claim: { details } }: Brief): TextBlock[] {
   return lines(details.passengerNames[0], details.address);

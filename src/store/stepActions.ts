@@ -1,0 +1,52 @@
+import type { CalendarDay } from '../utils/calendar/days';
+import type { Claim } from '../utils/claims/claim';
+import type { ClaimStep, Stamp } from '../utils/claims/events';
+import { everyLetterSent } from '../utils/claims/moves';
+import { progressOf } from '../utils/claims/progress';
+import { dayForNewStep, withCorrection, withRemoved, withStep } from '../utils/claims/steps';
+import type { Core } from './core';
+import { offerReminders } from './reminderSync';
+import { revise } from './revise';
+import type { FormId } from './unfinishedForms';
+
+const ESSENTIAL_STEPS: ClaimStep['type'][] = ['PAYMENT', 'CLOSED', 'REOPENED'];
+
+export function createStepActions(core: Core) {
+  /** An agreement from before the claim was closed is news all the same. */
+  function reopenedByAgreement(claim: Claim, step: ClaimStep): Claim {
+    if (step.type !== 'AGREED' || !progressOf(claim).isClosed) return claim;
+    const day = dayForNewStep(claim, core.store.getState().today);
+    return withStep(claim, { type: 'REOPENED' }, core.stamp(day));
+  }
+
+  return {
+    async recordStep(id: string, step: ClaimStep, on?: CalendarDay, finishes?: FormId) {
+      const isEssential = ESSENTIAL_STEPS.includes(step.type);
+      const record = (claim: Claim, stamp: Stamp) =>
+        reopenedByAgreement(withStep(claim, step, stamp), step);
+      await revise(core, id, record, { on, finishes, isEssential });
+
+      const isFirstLetter =
+        step.type === 'LETTER_SENT' && everyLetterSent(core.claimOf(id)).length === 1;
+      if (isFirstLetter) offerReminders(core);
+    },
+
+    correctStep: (
+      id: string,
+      eventId: string,
+      step: ClaimStep,
+      on: CalendarDay,
+      finishes?: FormId,
+    ) =>
+      revise(core, id, claim => withCorrection(claim, eventId, step, on), {
+        finishes,
+        isEssential: ESSENTIAL_STEPS.includes(step.type),
+      }),
+
+    removeStep: (id: string, eventId: string) =>
+      revise(core, id, claim => withRemoved(claim, eventId, true)),
+
+    restoreStep: (id: string, eventId: string) =>
+      revise(core, id, claim => withRemoved(claim, eventId, false), { isEssential: true }),
+  };
+}

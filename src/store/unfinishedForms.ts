@@ -1,0 +1,34 @@
+import * as v from 'valibot';
+import { fileNameSchema } from '../utils/claims/attachments';
+import { REPLY_KINDS } from '../utils/claims/events';
+
+const formIdSchema = v.variant('form', [
+  v.object({ form: v.literal('CHECK'), claimId: v.optional(v.string()) }),
+  v.object({ form: v.literal('COST'), claimId: v.string(), costId: v.optional(v.string()) }),
+  v.object({
+    form: v.literal('REPLY'),
+    claimId: v.string(),
+    kind: v.picklist(REPLY_KINDS),
+    eventId: v.optional(v.string()),
+  }),
+]);
+/** Which form, and what it is open on. */
+export type FormId = v.InferOutput<typeof formIdSchema>;
+
+/** What was typed and not yet saved, kept in case the phone stops the app. */
+export const unfinishedFormSchema = v.object({
+  id: formIdSchema,
+  /** Each form checks its own values when it takes them back. */
+  values: v.unknown(),
+  /** Files that only this form names so far, which must not be swept away. */
+  fileNames: v.array(fileNameSchema),
+});
+export type UnfinishedForm = v.InferOutput<typeof unfinishedFormSchema>;
+
+export function keyOfForm(id: FormId): string {
+  return JSON.stringify(v.parse(formIdSchema, id));
+}
+
+export function withoutForm(forms: UnfinishedForm[], id: FormId): UnfinishedForm[] {
+  return forms.filter(form => keyOfForm(form.id) !== keyOfForm(id));
+}

@@ -1,0 +1,67 @@
+import { plusMonths, type CalendarDay } from '../calendar/days';
+import { present } from '../present';
+import { earliestFirst, type Deadline } from '../terms/terms';
+import { isFixedSumOpen } from './balances';
+import type { Claim } from './claim';
+import { forumClosesOn, forumFor } from './forum';
+import { termsOf } from './matter';
+import { hasReachedAirline, wasReferred } from './moves';
+import { nextStep } from './nextStep';
+import { isOpen } from './status';
+
+const NEAR_MONTHS = 2;
+
+/** Those that the claim has still to meet, earliest first and passed ones included. */
+export function deadlinesOf(claim: Claim): Deadline[] {
+  if (!isOpen(claim)) return [];
+
+  const forum = forumFor(claim);
+  const closesOn = forum && forumClosesOn(claim, forum);
+  const all = earliestFirst([
+    ...termsOf(claim).deadlines,
+    closesOn !== null && { kind: 'FORUM', day: closesOn },
+  ]);
+  return all.filter(deadline => isStillToMeet(claim, deadline));
+}
+
+/** The earliest that can still be met. Its own day is in time. */
+export function nextDeadline(deadlines: Deadline[], today: CalendarDay): Deadline | undefined {
+  return deadlines.find(({ day }) => day >= today);
+}
+
+/** The next, or once all have passed, the last. */
+export function leadingDeadline(deadlines: Deadline[], today: CalendarDay): Deadline | undefined {
+  return nextDeadline(deadlines, today) ?? deadlines.at(-1);
+}
+
+/** Those to warn of: the near ones first, then those that have passed, the latest first. */
+export function pressingDeadlines(claim: Claim, today: CalendarDay): Deadline[] {
+  const deadlines = deadlinesOf(claim);
+  const horizon = plusMonths(today, NEAR_MONTHS);
+  const near = deadlines.filter(({ day }) => day >= today && day <= horizon);
+  const passed = deadlines.filter(({ day }) => day < today);
+  return [...near, ...passed.reverse()];
+}
+
+function isStillToMeet(claim: Claim, { kind }: Deadline): boolean {
+  switch (kind) {
+    case 'NOTIFY':
+      return !hasReachedAirline(claim);
+    case 'ASK':
+      return !hasReachedAirline(claim) && isFixedSumOpen(claim);
+    case 'FORUM':
+      return !wasReferred(claim);
+    case 'COURT':
+      return true;
+  }
+}
+
+/** The day to chase, or a near deadline if that comes first: what a passenger must not forget. */
+export function nextDayToAct(claim: Claim, today: CalendarDay): CalendarDay | null {
+  const step = nextStep(claim, today);
+  const days = present([
+    'until' in step && step.until,
+    nextDeadline(pressingDeadlines(claim, today), today)?.day,
+  ]);
+  return days.sort()[0] ?? null;
+}

@@ -1,0 +1,96 @@
+import { remaining, type Money } from '../money/money';
+import type { ClaimEvent, EventOf } from './events';
+import { FIXED_SUM, isItemOpen, openOn } from './items';
+import { Ledger } from './ledger';
+import type { Course } from './progress';
+
+type Effect = Partial<Course>;
+
+const NOTHING_TO_ANSWER: Effect = { refusalToAnswer: undefined, offerToAnswer: undefined };
+const REFERRAL: Effect = { ...NOTHING_TO_ANSWER, stage: 'REFERRED', wasReferred: true };
+
+/** What one event changes. The ledger has taken a payment off already. */
+export function effectOf(event: ClaimEvent, before: Course, ledger: Ledger): Effect {
+  switch (event.type) {
+    case 'LETTER_SENT':
+      return effectOfLetter(event, before);
+    case 'REFUSED':
+      return { ...asked(before), turn: event, refusalToAnswer: event };
+    case 'OFFERED':
+      return { turn: event, offerToAnswer: event };
+    case 'AGREED':
+      return effectOfAgreement(event, before, ledger);
+    case 'PAYMENT':
+      return effectOfPayment(event, before, ledger);
+    case 'REFERRED':
+    case 'DECIDED':
+      return { ...REFERRAL, turn: event };
+    case 'CLOSED':
+      return { isClosed: true };
+    case 'REOPENED':
+    case 'AIRLINE_CHANGED':
+      return { isClosed: false };
+  }
+}
+
+function effectOfLetter(turn: EventOf<'LETTER_SENT'>, before: Course): Effect {
+  switch (turn.kind) {
+    case 'DEMAND':
+    case 'SHORT_DEMAND':
+    case 'CHASE_AGREED':
+    case 'BALANCE':
+      return { ...asked(before), ...NOTHING_TO_ANSWER, turn };
+    case 'REBUTTAL':
+      return { ...asked(before), refusalToAnswer: undefined, turn };
+    case 'DECLINE_OFFER':
+      return { ...asked(before), offerToAnswer: undefined, turn };
+    case 'FINAL_NOTICE':
+    case 'BEFORE_ACTION':
+      return { ...NOTHING_TO_ANSWER, stage: 'ESCALATED', turn };
+    case 'COMPLAINT':
+      return { ...REFERRAL, turn };
+    case 'AUTHORISATION':
+      return {};
+  }
+}
+
+/** Word of an agreement can come after its money, and then leaves nothing to wait for. */
+function effectOfAgreement(event: EventOf<'AGREED'>, before: Course, ledger: Ledger): Effect {
+  const openThen = openOn(ledger.itemsIn(event.covers));
+  if (openThen.length === 0) return asked(before);
+  return {
+    ...asked(before),
+    ...(!leavesOutTheFixedSum(event, ledger) && NOTHING_TO_ANSWER),
+    turn: event,
+    agreement: { ...event, openThen },
+  };
+}
+
+/** Repaid costs hide no refusal, offer or unsent demand. A part payment ends no promise or award. */
+function effectOfPayment(event: EventOf<'PAYMENT'>, before: Course, ledger: Ledger): Effect {
+  const { turn } = before;
+  const isStillToDemand = !turn && leavesOutTheFixedSum(event, ledger);
+  const isStillPromised = turn?.type === 'AGREED' && unpaidOfAgreement(before, ledger).length > 0;
+  const keepsTheTurn = isStillToDemand || isStillPromised || turn?.type === 'DECIDED';
+  return {
+    ...(event.covers.includes(FIXED_SUM) && NOTHING_TO_ANSWER),
+    turn: keepsTheTurn ? turn : event,
+  };
+}
+
+function leavesOutTheFixedSum({ covers }: { covers: string[] }, ledger: Ledger): boolean {
+  return !covers.includes(FIXED_SUM) && ledger.itemsIn([FIXED_SUM]).some(isItemOpen);
+}
+
+function asked({ stage }: Course): Effect {
+  return { stage: stage === 'DRAFT' ? 'SENT' : stage };
+}
+
+/** An agreement for more than is open, or in another currency, stands for just what is open. */
+export function unpaidOfAgreement({ agreement }: Course, ledger: Ledger): Money[] {
+  if (!agreement) return [];
+  const open = openOn(ledger.itemsIn(agreement.covers));
+  const paidSince = remaining(agreement.openThen, open);
+  const unpaid = remaining([agreement.amount], paidSince);
+  return remaining(unpaid, open).length > 0 ? open : unpaid;
+}

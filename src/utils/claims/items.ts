@@ -1,0 +1,49 @@
+import { totalByCurrency, type Money } from '../money/money';
+import { present } from '../present';
+import type { Cost } from '../terms/costs';
+import type { Claim } from './claim';
+import { termsOf } from './matter';
+
+export const BALANCE_KINDS = ['COMPENSATION', 'COSTS'] as const;
+export type BalanceKind = (typeof BALANCE_KINDS)[number];
+
+/** The id of the fixed sum among a claim's items. A cost goes by its own id. */
+export const FIXED_SUM = 'FIXED_SUM';
+/** What a payment covers when it repays costs that are not on the claim. */
+export const UNLISTED_COSTS = 'UNLISTED_COSTS';
+
+/** One thing that the airline is asked to pay. */
+export type Item = { id: string; balance: BalanceKind; claimed: Money; open: Money; cost?: Cost };
+
+/** Each is wholly open, as before any payment. */
+export function itemsClaimed(claim: Claim): Item[] {
+  const { fixedSum } = termsOf(claim);
+  const item = (id: string, balance: BalanceKind, claimed: Money) => ({
+    id,
+    balance,
+    claimed,
+    open: claimed,
+  });
+  return present<Item>([
+    fixedSum && item(FIXED_SUM, 'COMPENSATION', fixedSum),
+    ...claim.costs.map(cost => ({ ...item(cost.id, 'COSTS', cost.amount), cost })),
+  ]);
+}
+
+export function isItemOpen(item: Item): boolean {
+  return item.open.minorUnits > 0;
+}
+
+/** One total for each currency in which anything is open. */
+export function openOn(items: Item[]): Money[] {
+  return totalByCurrency(items.filter(isItemOpen).map(item => item.open));
+}
+
+export function claimedOn(items: Item[]): Money[] {
+  return totalByCurrency(items.map(item => item.claimed));
+}
+
+export function purposeOf({ covers }: { covers: string[] }): BalanceKind | 'SEVERAL' {
+  if (!covers.includes(FIXED_SUM)) return 'COSTS';
+  return covers.length === 1 ? 'COMPENSATION' : 'SEVERAL';
+}

@@ -1,0 +1,42 @@
+import * as v from 'valibot';
+import { calendarDaySchema } from '../calendar/days';
+import { letterSchema } from '../documents/document';
+import { moneySchema } from '../money/money';
+
+export const LETTER_KINDS = [
+  'DEMAND',
+  'SHORT_DEMAND',
+  'REBUTTAL',
+  'DECLINE_OFFER',
+  'CHASE_AGREED',
+  'BALANCE',
+  'FINAL_NOTICE',
+  'COMPLAINT',
+  'BEFORE_ACTION',
+  'AUTHORISATION',
+] as const;
+export type LetterKind = (typeof LETTER_KINDS)[number];
+
+/** A letter as it was written on one day. No later edit or setting changes any of this. */
+export const versionSchema = v.object({
+  kind: v.picklist(LETTER_KINDS),
+  letter: letterSchema,
+  writtenOn: calendarDaySchema,
+  replyBy: calendarDaySchema,
+  /** Empty where the letter asks for no money, or where the sum is known only from its text. */
+  asksFor: v.array(moneySchema),
+});
+export type Version = v.InferOutput<typeof versionSchema>;
+
+/** A complaint goes to the forum, and an authorisation to the other passengers. */
+export function goesToTheAirline(kind: LetterKind): boolean {
+  return kind !== 'COMPLAINT' && kind !== 'AUTHORISATION';
+}
+
+export function isDemand(kind: LetterKind): boolean {
+  return kind === 'DEMAND' || kind === 'SHORT_DEMAND';
+}
+
+export function isSameLetter(one: LetterKind, other: LetterKind): boolean {
+  return one === other || (isDemand(one) && isDemand(other));
+}

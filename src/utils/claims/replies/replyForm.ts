@@ -1,0 +1,99 @@
+import * as v from 'valibot';
+import { calendarDaySchema, type CalendarDay } from '../../calendar/days';
+import { asTyped } from '../../forms/readMoney';
+import type { Language } from '../../i18n/languages';
+import { moneySchema, remaining, totalIn, type Money } from '../../money/money';
+import { GROUNDS } from '../../terms/grounds';
+import { outstanding } from '../balances';
+import type { Claim } from '../claim';
+import { OFFER_KINDS, type EventOf, type ReplyKind } from '../events';
+import { claimedOn, itemsClaimed } from '../items';
+import { termsOf } from '../matter';
+import { progressOf } from '../progress';
+
+export const replyFormSchema = v.object({
+  ground: v.nullable(v.picklist(GROUNDS)),
+  offer: v.nullable(v.picklist(OFFER_KINDS)),
+  miles: v.string(),
+  amount: v.object({ text: v.string(), currency: moneySchema.entries.currency }),
+  /** Null until the passenger ticks an item. Until then the ticks follow the amount. */
+  covers: v.nullable(v.array(v.string())),
+  /** Whether the passenger accepts a payment as the whole of what it covers. */
+  settles: v.boolean(),
+  /** What is still owed after a payment in another currency, as typed, by currency. */
+  left: v.record(v.string(), v.string()),
+  won: v.nullable(v.boolean()),
+  on: calendarDaySchema,
+  note: v.string(),
+});
+export type ReplyForm = v.InferOutput<typeof replyFormSchema>;
+
+/** What a reply is entered against. `saved` is the one being corrected. */
+export type ReplySetting = {
+  claim: Claim;
+  kind: ReplyKind;
+  saved: EventOf<ReplyKind> | undefined;
+  language: Language;
+};
+
+export function replyForm(setting: ReplySetting, today: CalendarDay): ReplyForm {
+  const { claim, saved } = setting;
+  const empty: ReplyForm = {
+    ground: null,
+    offer: null,
+    miles: '',
+    amount: { text: '', currency: outstanding(claim)[0]?.currency ?? termsOf(claim).currency },
+    covers: null,
+    settles: false,
+    left: {},
+    won: null,
+    on: today,
+    note: '',
+  };
+  return saved ? { ...empty, on: saved.on, note: saved.note, ...answersIn(saved, setting) } : empty;
+}
+
+export function asksForAmount(kind: ReplyKind, { offer }: ReplyForm): boolean {
+  if (kind === 'OFFERED') return offer === 'VOUCHER' || offer === 'LOWER_SUM';
+  return kind === 'AGREED' || kind === 'PAYMENT';
+}
+
+function answersIn(saved: EventOf<ReplyKind>, setting: ReplySetting): Partial<ReplyForm> {
+  const { language } = setting;
+  switch (saved.type) {
+    case 'REFUSED':
+      return { ground: saved.ground };
+    case 'OFFERED':
+      return saved.offer.kind === 'MILES'
+        ? { offer: 'MILES', miles: String(saved.offer.miles) }
+        : { offer: saved.offer.kind, amount: asTyped(saved.offer.value, language) };
+    case 'AGREED':
+      return { amount: asTyped(saved.amount, language), covers: saved.covers };
+    case 'PAYMENT':
+      return {
+        amount: asTyped(saved.amount, language),
+        covers: saved.covers,
+        ...settlementIn(saved, setting),
+      };
+    case 'DECIDED':
+      return { won: saved.won };
+  }
+}
+
+function settlementIn(
+  payment: EventOf<'PAYMENT'>,
+  { claim, language }: ReplySetting,
+): Partial<ReplyForm> {
+  const { covers, settledUpTo } = payment;
+  if (!settledUpTo || progressOf(claim).paymentInDoubt?.id === payment.id) return {};
+
+  const claimed = claimedOn(itemsClaimed(claim).filter(({ id }) => covers.includes(id)));
+  const left = remaining(claimed, settledUpTo);
+  if (left.length === 0) return { settles: true };
+
+  const typedIn = ({ currency }: Money) => [
+    currency,
+    asTyped(totalIn(currency, left), language).text,
+  ];
+  return { left: Object.fromEntries(claimed.map(typedIn)) };
+}

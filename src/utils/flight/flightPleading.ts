@@ -1,0 +1,47 @@
+import { present } from '../present';
+import type { Pleading, Writing } from '../terms/pleading';
+import { fixedSumOf, type FlightMatter } from './flightMatter';
+import {
+  answerToTheExcuse,
+  pointsOnTheExcuse,
+  reasonGiven,
+  whyItIsNoExcuse,
+} from './paragraphs/excuse';
+import { flightBrief } from './paragraphs/flightBrief';
+import { moneyNotVouchers, timeToAnswer } from './paragraphs/payment';
+import { answerToRefusal, rulingsAgainstRefusal } from './paragraphs/refusal';
+import { rightToCosts } from './paragraphs/rightToCosts';
+import { whatHappened, whatWentWrong } from './paragraphs/whatHappened';
+import { theSum, theSumInShort, whyItIsOwed } from './paragraphs/whyItIsOwed';
+import { adviceOnRefusal } from './refusals/adviceOnRefusal';
+
+export function flightPleading(matter: FlightMatter, writing: Writing): Pleading {
+  const brief = flightBrief(matter, writing);
+  const { rules, t, point } = brief;
+  return {
+    law: t(`law.names.${rules.id}`),
+    shortLaw: t(`law.shortNames.${rules.regime}`),
+
+    whatHappened: () => whatHappened(brief),
+    whatWentWrong: () => whatWentWrong(brief),
+    reasonGiven: () => reasonGiven(brief),
+
+    whyItIsOwed: () => whyItIsOwed(brief),
+    theSum: () => theSum(brief),
+    theSumInShort: () => present([fixedSumOf(matter)]).map(sum => theSumInShort(brief, sum)),
+    rightToCosts: answered => rightToCosts(brief, answered),
+
+    whyItIsNoExcuse: () => whyItIsNoExcuse(brief),
+    answerToTheExcuse: () => answerToTheExcuse(brief),
+    demandForProofInShort: () => pointsOnTheExcuse(brief).length > 0 && t('letters.short.proveIt'),
+
+    adviceOnRefusal: ground => adviceOnRefusal(brief, ground),
+    answerToRefusal: ground => answerToRefusal(brief, ground),
+    rulingsAgainstRefusal: ground => rulingsAgainstRefusal(brief, ground),
+
+    timeToAnswer: () => timeToAnswer(brief),
+    moneyNotVouchers: () => moneyNotVouchers(brief),
+    whyNoVoucher: () => point('VOUCHER_NEEDS_CONSENT'),
+    asComplaint: () => rules.complaint && t('letters.asComplaint'),
+  };
+}

@@ -1,0 +1,33 @@
+import { plusDays } from '../calendar/days';
+import { OBJECTIONS, REASONS, VAGUE_GROUNDS } from '../terms/grounds';
+import type { Terms } from '../terms/terms';
+import { flightDeadlines } from './flightDeadlines';
+import { flightForum } from './flightForum';
+import { fixedSumOf, type FlightMatter } from './flightMatter';
+import { claimableKinds } from './rules/costKinds';
+import { RULE_SETS } from './rules/ruleSets';
+
+export function flightTerms(matter: FlightMatter): Terms {
+  const { facts, verdict } = matter;
+  const noticeDays = facts.disruption.type === 'CANCEL' ? facts.disruption.noticeDays : 0;
+  return {
+    fixedSum: fixedSumOf(matter),
+    currency: RULE_SETS[verdict.ruleSet].sums.currency,
+    language: verdict.regime === 'UK' ? 'en' : null,
+    courtDeadline: verdict.courtDeadline,
+    deadlines: flightDeadlines(verdict),
+    daysToReply: daysAllowedByLaw(matter),
+    costKinds: claimableKinds(facts, verdict),
+    troubleBeganOn: plusDays(facts.flightDate, -noticeDays),
+    grounds: { causes: [...VAGUE_GROUNDS, ...REASONS], objections: [...OBJECTIONS] },
+    regulatorId: verdict.regulatorId,
+    forumFor: open => flightForum(matter, open),
+  };
+}
+
+function daysAllowedByLaw({ facts, verdict, costsOnly }: FlightMatter): number {
+  const { downgrade, request } = RULE_SETS[verdict.ruleSet];
+  if (facts.disruption.type === 'DOWNGRADE') return downgrade.payWithinDays;
+  if (!request) return 0;
+  return costsOnly ? request.repayCostsWithinDays : request.answerWithinDays;
+}

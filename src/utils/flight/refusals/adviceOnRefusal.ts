@@ -1,0 +1,25 @@
+import { citeAuthority } from '../../law/cite';
+import type { Ground } from '../../terms/grounds';
+import type { Advice } from '../../terms/pleading';
+import type { FlightBrief } from '../paragraphs/flightBrief';
+import { causeAuthority } from '../rules/causes';
+import { assessRefusal } from './assessRefusal';
+import { earlierStory } from './changedStory';
+
+export function adviceOnRefusal(brief: FlightBrief, ground: Ground): Advice {
+  const { facts, rules, words, t, point } = brief;
+  const assessment = assessRefusal(brief, ground);
+  const advice = {
+    holds: assessment.holds,
+    earlierStory: earlierStory(brief, ground),
+    rulings: assessment.points.map(point),
+  };
+  if (assessment.answer !== 'CAUSE') {
+    return { ...advice, text: t(`refusal.answers.${assessment.answer}.advice`), source: undefined };
+  }
+  return {
+    ...advice,
+    text: t(`grounds.${assessment.cause}.advice`),
+    source: citeAuthority(words, causeAuthority(assessment.cause, facts.disruption, rules)),
+  };
+}

@@ -1,0 +1,29 @@
+import { REASONS, type Ground, type Reason } from '../../terms/grounds';
+import type { FlightClaim } from '../flightMatter';
+import { rootCauseOf } from '../rules/facts';
+
+/** A different cause that the airline gave before this refusal: on the day, or in an earlier one. */
+export function earlierStory(claim: FlightClaim, ground: Ground): Reason | undefined {
+  if (!isSpecificCause(ground)) return undefined;
+  const stories = [rootCauseOf(claim.facts), ...claim.groundsGiven];
+  return stories.filter(isSpecificCause).find(story => !isSameStory(story, ground));
+}
+
+/** A knock-on names no cause of its own, so it contradicts none. */
+function isSpecificCause(ground: Ground): ground is Reason {
+  const isReason = REASONS.some(reason => reason === ground);
+  return isReason && ground !== 'NONE' && ground !== 'OTHER' && ground !== 'KNOCK_ON';
+}
+
+/** Pairs that are often two descriptions of one event. */
+const COMPATIBLE_CAUSES: Reason[][] = [
+  ['ATC', 'WEATHER'],
+  ['ATC', 'STRIKE_EXTERNAL'],
+  ['LIGHTNING', 'WEATHER'],
+];
+
+function isSameStory(one: Reason, other: Reason): boolean {
+  return (
+    one === other || COMPATIBLE_CAUSES.some(pair => pair.includes(one) && pair.includes(other))
+  );
+}

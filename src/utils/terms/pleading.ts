@@ -1,0 +1,57 @@
+import type { TextBlock } from '../documents/document';
+import { Words } from '../i18n/words';
+import type { Optional } from '../present';
+import type { Ground, Reason } from './grounds';
+import type { Journey } from './journey';
+import type { Standing } from './standing';
+
+/** Whether the airline is right. */
+export type Holds = 'NO' | 'MAYBE' | 'PROBABLY';
+
+/** What we tell the passenger about a refusal. */
+export type Advice = {
+  holds: Holds;
+  text: string;
+  source: string | undefined;
+  /** A different cause that the airline gave before. */
+  earlierStory: Reason | undefined;
+  rulings: string[];
+};
+
+/** What a matter's paragraphs are written from, besides its own facts. */
+export type Writing = Standing & { journey: Journey; words: Words };
+
+/** All that letters know of the law behind a claim: its paragraphs and sentences, in one language. */
+export type Pleading = {
+  /** The name of the law, as a letter cites it and as a web form has room for. */
+  law: string;
+  shortLaw: string;
+
+  /** The booking and what went wrong. */
+  whatHappened(): TextBlock[];
+  /** Without the booking, the weightiest sentence first. */
+  whatWentWrong(): string[];
+  reasonGiven(): Optional<string>;
+
+  /** Why the law applies and what it gives, `theSum` included. */
+  whyItIsOwed(): TextBlock[];
+  theSum(): TextBlock[];
+  theSumInShort(): string[];
+  /** It leaves out what the answer to that refusal has said already. */
+  rightToCosts(answered?: Ground): string[];
+
+  whyItIsNoExcuse(): TextBlock[];
+  /** The same, and to the airline: a demand for proof where the excuse might hold. */
+  answerToTheExcuse(): TextBlock[];
+  demandForProofInShort(): Optional<string>;
+
+  adviceOnRefusal(ground: Ground): Advice;
+  answerToRefusal(ground: Ground): TextBlock[];
+  /** For a forum, which has read `whyItIsNoExcuse` and `rightToCosts`. */
+  rulingsAgainstRefusal(ground: Ground): string[];
+
+  timeToAnswer(): Optional<string>;
+  moneyNotVouchers(): string;
+  whyNoVoucher(): Optional<string>;
+  asComplaint(): Optional<string>;
+};

@@ -1,0 +1,15 @@
+import type { CalendarDay } from '../calendar/days';
+import type { Cost } from './costs';
+import type { Ground } from './grounds';
+
+/** All that the law of a matter knows of how far its claim has come. */
+export type Standing = {
+  today: CalendarDay;
+  isFixedSumOpen: boolean;
+  /** Those not yet repaid in full. */
+  openCosts: Cost[];
+  /** When the airline is first known to have had the claim. */
+  askedOn: CalendarDay | undefined;
+  /** Of every refusal so far, oldest first. */
+  groundsGiven: Ground[];
+};
