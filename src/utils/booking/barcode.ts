@@ -1,7 +1,7 @@
 import { plusDays, type CalendarDay } from '../calendar/days';
 import { asReference, type Booking, type Leg } from './booking';
 import { givenNameFirst } from './names';
-import { dayOfTheYear, firstFrom, latestUpTo, type YearlessDay } from './years';
+import { dayOfTheYear, firstFrom, latestUpTo } from './years';
 
 /*
  * IATA's bar coded boarding pass (Resolution 792) has fields of fixed width:
@@ -46,7 +46,8 @@ export function readBarcode(scanned: string, today: CalendarDay): Booking | null
 
   const legs: Leg[] = [];
   for (const legText of legTexts) {
-    const { dayIn, ...leg } = fieldsOf(legText);
+    const leg = fieldsOf(legText);
+    const dayIn = dayOfTheYear(leg.dayOfYear);
     const date = (earliest && firstFrom(earliest, dayIn)) || latestUpTo(tomorrow, dayIn);
     if (!date || leg.from === leg.to) return null;
     legs.push({ ...leg, date, yearAssumed: !issuedOn });
@@ -84,7 +85,7 @@ function optionalFieldsOf(legText: string): string {
   return legText.slice(LEG_LENGTH, LEG_LENGTH + size);
 }
 
-function fieldsOf(legText: string): Leg & { dayIn: YearlessDay } {
+function fieldsOf(legText: string): Leg & { dayOfYear: number } {
   const [, reference, from, to, airline, number, day] = LEG_IN_PLACE.exec(legText) ?? [];
   return {
     from,
@@ -92,7 +93,7 @@ function fieldsOf(legText: string): Leg & { dayIn: YearlessDay } {
     airline: airline?.trim(),
     number: number?.replaceAll(' ', '').match(/[1-9].*/)?.[0],
     bookingReference: asReference(reference),
-    dayIn: dayOfTheYear(Number(day) || 0),
+    dayOfYear: Number(day) || 0,
   };
 }
 

@@ -1,30 +1,36 @@
-import type { CalendarDay } from '../calendar/days';
+import * as v from 'valibot';
+import { calendarDaySchema } from '../calendar/days';
 import { present } from '../present';
 import { distinctNames } from './names';
 
 /** One flight, with its codes as printed, whether or not our tables know them. */
-export type Leg = {
-  from?: string;
-  to?: string;
-  airline?: string;
-  /** Without leading zeros. */
-  number?: string;
-  date?: CalendarDay;
-  /** The source gave the day and the month, and we chose the year. */
-  yearAssumed?: boolean;
-  /** The name printed after "operated by". */
-  operatedBy?: string;
-  /** Set where the source gives each flight a reference of its own. */
-  bookingReference?: string;
-};
+const legSchema = v.partial(
+  v.object({
+    from: v.string(),
+    to: v.string(),
+    airline: v.string(),
+    /** Without leading zeros. */
+    number: v.string(),
+    date: calendarDaySchema,
+    /** The source gave no year, so we chose one. */
+    yearAssumed: v.boolean(),
+    /** Only a barcode has this. In a leap year it is another date. */
+    dayOfYear: v.number(),
+    /** The name printed after "operated by". */
+    operatedBy: v.string(),
+    bookingReference: v.string(),
+  }),
+);
+export type Leg = v.InferOutput<typeof legSchema>;
 
-export type Booking = {
+export const bookingSchema = v.object({
   /** Given name first, and otherwise as printed. */
-  name?: string;
-  otherNames?: string[];
-  bookingReference?: string;
-  legs: Leg[];
-};
+  name: v.optional(v.string()),
+  otherNames: v.optional(v.array(v.string())),
+  bookingReference: v.optional(v.string()),
+  legs: v.array(legSchema),
+});
+export type Booking = v.InferOutput<typeof bookingSchema>;
 
 export function asReference(field = ''): string | undefined {
   return /^[A-Z\d]+$/.exec(field.trim().toUpperCase())?.[0];
@@ -74,6 +80,7 @@ function filledIn(leg: Leg, other: Leg): Leg {
     number: leg.number ?? other.number,
     date: dated.date,
     yearAssumed: dated.yearAssumed,
+    dayOfYear: leg.dayOfYear ?? other.dayOfYear,
     operatedBy: leg.operatedBy ?? other.operatedBy,
     bookingReference: leg.bookingReference ?? other.bookingReference,
   };

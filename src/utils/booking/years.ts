@@ -1,5 +1,6 @@
 import { isExists } from 'date-fns/isExists';
 import { plusDays, type CalendarDay } from '../calendar/days';
+import type { Leg } from './booking';
 
 /** A day that was printed without its year. It gives nothing for a year in which it does not fall. */
 export type YearlessDay = (year: number) => CalendarDay | undefined;
@@ -16,8 +17,9 @@ export function calendarDay(year: number, month: number, day: number): CalendarD
   return `${year}-${String(month).padStart(2, '0')}-${String(day).padStart(2, '0')}`;
 }
 
-export function sameDayIn(year: number, day: CalendarDay): CalendarDay | undefined {
-  return calendarDay(year, Number(day.slice(5, 7)), Number(day.slice(8)));
+export function dateIn(year: number, { date, dayOfYear }: Leg): CalendarDay | undefined {
+  if (dayOfYear) return dayOfTheYear(dayOfYear)(year);
+  return date && calendarDay(year, Number(date.slice(5, 7)), Number(date.slice(8)));
 }
 
 export function dayOfTheYear(ordinal: number): YearlessDay {

@@ -122,7 +122,8 @@ function meaningsOfCode(code: string): Meaning[] {
 
 /** A narrow column cuts "Stockholm Arlanda" down to "STOCKHOLM ARLAN". */
 function isCutShort({ name, city }: Airport, start: string): boolean {
-  return start !== '' && plainWords(name.replace(city, '')).some(word => word.startsWith(start));
+  if (start === '' || book?.has(start)) return false;
+  return plainWords(name.replace(city, '')).some(word => word.startsWith(start));
 }
 
 /** A busy airport before a quiet one, and its own name before an alias. */

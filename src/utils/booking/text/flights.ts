@@ -15,6 +15,9 @@ const CODE_AND_NUMBER =
 const LABEL = new RegExp(
   `\\b(?:${FLIGHT_WORDS})(?:[ -](?:number|numero|num|code|no|nr|n))?(?: is)?[^a-z\\d]*$`,
 );
+const NUMBER_ALONE = new RegExp(
+  `^,? (?:${FLIGHT_WORDS}) (?:no\\.? |nr\\.? |#)?(0*[1-9]\\d{1,3})(?![a-z\\d]|[:.,/]\\d)`,
+);
 
 /** Codes that are also words, units, trains or laws, and so often stand before a number. */
 const ORDINARY_WORDS = new Set(
@@ -55,5 +58,18 @@ export function findFlights(page: Page, named: Set<Airline>): Flight[] {
     // A travel agent's "TK1" says that one seat is confirmed.
     if (digits.length === 1 && !gap && !named.has(listed)) return [];
     return inCapitals || (!gap && digits.length > 2) ? flight('LISTED') : [];
+  });
+}
+
+/** "Delta Air Lines flight 47". */
+export function findNumbersAfterNames(
+  page: Page,
+  names: (Span & { meanings: Airline[] })[],
+): Flight[] {
+  return names.flatMap(({ meanings: [airline], ...name }) => {
+    const [text, digits] = NUMBER_ALONE.exec(after(page.plain, name)) ?? [];
+    if (!airline || !text) return [];
+    const span = { start: name.start, end: name.end + text.length };
+    return [{ ...span, airline: airline.iata, number: String(Number(digits)), sign: 'LABELLED' }];
   });
 }

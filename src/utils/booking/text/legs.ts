@@ -59,7 +59,12 @@ export function legsOf(page: Page, finds: Finds): Leg[] {
   const sure = legs.filter(
     (_, at) => printed[at]?.route || printed[at]?.flight?.sign === 'LABELLED',
   );
-  return distinctLegs(sure.length > 0 ? sure : legs.filter(leg => leg.date));
+  const isLikely = (leg: Leg) =>
+    leg.date &&
+    (sure.length === 0 ||
+      (sure.some(({ airline }) => airline === leg.airline) &&
+        sure.every(({ number }) => number !== leg.number)));
+  return distinctLegs(legs.filter(leg => sure.includes(leg) || isLikely(leg)));
 }
 
 /** Drops look-alikes, and a number that is only repeated before anything else is said. */

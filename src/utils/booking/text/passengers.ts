@@ -10,7 +10,7 @@ const PASSENGER = `(?:${PASSENGER_WORDS})(?:\\([a-z]+\\)|/[a-z])?(?: names?| det
 /** With a colon or as a heading, and not as a word of the small print. */
 const LABEL = new RegExp(
   [
-    `\\b${PASSENGER} ?:\\s*`,
+    `\\b(?:${PASSENGER}|reisende person|(?:adult[eo]?|erwachsener) \\d) ?:\\s*`,
     `(?:^|\\t)(?:\\S{1,14} ){0,3}${PASSENGER}[\\n\\t]+`,
     `(?:^|\\t)(?:names?|nom|nombre|nome)(?: ?:\\s*|[\\n\\t]+)`,
     `^${PASSENGER} (?=.{1,30}$)`,
@@ -34,6 +34,8 @@ const PARTICLE = /^(?:de|del|della|di|da|dos|du|la|le|van|von|der|den|y|d'.+)$/;
 const NAME_ENDS = /[\t(;|!\d~@]|\S+ ?:| - |(?<=[^\s.]{5})\.|\.$/;
 /** The comma of "Nora Hale, adult" ends the name. That of "Hale, Nora" does not. */
 const AFTER_A_FULL_NAME = /^(\S+ [^,]+),.*/;
+/** A travel agent's "Hale Nora Ms". */
+const TITLE_LAST = /^([^ /,]+) ([^/,]+) (?:mr|mrs|ms|miss)$/i;
 const LIST_MARK = /^(?:\d{1,2}[.)]?|[-•·])\s*/;
 const AND = / (?:and|und|et|e|&) |, (?=\S+ \S)/;
 
@@ -86,6 +88,8 @@ function namesListedIn(lines: string[]): string[] {
   const names: string[] = [];
   for (const line of lines) {
     const entry = line.replace(LIST_MARK, '');
+    // Further down, a number in the same column means that the list has ended.
+    if (names.length > 0 && /^[^\t(:]*\d/.test(entry)) break;
     const isFamilyNameFirst = /^\S+, /.test(entry);
     const found = present((isFamilyNameFirst ? [entry] : entry.split(AND)).map(nameIn));
     if (found.length === 0) break;
@@ -104,7 +108,7 @@ function nameIn(text: string): string | undefined {
   const taken = end < 0 ? words : words.slice(0, end);
   while (/^[a-z]+$/.test(taken.at(-1) ?? '')) taken.pop();
 
-  const name = givenNameFirst(taken.join(' '));
+  const name = givenNameFirst(taken.join(' ').replace(TITLE_LAST, '$1/$2'));
   const parts = plainWords(name).filter(word => !TITLE.test(word));
   const isName = parts.length >= 2 && parts.length <= 6 && !parts.some(word => NOT_NAMES.has(word));
   return isName ? name : undefined;

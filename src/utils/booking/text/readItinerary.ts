@@ -2,9 +2,9 @@ import type { CalendarDay } from '../../calendar/days';
 import { present } from '../../present';
 import type { Booking, Leg } from '../booking';
 import { findAirlineNames, findOperators } from './airlineNames';
-import { findFlights, FLIGHT_WORDS } from './flights';
+import { findFlights, findNumbersAfterNames, FLIGHT_WORDS } from './flights';
 import { legsOf } from './legs';
-import { blankedOut, pageOf, type Page } from './page';
+import { blankedOut, inOrder, pageOf, type Page } from './page';
 import { findPassengers } from './passengers';
 import { findPrintedDays } from './printedDays';
 import { findReference } from './reference';
@@ -53,7 +53,10 @@ function legsOn(page: Page, today: CalendarDay): Leg[] {
   );
 
   const withoutNames = blankedOut(page, [...printedDays, ...operators, ...longNames]);
-  const flights = findFlights(withoutNames, new Set(airlines.flatMap(name => name.meanings)));
+  const flights = inOrder([
+    ...findFlights(withoutNames, new Set(airlines.flatMap(name => name.meanings))),
+    ...findNumbersAfterNames(withoutNames, airlines),
+  ]);
   const sureFlights = flights.filter(flight => flight.sign !== 'SHAPE_ONLY');
   const withoutFlights = blankedOut(withoutNames, sureFlights);
 

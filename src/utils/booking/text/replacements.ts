@@ -1,17 +1,17 @@
 import { findAll, type Page, type Span } from './page';
 
 const REPLACEMENT = [
-  'rebooked|re-booked|moved you|(?:new|alternative|replacement|updated) (?:flights?|itinerary|schedule)',
-  'umgebucht|umbuchung auf|wir haben sie auf|neuer? (?:flug|flugdaten|verbindung|reiseplan)|(?:ersatz|alternativ)flug',
-  'reachemine[a-z]*|replacee?s?|nouveaux? vols?|nouvel itineraire|vol de remplacement',
-  'reubicad[oa]s?|recolocad[oa]s?|nuevos? (?:vuelos?|itinerario)|vuelo alternativo',
-  'riprotett[oaie]|riprenotat[oaie]|nuovo (?:volo|itinerario)|volo (?:alternativo|sostitutivo)',
+  'rebooked|re-booked|moved you|(?:new|alternative|replacement|updated|revised) (?:flights?|times|itinerary|schedule)',
+  'umgebucht|umbuchung auf|wir haben sie auf|neuer? (?:flug|flugzeiten|flugdaten|verbindung|reiseplan)|(?:ersatz|alternativ)flug',
+  'reachemine[a-z]*|replacee?s?|nouveaux? vols?|nouveaux horaires|nouvel itineraire|vol de remplacement',
+  'reubicad[oa]s?|recolocad[oa]s?|nuevos? (?:vuelos?|horarios|itinerario)|vuelo alternativo',
+  'riprotett[oaie]|riprenotat[oaie]|nuovi orari|nuovo (?:volo|itinerario)|volo (?:alternativo|sostitutivo)',
 ];
 const ORIGINAL = [
-  '(?:original|previous|old|cancell?ed) (?:flights?|itinerary|schedule|booking)',
-  '(?:ursprunglich|bisherig|annulliert|alt)er? (?:flug|flugdaten|verbindung|reiseplan)',
-  "vol (?:initial|d'origine|annule)|ancien vol",
-  'vuelo (?:original|anterior|cancelado)|volo (?:originale|originario|precedente|cancellato)',
+  '(?:original|previous|old|cancell?ed) (?:flights?|times|itinerary|schedule|booking)',
+  '(?:ursprunglich|bisherig|annulliert|alt)er? (?:flug|flugzeiten|flugdaten|verbindung|reiseplan)',
+  "vol (?:initial|d'origine|annule)|ancien vol|anciens horaires",
+  'horarios anteriores|orari precedenti|vuelo (?:original|anterior|cancelado)|volo (?:originale|originario|precedente|cancellato)',
 ];
 const HEADING = new RegExp(`\\b(?:(${REPLACEMENT.join('|')})|${ORIGINAL.join('|')})\\b`, 'g');
 

@@ -24,12 +24,12 @@ const ROLES = [
 ] as const;
 
 const AIRPORT_OF =
-  /(?:\b(?:the|al|del|dall|all|l)[ '])?\b(?:airport|flughafen|aerop[a-z]+)(?: d[ei']| of)?/g;
+  /(?:\b(?:the|al|del|dall|all|l)[ '])?\b(?:airport|flughafen|aerop[a-z]+|international|intl)(?: d[ei']| of)?/g;
 const CLOCK_TIME = /\d\d?[:.h]\d\d(?: ?(?:[ap]m|uhr|h)\b)?/g;
 
 /** "-", ">" or a word for "to", perhaps between clock times. */
 const LINK =
-  /^[^a-z\n]*(?:(?:airport|flughafen|intl|international)\b[^a-z\n]*)*(?:[->/]|\b(?:to|nach|a|ad|vers|pour|per|hacia|a destination de|(?:con|y) destino(?: a)?)\b)[^a-z\n]*$|^$/;
+  /^[^a-z\n]*(?:[->/]|\b(?:to|nach|a|ad|vers|pour|per|hacia|a destination de|(?:con|y) destino(?: a)?)\b)[^a-z\n]*$|^$/;
 const BETWEEN = /\b(?:between|zwischen|entre|tra) $/;
 const AND = /^ (?:and|und|et|y|e) $/;
 const NO_WORDS = /^[^a-z\n,]*$/;
@@ -70,7 +70,9 @@ export function areSideBySide(page: Page, one: Span, other: Span): boolean {
 
 function gapBetween({ plain }: Page, one: Span, other: Span): string {
   const [start, end] = [Math.min(one.end, other.end), Math.max(one.start, other.start)];
-  return end - start > LONGEST_GAP ? '\n' : plain.slice(start, end).replace(CLOCK_TIME, '0');
+  return end - start > LONGEST_GAP
+    ? '\n'
+    : plain.slice(start, end).replace(AIRPORT_OF, '').replace(CLOCK_TIME, '0');
 }
 
 /** A code vouches for a code and a name for a name: "LHR-DEL", but not "Madrid - IVA". */
@@ -144,5 +146,5 @@ function standsOut({ plain }: Page, stop: Stop): boolean {
   const rest = tidied(after(plain, stop));
   if (stop.kinds.includes('CODE') && lead.endsWith('(') && rest.startsWith(')')) return true;
   if (/~[^a-z\n.]{0,3}$/.test(lead) || /^[^a-z\n.]{0,3}~/.test(rest)) return true;
-  return /(?:^|[\n\t|]) ?$/.test(lead) && /^[ ,(-]*(?:$|[\n\t|]|terminal|t\d|int)/.test(rest);
+  return /(?:^|[\n\t|]) ?$/.test(lead) && /^[ ,(-]*(?:$|[\n\t|])/.test(rest);
 }

@@ -1,4 +1,4 @@
-import { journeysOf, operatorOf } from './journeys';
+import { airlineThatFlew, inYear, directionsOf, possibleYears } from './directions';
 
 /** "LHR-LIS 20" leaves on 20 October. */
 function routesOf(...flights) {
@@ -6,7 +6,7 @@ function routesOf(...flights) {
     const [from, to, day] = flight.split(/[- ]/);
     return { from, to, date: `2026-10-${day}` };
   });
-  return journeysOf(legs).map(journey =>
+  return directionsOf(legs).map(journey =>
     [journey[0].from, ...journey.map(leg => leg.to)].join('-'),
   );
 }
@@ -40,5 +40,25 @@ test.each([
   ['a subsidiary under its brand', { airline: 'EJU', operatedBy: 'easyJet' }, 'easyJet Europe'],
   ['an operator that we do not list', { airline: 'LH', operatedBy: 'Nordic Wings' }, undefined],
 ])('who flew is worked out for %s', (_, leg, name) => {
-  expect(operatorOf(leg)?.name).toBe(name);
+  expect(airlineThatFlew(leg)?.name).toBe(name);
+});
+
+test('a pass without a year takes that of its connection', () => {
+  const [journey] = directionsOf([
+    { from: 'LHR', to: 'LIS', date: '2026-10-20', yearAssumed: true },
+    { from: 'LIS', to: 'FNC', date: '2023-10-20' },
+  ]);
+  expect(journey.map(leg => leg.date)).toEqual(['2023-10-20', '2023-10-20']);
+});
+
+test('no year is offered for a pass that gives its own', () => {
+  expect(possibleYears([{ date: '2026-10-20', yearAssumed: false }])).toEqual([]);
+});
+
+test('a barcode’s day of the year is an earlier date in a leap year', () => {
+  expect(inYear([{ date: '2026-10-20', dayOfYear: 293 }], 2024)[0].date).toBe('2024-10-19');
+});
+
+test('a printed day keeps its date in a leap year', () => {
+  expect(inYear([{ date: '2026-10-20' }], 2024)[0].date).toBe('2024-10-20');
 });
