@@ -11,6 +11,8 @@ const BLANK = '~';
 /** Patterns look only this far around a find, which keeps the time linear. */
 const CONTEXT = 60;
 
+const SHORTEST_WRAPPED = 45;
+
 /** A tab stands for a gap between columns, "-" for every dash and ">" for every arrow. */
 export function pageOf(text: string): Page {
   const printed = text
@@ -21,7 +23,7 @@ export function pageOf(text: string): Page {
     .replace(/[‘’]/g, "'")
     .replace(/\S+/g, word => (/\w@\w/.test(word) ? '@' : word.replace(/(https?:|www\.).*/i, '')))
     .split(/\r\n|[\r\n\u2028\u2029]/)
-    .map(line => line.replace(/^[>\s]+/, '').trim())
+    .map((line, at, lines) => withoutQuoteMarks(line, lines[at - 1]).trim())
     .map(line => line.replace(/\s+/g, gap => (gap.length > 2 || gap.includes('\t') ? '\t' : ' ')))
     .map((line, at, lines) => line + (isWrapped(line, lines[at + 1]) ? ' ' : '\n'))
     .join('')
@@ -33,10 +35,16 @@ export function pageOf(text: string): Page {
   return { printed, plain };
 }
 
+/** After a long line without one, ">" is the arrow of a route. */
+function withoutQuoteMarks(line: string, previous = ''): string {
+  const isArrow = previous.length >= SHORTEST_WRAPPED && !/^\s*>|:\s?$/.test(previous);
+  return isArrow ? line : line.replace(/^[>\s]+/, '');
+}
+
 /** Mail programs break a sentence at about seventy characters. */
 function isWrapped(line: string, next = ''): boolean {
-  if (line.length < 45 || line.includes('\t') || next === '') return false;
-  return / [a-zà]{1,5}$/.test(line) || /^[a-zà]+ /.test(next);
+  if (line.length < SHORTEST_WRAPPED || line.includes('\t') || next === '') return false;
+  return / [a-zà>]{1,5}$/.test(line) || /^[a-zà>]+ /.test(next);
 }
 
 export function findAll(text: string, pattern: RegExp): (Span & { parts: string[] })[] {
