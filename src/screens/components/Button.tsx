@@ -1,6 +1,7 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useColors, type ColorName } from '../theme/colors';
 import { BUTTON_HEIGHT, radius, space } from '../theme/metrics';
+import { usePaint } from '../theme/paint';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -23,6 +24,7 @@ type Props = Action & {
 
 export function Button({ label, icon, look = 'primary', disabled, busy, onPress }: Props) {
   const colors = useColors();
+  const paint = usePaint();
   const { ground, ink } = LOOKS[disabled ? 'disabled' : look];
   return (
     <Touchable
@@ -30,7 +32,7 @@ export function Button({ label, icon, look = 'primary', disabled, busy, onPress 
       aria-busy={busy}
       disabled={disabled || busy}
       onPress={onPress}
-      style={[styles.button, { backgroundColor: colors[ground] }]}
+      style={[styles.button, paint.ground[ground]]}
     >
       {busy && <ActivityIndicator color={colors[ink]} />}
       {icon && !busy && <Icon name={icon} color={ink} size={20} />}

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import { useWords } from '../../store/hooks';
-import { useColors } from '../theme/colors';
 import { radius, space } from '../theme/metrics';
+import { usePaint } from '../theme/paint';
 import { Field, type FieldProps } from './Field';
 import { Icon, type IconName } from './Icon';
-import { Inline, Stack } from './Layout';
+import { Labels } from './Labels';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -50,7 +50,7 @@ export function ChipField<const Value>({
   onChange,
   ...field
 }: Props<Value> & FieldProps) {
-  const colors = useColors();
+  const paint = usePaint();
   return (
     <Field {...field}>
       <View role="radiogroup" aria-label={field.label} style={styles.chips}>
@@ -63,13 +63,7 @@ export function ChipField<const Value>({
               aria-label={option.label}
               aria-checked={checked}
               onPress={() => onChange(option.value)}
-              style={[
-                styles.chip,
-                {
-                  backgroundColor: colors.card,
-                  borderColor: checked ? colors.primary : colors.line,
-                },
-              ]}
+              style={[styles.chip, paint.ground.card, paint.edge[checked ? 'primary' : 'line']]}
             >
               {checked && <Icon name="check" color="primary" size={18} />}
               <Text variant={checked ? 'smallStrong' : 'small'} centred>
@@ -104,7 +98,7 @@ type CardProps = Omit<Option<unknown>, 'value'> & {
 };
 
 export function ChoiceCard({ role, label, detail, icon, checked, onPress }: CardProps) {
-  const colors = useColors();
+  const paint = usePaint();
   return (
     <Touchable
       role={role}
@@ -112,34 +106,30 @@ export function ChoiceCard({ role, label, detail, icon, checked, onPress }: Card
       accessibilityHint={detail}
       aria-checked={checked}
       onPress={onPress}
-      style={[
-        styles.card,
-        { backgroundColor: colors.card, borderColor: checked ? colors.primary : colors.card },
-      ]}
+      style={[styles.card, paint.ground.card, paint.edge[checked ? 'primary' : 'card']]}
     >
-      <Inline>
-        {icon && <Icon name={icon} size={26} />}
-        <Stack fill>
-          <Text variant={detail ? 'strong' : 'body'}>{label}</Text>
-          {detail && (
-            <Text variant="caption" color="muted">
-              {detail}
-            </Text>
-          )}
-        </Stack>
-        <Icon
-          name={MARKS[role][checked ? 'on' : 'off']}
-          color={checked ? 'primary' : 'muted'}
-          size={22}
-        />
-      </Inline>
+      {icon && <Icon name={icon} size={26} />}
+      <Labels label={label} detail={detail} variant={detail ? 'strong' : 'body'} fill />
+      <Icon
+        name={MARKS[role][checked ? 'on' : 'off']}
+        color={checked ? 'primary' : 'muted'}
+        size={22}
+      />
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   cards: { gap: space.s },
-  card: { padding: space.m, paddingLeft: space.l, borderWidth: 2, borderRadius: radius.card },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.m,
+    padding: space.m,
+    paddingLeft: space.l,
+    borderWidth: 2,
+    borderRadius: radius.card,
+  },
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s },
   chip: {
     flexDirection: 'row',

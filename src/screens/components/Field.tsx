@@ -3,6 +3,7 @@ import { useWords } from '../../store/hooks';
 import type { Problem } from '../../utils/forms/problems';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { Icon } from './Icon';
+import { Labels } from './Labels';
 import { Inline, Stack } from './Layout';
 import { Text } from './Text';
 
@@ -12,14 +13,7 @@ export type FieldProps = { label: string; hint?: string; problem?: Problem };
 export function Field({ label, hint, problem, children }: FieldProps & { children: ReactNode }) {
   return (
     <Stack gap="s">
-      <Stack>
-        <Text variant="strong">{label}</Text>
-        {hint && (
-          <Text variant="caption" color="muted">
-            {hint}
-          </Text>
-        )}
-      </Stack>
+      <Labels label={label} detail={hint} variant="strong" />
       {children}
       {problem && <ProblemText problem={problem} />}
     </Stack>

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useColors } from '../theme/colors';
 import { radius, space } from '../theme/metrics';
+import { usePaint } from '../theme/paint';
 import { FlightPath } from './Ticket';
 
 export function Hero({ children }: { children: ReactNode }) {
-  const { hero } = useColors();
+  const paint = usePaint();
   return (
-    <View style={[styles.hero, { backgroundColor: hero }]}>
+    <View style={[styles.hero, paint.ground.hero]}>
       <FlightPath plane="accent" path="onHeroMuted" />
       {children}
     </View>

@@ -3,6 +3,7 @@ import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { useWords } from '../../store/hooks';
 import { useColors } from '../theme/colors';
 import { BUTTON_HEIGHT, fonts, largestScale, radius, space, typeScale } from '../theme/metrics';
+import { usePaint } from '../theme/paint';
 import { Field, type FieldProps } from './Field';
 import { Icon, type IconName } from './Icon';
 import { useKeepInView } from './Scroller';
@@ -17,6 +18,7 @@ export type InputProps = Omit<TextInputProps, 'onBlur'> & {
 
 export function Input({ focusNow, onBlur, multiline, ...rest }: InputProps) {
   const { t } = useWords();
+  const paint = usePaint();
   const colors = useColors();
   const keepInView = useKeepInView();
   const input = useRef<ComponentRef<typeof TextInput>>(null);
@@ -49,11 +51,10 @@ export function Input({ focusNow, onBlur, multiline, ...rest }: InputProps) {
         styles.box,
         styles.input,
         multiline && styles.multiline,
-        { color: colors.text, backgroundColor: colors.card, borderColor: colors.outline },
-        isFocused && [
-          styles.focused,
-          { borderColor: colors.primary, outlineColor: colors.primary },
-        ],
+        paint.ink.text,
+        paint.ground.card,
+        paint.edge[isFocused ? 'primary' : 'outline'],
+        isFocused && [styles.focused, { outlineColor: colors.primary }],
       ]}
       {...rest}
     />
@@ -79,16 +80,12 @@ type PickerProps = {
 
 /** Looks like an input, but opens something to choose from. */
 export function PickerBox({ label, value, placeholder, icon, onPress }: PickerProps) {
-  const colors = useColors();
+  const paint = usePaint();
   return (
     <Touchable
       aria-label={value ? `${label}, ${value}` : label}
       onPress={onPress}
-      style={[
-        styles.box,
-        styles.picker,
-        { backgroundColor: colors.card, borderColor: colors.outline },
-      ]}
+      style={[styles.box, styles.picker, paint.ground.card, paint.edge.outline]}
     >
       <Text color={value ? 'text' : 'muted'}>{value ?? placeholder}</Text>
       <Icon name={icon} color="muted" size={20} />

@@ -1,18 +1,19 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useColors } from '../theme/colors';
 import { radius, space } from '../theme/metrics';
+import { usePaint } from '../theme/paint';
+import { stylesFrom } from '../theme/stylesFrom';
 
 type Props = { children: ReactNode; gap?: keyof typeof space };
 
 /** `fill` takes the free space. As a number, it is this stack's share of it. */
 export function Stack({ children, gap, fill }: Props & { fill?: true | number }) {
-  const flex = fill === true ? 1 : fill;
-  return <View style={[styles.stack, { flex, gap: gap && space[gap] }]}>{children}</View>;
+  const share = typeof fill === 'number' ? { flex: fill } : fill && styles.fill;
+  return <View style={[styles.stack, share, gap && gaps[gap]]}>{children}</View>;
 }
 
 export function Inline({ children, gap = 'm', top }: Props & { top?: boolean }) {
-  return <View style={[styles.inline, top && styles.top, { gap: space[gap] }]}>{children}</View>;
+  return <View style={[styles.inline, top && styles.top, gaps[gap]]}>{children}</View>;
 }
 
 /** Puts its children at either end, and on separate lines when long words or large text need it. */
@@ -21,13 +22,14 @@ export function Spread({ children }: { children: ReactNode }) {
 }
 
 export function Card({ children, gap = 'm' }: Props) {
-  const colors = useColors();
-  return (
-    <View style={[styles.card, { gap: space[gap], backgroundColor: colors.card }]}>{children}</View>
-  );
+  const paint = usePaint();
+  return <View style={[styles.card, gaps[gap], paint.ground.card]}>{children}</View>;
 }
 
+const gaps = stylesFrom(space, gap => ({ gap }));
+
 const styles = StyleSheet.create({
+  fill: { flex: 1 },
   stack: { maxWidth: '100%' },
   inline: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
   top: { alignItems: 'flex-start' },

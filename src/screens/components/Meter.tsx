@@ -1,19 +1,17 @@
 import { StyleSheet, View } from 'react-native';
-import { useColors, type ColorName } from '../theme/colors';
+import type { ColorName } from '../theme/colors';
 import { radius, space } from '../theme/metrics';
+import { usePaint } from '../theme/paint';
 
 type Props = { filled: number; outOf: number; color: ColorName };
 
 /** A row of bars. It repeats what the words beside it say, so screen readers skip it. */
 export function Meter({ filled, outOf, color }: Props) {
-  const colors = useColors();
+  const paint = usePaint();
   return (
     <View aria-hidden style={styles.meter}>
       {Array.from({ length: outOf }, (_, index) => (
-        <View
-          key={index}
-          style={[styles.bar, { backgroundColor: colors[index < filled ? color : 'line'] }]}
-        />
+        <View key={index} style={[styles.bar, paint.ground[index < filled ? color : 'line']]} />
       ))}
     </View>
   );

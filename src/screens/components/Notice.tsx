@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../hooks/useAnnouncement';
-import { useColors, type Tone } from '../theme/colors';
+import type { Tone } from '../theme/colors';
 import { radius, space } from '../theme/metrics';
+import { usePaint } from '../theme/paint';
 import { Icon, type IconName } from './Icon';
 import { Inline, Stack } from './Layout';
 import { Text } from './Text';
@@ -18,9 +19,9 @@ const ICONS: Record<Tone, IconName> = {
 export type Message = { tone: Tone; text: string };
 
 export function Notice({ tone, text, children }: Message & { children?: ReactNode }) {
-  const colors = useColors();
+  const paint = usePaint();
   return (
-    <View style={[styles.notice, { backgroundColor: colors[`${tone}Ground`] }]}>
+    <View style={[styles.notice, paint.ground[`${tone}Ground`]]}>
       <Point tone={tone} text={text}>
         {children}
       </Point>

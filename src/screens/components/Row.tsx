@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { present } from '../../utils/present';
-import { useColors, type ColorName } from '../theme/colors';
+import type { ColorName } from '../theme/colors';
 import { radius, space } from '../theme/metrics';
+import { usePaint } from '../theme/paint';
 import { Icon, type IconName } from './Icon';
 import { Spread, Stack } from './Layout';
 import { Text } from './Text';
@@ -47,8 +48,8 @@ export function Row({ icon, label, detail, value, color, trailingIcon, onPress }
 }
 
 export function RowGroup({ children }: { children: ReactNode }) {
-  const colors = useColors();
-  return <View style={[styles.group, { backgroundColor: colors.card }]}>{children}</View>;
+  const paint = usePaint();
+  return <View style={[styles.group, paint.ground.card]}>{children}</View>;
 }
 
 /** A label with its value, which nothing taps. */

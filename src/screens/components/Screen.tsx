@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWords } from '../../store/hooks';
-import { useColors } from '../theme/colors';
 import { space } from '../theme/metrics';
+import { usePaint } from '../theme/paint';
 import { IconButton } from './Button';
 import { DoubleTapShield } from './DoubleTapShield';
 import { Stack } from './Layout';
@@ -14,10 +14,10 @@ import { Heading } from './Text';
 
 /** Keeps its content clear of the status bar, the home bar and the keyboard. */
 export function SafeFrame({ children }: { children: ReactNode }) {
-  const colors = useColors();
+  const paint = usePaint();
   const { top, bottom, left, right } = useSafeAreaInsets();
   return (
-    <View style={[styles.fill, { backgroundColor: colors.background, paddingBottom: bottom }]}>
+    <View style={[styles.fill, paint.ground.background, { paddingBottom: bottom }]}>
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.fill, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
@@ -47,9 +47,7 @@ export function Screen({ title, action, message, footer, scrolls = true, childre
     <SafeFrame>
       <View style={styles.titleBar}>
         <IconButton icon="arrow-left" label={t('common.back')} onPress={navigation.goBack} />
-        <Stack fill>
-          <Heading>{title}</Heading>
-        </Stack>
+        <Heading style={styles.fill}>{title}</Heading>
         {action}
       </View>
       {scrolls ? <Scroller>{children}</Scroller> : <Stack fill>{children}</Stack>}

@@ -5,7 +5,7 @@ import { present } from '../../utils/present';
 import { space } from '../theme/metrics';
 import { Field, type FieldProps } from './Field';
 import { Input, PickerBox } from './Input';
-import { Inline, Stack } from './Layout';
+import { Labels } from './Labels';
 import { RowGroup } from './Row';
 import { useScrollToTop } from './Scroller';
 import { Text } from './Text';
@@ -94,23 +94,14 @@ function Result({ code, title, detail, onPress }: Found & { onPress(): void }) {
   const name = present([`${title} (${code})`, detail]).join(', ');
   return (
     <Touchable aria-label={name} onPress={onPress} style={styles.result}>
-      <Inline>
-        <Stack fill>
-          <Text>{title}</Text>
-          {detail && (
-            <Text variant="caption" color="muted">
-              {detail}
-            </Text>
-          )}
-        </Stack>
-        <Text variant="strong" color="muted">
-          {code}
-        </Text>
-      </Inline>
+      <Labels label={title} detail={detail} fill />
+      <Text variant="strong" color="muted">
+        {code}
+      </Text>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  result: { paddingVertical: space.s },
+  result: { flexDirection: 'row', alignItems: 'center', gap: space.m, paddingVertical: space.s },
 });

@@ -5,6 +5,7 @@ import { useWords } from '../../store/hooks';
 import type { Place } from '../../utils/i18n/place';
 import { useColors, type ColorName } from '../theme/colors';
 import { radius, space } from '../theme/metrics';
+import { usePaint } from '../theme/paint';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -27,11 +28,12 @@ type Props = {
 export function Ticket({ places: { from, to }, caption, look = 'plain', children }: Props) {
   const words = useWords();
   const colors = useColors();
+  const paint = usePaint();
   const ink = INKS[look];
-  const notch = [styles.notch, { backgroundColor: colors.background }];
+  const notch = [styles.notch, paint.ground.background];
 
   return (
-    <View style={[styles.ticket, { backgroundColor: colors[ink.ground] }]}>
+    <View style={[styles.ticket, paint.ground[ink.ground]]}>
       <View style={styles.top}>
         <View>
           <View style={styles.ends}>
