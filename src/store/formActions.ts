@@ -13,8 +13,10 @@ export function createFormActions(core: Core) {
     waiting.set(key, form);
     return inTurn(async () => {
       if (waiting.get(key) !== form) return;
-      const others = withoutForm(store.getState().unfinished, id);
-      await save({ unfinished: present([...others, form]) });
+      const { unfinished } = store.getState();
+      const others = withoutForm(unfinished, id);
+      if (form || others.length < unfinished.length)
+        await save({ unfinished: present([...others, form]) });
     }).catch(error => services.errors.report('UNFINISHED_FORM', error));
   }
 

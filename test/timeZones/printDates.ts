@@ -1,7 +1,10 @@
 /** Prints the dates worked out for seeded flights, in whatever time zone this process runs. */
 import fc from 'fast-check';
-import { dayOf, daysBetween, noonOn, plusDays } from '../../src/utils/calendar/days';
+import { buildClaim, refusal, withHistory } from '../../dev/samples/buildClaim';
 import { momentsShowing } from '../../src/utils/calendar/clockTimes';
+import { dayOf, daysBetween, noonOn, plusDays } from '../../src/utils/calendar/days';
+import { nextStep } from '../../src/utils/claims/nextStep';
+import { withStep } from '../../src/utils/claims/steps';
 import { wordsFor } from '../../src/utils/i18n/words';
 import { verdictFor } from '../support/flights';
 
@@ -34,5 +37,13 @@ const dates = flights.map(({ route, flightDate, daysSince }) => {
   };
 });
 
+/** Yesterday's refusal, entered soon after midnight in Madrid, when Los Angeles is still on that day. */
+const claim = withStep(withHistory(buildClaim(), ['2027-01-08', 'DEMAND']), refusal('CREW'), {
+  id: 'refusal',
+  on: '2027-01-07',
+  at: '2027-01-08T00:30:00.000Z',
+});
+const step = nextStep(claim, '2027-01-08');
+
 const minutesBehindUtc = new Date('2026-01-15').getTimezoneOffset();
-console.log(JSON.stringify({ minutesBehindUtc, dates }));
+console.log(JSON.stringify({ minutesBehindUtc, dates, step }));

@@ -7,7 +7,7 @@ function datesIn(timeZone) {
   return JSON.parse(execFileSync(process.execPath, ['--import', 'tsx', script], options));
 }
 
-const { dates } = datesIn('UTC');
+const { dates, step } = datesIn('UTC');
 
 test.each([
   ['Europe/Berlin', -60],
@@ -15,6 +15,9 @@ test.each([
   ['America/Santiago', 180],
   ['Australia/Lord_Howe', -660],
   ['Pacific/Kiritimati', -840],
-])('a phone in %s works out the same dates as one on UTC', (timeZone, minutesBehindUtc) => {
-  expect(datesIn(timeZone)).toEqual({ minutesBehindUtc, dates });
-});
+])(
+  'a phone in %s works out the same dates and next step as one on UTC',
+  (timeZone, minutesBehindUtc) => {
+    expect(datesIn(timeZone)).toEqual({ minutesBehindUtc, dates, step });
+  },
+);

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import * as v from 'valibot';
 import { useActions } from '../../store/hooks';
 import type { FormId } from '../../store/unfinishedForms';
@@ -27,14 +27,12 @@ export function useKeptValues<Values>(
   isChanged: boolean,
 ) {
   const { keepForm, dropForm } = useActions();
-  const wasChanged = useRef(false);
 
   const follow = useEffectEvent(() => {
     if (!keeping) return;
     if (isChanged)
       keepForm({ id: keeping.id, values, fileNames: keeping.fileNamesIn?.(values) ?? [] });
-    else if (wasChanged.current) dropForm(keeping.id);
-    wasChanged.current = isChanged;
+    else dropForm(keeping.id);
   });
   useEffect(() => follow(), [values]);
 

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { LANGUAGES } from '../i18n/languages';
+import { moneyOf } from '../money/money';
 import { asTyped, readMoney } from './readMoney';
 
 const read = (text, { currency = 'EUR', language = 'en' } = {}) =>
@@ -84,4 +85,22 @@ test('any amount put back in its field reads as itself', () => {
     }),
     { seed: 261, numRuns: 1000 },
   );
+});
+
+test.each([
+  ['€.250', 250, 'EUR'],
+  ['CHF.120', 120, 'CHF'],
+  ['Fr. 12.50', 12.5, 'CHF'],
+  ['SFr. 120.–', 120, 'CHF'],
+  ['12€50', 12.5, 'EUR'],
+  ['1 200 € 50', 1200.5, 'EUR'],
+  ['12 euros 50', 12.5, 'EUR'],
+])('"%s" is %d %s in every language', (text, units, currency) => {
+  const readings = LANGUAGES.map(language => readMoney({ text, currency: 'EUR' }, language).value);
+
+  expect(readings).toEqual(LANGUAGES.map(() => moneyOf(units, currency)));
+});
+
+test('"€.50" is ambiguous', () => {
+  expect(readMoney({ text: '€.50', currency: 'EUR' }, 'en').problem).toBe('amountAmbiguous');
 });
