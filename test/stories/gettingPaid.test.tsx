@@ -174,7 +174,7 @@ test('after an air traffic failure, expenses alone are claimed and totalled by c
     passengers: 4,
     reason: 'ATC',
   });
-  expect(shown()).toContain('Expenses are due whatever the cause');
+  expect(shown()).toContain('a hotel and the ride to it are due whatever the cause');
 
   await tap('Claim expenses only');
   await passenger.enterDetails();

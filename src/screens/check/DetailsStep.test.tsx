@@ -67,7 +67,7 @@ describe('a delay', () => {
     await tap('Did the airline get you there?', 'I gave up');
     await seeResult();
 
-    expect(shown()).toContain('only to passengers who took the flight');
+    expect(shown()).toContain('only to passengers who checked in and arrived late');
   });
 });
 

@@ -1,5 +1,6 @@
 import { useWords } from '../../store/hooks';
 import { placesOf } from '../../utils/directory/places';
+import { sumsInWords } from '../../utils/flight/advice/explainSum';
 import type { FlightFacts } from '../../utils/flight/rules/facts';
 import type { EligibleVerdict } from '../../utils/flight/rules/verdict';
 import { Text } from '../components/Text';
@@ -12,23 +13,25 @@ export function SumTicket({ facts, verdict }: EligibleProps) {
   const words = useWords();
   const { t } = words;
   const lead = t(verdict.strength === 'WEAK' ? 'result.youCanTry' : 'result.youCanClaim');
-  const total = words.money(verdict.total);
+  const sum = sumsInWords(verdict, words);
   const each = t(`result.each.${verdict.regime}`, {
-    sum: words.money(verdict.perPassenger),
+    sum: sum.each,
     count: facts.passengers,
   });
-  useAnnouncement(`${lead} ${total}. ${each}. ${t(`result.strength.${verdict.strength}`)}`);
+  useAnnouncement(
+    `${lead} ${words.list(sum.total)}. ${each}. ${t(`result.strength.${verdict.strength}`)}`,
+  );
 
   return (
     <Ticket look="hero" places={placesOf(facts)}>
       <Text color="onHeroMuted">{lead}</Text>
-      <Text variant="display" color="accent">
-        {total}
-      </Text>
+      {sum.total.map(part => (
+        <Text key={part} variant={verdict.miles ? 'title' : 'display'} color="accent">
+          {part}
+        </Text>
+      ))}
       <Text color="onHero">{each}</Text>
-      {facts.legAirlines && (
-        <Text color="onHero">{t('result.claimFrom', { airline: verdict.airline.name })}</Text>
-      )}
+      <Text color="onHero">{t('result.claimFrom', { airline: verdict.airline.name })}</Text>
     </Ticket>
   );
 }

@@ -1,6 +1,7 @@
 import { Words } from '../../i18n/words';
 import { describeDelay } from '../describeDelay';
 import { rootCauseOf, type FlightFacts } from '../rules/facts';
+import { isReplaceable } from '../rules/replacement';
 import { delayByNewTimetable } from '../rules/timetable';
 import type { EligibleVerdict, Finding } from '../rules/verdict';
 
@@ -21,9 +22,11 @@ export function explainFinding(
           disruption.type === 'DELAY' ? describeDelay(words, disruption.delayMinutes) : undefined,
       });
     case 'SHORT_NOTICE':
-      return disruption.type === 'CANCEL' && disruption.form
-        ? t(`result.countsAsCancelled.${disruption.form}`)
-        : t('result.findings.SHORT_NOTICE');
+      if (disruption.type === 'CANCEL' && disruption.form)
+        return t(`result.countsAsCancelled.${disruption.form}`);
+      return isReplaceable(disruption) && disruption.reroute
+        ? t('result.findings.SHORT_NOTICE.replaced')
+        : t('result.findings.SHORT_NOTICE.notReplaced');
     case 'TIMETABLE_CHANGED':
       return t(`result.findings.TIMETABLE_CHANGED.${rating}`, {
         delay: words.duration(disruption.type === 'DELAY' ? delayByNewTimetable(disruption) : 0),

@@ -1,4 +1,4 @@
-import { MOST_MINUTES_MADE_UP, wasMovedTooLittle, type FlightFacts } from './facts';
+import { MOST_MINUTES_MADE_UP, wasMovedTooLittle, type Delay, type FlightFacts } from './facts';
 import { RULE_SETS } from './ruleSets';
 import { isCovered, type Basis, type CoveredVerdict, type Verdict } from './verdict';
 
@@ -41,4 +41,16 @@ export function suitsCostsOnly(verdict: CoveredVerdict): boolean {
 
 export function canClaimCostsOnly(facts: FlightFacts, verdict: Verdict): boolean {
   return isCovered(verdict) && suitsCostsOnly(verdict) && careOwed(facts, verdict) === 'YES';
+}
+
+/** The wait is worth a question where costs may be the whole claim, or a refund turns on it. */
+export function waitDecides(delay: Delay, verdict: CoveredVerdict): boolean {
+  return suitsCostsOnly(verdict) || !delay.travelled;
+}
+
+/** A wait that these facts rule out is dropped. */
+export function withWait(facts: FlightFacts, waitMinutes: number | undefined): FlightFacts {
+  const { disruption } = facts;
+  const fits = disruption.type === 'DELAY' && (waitMinutes ?? 0) <= longestPossibleWait(facts);
+  return fits ? { ...facts, disruption: { ...disruption, waitMinutes } } : facts;
 }

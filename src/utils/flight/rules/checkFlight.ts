@@ -6,8 +6,8 @@ import type { FlightFacts } from './facts';
 import { failedRule } from './failedRule';
 import { findingsOf, lowestRating } from './findings';
 import { RULE_SETS } from './ruleSets';
-import { secondSumOf } from './secondSum';
-import { bandOf, milesOwed, reductionOf, sumAcrossBandEdge, sumPerPassenger } from './sums';
+import { bothSums, secondSumOf } from './secondSum';
+import { bandAcrossTheEdge, bandOf, milesOwed, reductionOf } from './sums';
 import { timeLimitsOf } from './timeLimits';
 import { isCovered, type Basis, type Verdict } from './verdict';
 
@@ -60,9 +60,8 @@ function checkUnder(cover: Cover, facts: FlightFacts, ends: Ends, today: Calenda
     return { ...basis, eligible: false, failed: 'ASKED_TOO_LATE', article: rules.request?.article };
   }
 
-  const { currency, minorUnits } = sumPerPassenger(disruption, band, rules);
-  const secondSum = secondSumOf(facts, band, rules);
-  const perPassenger = { currency, minorUnits: minorUnits + (secondSum?.minorUnits ?? 0) };
+  const perPassenger = bothSums(facts, band, rules);
+  const otherBand = bandAcrossTheEdge(disruption, measured, rules);
   const deadline = earlierOf(limits.askBy ?? limits.courtDeadline, limits.courtDeadline);
   const reasons = findingsOf(facts, ends, cover, { band, today, deadline });
   return {
@@ -70,7 +69,7 @@ function checkUnder(cover: Cover, facts: FlightFacts, ends: Ends, today: Calenda
     eligible: true,
     perPassenger,
     total: times(perPassenger, facts.passengers),
-    secondSum,
+    secondSum: secondSumOf(facts, band, rules),
     miles: milesOwed(facts, band),
     reduction: reductionOf(disruption, band, rules),
     strength: lowestRating(reasons),
@@ -79,7 +78,8 @@ function checkUnder(cover: Cover, facts: FlightFacts, ends: Ends, today: Calenda
     askBy: limits.askBy,
     notifyAirlineBy: limits.notifyAirlineBy,
     stillOpenIn: limits.stillOpenIn,
-    acrossBandEdge: sumAcrossBandEdge(disruption, measured, rules),
+    acrossBandEdge:
+      otherBand && perPassenger.minorUnits > 0 ? bothSums(facts, otherBand, rules) : null,
     otherLaw: null,
   };
 }

@@ -2,7 +2,8 @@ import { present } from '../../present';
 import { CARE_KINDS, type CostKind } from '../../terms/costs';
 import { careOwed } from './care';
 import type { FlightFacts } from './facts';
-import { RULE_SETS } from './ruleSets';
+import { isReplaceable, offerOf } from './replacement';
+import { RULE_SETS, type RuleSet } from './ruleSets';
 import type { Basis } from './verdict';
 
 /** The kinds of cost that the airline owes after this disruption. */
@@ -10,13 +11,15 @@ export function claimableKinds(facts: FlightFacts, basis: Basis): CostKind[] {
   const { disruption } = facts;
   if (disruption.type === 'DOWNGRADE' || careOwed(facts, basis) === 'NO') return [];
 
+  // Article 8(2): a flight in a package is refunded by the organiser.
+  const refund = !facts.packageHoliday && 'REFUND';
   if (disruption.type === 'DELAY') {
     const waitedLongEnough =
       (disruption.waitMinutes ?? 0) >= RULE_SETS[basis.ruleSet].refund.fromWaitMinutes;
     return present<CostKind>([
       ...CARE_KINDS,
-      facts.via.length > 0 && 'REPLACEMENT',
-      !disruption.travelled && waitedLongEnough && 'REFUND',
+      (facts.via.length > 0 || disruption.madeOwnWay) && 'REPLACEMENT',
+      !disruption.travelled && waitedLongEnough && refund,
     ]);
   }
   const volunteered = disruption.type === 'DENIED' && disruption.volunteered;
@@ -24,6 +27,17 @@ export function claimableKinds(facts: FlightFacts, basis: Basis): CostKind[] {
   return present<CostKind>([
     ...(lostCare ? [] : CARE_KINDS),
     'REPLACEMENT',
-    !disruption.reroute?.taken && 'REFUND',
+    (offerOf(disruption) !== 'TAKEN' || Boolean(facts.stayedBehind)) && refund,
   ]);
+}
+
+/** Article 8(3): the airline pays to join another airport to the one booked. */
+export function isTransferOwed({ disruption }: FlightFacts): boolean {
+  if (disruption.type === 'DELAY') return disruption.divertedNearby === true;
+  return isReplaceable(disruption) && disruption.replacementAirports !== undefined;
+}
+
+/** After a delay, only the amended EU text gives a right to be rerouted, and only on a connection. */
+export function isReroutingOwed({ disruption, via }: FlightFacts, rules: RuleSet): boolean {
+  return disruption.type !== 'DELAY' || (via.length > 0 && rules.delay.connectionArticle !== null);
 }

@@ -25,3 +25,17 @@ function timesCanMatter(disruption: Replaceable): boolean {
 export function stretchToReplace(trip: Route & Pick<Trip, 'disruptedLeg'>): Leg {
   return { from: stopsOf(trip)[trip.disruptedLeg ?? 0] ?? trip.from, to: trip.to };
 }
+
+/** True while we know only how things stood before the day of the flight. */
+export function isStillToCome(disruption: Disruption): boolean {
+  return disruption.type === 'CANCEL' && disruption.wish !== undefined;
+}
+
+export function wasFlown(disruption: Replaceable): boolean {
+  return offerOf(disruption) === 'TAKEN' && !isStillToCome(disruption);
+}
+
+/** There is no notice of a diversion or a return. */
+export function endedInTheAir({ form }: Cancellation): boolean {
+  return form === 'DIVERTED' || form === 'TURNED_BACK';
+}

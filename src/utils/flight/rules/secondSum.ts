@@ -3,7 +3,7 @@ import { CAUSES } from './causes';
 import type { Disruption, FlightFacts, SecondTrouble } from './facts';
 import { isReplaceable } from './replacement';
 import type { Band, RuleSet } from './ruleSets';
-import { sumIfDue } from './sums';
+import { sumIfDue, sumPerPassenger } from './sums';
 import type { Finding } from './verdict';
 
 /**
@@ -21,6 +21,12 @@ export function secondSumOf(facts: FlightFacts, band: Band, rules: RuleSet): Mon
   const arrivesLateMinutes = reroute.arrivesLateMinutes - secondTrouble.lateMinutes;
   const asTimetabled = { ...first, reroute: { ...reroute, arrivesLateMinutes } };
   return sumFor(asTimetabled) && sumFor(asDisruption(secondTrouble));
+}
+
+/** One passenger's sum, with any second one. */
+export function bothSums(facts: FlightFacts, band: Band, rules: RuleSet): Money {
+  const { currency, minorUnits } = sumPerPassenger(facts.disruption, band, rules);
+  return { currency, minorUnits: minorUnits + (secondSumOf(facts, band, rules)?.minorUnits ?? 0) };
 }
 
 /** An excuse for the second trouble leaves the first sum standing, so it never makes a claim Weak. */

@@ -40,11 +40,8 @@ export function milesOwed({ disruption, passengers }: FlightFacts, band: Band) {
   return { perPassenger, total: perPassenger * passengers };
 }
 
-export function sumAcrossBandEdge(
-  disruption: Disruption,
-  ends: Ends,
-  rules: RuleSet,
-): Money | null {
+/** The band next door, where the distance is close to its edge. */
+export function bandAcrossTheEdge(disruption: Disruption, ends: Ends, rules: RuleSet): Band | null {
   const edge = Object.values(BAND_ENDS_KM).find(
     end => Math.abs(ends.distanceKm - end) <= BAND_EDGE_MARGIN_KM,
   );
@@ -52,8 +49,7 @@ export function sumAcrossBandEdge(
 
   const distanceKm = ends.distanceKm <= edge ? edge + 1 : edge;
   const otherBand = bandOf(disruption, { ...ends, distanceKm }, rules);
-  if (otherBand === bandOf(disruption, ends, rules)) return null;
-  return sumPerPassenger(disruption, otherBand, rules);
+  return otherBand === bandOf(disruption, ends, rules) ? null : otherBand;
 }
 
 export function reductionOf(disruption: Disruption, band: Band, rules: RuleSet): Reduction | null {
