@@ -5,10 +5,10 @@ import { withCheck } from '../../src/utils/claims/editing';
 import type { ClaimStep, Stamp } from '../../src/utils/claims/events';
 import { FIXED_SUM } from '../../src/utils/claims/items';
 import type { LetterKind } from '../../src/utils/claims/letterKinds';
-import type { Checked } from '../../src/utils/claims/matter';
+import { contactOf, type Checked, type Matter } from '../../src/utils/claims/matter';
 import { newClaim, type ClaimDraft } from '../../src/utils/claims/newClaim';
 import { withStep } from '../../src/utils/claims/steps';
-import { carrierOf, contactFor } from '../../src/utils/directory/airlineContact';
+import { carrierOf } from '../../src/utils/directory/airlineContact';
 import { findAirline } from '../../src/utils/directory/airlines';
 import type { Carrier } from '../../src/utils/directory/carrier';
 import type { Leg } from '../../src/utils/directory/route';
@@ -74,7 +74,7 @@ export function stampOn(on: CalendarDay): Stamp {
   return { id: nextId(), on, at: noonOn(on).toISOString() };
 }
 
-type Extras = Partial<Omit<Claim, 'details'>> & {
+export type Extras = Partial<Omit<Claim, 'details'>> & {
   details?: Partial<Details>;
   flightNumber?: string;
   costsOnly?: boolean;
@@ -87,6 +87,12 @@ export function buildClaim(changes: Partial<FlightFacts> = {}, extras: Extras = 
   const verdict = checkFlight(facts, madeOn);
   if (!isCovered(verdict)) throw new Error(`No claim can be made: ${verdict.failed}`);
 
+  const { costsOnly = !verdict.eligible, ...others } = extras;
+  return claimFor({ kind: 'FLIGHT', facts, verdict, costsOnly }, madeOn, others);
+}
+
+export function claimFor(matter: Matter, madeOn: CalendarDay, extras: Extras = {}): Claim {
+  const { flightNumber = `${matter.facts.airline.iata} 1331`, ...fields } = extras;
   const details: Details = {
     passengerNames: ['Ana Ruiz'],
     bookingRef: 'K7XQ2M',
@@ -94,16 +100,11 @@ export function buildClaim(changes: Partial<FlightFacts> = {}, extras: Extras = 
     caseNumber: '',
     ...extras.details,
   };
-  const {
-    flightNumber = `${facts.airline.iata} 1331`,
-    costsOnly = !verdict.eligible,
-    ...fields
-  } = extras;
   const draft: ClaimDraft = {
     id: nextId(),
-    checked: { flightNumber, matter: { kind: 'FLIGHT', facts, verdict, costsOnly } },
+    checked: { flightNumber, matter },
     details,
-    contact: contactFor(verdict.airline),
+    contact: contactOf(matter),
   };
   return { ...newClaim(draft, true, stampOn(madeOn)), ...fields, details };
 }
@@ -154,6 +155,7 @@ export function withHistory(
 
 /** What the wizard hands over when these facts of a claim are changed. */
 export function rechecked(claim: Claim, changes: Partial<FlightFacts>): Checked {
+  if (claim.matter.kind !== 'FLIGHT') throw new Error('Only a flight claim has these facts');
   const facts = { ...claim.matter.facts, ...changes };
   const verdict = verdictAfterEdit(claim.matter, facts, claim.createdOn);
   if (!isCovered(verdict)) throw new Error(`The edit ends the claim: ${verdict.failed}`);

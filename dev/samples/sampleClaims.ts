@@ -33,9 +33,9 @@ export async function loadSampleClaims({ clock, receipts, storage }: Services): 
 /** Saves a record that cannot be read, and a claim whose unknown airport makes editing it throw. */
 export function loadDamagedClaims({ clock, storage }: Services): Promise<void> {
   const claim = buildClaim({ from: 'FCO', flightDate: plusDays(dayOf(clock.now()), -175) });
-  const matter = { ...claim.matter, facts: { ...claim.matter.facts, from: '???' } };
+  claim.matter.facts.from = '???';
   return storage.setMany({
-    ...encode({ claims: [{ ...claim, matter }] }),
+    ...encode({ claims: [claim] }),
     [claimKey('damaged')]: '{',
   });
 }

@@ -1,8 +1,9 @@
+import type { BaggageMatter } from '../utils/baggage/matters';
 import type { Attachment } from '../utils/claims/attachments';
 import type { Claim } from '../utils/claims/claim';
 import { withEnteredCost, withoutCost } from '../utils/claims/costChanges';
 import type { EnteredCost } from '../utils/claims/costForm';
-import { withCheck } from '../utils/claims/editing';
+import { withBag, withCheck } from '../utils/claims/editing';
 import type { Checked } from '../utils/claims/matter';
 import { isClaimedAlready, newClaim, type ClaimDraft } from '../utils/claims/newClaim';
 import type { Core } from './core';
@@ -47,6 +48,9 @@ export function createClaimActions(core: Core) {
       revise(core, claimId, (claim, now) => withCheck(claim, checked, now), {
         finishes: { form: 'CHECK', claimId },
       }),
+
+    changeBag: (claimId: string, matter: BaggageMatter) =>
+      revise(core, claimId, claim => withBag(claim, matter)),
 
     /** A photo is on the disk before anything names it, so no record names a file that is not there. */
     async keepReceipt(base64: string): Promise<Attachment> {

@@ -1,6 +1,7 @@
 import about from './about.json';
 import airlinePage from './airlinePage.json';
 import backup from './backup.json';
+import bag from './bag.json';
 import check from './check.json';
 import claim from './claim.json';
 import common from './common.json';
@@ -13,11 +14,13 @@ import details from './details.json';
 import doubts from './doubts.json';
 import faults from './faults.json';
 import forum from './forum.json';
+import furtherLoss from './furtherLoss.json';
 import grounds from './grounds.json';
 import guide from './guide.json';
 import home from './home.json';
 import law from './law.json';
 import letters from './letters.json';
+import montreal from './montreal.json';
 import paywall from './paywall.json';
 import problems from './problems.json';
 import refusal from './refusal.json';
@@ -34,6 +37,7 @@ export const de = {
   about,
   airlinePage,
   backup,
+  bag,
   check,
   claim,
   common,
@@ -46,11 +50,13 @@ export const de = {
   doubts,
   faults,
   forum,
+  furtherLoss,
   grounds,
   guide,
   home,
   law,
   letters,
+  montreal,
   paywall,
   problems,
   refusal,

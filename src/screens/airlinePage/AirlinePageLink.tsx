@@ -27,7 +27,7 @@ export function AirlinePageLink({ claim, task, kind }: Props) {
           <Stack fill>
             <Text>{t('airlinePage.find.title')}</Text>
             <Text variant="caption" color="muted">
-              {t('airlinePage.find.body')}
+              {t(claim.matter.kind === 'FLIGHT' ? 'airlinePage.find.body' : 'bag.findPage')}
             </Text>
           </Stack>
         </Inline>

@@ -43,9 +43,10 @@ export function CheckScreen({ navigation, route }: ScreenProps<'Check'>) {
   const next = STEPS[index + 1];
 
   const form = useForm({
-    initialValues: claim
-      ? answersFromClaim({ ...claim.matter, ...claim.journey }, language, today)
-      : NO_ANSWERS,
+    initialValues:
+      claim && claim.matter.kind !== 'BAGGAGE'
+        ? answersFromClaim({ ...claim.matter, ...claim.journey }, language, today)
+        : NO_ANSWERS,
     schema: stepSchema(step, today, language, claim?.createdOn),
     onSubmit: answers => (next ? setStep(next) : showResult(answers)),
   });

@@ -7,6 +7,7 @@ import { isOpen, isPaid } from '../../utils/claims/status';
 import { writeVersion } from '../../utils/letters/versions';
 import { totalOf } from '../../utils/terms/costs';
 import { AirlinePageLink } from '../airlinePage/AirlinePageLink';
+import { BagRow } from '../bag/BagRow';
 import { Row, RowGroup } from '../components/Row';
 import { useCurrentLetter } from '../hooks/useCurrentLetter';
 import { useLetterOptions } from '../hooks/useLetterOptions';
@@ -45,6 +46,7 @@ export function ClaimActions({ claim, task }: { claim: Claim; task: Task }) {
             onPress={() => navigation.navigate('Replies', { claimId })}
           />
         )}
+        <BagRow claim={claim} />
         {takesCosts && (
           <Row
             icon="receipt-text-outline"

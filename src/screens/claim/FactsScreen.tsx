@@ -1,22 +1,18 @@
 import { useWords } from '../../store/hooks';
 import { deadlinesOf } from '../../utils/claims/deadlines';
-import { describeFlight } from '../../utils/claims/describe';
+import { describeFlight, lawName } from '../../utils/claims/describe';
 import { namesOnClaim } from '../../utils/claims/detailsForm';
-import { hasReachedAirline } from '../../utils/claims/moves';
 import { Stack } from '../components/Layout';
 import { Fact, Row, RowGroup } from '../components/Row';
 import { Screen } from '../components/Screen';
 import { Ticket } from '../components/Ticket';
 import type { ClaimScreenProps } from '../navigation/routes';
-import { BandCard } from '../result/BandCard';
-import { FlightDeadlineCard } from '../result/DeadlineCard';
-import { StrengthCard } from '../result/StrengthCard';
+import { MatterCards } from './MatterCards';
 
 export function FactsScreen({ claim, navigation }: ClaimScreenProps<'Facts'>) {
   const words = useWords();
   const { t } = words;
   const { id: claimId, journey, matter, details } = claim;
-  const { facts, verdict } = matter;
 
   return (
     <Screen title={t('claim.facts.title')}>
@@ -29,26 +25,20 @@ export function FactsScreen({ claim, navigation }: ClaimScreenProps<'Facts'>) {
             />
           )}
           <Fact
-            label={t('check.passengers.count', { count: facts.passengers })}
+            label={t('check.passengers.count', { count: journey.passengers })}
             value={namesOnClaim(claim).join(', ')}
           />
           <Fact label={t('details.bookingRef')} value={details.bookingRef} />
           {details.caseNumber !== '' && (
             <Fact label={t('claim.facts.caseNumber')} value={details.caseNumber} />
           )}
-          <Fact label={t('claim.facts.law')} value={t(`law.regimes.${verdict.regime}`)} />
+          <Fact label={t('claim.facts.law')} value={lawName(words, matter)} />
           {deadlinesOf(claim).map(({ kind, day }) => (
             <Fact key={kind} label={t(`deadlines.${kind}.label`)} value={words.day(day)} />
           ))}
         </Stack>
       </Ticket>
-      {verdict.eligible && !matter.costsOnly && (
-        <>
-          <StrengthCard facts={facts} verdict={verdict} />
-          <BandCard facts={facts} verdict={verdict} />
-          {!hasReachedAirline(claim) && <FlightDeadlineCard verdict={verdict} />}
-        </>
-      )}
+      <MatterCards claim={claim} />
       <RowGroup>
         <Row
           icon="airplane-edit"

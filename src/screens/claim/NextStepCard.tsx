@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useActions, useToday, useWords } from '../../store/hooks';
-import { daysBetween } from '../../utils/calendar/days';
+import { daysBetween, type CalendarDay } from '../../utils/calendar/days';
 import type { Claim } from '../../utils/claims/claim';
 import { describeSum, forumName } from '../../utils/claims/describe';
 import { forumFor } from '../../utils/claims/forum';
+import { isOpeningLetter } from '../../utils/claims/letterKinds';
 import { termsOf } from '../../utils/claims/matter';
 import { isWaiting, LETTER_FOR_STEP, nextStep, type NextStep } from '../../utils/claims/nextStep';
 import { isOpen } from '../../utils/claims/status';
@@ -25,6 +26,9 @@ export function NextStepCard({ claim, task }: Props) {
   const step = nextStep(claim, today);
   const act = useStepAction({ claim, task });
   const forum = forumFor(claim);
+  const { courtDeadline } = termsOf(claim);
+  const day = dayNamedBy(step);
+  const letter = LETTER_FOR_STEP[step.kind];
 
   const title = t(`steps.${step.kind}.title`);
   // Each step's text uses only some of these values.
@@ -32,8 +36,9 @@ export function NextStepCard({ claim, task }: Props) {
     airline: claim.airline.name,
     sum: describeSum(words, claim),
     forum: forum ? forumName(words, claim, forum) : undefined,
-    deadline: words.day(termsOf(claim).courtDeadline),
-    date: 'until' in step ? words.nearDay(step.until, today) : undefined,
+    context: courtDeadline ? undefined : 'noDeadline',
+    deadline: courtDeadline && words.day(courtDeadline),
+    date: day && words.nearDay(day, today),
     days: 'since' in step ? daysBetween(step.since, today) : undefined,
   });
   useAnnouncement(title);
@@ -59,9 +64,16 @@ export function NextStepCard({ claim, task }: Props) {
           onPress={() => act(step)}
         />
       )}
-      {step.kind === 'SEND_DEMAND' && <MarkSent claim={claim} kind="DEMAND" look="secondary" />}
+      {letter && isOpeningLetter(letter) && (
+        <MarkSent claim={claim} kind={letter} look="secondary" />
+      )}
     </Card>
   );
+}
+
+function dayNamedBy(step: NextStep): CalendarDay | null {
+  if ('until' in step) return step.until;
+  return 'by' in step ? step.by : null;
 }
 
 function useStepAction({ claim, task }: Props) {
@@ -73,7 +85,11 @@ function useStepAction({ claim, task }: Props) {
 
   return (step: NextStep) => {
     switch (step.kind) {
+      case 'AWAIT_BAG':
+        return navigation.navigate('Bag', { claimId, isBack: true });
       case 'ADD_COSTS':
+      case 'LIST_LOSSES':
+      case 'LIST_CONTENTS':
         return navigation.navigate('Costs', { claimId });
       case 'AWAIT_REPLY':
         return navigation.navigate('Replies', { claimId });

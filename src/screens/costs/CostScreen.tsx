@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useActions, useServices, useToday, useWords } from '../../store/hooks';
 import type { FormId } from '../../store/unfinishedForms';
 import { fileNamesOf, receiptsOf } from '../../utils/claims/attachments';
+import { costKindsOn } from '../../utils/claims/bagClaim';
 import {
   costForm,
   costFormRules,
@@ -13,7 +14,6 @@ import {
   type CostForm,
   type EnteredCost,
 } from '../../utils/claims/costForm';
-import { termsOf } from '../../utils/claims/matter';
 import { present } from '../../utils/present';
 import { IconButton } from '../components/Button';
 import { ChipField, YesNoField } from '../components/Choices';
@@ -43,7 +43,7 @@ export function CostScreen({ claim, navigation, route }: ClaimScreenProps<'Cost'
   const formId: FormId = { form: 'COST', claimId: claim.id, costId: route.params.costId };
   const repaid = words.sums(mayHaveRepaid(claim, costId));
   const otherPhotos = claim.attachments.length - receiptsOf(claim, costId).length;
-  const kinds = new Set(present([...termsOf(claim).costKinds, saved?.kind]));
+  const kinds = new Set(present([...costKindsOn(claim, today), saved?.kind]));
 
   const finishWith = (write: () => Promise<void>) =>
     task.save(async () => {
@@ -95,7 +95,7 @@ export function CostScreen({ claim, navigation, route }: ClaimScreenProps<'Cost'
       <MoneyField
         {...form.field('amount')}
         label={t('common.amount')}
-        hint={t('costs.amountHint')}
+        hint={t(values.kind === 'CONTENTS' ? 'bag.kinds.CONTENTS' : 'costs.amountHint')}
         value={values.amount}
         onChange={amount => change({ amount })}
       />

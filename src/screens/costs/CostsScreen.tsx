@@ -17,6 +17,7 @@ import { Screen } from '../components/Screen';
 import { Text } from '../components/Text';
 import { useUnlockGate } from '../hooks/useUnlockGate';
 import type { ClaimScreenProps } from '../navigation/routes';
+import { CostWarnings } from './CostWarnings';
 
 const ICONS: Record<CostKind, IconName> = {
   MEALS: 'silverware-fork-knife',
@@ -24,12 +25,20 @@ const ICONS: Record<CostKind, IconName> = {
   TRANSPORT: 'taxi',
   REPLACEMENT: 'airplane',
   REFUND: 'cash-refund',
+  LOST_BOOKING: 'calendar-remove-outline',
+  ONWARD_TICKET: 'train',
+  WAGES: 'briefcase-outline',
+  PURCHASES: 'tshirt-crew-outline',
+  REPAIR: 'wrench-outline',
+  CONTENTS: 'bag-suitcase-off-outline',
+  HIRE: 'wheelchair-accessibility',
+  BAG_FEE: 'tag-outline',
 };
 
 export function CostsScreen({ claim, navigation }: ClaimScreenProps<'Costs'>) {
   const words = useWords();
   const { t } = words;
-  const { id: claimId, costs } = claim;
+  const { id: claimId, matter, costs } = claim;
   const canAdd = termsOf(claim).costKinds.length > 0;
   const { openLetter } = useUnlockGate(claim);
   const unpaid = new Map(openItems(claim).map(item => [item.id, item.open]));
@@ -68,7 +77,7 @@ export function CostsScreen({ claim, navigation }: ClaimScreenProps<'Costs'>) {
         <EmptyState
           icon="receipt-text-outline"
           title={t('costs.empty.title')}
-          body={t('costs.empty.body')}
+          body={t(matter.kind === 'FLIGHT' ? 'costs.empty.body' : `bag.noCosts.${matter.kind}`)}
         />
       ) : (
         <>
@@ -90,6 +99,7 @@ export function CostsScreen({ claim, navigation }: ClaimScreenProps<'Costs'>) {
               />
             ))}
           </RowGroup>
+          <CostWarnings claim={claim} />
           {offersALetter && (
             <Notice tone="info" text={t('costs.afterSending')}>
               <LinkButton

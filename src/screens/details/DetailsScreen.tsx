@@ -7,9 +7,8 @@ import {
   readDetailsForm,
   type DetailsForm,
 } from '../../utils/claims/detailsForm';
-import { respondentOf } from '../../utils/claims/matter';
+import { contactOf } from '../../utils/claims/matter';
 import type { ClaimDraft } from '../../utils/claims/newClaim';
-import { contactFor } from '../../utils/directory/airlineContact';
 import { FormScreen } from '../components/FormScreen';
 import { Text } from '../components/Text';
 import { useDoubleCheck } from '../hooks/useDoubleCheck';
@@ -27,7 +26,7 @@ export function DetailsScreen({ navigation, route }: ScreenProps<'Details'>) {
   const doubleCheck = useDoubleCheck();
   const task = useTask();
   const [claimId] = useState(() => ids.next());
-  const contact = contactToEdit(contactFor(respondentOf(checked.matter)), words);
+  const contact = contactToEdit(contactOf(checked.matter), words);
 
   const save = (draft: ClaimDraft) =>
     task.save(async () => {

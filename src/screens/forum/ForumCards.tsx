@@ -1,10 +1,14 @@
-import { useServices, useToday, useWords } from '../../store/hooks';
+import { useToday, useWords } from '../../store/hooks';
 import type { Claim } from '../../utils/claims/claim';
 import { forumName } from '../../utils/claims/describe';
 import { forumClosesOn, forumOpensOn } from '../../utils/claims/forum';
 import { termsOf } from '../../utils/claims/matter';
 import { wasReferred } from '../../utils/claims/moves';
-import { regulatorOf, UK_MEMBER_LIST_URL } from '../../utils/directory/regulators';
+import {
+  regulatorOf,
+  UK_MEMBER_LIST_URL,
+  type RegulatorId,
+} from '../../utils/directory/regulators';
 import { availableLetters } from '../../utils/letters/availability';
 import type { Forum } from '../../utils/terms/terms';
 import { Button, LinkButton } from '../components/Button';
@@ -16,6 +20,7 @@ import { Topic } from '../components/Topic';
 import { useSending } from '../hooks/useSending';
 import type { Task } from '../hooks/useTask';
 import { useUnlockGate } from '../hooks/useUnlockGate';
+import { useBrowser } from './useBrowser';
 
 type Props = { claim: Claim; task: Task };
 
@@ -23,13 +28,16 @@ export function LeadCard({ claim, forum, task }: Props & { forum: Forum }) {
   const words = useWords();
   const { t } = words;
   const open = useBrowser(task);
+  const { regulatorId } = termsOf(claim);
+  if (!regulatorId) return null;
+
   const isKnown = forum.kind !== 'UNKNOWN_SCHEME';
 
   return (
     <Card>
       <Stack gap="xs">
         <Text variant="caption" color="muted">
-          {t('forum.lead', { country: words.country(termsOf(claim).regulatorId) })}
+          {t('forum.lead', { country: words.country(regulatorId) })}
         </Text>
         <Heading variant="heading">{forumName(words, claim, forum)}</Heading>
         <Text variant="small">
@@ -46,8 +54,8 @@ export function LeadCard({ claim, forum, task }: Props & { forum: Forum }) {
       {forum.kind === 'SCHEME' && forum.ukSchemeId && (
         <Text variant="small">{t(`forum.schemes.${forum.ukSchemeId}`)}</Text>
       )}
-      {forum.kind === 'REGULATOR' && <RegulatorNotes claim={claim} task={task} />}
-      {isKnown && termsOf(claim).regulatorId === 'GB' && (
+      {forum.kind === 'REGULATOR' && <RegulatorNotes id={regulatorId} task={task} />}
+      {isKnown && regulatorId === 'GB' && (
         <LinkButton
           icon="open-in-new"
           label={t('forum.caaList')}
@@ -117,15 +125,17 @@ export function PapersCard({ claim, task }: Props) {
   );
 }
 
-export function RegulatorCard({ claim, task }: Props) {
+type RegulatorProps = { id: RegulatorId; task: Task };
+
+export function RegulatorCard({ id, task }: RegulatorProps) {
   const words = useWords();
   const { t } = words;
   const open = useBrowser(task);
-  const { id, url } = regulatorOf(termsOf(claim).regulatorId);
+  const { url } = regulatorOf(id);
   return (
     <Topic icon="bank-outline" title={t('forum.regulator', { country: words.country(id) })}>
       <Text variant="smallStrong">{t(`regulators.${id}.name`)}</Text>
-      <RegulatorNotes claim={claim} task={task} />
+      <RegulatorNotes id={id} task={task} />
       <Button
         icon="open-in-new"
         look="secondary"
@@ -136,10 +146,10 @@ export function RegulatorCard({ claim, task }: Props) {
   );
 }
 
-function RegulatorNotes({ claim, task }: Props) {
+function RegulatorNotes({ id, task }: RegulatorProps) {
   const { t } = useWords();
   const open = useBrowser(task);
-  const { id, urlIsHomePage, alternateUrl, otherBody } = regulatorOf(termsOf(claim).regulatorId);
+  const { urlIsHomePage, alternateUrl, otherBody } = regulatorOf(id);
   return (
     <Stack>
       <Text variant="small">{t(`regulators.${id}.note`)}</Text>
@@ -161,17 +171,19 @@ function RegulatorNotes({ claim, task }: Props) {
 export function CourtCard({ claim }: { claim: Claim }) {
   const words = useWords();
   const { t } = words;
-  const { courtDeadline, regulatorId } = termsOf(claim);
+  const { matter } = claim;
+  const { courtDeadline } = termsOf(claim);
+  const limit =
+    matter.kind === 'FLIGHT'
+      ? t(`regulators.${matter.verdict.regulatorId}.limit`)
+      : t(`bag.forum.limit.${matter.limits.cover}`);
   return (
     <Topic icon="gavel" title={t('forum.court')}>
-      <Fact label={t('deadlines.COURT.label')} value={words.day(courtDeadline)} />
-      <Text variant="small">{t(`regulators.${regulatorId}.limit`)}</Text>
+      {courtDeadline && (
+        <Fact label={t('deadlines.COURT.label')} value={words.day(courtDeadline)} />
+      )}
+      <Text variant="small">{limit}</Text>
       <Text variant="small">{t('forum.clockKeepsRunning')}</Text>
     </Topic>
   );
-}
-
-function useBrowser(task: Task) {
-  const { links } = useServices();
-  return (url: string) => task.runOnline(() => links.openInBrowser(url));
 }

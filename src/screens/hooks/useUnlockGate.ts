@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useAppState } from '../../store/hooks';
 import { canEscalate } from '../../store/state';
 import type { Claim } from '../../utils/claims/claim';
-import type { LetterKind } from '../../utils/claims/letterKinds';
+import { isOpeningLetter, type LetterKind } from '../../utils/claims/letterKinds';
 import { usePaywall } from './usePaywall';
 
 /** Puts the Paywall before anything that this claim needs the unlock for. */
@@ -10,7 +10,7 @@ export function useUnlockGate(claim: Claim) {
   const navigation = useNavigation();
   const isAllowed = useAppState(state => canEscalate(state, claim));
   const ifAllowed = usePaywall(isAllowed);
-  const allowsLetter = (kind: LetterKind) => isAllowed || kind === 'DEMAND';
+  const allowsLetter = (kind: LetterKind) => isAllowed || isOpeningLetter(kind);
 
   function openLetter(kind: LetterKind) {
     const open = () => navigation.navigate('Letter', { claimId: claim.id, kind });

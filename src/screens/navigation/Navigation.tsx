@@ -9,6 +9,7 @@ import { useServices } from '../../store/hooks';
 import { AirlinePageScreen } from '../airlinePage/AirlinePageScreen';
 import { BackupScreen } from '../backup/BackupScreen';
 import { ChooseClaimsScreen } from '../backup/ChooseClaimsScreen';
+import { BagScreen } from '../bag/BagScreen';
 import { CheckScreen } from '../check/CheckScreen';
 import { ClaimScreen } from '../claim/ClaimScreen';
 import { FactsScreen } from '../claim/FactsScreen';
@@ -52,6 +53,7 @@ const Reply = withClaim<'Reply'>(ReplyScreen);
 const Refusal = withClaim<'Refusal'>(RefusalScreen);
 const Costs = withClaim<'Costs'>(CostsScreen);
 const Cost = withClaim<'Cost'>(CostScreen);
+const Bag = withClaim<'Bag'>(BagScreen);
 const Forum = withClaim<'Forum'>(ForumScreen);
 const AirlinePage = withClaim<'AirlinePage'>(AirlinePageScreen);
 
@@ -95,6 +97,7 @@ export function Navigation() {
         <Stack.Screen name="Refusal" component={Refusal} />
         <Stack.Screen name="Costs" component={Costs} />
         <Stack.Screen name="Cost" component={Cost} />
+        <Stack.Screen name="Bag" component={Bag} />
         <Stack.Screen name="Forum" component={Forum} />
         <Stack.Screen name="AirlinePage" component={AirlinePage} />
         <Stack.Screen name="Guide" component={GuideScreen} />

@@ -27,6 +27,7 @@ export type ClaimRoutes = {
   Costs: OfClaim;
   Cost: OfClaim & { costId?: string };
   Forum: OfClaim;
+  Bag: OfClaim & { isBack?: boolean };
   /** `kind` is the letter that the passenger came to paste. */
   AirlinePage: OfClaim & { kind?: LetterKind };
 };

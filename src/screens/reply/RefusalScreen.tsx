@@ -62,7 +62,7 @@ export function RefusalScreen({ claim, navigation }: ClaimScreenProps<'Refusal'>
         </Topic>
       )}
       <Topic icon="lightbulb-outline" title={t('refusal.whatToDo')}>
-        <Text variant="small">{t(`refusal.holds.${holds}.next`)}</Text>
+        <Text variant="small">{advice.whatToDo}</Text>
       </Topic>
     </Screen>
   );

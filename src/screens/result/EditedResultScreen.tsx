@@ -10,14 +10,21 @@ import { Notice } from '../components/Notice';
 import { Screen } from '../components/Screen';
 import { useTask } from '../hooks/useTask';
 import type { ClaimScreenProps } from '../navigation/routes';
+import { Gone } from '../navigation/withClaim';
 import { useResultFacts } from './useResultFacts';
 import { useSaveEdit } from './useSaveEdit';
 import { VerdictView } from './VerdictView';
 
-export function EditedResultScreen({ claim, route }: ClaimScreenProps<'EditedResult'>) {
+type Props = ClaimScreenProps<'EditedResult'>;
+
+export function EditedResultScreen(props: Props) {
+  const { matter } = props.claim;
+  return matter.kind === 'FLIGHT' ? <EditedFlight {...props} saved={matter} /> : <Gone />;
+}
+
+function EditedFlight({ claim, saved, route }: Props & { saved: FlightMatter }) {
   const words = useWords();
   const { t } = words;
-  const saved = claim.matter;
   const task = useTask();
   const [facts, setFacts] = useResultFacts(withResultAnswers(route.params.facts, saved));
   const edit = useSaveEdit(claim, task);

@@ -8,7 +8,7 @@ import { describeEvent, formerAirlineOf, forumName, noteOf } from '../../utils/c
 import { inOrder } from '../../utils/claims/events';
 import { forumOpensOn, forumStillOpen } from '../../utils/claims/forum';
 import { chaseDay, isOpen } from '../../utils/claims/status';
-import { timelineOf, type TimelineEntry } from '../../utils/claims/timeline';
+import { isBagEvent, timelineOf, type TimelineEntry } from '../../utils/claims/timeline';
 import { present } from '../../utils/present';
 import { LinkButton } from '../components/Button';
 import { RowGroup } from '../components/Row';
@@ -51,7 +51,7 @@ function Entry({ claim, entry }: { claim: Claim; entry: TimelineEntry }) {
     when: entry.on === today ? t('common.today') : words.nearDay(entry.on, today),
   };
 
-  if (entry.type === 'CREATED') {
+  if (entry.type === 'CREATED' || isBagEvent(entry)) {
     return (
       <TimelineRow
         {...line}

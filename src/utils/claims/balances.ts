@@ -1,4 +1,6 @@
 import { totalByCurrency, type Money } from '../money/money';
+import { present } from '../present';
+import type { Cost } from '../terms/costs';
 import type { Claim } from './claim';
 import type { EventOf } from './events';
 import {
@@ -13,6 +15,10 @@ import { progressOf } from './progress';
 
 export function openItems(claim: Claim): Item[] {
   return progressOf(claim).items.filter(isItemOpen);
+}
+
+export function openCosts(claim: Claim): Cost[] {
+  return present(openItems(claim).map(item => item.cost));
 }
 
 /** One total for each currency, as in every list of sums here. */

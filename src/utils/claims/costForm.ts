@@ -7,7 +7,7 @@ import { asTyped, readMoney } from '../forms/readMoney';
 import { oneLine, textUpTo } from '../forms/text';
 import type { Language } from '../i18n/languages';
 import { moneySchema, totalByCurrency, type Money } from '../money/money';
-import { clashesWith, costSchema, type Cost } from '../terms/costs';
+import { clashesWith, costSchema, type Cost, type CostKind } from '../terms/costs';
 import { attachmentSchema, receiptsOf, type Attachment } from './attachments';
 import { paymentsForUnlistedCosts } from './balances';
 import type { Claim } from './claim';
@@ -79,9 +79,19 @@ export function readCostForm(id: string, form: CostForm, language: Language): En
   };
 }
 
-/** An unused ticket was bought long before. Anything else dated so early is likely a slip. */
+const PAID_BEFORE_THE_TRIP: CostKind[] = [
+  'REFUND',
+  'LOST_BOOKING',
+  'ONWARD_TICKET',
+  'CONTENTS',
+  'BAG_FEE',
+];
+
+/** Anything else that is dated before the trouble is likely a slip. */
 export function isDatedTooEarly(claim: Claim, { kind, paidOn }: Cost): boolean {
   return (
-    kind !== 'REFUND' && paidOn !== null && paidOn < plusDays(termsOf(claim).troubleBeganOn, -1)
+    !PAID_BEFORE_THE_TRIP.includes(kind) &&
+    paidOn !== null &&
+    paidOn < plusDays(termsOf(claim).troubleBeganOn, -1)
   );
 }

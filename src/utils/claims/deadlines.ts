@@ -1,7 +1,9 @@
 import { plusMonths, type CalendarDay } from '../calendar/days';
 import { present } from '../present';
+import { lossesAmong } from '../terms/costs';
 import { earliestFirst, type Deadline } from '../terms/terms';
-import { isFixedSumOpen } from './balances';
+import { isNoticeToGive } from './bagClaim';
+import { isFixedSumOpen, openCosts } from './balances';
 import type { Claim } from './claim';
 import { forumClosesOn, forumFor } from './forum';
 import { termsOf } from './matter';
@@ -39,16 +41,21 @@ export function pressingDeadlines(claim: Claim, today: CalendarDay): Deadline[] 
   const deadlines = deadlinesOf(claim);
   const horizon = plusMonths(today, NEAR_MONTHS);
   const near = deadlines.filter(({ day }) => day >= today && day <= horizon);
-  const passed = deadlines.filter(({ day }) => day < today);
+  const passed = deadlines.filter(({ day, isPrecaution }) => day < today && !isPrecaution);
   return [...near, ...passed.reverse()];
 }
 
-function isStillToMeet(claim: Claim, { kind }: Deadline): boolean {
-  switch (kind) {
+function isStillToMeet(claim: Claim, deadline: Deadline): boolean {
+  switch (deadline.kind) {
     case 'NOTIFY':
       return !hasReachedAirline(claim);
     case 'ASK':
       return !hasReachedAirline(claim) && isFixedSumOpen(claim);
+    case 'BAG_DAMAGE':
+    case 'BAG_DELAY':
+      return isNoticeToGive(claim, deadline);
+    case 'FURTHER_LOSS':
+      return lossesAmong(openCosts(claim)).length > 0;
     case 'FORUM':
       return !wasReferred(claim);
     case 'COURT':

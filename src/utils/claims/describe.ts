@@ -5,13 +5,19 @@ import type { Deadline, Forum } from '../terms/terms';
 import type { Claim } from './claim';
 import type { ClaimEvent, Offer } from './events';
 import { purposeOf, type Item } from './items';
-import { termsOf } from './matter';
+import { termsOf, type Matter } from './matter';
 import { headlineSums } from './overview';
 import type { TimelineEntry } from './timeline';
 
 /** "Aer Lingus EI 440 · 14 Nov 2026" */
 export function describeFlight(words: Words, { airline, journey }: Claim): string {
   return `${airline.name} ${journey.flightNumber} · ${words.day(journey.flightDate)}`;
+}
+
+export function lawName({ t }: Words, matter: Matter): string {
+  return matter.kind === 'FLIGHT'
+    ? t(`law.regimes.${matter.verdict.regime}`)
+    : t(`montreal.name.${matter.limits.cover}`);
 }
 
 /** One line for the timeline and the case file's chronology. */
@@ -32,6 +38,10 @@ export function describeEvent(words: Words, event: TimelineEntry): string {
       return t(`claim.events.PAYMENT.${purposeOf(event)}`, { sum: words.money(event.amount) });
     case 'DECIDED':
       return t(event.won ? 'claim.events.DECIDED.won' : 'claim.events.DECIDED.lost');
+    case 'BAG_REPORTED':
+    case 'BAG_RETURNED':
+    case 'BAG_LOST':
+      return t(`bag.events.${event.type}`);
     default:
       return t(`claim.events.${event.type}`);
   }
@@ -59,14 +69,20 @@ export function offerValue(words: Words, offer: Offer): string {
   return offer.kind === 'MILES' ? words.number(offer.miles) : words.money(offer.value);
 }
 
-export function forumName({ t }: Words, claim: Claim, forum: Forum): string {
+/** Empty where no country's bodies serve the claim. */
+export function regulatorName({ t }: Words, claim: Claim): string {
+  const { regulatorId } = termsOf(claim);
+  return regulatorId ? t(`regulators.${regulatorId}.name`) : '';
+}
+
+export function forumName(words: Words, claim: Claim, forum: Forum): string {
   switch (forum.kind) {
     case 'REGULATOR':
-      return t(`regulators.${termsOf(claim).regulatorId}.name`);
+      return regulatorName(words, claim);
     case 'SCHEME':
       return forum.name;
     case 'UNKNOWN_SCHEME':
-      return t('forum.unknownScheme.name');
+      return words.t('forum.unknownScheme.name');
   }
 }
 

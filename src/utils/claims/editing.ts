@@ -1,9 +1,11 @@
-import { brandOf, contactFor } from '../directory/airlineContact';
+import type { BaggageMatter } from '../baggage/matters';
+import { brandOf } from '../directory/airlineContact';
 import type { Carrier } from '../directory/carrier';
 import type { CostKind } from '../terms/costs';
 import type { Claim } from './claim';
+import { withoutCost } from './costChanges';
 import type { Stamp } from './events';
-import { respondentOf, termsOf, type Checked, type Matter } from './matter';
+import { contactOf, respondentOf, termsOf, type Checked, type Matter } from './matter';
 import { fieldsFrom } from './newClaim';
 import { progressOf } from './progress';
 import { withStep } from './steps';
@@ -25,6 +27,13 @@ export function costsRuledOut(claim: Claim, matter: Matter): CostKind[] {
   return [...new Set(claim.costs.map(cost => cost.kind))].filter(kind => !costKinds.includes(kind));
 }
 
+/** A bag that comes back whole takes its contents off the claim. */
+export function withBag(claim: Claim, matter: BaggageMatter): Claim {
+  const ruledOut = costsRuledOut(claim, matter);
+  const costIds = claim.costs.filter(({ kind }) => ruledOut.includes(kind)).map(({ id }) => id);
+  return costIds.reduce<Claim>(withoutCost, { ...claim, matter });
+}
+
 export function withCheck(claim: Claim, checked: Checked, stamp: Stamp): Claim {
   const fields = fieldsFrom(checked);
   if (isSameAirline(claim.airline, fields.airline))
@@ -36,7 +45,7 @@ export function withCheck(claim: Claim, checked: Checked, stamp: Stamp): Claim {
 }
 
 /** The address and case number are put aside, and come back if the airline does. */
-function fieldsForAirline(claim: Claim, next: Pick<Claim, 'airline' | 'brand'>) {
+function fieldsForAirline(claim: Claim, next: Pick<Claim, 'airline' | 'brand' | 'matter'>) {
   const { airline, brand, contact, details } = claim;
   const known = [
     { airline, brand, contact, caseNumber: details.caseNumber },
@@ -45,7 +54,7 @@ function fieldsForAirline(claim: Claim, next: Pick<Claim, 'airline' | 'brand'>) 
   const sameAirline = known.find(former => isSameAirline(former.airline, next.airline));
   const sameOffice = known.find(former => former.brand === next.brand);
   return {
-    contact: sameAirline?.contact ?? contactFor(next.airline),
+    contact: sameAirline?.contact ?? contactOf(next.matter),
     details: { ...details, caseNumber: sameOffice?.caseNumber ?? '' },
     formerAirlines: known.filter(former => former !== sameAirline),
   };

@@ -35,6 +35,10 @@ export function effectOf(event: ClaimEvent, before: Course, ledger: Ledger): Eff
 
 function effectOfLetter(turn: EventOf<'LETTER_SENT'>, before: Course): Effect {
   switch (turn.kind) {
+    case 'BAG_MISSING':
+    case 'BAG_LATE':
+    case 'BAG_DAMAGED':
+      return asked(before);
     case 'DEMAND':
     case 'SHORT_DEMAND':
     case 'CHASE_AGREED':

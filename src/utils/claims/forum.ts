@@ -53,8 +53,18 @@ export function forumOpensAfter(claim: Claim, day: CalendarDay): CalendarDay | n
   return opensOn && opensOn > day ? opensOn : null;
 }
 
+/** Whether any body would read a complaint, if only as a report. */
+export function hasBodyToComplainTo(claim: Claim): boolean {
+  return forumFor(claim) !== null || termsOf(claim).regulatorTakesReports;
+}
+
 export function canBeReferred(claim: Claim): boolean {
-  return isOpen(claim) && hasReachedAirline(claim) && progressOf(claim).stage !== 'REFERRED';
+  return (
+    hasBodyToComplainTo(claim) &&
+    isOpen(claim) &&
+    hasReachedAirline(claim) &&
+    progressOf(claim).stage !== 'REFERRED'
+  );
 }
 
 function windowStart(claim: Claim, from: ComplaintWindow['from']): CalendarDay | undefined {
@@ -62,7 +72,7 @@ function windowStart(claim: Claim, from: ComplaintWindow['from']): CalendarDay |
     case 'FLIGHT':
       return claim.journey.flightDate;
     case 'COURT_DEADLINE':
-      return termsOf(claim).courtDeadline;
+      return termsOf(claim).courtDeadline ?? undefined;
     case 'REFUSAL':
       return refusedOn(claim);
     case 'DEMAND':

@@ -3,7 +3,12 @@ import { calendarDaySchema } from '../calendar/days';
 import { letterSchema } from '../documents/document';
 import { moneySchema } from '../money/money';
 
+/** These give notice of what happened to a bag, and ask for no money. */
+const BAG_COMPLAINTS = ['BAG_MISSING', 'BAG_LATE', 'BAG_DAMAGED'] as const;
+export type BagComplaint = (typeof BAG_COMPLAINTS)[number];
+
 export const LETTER_KINDS = [
+  ...BAG_COMPLAINTS,
   'DEMAND',
   'SHORT_DEMAND',
   'REBUTTAL',
@@ -31,6 +36,15 @@ export type Version = v.InferOutput<typeof versionSchema>;
 /** A complaint goes to the forum, and an authorisation to the other passengers. */
 export function goesToTheAirline(kind: LetterKind): boolean {
   return kind !== 'COMPLAINT' && kind !== 'AUTHORISATION';
+}
+
+export function isBagComplaint(kind: LetterKind): kind is BagComplaint {
+  return BAG_COMPLAINTS.some(one => one === kind);
+}
+
+/** A letter with which a claim starts. */
+export function isOpeningLetter(kind: LetterKind): boolean {
+  return kind === 'DEMAND' || isBagComplaint(kind);
 }
 
 export function isDemand(kind: LetterKind): boolean {

@@ -1,4 +1,10 @@
 import * as v from 'valibot';
+import { airlineLiable, baggageMatterSchema, delayLossMatterSchema } from '../baggage/matters';
+import { montrealContact } from '../baggage/montrealContact';
+import { baggagePleading, delayLossPleading } from '../baggage/montrealPleading';
+import { baggageTerms, delayLossTerms } from '../baggage/montrealTerms';
+import { pleadingWithFurtherLoss, termsWithFurtherLoss } from '../baggage/withFurtherLoss';
+import { contactFor, type AirlineContact } from '../directory/airlineContact';
 import type { Carrier } from '../directory/carrier';
 import { flightMatterSchema } from '../flight/flightMatter';
 import { flightPleading } from '../flight/flightPleading';
@@ -7,7 +13,11 @@ import type { Pleading, Writing } from '../terms/pleading';
 import type { Terms } from '../terms/terms';
 
 /** What is claimed, and under which law. The rest of a claim is the same for every kind. */
-export const matterSchema = v.variant('kind', [flightMatterSchema]);
+export const matterSchema = v.variant('kind', [
+  flightMatterSchema,
+  baggageMatterSchema,
+  delayLossMatterSchema,
+]);
 export type Matter = v.InferOutput<typeof matterSchema>;
 
 /** What a finished check hands to a claim. */
@@ -16,14 +26,22 @@ export type Checked = { flightNumber: string; matter: Matter };
 export function termsOf({ matter }: { matter: Matter }): Terms {
   switch (matter.kind) {
     case 'FLIGHT':
-      return flightTerms(matter);
+      return termsWithFurtherLoss(flightTerms(matter), matter);
+    case 'BAGGAGE':
+      return baggageTerms(matter);
+    case 'DELAY_LOSS':
+      return delayLossTerms(matter);
   }
 }
 
 export function pleadingFor(matter: Matter, writing: Writing): Pleading {
   switch (matter.kind) {
     case 'FLIGHT':
-      return flightPleading(matter, writing);
+      return pleadingWithFurtherLoss(flightPleading(matter, writing), matter, writing);
+    case 'BAGGAGE':
+      return baggagePleading(matter, writing);
+    case 'DELAY_LOSS':
+      return delayLossPleading(matter, writing);
   }
 }
 
@@ -32,5 +50,19 @@ export function respondentOf(matter: Matter): Carrier {
   switch (matter.kind) {
     case 'FLIGHT':
       return matter.verdict.airline;
+    case 'BAGGAGE':
+    case 'DELAY_LOSS':
+      return airlineLiable(matter);
+  }
+}
+
+/** Where that airline takes this kind of claim. */
+export function contactOf(matter: Matter): AirlineContact {
+  switch (matter.kind) {
+    case 'FLIGHT':
+      return contactFor(matter.verdict.airline);
+    case 'BAGGAGE':
+    case 'DELAY_LOSS':
+      return montrealContact(matter);
   }
 }

@@ -1,4 +1,5 @@
 import type { CalendarDay } from '../calendar/days';
+import { bagStep, type BagStep } from './bagClaim';
 import { openItems } from './balances';
 import type { Claim } from './claim';
 import type { EventOf } from './events';
@@ -9,12 +10,14 @@ import { progressOf, type Move } from './progress';
 import { isPaid, timeRunsOutOn } from './status';
 
 export type NextStep =
+  | BagStep
   | { kind: 'AWAIT_REPLY' | 'AWAIT_PAYMENT' | 'AWAIT_FORUM'; until: CalendarDay }
   | { kind: 'FINAL_NOTICE'; since: CalendarDay }
   | { kind: 'EXPLAIN_PAYMENT'; eventId: string }
   | {
       kind:
         | 'ADD_COSTS'
+        | 'LIST_LOSSES'
         | 'SEND_DEMAND'
         | 'ANSWER_REFUSAL'
         | 'ANSWER_OFFER'
@@ -32,6 +35,9 @@ export type NextStep =
 
 /** The letter by which each step is done. Null where it is done in another way. */
 export const LETTER_FOR_STEP = {
+  REPORT_MISSING_BAG: 'BAG_MISSING',
+  COMPLAIN_OF_DELAY: 'BAG_LATE',
+  COMPLAIN_OF_DAMAGE: 'BAG_DAMAGED',
   SEND_DEMAND: 'DEMAND',
   FINAL_NOTICE: 'FINAL_NOTICE',
   ANSWER_REFUSAL: 'REBUTTAL',
@@ -42,6 +48,9 @@ export const LETTER_FOR_STEP = {
   WEIGH_LOSS: 'BEFORE_ACTION',
   BEFORE_ACTION: 'BEFORE_ACTION',
   ADD_COSTS: null,
+  LIST_LOSSES: null,
+  LIST_CONTENTS: null,
+  AWAIT_BAG: null,
   EXPLAIN_PAYMENT: null,
   AWAIT_REPLY: null,
   AWAIT_PAYMENT: null,
@@ -58,7 +67,12 @@ export function nextStep(claim: Claim, today: CalendarDay): NextStep {
   const { turn, isClosed, paymentInDoubt, refusalToAnswer, offerToAnswer } = progressOf(claim);
   if (isPaid(claim)) return { kind: 'PAID' };
   if (isClosed) return { kind: 'CLOSED' };
-  if (openItems(claim).length === 0) return { kind: 'ADD_COSTS' };
+
+  const forTheBag = bagStep(claim, today);
+  if (forTheBag) return forTheBag;
+  if (openItems(claim).length === 0) {
+    return { kind: claim.matter.kind === 'FLIGHT' ? 'ADD_COSTS' : 'LIST_LOSSES' };
+  }
   if (paymentInDoubt) return { kind: 'EXPLAIN_PAYMENT', eventId: paymentInDoubt.id };
   if (refusalToAnswer && isWorthAnswering(claim, refusalToAnswer))
     return { kind: 'ANSWER_REFUSAL' };

@@ -1,7 +1,9 @@
 import { setHours } from 'date-fns/setHours';
+import { lostFrom } from '../baggage/rules/notices';
 import { dayOf, noonOn, plusDays, type CalendarDay } from '../calendar/days';
 import { present } from '../present';
-import type { Deadline } from '../terms/terms';
+import { isBagNotice, type Deadline } from '../terms/terms';
+import { bagOf } from './bagClaim';
 import { openItems } from './balances';
 import type { Claim } from './claim';
 import { deadlinesOf } from './deadlines';
@@ -9,10 +11,13 @@ import { forumOpensAfter } from './forum';
 import { chaseDay, isOpen } from './status';
 
 const WARNING_DAYS = [30, 7, 1];
+const BAG_WARNING_DAYS = [7, 3, 1, 0];
+/** The seven days for damage can run out unnoticed, so while a bag is missing we ask every six. */
+const DAYS_BEFORE_LOST_TO_ASK = [18, 12, 6];
 const REMINDER_HOUR = 10;
 
 export type Reminder = {
-  about: Deadline['kind'] | 'CHASE' | 'FORUM_OPENS';
+  about: Deadline['kind'] | 'CHASE' | 'FORUM_OPENS' | 'BAG_BACK' | 'BAG_LOST';
   /** The day that it is about, and how many days before that it comes. */
   day: CalendarDay;
   daysAhead: number;
@@ -29,6 +34,7 @@ export function remindersFor(claim: Claim, now: Date): Reminder[] {
   return present([
     chaseOn !== null && reminder('CHASE', chaseOn),
     opensOn !== null && reminder('FORUM_OPENS', opensOn),
+    ...whileTheBagIsMissing(claim),
     ...deadlinesOf(claim).flatMap(deadline => warningsOf(deadline, now)),
   ])
     .filter(({ at }) => at > now)
@@ -36,9 +42,21 @@ export function remindersFor(claim: Claim, now: Date): Reminder[] {
 }
 
 /** A deadline too near for any of the usual warnings gets one on its last morning. */
-function warningsOf({ kind, day }: Deadline, now: Date): Reminder[] {
-  const usual = WARNING_DAYS.map(daysAhead => reminder(kind, day, daysAhead));
+function warningsOf(deadline: Deadline, now: Date): Reminder[] {
+  const { kind, day } = deadline;
+  const days = isBagNotice(deadline) ? BAG_WARNING_DAYS : WARNING_DAYS;
+  const usual = days.map(daysAhead => reminder(kind, day, daysAhead));
   return usual.some(({ at }) => at > now) ? usual : [reminder(kind, day)];
+}
+
+function whileTheBagIsMissing(claim: Claim): Reminder[] {
+  const bag = bagOf(claim);
+  if (!bag || bag.receivedOn || bag.lossAdmitted) return [];
+  const day = lostFrom(bag);
+  return [
+    ...DAYS_BEFORE_LOST_TO_ASK.map(daysAhead => reminder('BAG_BACK', day, daysAhead)),
+    reminder('BAG_LOST', day),
+  ];
 }
 
 function reminder(about: Reminder['about'], day: CalendarDay, daysAhead = 0): Reminder {

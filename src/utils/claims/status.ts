@@ -1,8 +1,9 @@
+import { isUnsettledBy } from '../baggage/rules/unsettled';
 import { daysBetween, plusDays, type CalendarDay } from '../calendar/days';
 import { openItems } from './balances';
 import type { Claim } from './claim';
 import type { EventOf } from './events';
-import { goesToTheAirline } from './letterKinds';
+import { goesToTheAirline, isBagComplaint } from './letterKinds';
 import { progressOf, type Course, type Move } from './progress';
 
 export type Status = Course['stage'] | 'CHASE_DUE' | 'REJECTED' | 'PAID' | 'CLOSED';
@@ -22,7 +23,10 @@ export function isOpen(claim: Claim): boolean {
 }
 
 export function isPaid(claim: Claim): boolean {
-  return openItems(claim).length === 0 && progressOf(claim).payments.length > 0;
+  const { matter, costs } = claim;
+  const payment = progressOf(claim).payments.at(-1);
+  if (!payment || openItems(claim).length > 0) return false;
+  return matter.kind !== 'BAGGAGE' || !isUnsettledBy(payment.on, matter.facts, costs);
 }
 
 /** The day the airline's time runs out. Null when the next move is not the airline's. */
@@ -34,7 +38,7 @@ export function chaseDay(claim: Claim): CalendarDay | null {
 export function timeRunsOutOn(move: Move): CalendarDay | null {
   switch (move.type) {
     case 'LETTER_SENT':
-      return goesToTheAirline(move.kind) ? replyDayOf(move) : null;
+      return goesToTheAirline(move.kind) && !isBagComplaint(move.kind) ? replyDayOf(move) : null;
     case 'AGREED':
       return plusDays(move.on, move.daysToPay);
     case 'DECIDED':

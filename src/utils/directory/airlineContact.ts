@@ -16,7 +16,13 @@ export const airlineContactSchema = v.object({
   link: v.nullable(
     v.object({
       url: webAddress,
-      kind: v.picklist(['CLAIM_FORM', 'RIGHTS_PAGE', 'CONTACT_PAGE']),
+      kind: v.picklist([
+        'CLAIM_FORM',
+        'RIGHTS_PAGE',
+        'CONTACT_PAGE',
+        'BAGGAGE_FORM',
+        'BAGGAGE_PAGE',
+      ]),
       checkedOn: v.nullable(calendarDaySchema),
       alternateUrl: v.nullable(webAddress),
     }),

@@ -18,9 +18,12 @@ import { adviceOnRefusal } from './refusals/adviceOnRefusal';
 export function flightPleading(matter: FlightMatter, writing: Writing): Pleading {
   const brief = flightBrief(matter, writing);
   const { rules, t, point } = brief;
+  const law = t(`law.names.${rules.id}`);
   return {
-    law: t(`law.names.${rules.id}`),
-    shortLaw: t(`law.shortNames.${rules.regime}`),
+    law,
+    underLaw: t('law.under', { law }),
+    underLawInShort: t('law.under', { law: t(`law.shortNames.${rules.regime}`) }),
+    references: () => [],
 
     whatHappened: () => whatHappened(brief),
     whatWentWrong: () => whatWentWrong(brief),

@@ -21,6 +21,7 @@ export function flightTerms(matter: FlightMatter): Terms {
     troubleBeganOn: plusDays(facts.flightDate, -noticeDays),
     grounds: { causes: [...VAGUE_GROUNDS, ...REASONS], objections: [...OBJECTIONS] },
     regulatorId: verdict.regulatorId,
+    regulatorTakesReports: true,
     forumFor: open => flightForum(matter, open),
   };
 }

@@ -37,6 +37,10 @@ export const POINTS = {
   OWN_STRIKE: ['caa-ryanair', 'airhelp-sas', 'krusemann'],
   DIRECT_LINK: ['tap-unruly'],
   OWN_CHOICE: ['european-air-charter'],
+
+  SHARED_BAG: ['espada-sanchez'],
+  LOGGED_COMPLAINT: ['finnair-complaint'],
+  EARLY_COMPLAINT: ['ad-iberia'],
 } as const satisfies Record<string, readonly RulingId[]>;
 
 export type Point = keyof typeof POINTS;

@@ -1,7 +1,14 @@
 import type { CalendarDay } from '../calendar/days';
+import { bagOf, complaintFor } from '../claims/bagClaim';
 import { openItems } from '../claims/balances';
 import type { Claim } from '../claims/claim';
-import { goesToTheAirline, LETTER_KINDS, type LetterKind } from '../claims/letterKinds';
+import { hasBodyToComplainTo } from '../claims/forum';
+import {
+  goesToTheAirline,
+  isBagComplaint,
+  LETTER_KINDS,
+  type LetterKind,
+} from '../claims/letterKinds';
 import { termsOf } from '../claims/matter';
 import { hasReachedAirline, lastMoveOf, movesOf, sentLetters } from '../claims/moves';
 import { LETTER_FOR_STEP, nextStep } from '../claims/nextStep';
@@ -13,6 +20,8 @@ import { present } from '../present';
 /** Whether this letter would be true if written now. */
 export function canWrite(claim: Claim, kind: LetterKind): boolean {
   const { payments, paymentInDoubt, agreedAndUnpaid } = progressOf(claim);
+  const bag = bagOf(claim);
+  if (isBagComplaint(kind)) return isOpen(claim) && bag !== null && kind === complaintFor(bag);
   if (!isOpen(claim) || openItems(claim).length === 0 || paymentInDoubt) return false;
 
   switch (kind) {
@@ -27,8 +36,9 @@ export function canWrite(claim: Claim, kind: LetterKind): boolean {
       return agreedAndUnpaid.length > 0;
     case 'BALANCE':
       return payments.length > 0 || (hasReachedAirline(claim) && claim.costs.length > 0);
-    case 'FINAL_NOTICE':
     case 'COMPLAINT':
+      return hasReachedAirline(claim) && hasBodyToComplainTo(claim);
+    case 'FINAL_NOTICE':
     case 'BEFORE_ACTION':
       return hasReachedAirline(claim);
     case 'AUTHORISATION':

@@ -17,8 +17,9 @@ export type Brief = {
   claim: Claim;
   journey: Journey;
   pleading: Pleading;
-  /** The full name of the law, as a letter cites it. */
-  law: string;
+  /** "Under" and the full name of the law. */
+  underLaw: string;
+  date: CalendarDay;
   replyBy: CalendarDay;
   words: Words;
   t: Words['t'];
@@ -33,7 +34,8 @@ export function briefFor(claim: Claim, kind: LetterKind, options: LetterOptions)
     claim,
     journey: claim.journey,
     pleading,
-    law: pleading.law,
+    underLaw: pleading.underLaw,
+    date: options.date,
     replyBy: replyDayFor(claim, kind, options),
     words,
     t: words.t,

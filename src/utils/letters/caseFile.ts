@@ -18,7 +18,7 @@ const PAGE_BREAK: Block = { type: 'pageBreak' };
 /** Everything that an adjudicator or a court needs, in one document. */
 export function caseFile(claim: Claim, photos: ReceiptPhotos, options: LetterOptions): Printable {
   const brief = briefFor(claim, 'COMPLAINT', options);
-  const { pleading, law, words, t } = brief;
+  const { pleading, words, t } = brief;
   const subject = t('letters.caseFile.subject', journeyNames(brief));
   const { passengerNames, address } = claim.details;
   const claimant = [passengerNames[0], ...address.split('\n')].filter(Boolean).join(', ');
@@ -28,7 +28,7 @@ export function caseFile(claim: Claim, photos: ReceiptPhotos, options: LetterOpt
     ...lines(
       t('letters.caseFile.claimant', { claimant }),
       t('letters.caseFile.airline', { airline: claim.contact.legalName }),
-      t('letters.caseFile.law', { law }),
+      t('letters.caseFile.law', { law: pleading.law }),
       t('letters.caseFile.preparedOn', { date: words.longDay(options.date) }),
     ),
     ...references(brief),

@@ -5,10 +5,10 @@ import { unpaidCosts } from './parts/costs';
 import { account, requestToPay, whatComesNext } from './parts/payment';
 
 export function demand(brief: Brief): TextBlock[] {
-  const { claim, pleading, law, t, count } = brief;
+  const { claim, pleading, underLaw, t, count } = brief;
   const isPartPaid = progressOf(claim).payments.length > 0;
   return [
-    ...paragraph(t('letters.demand.opening', { law, count })),
+    ...paragraph(t('letters.demand.opening', { underLaw, count })),
     ...pleading.whatHappened(),
     ...pleading.whyItIsOwed(),
     ...pleading.answerToTheExcuse(),

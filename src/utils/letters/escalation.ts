@@ -11,11 +11,11 @@ import { unpaidCosts } from './parts/costs';
 import { account, brokenPromise, requestToPay, whatComesNext } from './parts/payment';
 
 export function finalNotice(brief: Brief): TextBlock[] {
-  const { pleading, t, law } = brief;
+  const { pleading, t, underLaw } = brief;
   return [
     ...paragraph(
       ...storySoFar(brief),
-      t('letters.finalNotice.opening', { law }),
+      t('letters.finalNotice.opening', { underLaw }),
       pleading.asComplaint(),
     ),
     ...theClaim(brief),
@@ -25,11 +25,11 @@ export function finalNotice(brief: Brief): TextBlock[] {
 }
 
 export function letterBeforeAction(brief: Brief): TextBlock[] {
-  const { claim, law, words, t } = brief;
+  const { claim, underLaw, words, t } = brief;
   const decision = lastMoveOf(claim, 'DECIDED');
   return [
     ...paragraph(
-      t('letters.beforeAction.opening', { law }),
+      t('letters.beforeAction.opening', { underLaw }),
       ...storySoFar(brief),
       decision?.won && t('letters.beforeAction.decided', { date: words.longDay(decision.on) }),
     ),
@@ -41,10 +41,10 @@ export function letterBeforeAction(brief: Brief): TextBlock[] {
 
 /** Written to the forum, or to the regulator as a report where no body takes the claim. */
 export function complaint(brief: Brief): TextBlock[] {
-  const { claim, pleading, law, words, t } = brief;
+  const { claim, pleading, underLaw, words, t } = brief;
   const airline = claim.contact.legalName;
   return [
-    ...paragraph(t('letters.complaint.opening', { airline, law })),
+    ...paragraph(t('letters.complaint.opening', { airline, underLaw })),
     ...pleading.whatHappened(),
     ...pleading.whyItIsOwed(),
     ...pleading.whyItIsNoExcuse(),
@@ -62,7 +62,7 @@ export function complaint(brief: Brief): TextBlock[] {
 
 /** A page for the other passengers to sign. Those not named on the claim write their names in. */
 export function authorisation(brief: Brief): TextBlock[] {
-  const { claim, law, t, count } = brief;
+  const { claim, underLaw, t, count } = brief;
   const [claimant, ...others] = namesOnClaim(claim);
   const signatures = Array.from({ length: count - 1 }, (_, index): TextBlock => {
     const name = others[index];
@@ -77,7 +77,7 @@ export function authorisation(brief: Brief): TextBlock[] {
         ...journeyNames(brief),
         claimant,
         airline: claim.contact.legalName,
-        law,
+        underLaw,
       }),
       t('letters.authorisation.scope'),
     ),

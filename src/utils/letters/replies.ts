@@ -52,9 +52,9 @@ export function declineOffer(brief: Brief): TextBlock[] {
 }
 
 export function claimBalance(brief: Brief): TextBlock[] {
-  const { pleading, t, law } = brief;
+  const { pleading, t, underLaw } = brief;
   return [
-    ...paragraph(t('letters.balance.opening', { law })),
+    ...paragraph(t('letters.balance.opening', { underLaw })),
     ...pleading.whatHappened(),
     ...closingAccount(brief),
   ];

@@ -56,7 +56,7 @@ function requestWithTotals(brief: Brief): string[] {
   const paid = words.sums(received(claim));
   return present([
     pleading.demandForProofInShort(),
-    costs && t('letters.short.costs', { sum: costs, law: pleading.shortLaw }),
+    costs && t('letters.short.costs', { sum: costs, underLaw: pleading.underLawInShort }),
     paid && t('letters.short.received', { sum: paid }),
     t('letters.short.pay', { sum: words.sums(outstanding(claim)), date: words.longDay(replyBy) }),
   ]);

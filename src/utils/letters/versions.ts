@@ -2,7 +2,7 @@ import { daysBetween, type CalendarDay } from '../calendar/days';
 import { outstanding } from '../claims/balances';
 import type { Claim } from '../claims/claim';
 import { isSameText, unsentCopies } from '../claims/copies';
-import type { LetterKind, Version } from '../claims/letterKinds';
+import { isBagComplaint, type LetterKind, type Version } from '../claims/letterKinds';
 import { progressOf } from '../claims/progress';
 import { claimBefore } from '../claims/steps';
 import type { Money } from '../money/money';
@@ -57,6 +57,6 @@ function isOutdated(version: Version, claim: Claim): boolean {
 }
 
 function sumAskedFor(claim: Claim, kind: LetterKind): Money[] {
-  if (kind === 'AUTHORISATION') return [];
+  if (kind === 'AUTHORISATION' || isBagComplaint(kind)) return [];
   return kind === 'CHASE_AGREED' ? progressOf(claim).agreedAndUnpaid : outstanding(claim);
 }

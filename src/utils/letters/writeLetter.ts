@@ -1,8 +1,9 @@
+import { bagComplaint } from '../baggage/paragraphs/bagComplaint';
 import type { Claim } from '../claims/claim';
-import { forumName } from '../claims/describe';
+import { forumName, regulatorName } from '../claims/describe';
 import { forumFor } from '../claims/forum';
 import type { LetterKind } from '../claims/letterKinds';
-import { termsOf } from '../claims/matter';
+import { writingFor } from '../claims/pleadingOf';
 import { lines, paragraph, type Letter, type TextBlock } from '../documents/document';
 import { journeyNames } from '../terms/journey';
 import { briefFor, type Brief, type LetterOptions } from './brief';
@@ -13,6 +14,9 @@ import { chaseAgreed, claimBalance, declineOffer, rebuttal } from './replies';
 import { shortDemand } from './shortDemand';
 
 const BODIES = {
+  BAG_MISSING: complaintAboutBag,
+  BAG_LATE: complaintAboutBag,
+  BAG_DAMAGED: complaintAboutBag,
   DEMAND: demand,
   REBUTTAL: rebuttal,
   DECLINE_OFFER: declineOffer,
@@ -52,8 +56,13 @@ export function writeLetter(claim: Claim, kind: LetterKind, options: LetterOptio
   };
 }
 
-function forumAddress({ claim, words, t }: Brief): TextBlock[] {
+function complaintAboutBag({ claim, words, date }: Brief): TextBlock[] {
+  if (claim.matter.kind !== 'BAGGAGE')
+    throw new Error('This letter is about a bag, and the claim has none');
+  return bagComplaint({ ...claim.matter, ...writingFor(claim, words, date) });
+}
+
+function forumAddress({ claim, words }: Brief): TextBlock[] {
   const forum = forumFor(claim);
-  const regulator = t(`regulators.${termsOf(claim).regulatorId}.name`);
-  return lines(forum ? forumName(words, claim, forum) : regulator);
+  return lines(forum ? forumName(words, claim, forum) : regulatorName(words, claim));
 }

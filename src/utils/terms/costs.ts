@@ -2,7 +2,21 @@ import * as v from 'valibot';
 import { calendarDaySchema } from '../calendar/days';
 import { moneySchema, totalByCurrency, type Money } from '../money/money';
 
-const COST_KINDS = ['MEALS', 'HOTEL', 'TRANSPORT', 'REPLACEMENT', 'REFUND'] as const;
+const BAG_KINDS = ['PURCHASES', 'REPAIR', 'CONTENTS', 'HIRE', 'BAG_FEE'] as const;
+export type BagCostKind = (typeof BAG_KINDS)[number];
+
+/** What arriving late cost, beyond the wait itself. */
+export const LOSS_KINDS = ['LOST_BOOKING', 'ONWARD_TICKET', 'WAGES'] as const;
+
+const COST_KINDS = [
+  'MEALS',
+  'HOTEL',
+  'TRANSPORT',
+  'REPLACEMENT',
+  'REFUND',
+  ...LOSS_KINDS,
+  ...BAG_KINDS,
+] as const;
 export type CostKind = (typeof COST_KINDS)[number];
 
 export const CARE_KINDS: CostKind[] = ['MEALS', 'HOTEL', 'TRANSPORT'];
@@ -19,6 +33,10 @@ export type Cost = v.InferOutput<typeof costSchema>;
 
 export function totalOf(costs: Cost[]): Money[] {
   return totalByCurrency(costs.map(cost => cost.amount));
+}
+
+export function lossesAmong(costs: Cost[]): Cost[] {
+  return costs.filter(cost => LOSS_KINDS.some(kind => kind === cost.kind));
 }
 
 export function includesCare(costs: Cost[]): boolean {

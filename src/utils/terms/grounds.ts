@@ -30,5 +30,20 @@ export const OBJECTIONS = [
   'TOO_LATE',
   'NO_BOARDING_PASS',
 ] as const;
-export const GROUNDS = [...VAGUE_GROUNDS, ...REASONS, ...OBJECTIONS] as const;
+/** Raised only against a claim for a bag or for what a delay cost. */
+const MONTREAL_GROUNDS = [
+  'HANDLER',
+  'NO_AIRPORT_REPORT',
+  'NO_RECEIPTS',
+  'OWN_LIMIT',
+  'VALUABLES_EXCLUDED',
+  'WEAR_AND_TEAR',
+  'ASK_INSURER',
+  'LOSS_EXCLUDED',
+] as const;
+export const GROUNDS = [...VAGUE_GROUNDS, ...REASONS, ...OBJECTIONS, ...MONTREAL_GROUNDS] as const;
 export type Ground = (typeof GROUNDS)[number];
+
+export function isMontrealGround(ground: Ground): ground is (typeof MONTREAL_GROUNDS)[number] {
+  return MONTREAL_GROUNDS.some(one => one === ground);
+}

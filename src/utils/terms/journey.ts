@@ -32,3 +32,11 @@ export function journeyNames({ journey, words }: { journey: Journey; words: Word
     date: words.longDay(journey.flightDate),
   };
 }
+
+export function describeBooking({ journey, words }: { journey: Journey; words: Words }): string {
+  const names = { ...journeyNames({ journey, words }), count: journey.passengers };
+  const via = words.list(journey.via.map(place => words.airport(place)));
+  return via
+    ? words.t('letters.facts.bookedVia', { ...names, via })
+    : words.t('letters.facts.booked', names);
+}

@@ -13,6 +13,7 @@ export type Advice = {
   holds: Holds;
   text: string;
   source: string | undefined;
+  whatToDo: string;
   /** A different cause that the airline gave before. */
   earlierStory: Reason | undefined;
   rulings: string[];
@@ -23,9 +24,12 @@ export type Writing = Standing & { journey: Journey; words: Words };
 
 /** All that letters know of the law behind a claim: its paragraphs and sentences, in one language. */
 export type Pleading = {
-  /** The name of the law, as a letter cites it and as a web form has room for. */
   law: string;
-  shortLaw: string;
+  /** "Under" that law, whose gender decides the word, in full and as a web form has room for. */
+  underLaw: string;
+  underLawInShort: string;
+  /** Lines for the head of a letter, beside the booking reference. */
+  references(): string[];
 
   /** The booking and what went wrong. */
   whatHappened(): TextBlock[];

@@ -2,6 +2,9 @@ import type { CalendarDay } from '../calendar/days';
 import type { Cost } from './costs';
 import type { Ground } from './grounds';
 
+/** A letter to the airline about a bag. */
+export type ComplaintSent = { on: CalendarDay; tellsOfDamage: boolean };
+
 /** All that the law of a matter knows of how far its claim has come. */
 export type Standing = {
   today: CalendarDay;
@@ -12,4 +15,5 @@ export type Standing = {
   askedOn: CalendarDay | undefined;
   /** Of every refusal so far, oldest first. */
   groundsGiven: Ground[];
+  complaintsSent: ComplaintSent[];
 };

@@ -7,8 +7,16 @@ import { present, type Optional } from '../present';
 import type { CostKind } from './costs';
 import type { Ground } from './grounds';
 
-/** A last day: to tell the airline, to ask it for the fixed sum, to refer the claim, or to sue. */
-export type Deadline = { kind: 'NOTIFY' | 'ASK' | 'FORUM' | 'COURT'; day: CalendarDay };
+/**
+ * A last day: to tell the airline, to ask it for the fixed sum, to complain of a bag, to refer the
+ * claim, or to sue, for all of it or for a late passenger's further loss.
+ */
+export type Deadline = {
+  kind: 'NOTIFY' | 'ASK' | 'BAG_DAMAGE' | 'BAG_DELAY' | 'FORUM' | 'COURT' | 'FURTHER_LOSS';
+  day: CalendarDay;
+  /** It has probably been met already, so it is worth a letter but no alarm once it has passed. */
+  isPrecaution?: boolean;
+};
 
 /** The body that takes a claim. UNKNOWN_SCHEME leads to the CAA's list of members. */
 export type Forum = {
@@ -30,7 +38,8 @@ export type Terms = {
   currency: string;
   /** The language that the law calls for, if any. */
   language: Language | null;
-  courtDeadline: CalendarDay;
+  /** Null where we cannot confirm which law applies. */
+  courtDeadline: CalendarDay | null;
   /** Those that the law sets, earliest first. A forum's depends on the claim's history. */
   deadlines: Deadline[];
   /** The least time that the law gives the airline to answer a demand. */
@@ -39,11 +48,18 @@ export type Terms = {
   /** No cost or step belongs before this day. */
   troubleBeganOn: CalendarDay;
   grounds: { causes: Ground[]; objections: Ground[] };
-  regulatorId: RegulatorId;
+  /** The country whose bodies serve the claim. Null where none does. */
+  regulatorId: RegulatorId | null;
+  /** Whether that country's regulator polices this law, even where another body takes the claim. */
+  regulatorTakesReports: boolean;
   /** Null where no body takes a claim for these sums, which leaves the courts. */
   forumFor(open: Money[]): Forum | null;
 };
 
 export function earliestFirst(deadlines: Optional<Deadline>[]): Deadline[] {
   return present(deadlines).sort((one, other) => compareDays(one.day, other.day));
+}
+
+export function isBagNotice({ kind }: Deadline): boolean {
+  return kind === 'BAG_DAMAGE' || kind === 'BAG_DELAY';
 }

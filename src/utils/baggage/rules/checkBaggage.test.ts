@@ -1,4 +1,4 @@
-import { bag } from '../../../../test/support/bags';
+import { bag } from '../../../../dev/samples/bags';
 import { checkBaggage } from './checkBaggage';
 import { approximateCap } from './limits';
 import { noticesOf } from './notices';
@@ -42,9 +42,15 @@ test('a report of the missing bag meets the notice of delay but not that of dama
 });
 
 test('a letter sent after the bag came back meets both notices', () => {
-  const notices = noticesOf(lateAndDamaged(), ['2026-12-06']);
+  const notices = noticesOf(lateAndDamaged(), [{ on: '2026-12-06', tellsOfDamage: true }]);
 
   expect(notices.map(notice => notice.givenOn)).toEqual(['2026-12-06', '2026-12-06']);
+});
+
+test('a complaint of the delay alone leaves the notice of damage to give', () => {
+  const facts = lateAndDamaged({ complainedOn: '2026-12-06', damageReportedOn: null });
+
+  expect(noticesOf(facts).map(notice => notice.givenOn)).toEqual([null, '2026-12-06']);
 });
 
 test('a flight from before the first revision has the cap that the Convention began with', () => {

@@ -1,7 +1,7 @@
 import type { CalendarDay } from '../../calendar/days';
 import type { BaggageFacts } from './facts';
-import { limitsFor, type MontrealLimits } from './limits';
-import { isLost, noticesOf, wasMissed } from './notices';
+import { limitsForBags, type MontrealLimits } from './limits';
+import { isLost, missedEvery, noticesOf } from './notices';
 
 export type BaggageVerdict =
   | { cover: 'UNCONFIRMED' }
@@ -15,15 +15,14 @@ export type BaggageVerdict =
 
 /** Where a passenger stands on `today` over a checked bag that was late, lost or damaged. */
 export function checkBaggage(facts: BaggageFacts, today: CalendarDay): BaggageVerdict {
-  const limits = limitsFor(facts, 'baggageSdr');
+  const limits = limitsForBags(facts);
   if (limits.cover === 'UNCONFIRMED') return limits;
 
   const notices = noticesOf(facts);
-  const missedEveryNotice = notices.length > 0 && notices.every(one => wasMissed(one, today));
   return {
     ...limits,
     complainBy: notices[0]?.by ?? null,
     lost: isLost(facts, today),
-    barred: today > limits.sueBy || missedEveryNotice,
+    barred: today > limits.sueBy || missedEvery(notices, today),
   };
 }

@@ -1,4 +1,4 @@
-import { bag } from '../../../../test/support/bags';
+import { bag } from '../../../../dev/samples/bags';
 import { montrealBasis } from './cover';
 
 function basisFor(route, licenceCountry, ticket = {}) {

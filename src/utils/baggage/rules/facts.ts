@@ -1,22 +1,20 @@
 import * as v from 'valibot';
 import { calendarDaySchema } from '../../calendar/days';
+import type { Carrier } from '../../directory/carrier';
 import { flightFactsSchema } from '../../flight/rules/facts';
 
-/** The journey as ticketed, which decides whether the Montreal Convention applies. */
-export const ticketSchema = v.object({
-  ...v.pick(flightFactsSchema, [
-    'from',
-    'to',
-    'via',
-    'airline',
-    'legAirlines',
-    'flightDate',
-    'passengers',
-  ]).entries,
+const returnEntries = {
   /** The way out on a return ticket: the ticket ends in the country of `from`. */
   returnTicket: v.boolean(),
   /** The way back on a return ticket: the ticket began in the country of `to`. */
   homeward: v.optional(v.boolean()),
+};
+
+/** The journey as ticketed, which decides whether the Montreal Convention applies. */
+const ticketSchema = v.object({
+  ...v.pick(flightFactsSchema, ['from', 'to', 'via', 'airline', 'legAirlines', 'flightDate'])
+    .entries,
+  ...returnEntries,
 });
 export type Ticket = v.InferOutput<typeof ticketSchema>;
 
@@ -26,6 +24,7 @@ export type Harm = (typeof HARMS)[number];
 
 export const baggageFactsSchema = v.object({
   ...ticketSchema.entries,
+  passengers: flightFactsSchema.entries.passengers,
   harms: v.array(v.picklist(HARMS)),
   /** The day the bag should have come, where the journey ended after `flightDate`. */
   dueOn: v.optional(calendarDaySchema),
@@ -34,11 +33,28 @@ export const baggageFactsSchema = v.object({
   lossAdmitted: v.boolean(),
   /** The first written complaint or airport report. */
   complainedOn: v.nullable(calendarDaySchema),
-  /** A second complaint, of damage found when a bag that was reported missing came back. */
-  damageReportedOn: v.optional(calendarDaySchema),
+  complainedAtAirport: v.optional(v.boolean()),
+  /** For a bag that was both late and damaged, the complaint of the damage. Null if there was none. */
+  damageReportedOn: v.nullish(calendarDaySchema),
   /** What was checked in is a wheelchair or another mobility aid. */
   mobilityAid: v.optional(v.boolean()),
   reportNumber: v.optional(v.string()),
   bagTag: v.optional(v.string()),
 });
 export type BaggageFacts = v.InferOutput<typeof baggageFactsSchema>;
+
+export const delayFactsSchema = v.object({ ...flightFactsSchema.entries, ...returnEntries });
+export type DelayFacts = v.InferOutput<typeof delayFactsSchema>;
+
+/** Missing items count as damage (C-258/16). */
+export function wasDamaged({ harms }: Pick<BaggageFacts, 'harms'>): boolean {
+  return harms.includes('DAMAGED') || harms.includes('ITEMS_MISSING');
+}
+
+/** Article 36(3): the last airline answers for a bag, on whichever flight it came to harm. */
+export function lastAirline({
+  airline,
+  legAirlines,
+}: Pick<Ticket, 'airline' | 'legAirlines'>): Carrier {
+  return legAirlines?.at(-1) ?? airline;
+}

@@ -1,9 +1,10 @@
 import { plusDays, type CalendarDay } from '../../calendar/days';
 import { present } from '../../present';
-import type { BaggageFacts } from './facts';
+import type { ComplaintSent } from '../../terms/standing';
+import { wasDamaged, type BaggageFacts } from './facts';
 
 /** Article 31(2). The day of receipt is not counted, and no weekend extends a period. */
-export const NOTICE_DAYS = { DAMAGE: 7, DELAY: 21 };
+const NOTICE_DAYS = { DAMAGE: 7, DELAY: 21 };
 /** Article 17(3): a bag can be claimed as lost once this many days have fully passed. */
 const DAYS_UNTIL_LOST = 21;
 
@@ -15,32 +16,43 @@ export type Notice = {
   givenOn: CalendarDay | null;
 };
 
-/** The shortest first. None runs until the bag is back. `sentOn` are the days of later letters. */
-export function noticesOf(facts: BaggageFacts, sentOn: CalendarDay[] = []): Notice[] {
-  const { harms, receivedOn, complainedOn, damageReportedOn } = facts;
+/** The shortest first. None runs until the bag is back. */
+export function noticesOf(facts: BaggageFacts, letters: ComplaintSent[] = []): Notice[] {
+  const { harms, receivedOn, complainedOn, damageReportedOn = complainedOn } = facts;
   if (!receivedOn) return [];
 
   const notice = (of: Notice['of'], complaints: CalendarDay[]): Notice => {
     const by = plusDays(receivedOn, NOTICE_DAYS[of]);
-    return { of, by, givenOn: complaints.find(day => day <= by) ?? null };
+    return { of, by, givenOn: complaints.sort().find(day => day <= by) ?? null };
   };
   // A complaint made while the bag was missing counts for the delay (C-292/24), but cannot have
   // been about damage that nobody had yet seen.
-  const complaints = present([complainedOn, damageReportedOn, ...sentOn]).sort();
-  const sinceReceipt = complaints.filter(day => day >= receivedOn);
+  const ofDelay = present([complainedOn, damageReportedOn, ...letters.map(({ on }) => on)]);
+  const ofDamage = present([
+    damageReportedOn,
+    ...letters.map(({ on, tellsOfDamage }) => tellsOfDamage && on),
+  ]);
   return present([
-    wasDamaged(facts) && notice('DAMAGE', sinceReceipt),
-    harms.includes('LATE') && notice('DELAY', complaints),
+    wasDamaged(facts) &&
+      notice(
+        'DAMAGE',
+        ofDamage.filter(day => day >= receivedOn),
+      ),
+    harms.includes('LATE') && notice('DELAY', ofDelay),
   ]);
 }
 
-export function wasMissed({ by, givenOn }: Notice, today: CalendarDay): boolean {
+function wasMissed({ by, givenOn }: Notice, today: CalendarDay): boolean {
   return !givenOn && today > by;
 }
 
-/** Missing items count as damage (C-258/16). */
-export function wasDamaged({ harms }: Pick<BaggageFacts, 'harms'>): boolean {
-  return harms.includes('DAMAGED') || harms.includes('ITEMS_MISSING');
+export function missedEvery(notices: Notice[], today: CalendarDay): boolean {
+  return notices.length > 0 && notices.every(notice => wasMissed(notice, today));
+}
+
+/** The seven days for damage end first, so they are the ones missed while the delay is still open. */
+export function missedOnlyDamage(notices: Notice[], today: CalendarDay): boolean {
+  return notices.some(notice => wasMissed(notice, today)) && !missedEvery(notices, today);
 }
 
 export function lostFrom({ dueOn, flightDate }: BaggageFacts): CalendarDay {

@@ -1,7 +1,7 @@
 import { legsOf, type Leg } from '../../directory/route';
 import { paragraph, type TextBlock } from '../../documents/document';
 import { present } from '../../present';
-import { journeyNames } from '../../terms/journey';
+import { describeBooking } from '../../terms/journey';
 import { describeDelay } from '../describeDelay';
 import type {
   Cancellation,
@@ -15,7 +15,7 @@ import type { FlightBrief } from './flightBrief';
 
 /** The booking and what went wrong, using only what the passenger told us. */
 export function whatHappened(brief: FlightBrief): TextBlock[] {
-  return paragraph(booking(brief), ...whoFlew(brief), ...whatWentWrong(brief));
+  return paragraph(describeBooking(brief), ...whoFlew(brief), ...whatWentWrong(brief));
 }
 
 export function whatWentWrong(brief: FlightBrief): string[] {
@@ -30,14 +30,6 @@ export function whatWentWrong(brief: FlightBrief): string[] {
     case 'DOWNGRADE':
       return [downgrade(brief, facts)];
   }
-}
-
-function booking(brief: FlightBrief): string {
-  const { journey, words, t, count } = brief;
-  const via = words.list(journey.via.map(place => words.airport(place)));
-  return via
-    ? t('letters.facts.bookedVia', { ...journeyNames(brief), via, count })
-    : t('letters.facts.booked', { ...journeyNames(brief), count });
 }
 
 function whoFlew(brief: FlightBrief): string[] {

@@ -11,6 +11,7 @@ export function adviceOnRefusal(brief: FlightBrief, ground: Ground): Advice {
   const assessment = assessRefusal(brief, ground);
   const advice = {
     holds: assessment.holds,
+    whatToDo: t(`refusal.holds.${assessment.holds}.next`),
     earlierStory: earlierStory(brief, ground),
     rulings: assessment.points.map(point),
   };

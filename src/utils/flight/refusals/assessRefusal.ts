@@ -2,7 +2,7 @@ import type { Point } from '../../law/points';
 import type { Strength } from '../../law/strength';
 import { present } from '../../present';
 import { includesCare } from '../../terms/costs';
-import type { Ground, Reason } from '../../terms/grounds';
+import { isMontrealGround, type Ground, type Reason } from '../../terms/grounds';
 import type { Holds } from '../../terms/pleading';
 import type { FlightClaim } from '../flightMatter';
 import { causeMatters, CAUSES, pointsOnTheCause } from '../rules/causes';
@@ -52,6 +52,8 @@ const MAY_JUSTIFY_DENIAL: Ground[] = ['SECURITY', 'PASSENGER', 'OTHER'];
 
 export function assessRefusal(claim: FlightClaim, ground: Ground): Assessment {
   const { disruption } = claim.facts;
+  if (isMontrealGround(ground)) return { holds: 'NO', answer: 'UNEXPLAINED', points: [] };
+
   // These objections can be raised against any claim.
   switch (ground) {
     case 'OTHER_AIRLINE':

@@ -1,15 +1,20 @@
+import { bagEvents } from '../../claims/bagClaim';
 import { describeEvent } from '../../claims/describe';
+import { inOrder } from '../../claims/events';
 import { progressOf } from '../../claims/progress';
 import { list, type TextBlock } from '../../documents/document';
 import type { Brief } from '../brief';
 
-export function chronology({ claim, words, t }: Brief): TextBlock[] {
+export function chronology({ claim, date, words, t }: Brief): TextBlock[] {
   const entries = [
     {
       on: claim.journey.flightDate,
       event: t('letters.chronology.flight', { flight: claim.journey.flightNumber }),
     },
-    ...progressOf(claim).moves.map(move => ({ on: move.on, event: describeEvent(words, move) })),
+    ...inOrder([...bagEvents(claim, date), ...progressOf(claim).moves]).map(move => ({
+      on: move.on,
+      event: describeEvent(words, move),
+    })),
   ];
 
   return list(

@@ -22,6 +22,7 @@ export function references(brief: Brief, names = namesOnClaim(brief.claim)): Tex
   return lines(
     t('letters.heading.bookingRef', { reference: bookingRef }),
     caseNumber && t('letters.heading.caseNumber', { reference: caseNumber }),
+    ...brief.pleading.references(),
     unnamed > 0
       ? t('letters.heading.passengersAndOthers', { names: names.join(', '), count: unnamed })
       : t('letters.heading.passengers', { names: words.list(names), count }),

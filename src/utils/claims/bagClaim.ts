@@ -1,0 +1,130 @@
+import { bagStateOf } from '../baggage/outlook';
+import { wasDamaged, type BaggageFacts } from '../baggage/rules/facts';
+import { isLost, lostFrom } from '../baggage/rules/notices';
+import { listsContents } from '../baggage/rules/unsettled';
+import type { CalendarDay } from '../calendar/days';
+import { present } from '../present';
+import type { CostKind } from '../terms/costs';
+import type { ComplaintSent } from '../terms/standing';
+import { isBagNotice, type Deadline } from '../terms/terms';
+import { openItems } from './balances';
+import type { Claim } from './claim';
+import { goesToTheAirline, isBagComplaint, type BagComplaint } from './letterKinds';
+import { termsOf } from './matter';
+import { hasReachedAirline, movesOf } from './moves';
+import { progressOf } from './progress';
+
+export type BagStep =
+  | { kind: 'REPORT_MISSING_BAG' | 'LIST_CONTENTS' }
+  /** `by` is null where we cannot confirm the notice period. */
+  | { kind: 'COMPLAIN_OF_DELAY' | 'COMPLAIN_OF_DAMAGE'; by: CalendarDay | null }
+  | { kind: 'AWAIT_BAG'; until: CalendarDay };
+
+export type BagEvent = {
+  type: 'BAG_REPORTED' | 'BAG_RETURNED' | 'BAG_LOST';
+  id: string;
+  on: CalendarDay;
+};
+
+/** Null for any other kind of claim. */
+export function bagOf({ matter }: Claim): BaggageFacts | null {
+  return matter.kind === 'BAGGAGE' ? matter.facts : null;
+}
+
+/** The complaint that fits the bag as it is now. */
+export function complaintFor(bag: BaggageFacts): BagComplaint {
+  if (!bag.receivedOn) return 'BAG_MISSING';
+  return wasDamaged(bag) ? 'BAG_DAMAGED' : 'BAG_LATE';
+}
+
+/** A letter about money tells the whole story, unless it went before a late bag was back. */
+export function complaintsSent(claim: Claim): ComplaintSent[] {
+  const bag = bagOf(claim);
+  if (!bag) return [];
+  return lettersToTheAirline(claim).map(({ kind, on }) => ({
+    on,
+    tellsOfDamage: isBagComplaint(kind) ? kind === 'BAG_DAMAGED' : knowsOfReturn(on, bag),
+  }));
+}
+
+/** Whether a letter has told the airline of the bag as it is now, on or before that day. */
+export function hasComplained(claim: Claim, by?: CalendarDay): boolean {
+  const bag = bagOf(claim);
+  if (!bag) return false;
+  return lettersToTheAirline(claim)
+    .filter(({ on }) => !by || on <= by)
+    .some(({ kind, on }) =>
+      isBagComplaint(kind) ? kind === complaintFor(bag) : knowsOfReturn(on, bag),
+    );
+}
+
+/** What the bag calls for before the claim goes on like any other. Null when it calls for nothing. */
+export function bagStep(claim: Claim, today: CalendarDay): BagStep | null {
+  const bag = bagOf(claim);
+  if (!bag) return null;
+  return bag.receivedOn ? stepOnceBack(claim, bag, today) : stepWhileMissing(claim, bag, today);
+}
+
+function stepWhileMissing(claim: Claim, bag: BaggageFacts, today: CalendarDay): BagStep | null {
+  const { turn } = progressOf(claim);
+  if (!hasReachedAirline(claim)) return { kind: 'REPORT_MISSING_BAG' };
+
+  const isDisputingMoney = turn !== undefined && openItems(claim).length > 0;
+  if (!isLost(bag, today))
+    return isDisputingMoney ? null : { kind: 'AWAIT_BAG', until: lostFrom(bag) };
+
+  const hasMovedOn = isDisputingMoney && turn.on >= lostFrom(bag);
+  return listsContents(claim.costs) || hasMovedOn ? null : { kind: 'LIST_CONTENTS' };
+}
+
+function stepOnceBack(claim: Claim, bag: BaggageFacts, today: CalendarDay): BagStep | null {
+  if (hasComplained(claim)) return null;
+
+  const kind = wasDamaged(bag) ? 'COMPLAIN_OF_DAMAGE' : 'COMPLAIN_OF_DELAY';
+  const notices = termsOf(claim).deadlines.filter(isBagNotice);
+  if (notices.length === 0) return airlineHasAnswered(claim) ? null : { kind, by: null };
+
+  const running = notices.find(notice => notice.day >= today && isNoticeToGive(claim, notice));
+  return running ? { kind, by: running.day } : null;
+}
+
+/** A report that the airline has answered needs no letter to back it up. */
+export function isNoticeToGive(claim: Claim, { day, isPrecaution }: Deadline): boolean {
+  return !hasComplained(claim, day) && !(isPrecaution && airlineHasAnswered(claim));
+}
+
+/** The contents of a missing bag cannot be claimed until it counts as lost. */
+export function costKindsOn(claim: Claim, today: CalendarDay): CostKind[] {
+  const bag = bagOf(claim);
+  const isAwaited = bag !== null && bagStateOf(bag, today) === 'MISSING';
+  return termsOf(claim).costKinds.filter(kind => !(isAwaited && kind === 'CONTENTS'));
+}
+
+/** The bag's own history, which follows from its facts. */
+export function bagEvents(claim: Claim, today: CalendarDay): BagEvent[] {
+  const bag = bagOf(claim);
+  if (!bag) return [];
+  const event = (type: BagEvent['type'], on: CalendarDay | null) =>
+    on !== null && { type, id: type, on };
+  return present([
+    event('BAG_REPORTED', bag.complainedOn),
+    event('BAG_RETURNED', bag.harms.includes('LATE') ? bag.receivedOn : null),
+    !bag.receivedOn && today >= lostFrom(bag) && event('BAG_LOST', lostFrom(bag)),
+  ]);
+}
+
+function airlineHasAnswered(claim: Claim): boolean {
+  const bag = bagOf(claim);
+  return (
+    bag !== null && movesOf(claim, 'REFUSED', 'AGREED').some(({ on }) => knowsOfReturn(on, bag))
+  );
+}
+
+function lettersToTheAirline(claim: Claim) {
+  return movesOf(claim, 'LETTER_SENT').filter(({ kind }) => goesToTheAirline(kind));
+}
+
+/** Something done on the very day that a late bag came back may have come before it. */
+function knowsOfReturn(on: CalendarDay, { harms, receivedOn }: BaggageFacts): boolean {
+  return !receivedOn || !harms.includes('LATE') || on > receivedOn;
+}
