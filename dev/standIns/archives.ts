@@ -16,11 +16,13 @@ export function createFakeArchives(
       const files: Record<string, Uint8Array> = {};
       for (const { name, text } of texts) files[name] = strToU8(text);
       for (const name of attachmentNames) {
-        const base64 = await attachments.read(name);
-        if (base64 === null) throw new Error(`There is no file called ${name}.`);
-        files[name] = fromBase64(base64);
+        const base64 = await attachments.read(name).catch(() => null);
+        if (base64 !== null) files[name] = fromBase64(base64);
       }
-      return writeToCache(zipName, toBase64(zipSync(files, { level: 0 })));
+      return {
+        path: await writeToCache(zipName, toBase64(zipSync(files, { level: 0 }))),
+        filesLeftOut: attachmentNames.filter(name => !(name in files)).length,
+      };
     },
 
     async open(file) {

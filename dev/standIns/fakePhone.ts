@@ -50,7 +50,7 @@ export function createFakePhone(options: FakePhoneOptions = {}) {
     connection: { isOnline: async () => state.getState().online },
     device: device.service,
     errors: fakeErrorLog,
-    files: { pick: pickers.pickFile, writeForSharing: outbox.writeToCache },
+    files: { pick: pickers.pickFile },
     ids: { next: () => nanoid() },
     links: outbox.links,
     pdf: { make: (html, fileName) => outbox.writeToCache(fileName, html) },

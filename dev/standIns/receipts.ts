@@ -3,15 +3,19 @@ import { entriesOf, type Disk } from './disk';
 import { failIfArmed } from './faults';
 import type { PhoneState } from './phoneState';
 
-const HUGE_BYTES = 80_000_000;
+const HUGE_BYTES = 700_000_000;
 
 export function createFakeReceipts(state: PhoneState, folder: Disk): ReceiptFiles {
   const sizeOf = (base64: string) => (state.getState().hugeReceipts ? HUGE_BYTES : bytesIn(base64));
+
+  async function write(name: string, base64: string) {
+    failIfArmed(state, 'RECEIPT_WRITE');
+    await folder.write({ [name]: base64 });
+  }
+
   return {
-    async write(name, base64) {
-      failIfArmed(state, 'RECEIPT_WRITE');
-      await folder.write({ [name]: base64 });
-    },
+    write,
+    moveIn: async (name, file) => write(name, await file.readBase64()),
     read: async name => folder.read(name) ?? null,
     sizes: async () => new Map(entriesOf(folder).map(([name, base64]) => [name, sizeOf(base64)])),
     remove: name => folder.remove([name]),

@@ -35,7 +35,14 @@ test('attachments are zipped from where they lie, unread', async () => {
 });
 
 test('a zip is written in the cache, where the share sheet can read it', async () => {
-  expect(await archives.pack('backup.zip', [], [])).toContain(`${Dirs.CacheDir}/`);
+  expect((await archives.pack('backup.zip', [], [])).path).toContain(`${Dirs.CacheDir}/`);
+});
+
+test('an attachment that cannot be read is left out, since the library would fail on it', async () => {
+  jest.mocked(FileSystem.readFileChunk).mockRejectedValueOnce(new Error('ENOENT'));
+  const { filesLeftOut } = await archives.pack('backup.zip', [], ['lost.jpg', 'taxi.jpg']);
+  expect(jest.mocked(zip).mock.lastCall[0]).toEqual([`${Dirs.DocumentDir}/receipts/taxi.jpg`]);
+  expect(filesLeftOut).toBe(1);
 });
 
 test('a content address is copied to a path that the library can open', async () => {

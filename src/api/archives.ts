@@ -20,8 +20,12 @@ export type ArchiveProblem = 'NOT_A_ZIP' | 'CUT_OFF' | 'LOCKED';
 
 /** Zips and unzips from disk to disk, so that no file passes through the app's memory. */
 export interface Archives {
-  /** Zips the texts and the named attachments, and returns a path for the share sheet. */
-  pack(zipName: string, texts: Iterable<NamedText>, attachmentNames: string[]): Promise<string>;
+  /** For the share sheet. An attachment that is gone or cannot be read does not hold up the rest. */
+  pack(
+    zipName: string,
+    texts: Iterable<NamedText>,
+    attachmentNames: string[],
+  ): Promise<{ path: string; filesLeftOut: number }>;
   open(file: PickedFile): Promise<Reading<Archive, ArchiveProblem>>;
   discard(): Promise<void>;
 }
@@ -33,6 +37,13 @@ async function emptyFolder(name: string): Promise<string> {
   return folder;
 }
 
+function isReadable(path: string): Promise<boolean> {
+  return FileSystem.readFileChunk(path, 0, 1, 'base64').then(
+    () => true,
+    () => false,
+  );
+}
+
 async function pack(zipName: string, texts: Iterable<NamedText>, attachmentNames: string[]) {
   // This also removes the last zip: it may be large, and Android would add to it.
   const folder = await emptyFolder('packing');
@@ -41,8 +52,14 @@ async function pack(zipName: string, texts: Iterable<NamedText>, attachmentNames
     await FileSystem.writeFile(`${folder}/${name}`, text, 'utf8');
     paths.push(`${folder}/${name}`);
   }
+
+  let filesLeftOut = 0;
+  for (const path of attachmentNames.map(pathOf)) {
+    if (await isReadable(path)) paths.push(path);
+    else filesLeftOut++;
+  }
   // Photos and PDFs are compressed already.
-  return zip([...paths, ...attachmentNames.map(pathOf)], `${folder}/${zipName}`, NO_COMPRESSION);
+  return { path: await zip(paths, `${folder}/${zipName}`, NO_COMPRESSION), filesLeftOut };
 }
 
 async function open(file: PickedFile): Promise<Reading<Archive, ArchiveProblem>> {

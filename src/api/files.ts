@@ -14,8 +14,6 @@ export type PickedFile = {
 export interface Files {
   /** Null when the person closes the picker. */
   pick(): Promise<PickedFile | null>;
-  /** Writes UTF-8 text where the share sheet can read it, and returns the file's path. */
-  writeForSharing(fileName: string, text: string): Promise<string>;
 }
 
 export function fileAt(uri: string, bytes: number): PickedFile {
@@ -45,11 +43,5 @@ export const files: Files = {
       if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) return null;
       throw error;
     }
-  },
-
-  async writeForSharing(fileName, text) {
-    const path = shareablePath(fileName);
-    await FileSystem.writeFile(path, text, 'utf8');
-    return path;
   },
 };

@@ -47,6 +47,12 @@ test('lists the sizes of whole receipts only', async () => {
   expect(FileSystem.statDir).toHaveBeenCalledWith(FOLDER);
 });
 
+test('moves an unpacked file in, and leaves no copy behind', async () => {
+  files.set('/cache/taxi.jpg', 'AAAA');
+  await receipts.moveIn('taxi.jpg', { uri: '/cache/taxi.jpg' });
+  expect([...files]).toEqual([[`${FOLDER}/taxi.jpg`, 'AAAA']]);
+});
+
 test('removes a receipt', async () => {
   await receipts.write('taxi.jpg', 'AAAA');
   await receipts.remove('taxi.jpg');

@@ -1,11 +1,14 @@
 import { Dirs, FileSystem } from 'react-native-file-access';
 import { createQueue } from '../utils/queue';
+import type { PickedFile } from './files';
 import { removeIfThere } from './removeIfThere';
 
 /** Receipt photos in the app's own folder, known by name because the folder can move. */
 export interface ReceiptFiles {
   /** A file is either whole or absent, even if the app stops while writing. */
   write(name: string, base64: string): Promise<void>;
+  /** Takes over a file on the app's own disk, without reading it. */
+  moveIn(name: string, file: PickedFile): Promise<void>;
   /** Null when the file is missing. */
   read(name: string): Promise<string | null>;
   /** The size in bytes of every receipt, by name. */
@@ -28,13 +31,18 @@ export function pathOf(name: string): string {
 
 const inTurn = createQueue();
 
+function putWhole(name: string, fill: (path: string) => Promise<void>): Promise<void> {
+  return inTurn(async () => {
+    const path = pathOf(name);
+    await fill(`${FOLDER}/${UNFINISHED}`);
+    await FileSystem.mv(`${FOLDER}/${UNFINISHED}`, path);
+  });
+}
+
 export const receipts: ReceiptFiles = {
-  write: (name, base64) =>
-    inTurn(async () => {
-      const path = pathOf(name);
-      await FileSystem.writeFile(`${FOLDER}/${UNFINISHED}`, base64, 'base64');
-      await FileSystem.mv(`${FOLDER}/${UNFINISHED}`, path);
-    }),
+  write: (name, base64) => putWhole(name, path => FileSystem.writeFile(path, base64, 'base64')),
+
+  moveIn: (name, file) => putWhole(name, path => FileSystem.mv(file.uri, path)),
 
   async read(name) {
     const path = pathOf(name);

@@ -1,10 +1,9 @@
 import { format } from 'date-fns/format';
 import {
+  backupTexts,
   bytesInBackup,
   fitsInOneBackup,
-  LARGEST_BACKUP_BYTES,
-  readBackup,
-  writeBackup,
+  totalBytes,
   type Backup,
   type BackupProblem,
 } from '../utils/backup/backupFile';
@@ -18,6 +17,7 @@ import { present } from '../utils/present';
 import { areSameSettings, DEFAULT_SETTINGS, type Settings } from '../utils/settings/settings';
 import type { Core } from './core';
 import { followPhone } from './followPhone';
+import { openBackup, type OpenBackup } from './openBackup';
 import { offerReminders } from './reminderSync';
 import { withRevision } from './revise';
 import { claimIdOf } from './savedFormat';
@@ -25,13 +25,9 @@ import { withFreeClaim } from './state';
 
 export type SizedClaim = { id: string; bytes: number };
 
-export function totalBytes(claims: SizedClaim[]): number {
-  return claims.reduce((total, { bytes }) => total + bytes, 0);
-}
-
 export function createBackupActions(core: Core) {
   const { services, store, inTurn, save } = core;
-  const { clock, errors, files, receipts, sharing } = services;
+  const { archives, clock, errors, files, receipts, sharing } = services;
 
   async function measure(claims: Claim[]): Promise<SizedClaim[]> {
     const sizes = await receipts.sizes();
@@ -48,17 +44,18 @@ export function createBackupActions(core: Core) {
     };
   }
 
-  /** Also puts back any photo that a claim already on the phone has lost. Returns how many it wrote. */
-  async function restoreReceipts(backup: Backup, incoming: Claim[]): Promise<number> {
+  /** Also puts back any file that a claim already on the phone has lost. Returns how many it took. */
+  async function restoreFiles(backup: OpenBackup, incoming: Claim[]): Promise<number> {
     const onDisk = await receipts.sizes();
     const claims = [...incoming, ...store.getState().claims.values()];
     const named = new Set(claims.flatMap(fileNamesOf));
-    const lacking = Object.entries(backup.receipts).filter(
-      ([name]) => named.has(name) && !onDisk.has(name),
-    );
-    for (const [name, base64] of lacking) await receipts.write(name, base64);
+    const lacking = [...named].filter(name => backup.hasFile(name) && !onDisk.has(name));
+    for (const name of lacking) await backup.restoreFile(name);
     return lacking.length;
   }
+
+  /** Removes what was unpacked and not taken. */
+  const closeBackup = () => archives.discard().catch(error => errors.report('FILES', error));
 
   /** A phone has one free claim: its own, or if it has had none, the backup's. */
   async function saveWithOneFreeClaim(incoming: Claim[], settings: Settings | null) {
@@ -76,56 +73,55 @@ export function createBackupActions(core: Core) {
 
   /** With the time in it, so that the second part of a backup is not saved over the first. */
   function backupName(): string {
-    return fileName(['Landed Late', format(clock.now(), 'yyyy-MM-dd HHmmss')], 'json');
+    return fileName(['Landed Late', format(clock.now(), 'yyyy-MM-dd HHmmss')], 'zip');
   }
 
   return {
     measureClaims: () => measure([...store.getState().claims.values()]),
 
-    /** A photo that is gone or cannot be read does not hold up the rest. */
-    async exportClaims(chosen: SizedClaim[]): Promise<{ photosLeftOut: number }> {
-      const claims = present(chosen.map(({ id }) => store.getState().claims.get(id)));
+    async exportClaims(chosen: SizedClaim[]): Promise<{ filesLeftOut: number }> {
+      const { claims: saved, settings } = store.getState();
+      const claims = present(chosen.map(({ id }) => saved.get(id)));
       if (!fitsInOneBackup(totalBytes(await measure(claims)))) {
         throw new Error('Too much for one backup');
       }
 
-      const backup: Backup = { claims, settings: store.getState().settings, receipts: {} };
-      let photosLeftOut = 0;
-      for (const name of claims.flatMap(fileNamesOf)) {
-        const base64 = await receipts.read(name).catch(error => errors.report('FILES', error));
-        if (base64) backup.receipts[name] = base64;
-        else photosLeftOut++;
-      }
-      const path = await files.writeForSharing(backupName(), writeBackup(backup));
-      await sharing.shareFile(path, 'application/json');
-      return { photosLeftOut };
+      const fileNames = [...new Set(claims.flatMap(fileNamesOf))];
+      const { path, filesLeftOut } = await archives.pack(
+        backupName(),
+        backupTexts(claims, settings),
+        fileNames,
+      );
+      await sharing.shareFile(path, 'application/zip');
+      return { filesLeftOut };
     },
 
-    /** Null when the passenger closes the picker. */
-    async pickBackup(): Promise<Reading<Backup, BackupProblem> | null> {
+    /** Null when the passenger closes the picker. A backup stays open until imported or closed. */
+    async pickBackup(): Promise<Reading<OpenBackup, BackupProblem> | null> {
       const file = await files.pick();
-      if (!file) return null;
-      if (file.bytes > LARGEST_BACKUP_BYTES) return { problem: 'TOO_LARGE' };
-      return readBackup(await file.readText());
+      const reading = file && (await openBackup(services, file));
+      if (reading?.problem) await closeBackup();
+      return reading;
     },
 
     previewImport,
+    closeBackup,
 
-    /** Photos first, then every claim in one transaction, so an interrupted import can be repeated. */
-    importBackup: (backup: Backup, choices: ImportChoices) =>
+    /** Files first, then every claim in one transaction, so an interrupted import can be repeated. */
+    importBackup: (backup: OpenBackup, choices: ImportChoices) =>
       inTurn(async () => {
         const { plan } = previewImport(backup);
         // A choice is a change of its own: the other phone may have chosen the other way.
         const incoming = claimsToImport(plan, store.getState().claims, choices).map(claim =>
           choices.keep[claim.id] ? withRevision(claim, core.stamp()) : claim,
         );
-        const photos = await restoreReceipts(backup, incoming);
+        const restored = await restoreFiles(backup, incoming);
         await saveWithOneFreeClaim(incoming, choices.takeSettings ? backup.settings : null);
         await followPhone(core);
         if (incoming.some(isOpen)) offerReminders(core);
 
         const taken = incoming.filter(({ id }) => choices.keep[id] !== 'PHONE');
-        return { changedAnything: taken.length > 0 || photos > 0 || choices.takeSettings };
-      }),
+        return { changedAnything: taken.length > 0 || restored > 0 || choices.takeSettings };
+      }).finally(closeBackup),
   };
 }

@@ -1,6 +1,6 @@
 import { buildClaim } from '../../dev/samples/buildClaim';
-import { writeBackup } from '../../src/utils/backup/backupFile';
 import { DEFAULT_SETTINGS } from '../../src/utils/settings/settings';
+import { backupFiles, zipOf } from '../support/backups';
 import type { Tour } from './tour';
 
 const toParis = buildClaim({ to: 'CDG', flightDate: '2027-01-02' });
@@ -19,25 +19,18 @@ async function settings({ t, tap, back, stop }: Tour) {
 }
 
 async function backup({ t, tap, see, stop, toggleControl, preview }: Tour) {
-  async function chooseFile(text: string) {
+  async function chooseFile(buffer: Buffer) {
     const chooser = preview.page.waitForEvent('filechooser');
     await tap(t('backup.import.action'));
-    await (
-      await chooser
-    ).setFiles({ name: 'backup.json', mimeType: 'application/json', buffer: Buffer.from(text) });
+    await (await chooser).setFiles({ name: 'backup.zip', mimeType: 'application/zip', buffer });
   }
 
   await tap(t('settings.title'), t('backup.title'));
-  await chooseFile('A shopping list');
+  await chooseFile(Buffer.from('A shopping list'));
   await see(t('backup.problems.NOT_A_BACKUP'));
   await stop('backup-wrong-file');
-  await chooseFile(
-    writeBackup({
-      claims: [toParis],
-      settings: { ...DEFAULT_SETTINGS, intervalDays: 21 },
-      receipts: {},
-    }),
-  );
+  const { base64 } = zipOf(backupFiles([toParis], { ...DEFAULT_SETTINGS, intervalDays: 21 }));
+  await chooseFile(Buffer.from(base64, 'base64'));
   await see(t('backup.plan.title'));
   await stop('backup-import');
   await tap(t('backup.plan.confirm'));

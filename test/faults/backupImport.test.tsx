@@ -58,7 +58,7 @@ describe('moving to another phone', () => {
 test('an import says what it will add before it writes anything', async () => {
   const phone = await openWith([]);
 
-  await chooseFile(phone, { text: backupOf(claim) });
+  await chooseFile(phone, backupOf(claim));
 
   expect(shown()).toContain('1 claim will be added.\nMadrid to Frankfurt · 14 Nov 2026');
   expect(await phone.services.storage.readAll()).toEqual({});
@@ -80,7 +80,7 @@ test.each([
   ['a photo', 'failNextReceiptWrite'],
 ])('an import that cannot write %s shows an error and adds nothing', async (_, fault) => {
   const phone = await openWith([]);
-  await chooseFile(phone, { text: backupOf(claim) });
+  await chooseFile(phone, backupOf(claim));
 
   phone[fault]();
   await tap('Import claims');
@@ -90,12 +90,12 @@ test.each([
 });
 
 test.each([
-  ['at a photo', 'receipts', 'write'],
+  ['at a photo', 'receipts', 'moveIn'],
   ['between the photos and the claims', 'storage', 'setMany'],
   ['after the claims', 'reminders', 'schedule'],
 ])('an import that stopped %s can be repeated', async (_, service, method) => {
   const phone = await openWith([]);
-  await chooseFile(phone, { text: backupOf(claim) });
+  await chooseFile(phone, backupOf(claim));
   stopAt(phone.services[service], method);
   await tap('Import claims');
   await restart(phone);
@@ -136,7 +136,7 @@ describe('a claim that is both on the phone and in the backup', () => {
     const phone = await openWith([draft]);
     await close();
 
-    await chooseFile(phone, { text: backupOf(sentElsewhere) });
+    await chooseFile(phone, backupOf(sentElsewhere));
 
     expect(shown()).toContain('1 claim was changed on both phones');
   });

@@ -2,6 +2,7 @@ import { buildClaim } from '../../dev/samples/buildClaim';
 import { SimulatedFault } from '../../dev/standIns/faults';
 import { wordsFor } from '../../src/utils/i18n/words';
 import { control, shown, tap } from '../support/app';
+import { filesIn } from '../support/backups';
 import { openWith, ROUTE } from './support';
 
 /** Makes every screen that words something this way throw while it is drawn. */
@@ -43,5 +44,6 @@ test('when Home itself throws, the claims can still be exported', async () => {
 
   await tap('Backup', 'Export claims');
 
-  expect(JSON.parse(phone.sharedFiles()[0].content).claims).toHaveLength(1);
+  const files = filesIn({ base64: phone.sharedFiles()[0].content });
+  expect(JSON.parse(files['backup.json']).claimIds).toHaveLength(1);
 });

@@ -91,7 +91,7 @@ describe.each([
   test('is imported with every field and photo', async () => {
     const phone = await openWith([]);
 
-    await importFile(phone, JSON.stringify({ ...header, claims: exported, receipts }));
+    await importFile(phone, { text: JSON.stringify({ ...header, claims: exported, receipts }) });
 
     expect(await savedClaims(phone)).toMatchObject(exported.map(whole));
     for (const [name, base64] of Object.entries(receipts)) {

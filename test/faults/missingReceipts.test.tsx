@@ -1,5 +1,6 @@
 import { SimulatedFault } from '../../dev/standIns/faults';
 import { shown, tap } from '../support/app';
+import { backupFiles, filesIn } from '../support/backups';
 import {
   alert,
   backupOf,
@@ -40,8 +41,8 @@ test('the case file is made without a missing photo, with a warning', async () =
 test('a backup is made without a missing photo, with a warning', async () => {
   const file = await exportFile(await openWithAPhotoLost());
 
-  expect(JSON.parse(file).receipts).toEqual({ 'kept.jpg': PHOTO });
-  expect(alert()).toHaveTextContent(/1 receipt photo is missing/);
+  expect(filesIn(file)).toEqual({ ...backupFiles([claim]), 'lost.jpg': undefined });
+  expect(alert()).toHaveTextContent(/1 document is missing/);
 });
 
 test('a photo that cannot be read does not stop the backup', async () => {
@@ -52,7 +53,7 @@ test('a photo that cannot be read does not stop the backup', async () => {
 
   const file = await exportFile(phone);
 
-  expect(JSON.parse(file).receipts).toEqual({ 'kept.jpg': PHOTO });
+  expect(filesIn(file)).toEqual({ ...backupFiles([claim]), 'lost.jpg': undefined });
 });
 
 test('a backup that lacks a photo still imports', async () => {

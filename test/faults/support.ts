@@ -9,10 +9,9 @@ import {
   withHistory,
 } from '../../dev/samples/buildClaim';
 import { decode } from '../../src/store/savedFormat';
-import { writeBackup } from '../../src/utils/backup/backupFile';
 import { fileNamesOf } from '../../src/utils/claims/attachments';
-import { DEFAULT_SETTINGS } from '../../src/utils/settings/settings';
 import { control, launch, onPhone, phoneWith, tap } from '../support/app';
+import { backupFiles, zipOf } from '../support/backups';
 
 export const PHOTO = sampleReceipt.pngBase64;
 export const ROUTE = 'Madrid to Frankfurt';
@@ -74,11 +73,7 @@ export function alert() {
 }
 
 export function backupOf(...claims) {
-  return writeBackup({
-    claims,
-    settings: DEFAULT_SETTINGS,
-    receipts: Object.fromEntries(photosOf(claims)),
-  });
+  return zipOf(backupFiles(claims));
 }
 
 /** From Home to the question, or to the reason why the file was refused. */
@@ -88,13 +83,13 @@ export async function chooseFile(phone, document) {
 }
 
 /** From Home and back to it. */
-export async function importFile(phone, text) {
-  await chooseFile(phone, { text });
+export async function importFile(phone, document) {
+  await chooseFile(phone, document);
   await tap('Import claims', 'Back', 'Back');
 }
 
-/** From Home. Returns the file's text. */
+/** From Home. Returns the zip. */
 export async function exportFile(phone) {
   await tap('Settings', 'Backup', 'Export claims');
-  return phone.sharedFiles().at(-1)?.content;
+  return { base64: phone.sharedFiles().at(-1)?.content };
 }

@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { totalBytes } from '../../store/backupActions';
 import { useActions, useAppState, useWords } from '../../store/hooks';
+import type { OpenBackup } from '../../store/openBackup';
 import { claimIdOf } from '../../store/savedFormat';
-import { fitsInOneBackup, type Backup } from '../../utils/backup/backupFile';
+import { fitsInOneBackup, totalBytes } from '../../utils/backup/backupFile';
 import type { ImportChoices } from '../../utils/backup/importPlan';
 import { Button } from '../components/Button';
 import { Point } from '../components/Notice';
@@ -21,7 +21,7 @@ export function BackupScreen({ navigation }: ScreenProps<'Backup'>) {
   const task = useTask();
   const count = useAppState(state => state.claims.size);
   const hasUnreadable = useAppState(state => state.unreadable.some(({ key }) => claimIdOf(key)));
-  const [picked, setPicked] = useState<Backup | null>(null);
+  const [picked, setPicked] = useState<OpenBackup | null>(null);
 
   const exportAll = () =>
     task.run(async () => {
@@ -38,7 +38,7 @@ export function BackupScreen({ navigation }: ScreenProps<'Backup'>) {
       setPicked(reading?.value ?? null);
     }, t('backup.problems.UNREADABLE'));
 
-  function importPicked(backup: Backup, choices: ImportChoices) {
+  function importPicked(backup: OpenBackup, choices: ImportChoices) {
     setPicked(null);
     task.run(async () => {
       const { changedAnything } = await actions.importBackup(backup, choices);
@@ -72,7 +72,10 @@ export function BackupScreen({ navigation }: ScreenProps<'Backup'>) {
         <ImportSheet
           backup={picked}
           onConfirm={choices => importPicked(picked, choices)}
-          onCancel={() => setPicked(null)}
+          onCancel={() => {
+            setPicked(null);
+            actions.closeBackup();
+          }}
         />
       )}
     </Screen>

@@ -1,9 +1,9 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { totalBytes, type SizedClaim } from '../../store/backupActions';
+import type { SizedClaim } from '../../store/backupActions';
 import { useAppState, useWords } from '../../store/hooks';
-import { fitsInOneBackup } from '../../utils/backup/backupFile';
+import { fitsInOneBackup, totalBytes } from '../../utils/backup/backupFile';
 import { describeFlight } from '../../utils/claims/describe';
 import { Button } from '../components/Button';
 import { ChoiceCard } from '../components/Choices';

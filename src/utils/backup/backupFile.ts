@@ -1,57 +1,90 @@
 import * as v from 'valibot';
-import { fileNameSchema, fileNamesOf } from '../claims/attachments';
+import { fileNamesOf } from '../claims/attachments';
 import type { Claim } from '../claims/claim';
 import { findAirport } from '../directory/airports';
 import { stopsOf } from '../directory/route';
 import type { Reading } from '../forms/reading';
-import { settingsSchema } from '../settings/settings';
-import { upgradeClaim } from './format1/upgradeClaim';
+import { settingsSchema, type Settings } from '../settings/settings';
 import { bytesIn, storableClaimSchema } from './storableClaim';
 
 const APP = 'landed-late';
 const BACKUP_FORMAT = 2;
+const INDEX_FILE = 'backup.json';
 
-export const LARGEST_BACKUP_BYTES = 100_000_000;
+export const LARGEST_EXPORT_BYTES = 600_000_000;
 
-/** Export stops short of the limit, so that a file still imports after being re-indented. */
-const LARGEST_EXPORT_BYTES = 95_000_000;
+/** Import takes a little more than export writes, so that a backup zipped again still opens. */
+export const LARGEST_BACKUP_BYTES = 650_000_000;
 
-/** More than a receipt's name and the punctuation around it. */
-const BYTES_AROUND_A_RECEIPT = 100;
+/** Several times the largest claim, which leaves room for indentation. */
+const LARGEST_TEXT_BYTES = 10_000_000;
 
-/** It looks for a wrong character, so that no pattern has a whole photo to backtrack through. */
-function isBase64(text: string): boolean {
-  return (
-    text.length % 4 === 0 &&
-    !/[^A-Za-z0-9+/]/.test(text.slice(0, -2)) &&
-    /^[A-Za-z0-9+/]*=*$/.test(text.slice(-2))
-  );
-}
+/** More than a zip adds for each file. */
+const BYTES_AROUND_A_FILE = 400;
 
-const headerSchema = v.object({ app: v.literal(APP), format: v.number() });
+/** `settings` is null in a backup of format 1. */
+export type Backup = { claims: Claim[]; settings: Settings | null };
 
-const contentsSchema = v.object({
-  claims: v.pipe(
-    v.array(storableClaimSchema),
-    v.check(claims => new Set(claims.map(claim => claim.id)).size === claims.length),
-  ),
-  /** Null in a backup of format 1. */
-  settings: v.nullable(settingsSchema),
-  receipts: v.record(fileNameSchema, v.pipe(v.string(), v.check(isBase64))),
+export type BackupProblem =
+  | 'TOO_LARGE'
+  | 'NOT_A_BACKUP'
+  | 'ONE_PART'
+  | 'CUT_OFF'
+  | 'LOCKED'
+  | 'NOT_UNPACKED'
+  | 'NEWER'
+  | 'DAMAGED';
+
+/** Every text has it, so that one picked from an unzipped backup is recognised. */
+const HEADER = { app: APP, format: BACKUP_FORMAT };
+const headerSchema = v.looseObject({ app: v.literal(APP), format: v.number() });
+
+/** Editing a claim looks its airports up again. */
+export const importableClaimSchema = v.pipe(
+  storableClaimSchema,
+  v.check(({ journey, matter }) => {
+    const named = [journey.from, ...journey.via, journey.to].map(place => place.iata);
+    return [...named, ...stopsOf(matter.facts)].every(findAirport);
+  }),
+);
+
+const indexSchema = v.object({
+  settings: settingsSchema,
+  claimIds: v.pipe(v.array(v.string()), v.check(areDistinct)),
 });
-export type Backup = v.InferOutput<typeof contentsSchema>;
+const claimFileSchema = v.object({ claim: importableClaimSchema });
 
-export type BackupProblem = 'TOO_LARGE' | 'NOT_A_BACKUP' | 'CUT_OFF' | 'NEWER' | 'DAMAGED';
+const claimFileName = (id: string) => `claim-${id}.json`;
 
-/** Throws rather than write a file that import would refuse. */
-export function writeBackup(backup: Backup): string {
-  return JSON.stringify({ app: APP, format: BACKUP_FORMAT, ...v.parse(contentsSchema, backup) });
+export function areDistinct(ids: string[]): boolean {
+  return new Set(ids).size === ids.length;
 }
 
-/** Checks the whole file. `trim` also drops a byte order mark. */
-export function readBackup(text: string): Reading<Backup, BackupProblem> {
-  if (text.length > LARGEST_BACKUP_BYTES) return { problem: 'TOO_LARGE' };
+/** A zip's texts, made one at a time. It throws rather than write a claim that cannot be saved. */
+export function* backupTexts(claims: Claim[], settings: Settings) {
+  const claimIds = claims.map(claim => claim.id);
+  yield { name: INDEX_FILE, text: JSON.stringify({ ...HEADER, settings, claimIds }) };
+  for (const claim of claims) {
+    const text = JSON.stringify({ ...HEADER, claim: v.parse(storableClaimSchema, claim) });
+    yield { name: claimFileName(claim.id), text };
+  }
+}
 
+/** A computer that unzips a backup and zips it again puts the files in a folder. */
+export function nameIn(path: string): string {
+  return path.slice(path.lastIndexOf('/') + 1);
+}
+
+/** What can be told from a zip's list, before anything is unpacked. */
+export function problemWithEntries(
+  entries: { path: string; bytes: number }[],
+): BackupProblem | null {
+  if (!entries.some(({ path }) => nameIn(path) === INDEX_FILE)) return 'NOT_A_BACKUP';
+  return totalBytes(entries) > LARGEST_BACKUP_BYTES ? 'TOO_LARGE' : null;
+}
+
+/** `trim` also drops a byte order mark. */
+export function readOurJson(text: string): Reading<{ format: number }, BackupProblem> {
   let json: unknown;
   try {
     json = JSON.parse(text.trim());
@@ -59,33 +92,46 @@ export function readBackup(text: string): Reading<Backup, BackupProblem> {
     return { problem: text.slice(0, 100).includes(`"${APP}"`) ? 'CUT_OFF' : 'NOT_A_BACKUP' };
   }
   if (!v.is(headerSchema, json)) return { problem: 'NOT_A_BACKUP' };
-  if (json.format > BACKUP_FORMAT) return { problem: 'NEWER' };
-
-  const contents = v.safeParse(contentsSchema, json.format === 1 ? upgraded(json) : json, {
-    abortEarly: true,
-  });
-  const isSound = contents.success && contents.output.claims.every(hasKnownAirports);
-  return isSound ? { value: contents.output } : { problem: 'DAMAGED' };
+  return json.format > BACKUP_FORMAT ? { problem: 'NEWER' } : { value: json };
 }
 
-/** Editing a claim looks its airports up again. */
-function hasKnownAirports({ journey, matter }: Claim): boolean {
-  const named = [journey.from, ...journey.via, journey.to].map(place => place.iata);
-  return [...named, ...stopsOf(matter.facts)].every(findAirport);
+type TextFile = { bytes: number; readText(): Promise<string> };
+
+async function readPart<Part>(
+  schema: v.GenericSchema<unknown, Part>,
+  file: TextFile | undefined,
+): Promise<Reading<Part, BackupProblem>> {
+  if (!file || file.bytes > LARGEST_TEXT_BYTES) return { problem: 'DAMAGED' };
+  const { value, problem } = readOurJson(await file.readText());
+  if (problem) return { problem };
+  const part = v.safeParse(schema, value, { abortEarly: true });
+  return part.success ? { value: part.output } : { problem: 'DAMAGED' };
 }
 
-function upgraded(backup: unknown): unknown {
-  if (!v.is(v.looseObject({ claims: v.array(v.unknown()) }), backup)) return undefined;
-  return { ...backup, claims: backup.claims.map(claim => upgradeClaim(claim)), settings: null };
+/** Checks every claim of an unpacked zip, whose files are given by name. */
+export async function readBackup(
+  files: ReadonlyMap<string, TextFile>,
+): Promise<Reading<Backup, BackupProblem>> {
+  const index = await readPart(indexSchema, files.get(INDEX_FILE));
+  if (index.problem) return { problem: index.problem };
+
+  const claims: Claim[] = [];
+  for (const id of index.value.claimIds) {
+    const { value } = await readPart(claimFileSchema, files.get(claimFileName(id)));
+    if (value?.claim.id !== id) return { problem: 'DAMAGED' };
+    claims.push(value.claim);
+  }
+  return { value: { claims, settings: index.value.settings } };
 }
 
-/** At least what this claim adds to a backup. Base64 makes four bytes of every three. */
-export function bytesInBackup(claim: Claim, receiptSizes: Map<string, number>): number {
-  const textBytes = bytesIn(claim);
-  const photoBytes = fileNamesOf(claim)
-    .map(name => Math.ceil((receiptSizes.get(name) ?? 0) / 3) * 4 + BYTES_AROUND_A_RECEIPT)
-    .reduce((sum, bytes) => sum + bytes, 0);
-  return textBytes + photoBytes;
+/** At least what this claim adds to a backup. */
+export function bytesInBackup(claim: Claim, fileSizes: Map<string, number>): number {
+  const sizes = [bytesIn(claim), ...fileNamesOf(claim).map(name => fileSizes.get(name) ?? 0)];
+  return sizes.reduce((sum, bytes) => sum + bytes + BYTES_AROUND_A_FILE, 0);
+}
+
+export function totalBytes(sized: { bytes: number }[]): number {
+  return sized.reduce((total, { bytes }) => total + bytes, 0);
 }
 
 export function fitsInOneBackup(bytes: number): boolean {
