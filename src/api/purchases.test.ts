@@ -134,6 +134,13 @@ describe('with nobody waiting', () => {
     expect(saveUnlock).toHaveBeenCalledWith('token');
   });
 
+  test('a purchase that the App Store holds is finished once, not at every return', async () => {
+    store.getAvailablePurchases.mockResolvedValue([paid]);
+    await launch();
+    await device.onForeground.mock.lastCall[0]();
+    expect(store.finishTransaction).toHaveBeenCalledTimes(1);
+  });
+
   test('launching never starts a restore, which on iOS asks for a password', async () => {
     await launch();
     expect(store.restorePurchases).not.toHaveBeenCalled();

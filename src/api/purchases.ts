@@ -95,6 +95,7 @@ function leaveForNextLaunch(): void {
 export function createPurchases(device: Pick<Device, 'onForeground'>): PurchaseService {
   let saveUnlock: SaveUnlock = () => Promise.reject(new Error('Purchases were not started.'));
   let waitingBuyer: ((answer: StoreAnswer) => void) | undefined;
+  let isSaved = false;
   let buying: Promise<PurchaseOutcome> | undefined;
 
   async function settle(answer: StoreAnswer): Promise<PurchaseOutcome> {
@@ -104,6 +105,7 @@ export function createPurchases(device: Pick<Device, 'onForeground'>): PurchaseS
     if (!isPaid(purchase)) return { status: 'PENDING' };
 
     await saveUnlock(purchase.purchaseToken ?? purchase.id);
+    isSaved = true;
     if (!acknowledged(purchase)) {
       await finishTransaction({ purchase, isConsumable: false }).catch(leaveForNextLaunch);
     }
@@ -116,11 +118,11 @@ export function createPurchases(device: Pick<Device, 'onForeground'>): PurchaseS
     waitingBuyer = undefined;
   }
 
-  /** iOS replays what was paid while the app was away. Google Play has to be asked. */
-  async function settleUnacknowledged(): Promise<void> {
+  /** Neither store is sure to report what was paid while the app was away, so both are asked. */
+  async function settleOwned(): Promise<void> {
     const owned = await withStore(getAvailablePurchases);
     for (const purchase of owned.filter(isUnlock)) {
-      if (acknowledged(purchase) === false) await settle({ purchase });
+      if (!isSaved || acknowledged(purchase) === false) await settle({ purchase });
     }
   }
 
@@ -152,11 +154,11 @@ export function createPurchases(device: Pick<Device, 'onForeground'>): PurchaseS
       );
       const errors = purchaseErrorListener(error => hear({ error }));
       // Google refunds a purchase left unfinished for three days, and a launch may be weeks off.
-      const catchUp = () => settleUnacknowledged().catch(leaveForNextLaunch);
-      const stopCatchingUp = device.onForeground(catchUp);
-      catchUp();
+      const askTheStore = () => settleOwned().catch(leaveForNextLaunch);
+      const stopAsking = device.onForeground(askTheStore);
+      askTheStore();
       return () => {
-        stopCatchingUp();
+        stopAsking();
         updates.remove();
         errors.remove();
       };
