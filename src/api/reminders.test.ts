@@ -11,6 +11,8 @@ const chase = {
   channelName: 'Reminders',
 };
 
+jest.useFakeTimers({ now: new Date('2027-01-08') });
+
 async function scheduleChase() {
   await reminders.schedule('c1', at, chase);
   const [notification, trigger] = (notifee.createTriggerNotification as jest.Mock).mock.lastCall;
@@ -33,18 +35,30 @@ test('the alarm is inexact', async () => {
 
 test('Android gets a named channel and our icon', async () => {
   const { notification } = await scheduleChase();
-  expect(notifee.createChannel).toHaveBeenCalledWith({ id: 'reminders', name: 'Reminders' });
+  const [channel] = jest.mocked(notifee.createChannel).mock.lastCall;
+  expect(channel.name).toBe('Reminders');
   expect(notification.android).toMatchObject({
-    channelId: 'reminders',
+    channelId: channel.id,
     smallIcon: 'ic_notification',
   });
 });
 
-test("the library's refusal of a past time is passed on", async () => {
-  (notifee.createTriggerNotification as jest.Mock).mockImplementationOnce(() => {
-    throw new Error("'trigger.timestamp' date must be in the future.");
-  });
-  await expect(scheduleChase()).rejects.toThrow('must be in the future');
+test('a reminder makes a sound on iOS', async () => {
+  const { notification } = await scheduleChase();
+  expect(notification.ios.sound).toBe('default');
+});
+
+test('a channel with a sound takes the place of the silent one', async () => {
+  await scheduleChase();
+  const [channel] = jest.mocked(notifee.createChannel).mock.lastCall;
+  expect(channel).toMatchObject({ id: expect.not.stringMatching(/^reminders$/), sound: 'default' });
+  expect(notifee.deleteChannel).toHaveBeenCalledWith('reminders');
+});
+
+test('a time that has passed, which the library would refuse, comes at once', async () => {
+  await reminders.schedule('c1', new Date('2027-01-07'), chase);
+  const [, trigger] = jest.mocked(notifee.createTriggerNotification).mock.lastCall;
+  expect(trigger.timestamp).toBe(Date.now() + 5000);
 });
 
 test('reads back what it scheduled, and skips what it does not recognise', async () => {

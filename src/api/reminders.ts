@@ -22,10 +22,14 @@ export type ReminderMessage = {
 export type PendingReminder = Omit<ReminderMessage, 'channelName'> & { claimId: string; at: Date };
 
 export interface ReminderScheduler {
-  /** Rejects when `at` is not in the future. */
+  /** A time that has passed comes at once. */
   schedule(claimId: string, at: Date, message: ReminderMessage): Promise<void>;
   /** Cancels every pending reminder of this claim. */
   cancel(claimId: string): Promise<void>;
+  /**
+   * Those not yet shown. Android shows some late, and goes on listing those whose alarms it dropped
+   * when the app was force-stopped.
+   */
   pending(): Promise<PendingReminder[]>;
   permissionStatus(): Promise<NotificationPermission>;
   /** Shows the phone's question if the phone is still willing to ask it. */
@@ -37,7 +41,12 @@ export interface ReminderScheduler {
   onOpen(listener: (claimId: string) => void): () => void;
 }
 
-const CHANNEL_ID = 'reminders';
+/** Android never lets a channel's sound change, so version 1.0's silent channel is replaced. */
+const CHANNEL_ID = 'reminders-with-sound';
+const SILENT_CHANNEL_ID = 'reminders';
+
+/** The library refuses a time that is not in the future. */
+const SOONEST_MS = 5000;
 
 async function permissionOf(settings: NotificationSettings): Promise<NotificationPermission> {
   // Only iOS says this. Android says DENIED until the person has agreed.
@@ -50,13 +59,15 @@ export const reminders: ReminderScheduler = {
   async schedule(claimId, at, { kind, title, body, channelName }) {
     const data: ReminderData = { claimId, kind, at: at.toISOString() };
     // Creating the channel again only renames it, so its name follows the app's language.
-    await notifee.createChannel({ id: CHANNEL_ID, name: channelName });
+    await notifee.createChannel({ id: CHANNEL_ID, name: channelName, sound: 'default' });
+    await notifee.deleteChannel(SILENT_CHANNEL_ID);
     await notifee.createTriggerNotification(
       {
         id: `${claimId}:${kind}`,
         title,
         body,
         data,
+        ios: { sound: 'default' },
         android: {
           channelId: CHANNEL_ID,
           smallIcon: 'ic_notification',
@@ -66,7 +77,7 @@ export const reminders: ReminderScheduler = {
       },
       {
         type: TriggerType.TIMESTAMP,
-        timestamp: at.getTime(),
+        timestamp: Math.max(at.getTime(), Date.now() + SOONEST_MS),
         // Inexact, so it needs no permission, and it still fires while the phone dozes.
         alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },
       },
