@@ -170,8 +170,9 @@ describe('restoring', () => {
   });
 
   test('saves an acknowledged purchase without finishing it again', async () => {
+    const purchases = await launch();
     store.getAvailablePurchases.mockResolvedValue([{ ...paid, isAcknowledgedAndroid: true }]);
-    await (await launch()).restore();
+    await purchases.restore();
     expect(saveUnlock).toHaveBeenCalledTimes(1);
     expect(store.finishTransaction).not.toHaveBeenCalled();
   });

@@ -1,4 +1,5 @@
 import { getIn, useFormik } from 'formik';
+import { useState } from 'react';
 import type { Schema } from 'yup';
 import { problemsIn } from '../../utils/forms/problems';
 import { useKeptValues, useResumedValues, type Keeping } from './useUnfinished';
@@ -8,7 +9,7 @@ type Config<Values> = {
   schema: Schema;
   /** With this, what is typed survives the app being stopped. */
   keeping?: Keeping<Values>;
-  onSubmit(values: Values): unknown;
+  onSubmit(values: Values): void | Promise<unknown>;
 };
 
 /** Formik, with the problems worked out during the render so that a button never lags its form. */
@@ -21,18 +22,13 @@ export function useForm<Values extends object>({
   const resumed = useResumedValues(keeping);
   const formik = useFormik<Values>({
     initialValues: resumed ?? initialValues,
-    validate: values => problemsIn(schema, values),
     validateOnChange: false,
     validateOnBlur: false,
-    onSubmit: async (values, { setTouched }) => {
-      // Submitting marks every field as visited, including those on a wizard's later steps.
-      setTouched({});
-      await onSubmit(values);
-    },
+    onSubmit,
   });
+  const [wasTurnedDown, setWasTurnedDown] = useState(false);
   const problems = problemsIn(schema, formik.values);
-  // Formik validates only on submit, so it holds errors only after a submit that was turned down.
-  const wasTurnedDown = !formik.isValid;
+  const firstProblem = Object.values(problems)[0];
   const isChanged = formik.dirty || resumed !== undefined;
   const discard = useKeptValues(keeping, formik.values, isChanged);
 
@@ -57,17 +53,26 @@ export function useForm<Values extends object>({
     };
   }
 
+  /** Formik's own `submitForm` would draw the whole form three more times on the way out. */
+  async function submit() {
+    setWasTurnedDown(firstProblem !== undefined);
+    if (firstProblem) return;
+    // A wizard's next step starts afresh, even if it was visited before.
+    if (Object.keys(formik.touched).length > 0) formik.setTouched({});
+    await onSubmit(formik.values);
+  }
+
   return {
     values: formik.values,
     problems,
-    firstProblem: Object.values(problems)[0],
+    firstProblem,
     wasTurnedDown,
     isChanged,
     discard,
     field,
     textField,
     change: (fields: Partial<Values>) => formik.setValues(values => ({ ...values, ...fields })),
-    submit: formik.submitForm,
+    submit,
   };
 }
 

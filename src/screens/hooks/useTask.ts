@@ -19,17 +19,22 @@ export function useTask() {
   // By the time the passenger comes back, it may no longer be true.
   useEffect(() => navigation.addListener('blur', () => setMessage(null)), [navigation]);
 
-  async function run(work: Work, failure: string = t('common.failed')) {
+  function explain(error: unknown, failure: string | undefined): string {
+    if (error instanceof ClaimFullError) return t('faults.claimFull');
+    errors.report('TASK', error);
+    return failure ?? t('common.failed');
+  }
+
+  async function run(work: Work, failure?: string) {
     if (isRunning.current) return;
     isRunning.current = true;
     setBusy(true);
     setMessage(null);
     try {
-      setMessage((await work()) ?? null);
+      const outcome = await work();
+      if (outcome) setMessage(outcome);
     } catch (error) {
-      const isFull = error instanceof ClaimFullError;
-      if (!isFull) errors.report('TASK', error);
-      setMessage({ tone: 'danger', text: isFull ? t('faults.claimFull') : failure });
+      setMessage({ tone: 'danger', text: explain(error, failure) });
     }
     isRunning.current = false;
     setBusy(false);
