@@ -83,6 +83,11 @@ export function createFakePhone(options: FakePhoneOptions = {}) {
       state.setState({ daysAhead: state.getState().daysAhead + 1 });
       tick();
     },
+    /** The app stays in the background during the flight. */
+    flyTo(zoneFlownTo: string): void {
+      state.setState({ zoneFlownTo });
+      device.returnToForeground();
+    },
     /** What the person answers when asked. After that, it is a trip to the phone's settings. */
     setNotificationAnswer(notificationAnswer: 'GRANTED' | 'DENIED'): void {
       state.setState({ notificationAnswer });
@@ -96,6 +101,8 @@ export function createFakePhone(options: FakePhoneOptions = {}) {
       await appFolder.remove(appFolder.keys());
     },
     returnToForeground: device.returnToForeground,
+    forceStop: reminders.forceStop,
+    holdAlarms: reminders.holdAlarms,
     tapNotification: reminders.tapNotification,
 
     setLanguages: device.setLanguages,

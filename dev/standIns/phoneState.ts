@@ -18,11 +18,15 @@ export type PhoneNotification = {
   title: string;
   body: string;
   timestamp: number;
+  /** Android still lists it after a force stop, but never shows it. */
+  hasLostItsAlarm?: true;
 };
 
 /** What the phone, rather than the app, remembers. */
 type PhoneFacts = {
   daysAhead: number;
+  /** `Date` stays in the computer's zone, as Hermes's stays in the one that it started in. */
+  zoneFlownTo: string | null;
   online: boolean;
   hasMailApp: boolean;
   webPageFails: boolean;
@@ -31,6 +35,8 @@ type PhoneFacts = {
   armedFaults: Fault[];
   notificationAnswer: 'GRANTED' | 'DENIED';
   notificationsAsked: boolean;
+  /** Android holds inexact alarms back to save the battery. */
+  holdsAlarms: boolean;
   scheduled: PhoneNotification[];
   delivered: PhoneNotification[];
   purchaseOutcome: PurchaseChoice;
@@ -44,6 +50,7 @@ const DISK_KEY = 'phone';
 
 const NEW_PHONE: PhoneFacts = {
   daysAhead: 0,
+  zoneFlownTo: null,
   online: true,
   hasMailApp: true,
   webPageFails: false,
@@ -51,6 +58,7 @@ const NEW_PHONE: PhoneFacts = {
   armedFaults: [],
   notificationAnswer: 'GRANTED',
   notificationsAsked: false,
+  holdsAlarms: false,
   scheduled: [],
   delivered: [],
   purchaseOutcome: 'SUCCESS',

@@ -18,14 +18,25 @@ export function createFakeReminders(state: PhoneState, clock: Clock) {
   /** Without permission, a reminder falls due unseen. */
   function deliverDue(): void {
     const now = clock.now().getTime();
-    const { scheduled, delivered } = state.getState();
+    const { scheduled, delivered, holdsAlarms } = state.getState();
+    if (holdsAlarms) return;
     const due = scheduled
-      .filter(reminder => reminder.timestamp <= now)
+      .filter(reminder => reminder.timestamp <= now && !reminder.hasLostItsAlarm)
       .sort((one, other) => one.timestamp - other.timestamp);
     state.setState({
-      scheduled: scheduled.filter(reminder => reminder.timestamp > now),
+      scheduled: scheduled.filter(reminder => !due.includes(reminder)),
       delivered: permission() === 'GRANTED' ? [...delivered, ...due] : delivered,
     });
+  }
+
+  function forceStop(): void {
+    const { scheduled } = state.getState();
+    state.setState({ scheduled: scheduled.map(one => ({ ...one, hasLostItsAlarm: true })) });
+  }
+
+  function holdAlarms(holdsAlarms: boolean): void {
+    state.setState({ holdsAlarms });
+    deliverDue();
   }
 
   /** Counts from 0 in order of delivery; the latest by default. A closed app hears at its launch. */
@@ -41,10 +52,6 @@ export function createFakeReminders(state: PhoneState, clock: Clock) {
   const service: ReminderScheduler = {
     async schedule(claimId, at, { kind, title, body }) {
       failIfArmed(state, 'SCHEDULE');
-      const isFuture = at > clock.now();
-      if (!isFuture) {
-        throw new Error('A reminder must be in the future.');
-      }
       const others = state
         .getState()
         .scheduled.filter(reminder => reminder.claimId !== claimId || reminder.kind !== kind);
@@ -81,5 +88,5 @@ export function createFakeReminders(state: PhoneState, clock: Clock) {
     },
   };
 
-  return { service, deliverDue, tapNotification };
+  return { service, deliverDue, forceStop, holdAlarms, tapNotification };
 }

@@ -1,7 +1,7 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useEffect, useEffectEvent } from 'react';
-import { dayOf, noonOn } from '../utils/calendar/days';
 import type { DatePickerProps } from './DatePicker';
+import { fromPicker, toPicker } from './pickerDays';
 
 /** Android's own date dialog. Its colours and month names are the phone's. */
 export function DateDialog({
@@ -12,14 +12,14 @@ export function DateDialog({
   onPick,
   onDismiss,
 }: DatePickerProps) {
-  const pick = useEffectEvent((date: Date) => onPick(dayOf(date)));
+  const pick = useEffectEvent((date: Date) => onPick(fromPicker(date)));
   const dismiss = useEffectEvent(() => onDismiss());
   const open = useEffectEvent(() =>
     DateTimePickerAndroid.open({
       mode: 'date',
-      value: noonOn(value),
-      minimumDate: earliest ? noonOn(earliest) : undefined,
-      maximumDate: latest ? noonOn(latest) : undefined,
+      value: toPicker(value),
+      minimumDate: earliest ? toPicker(earliest) : undefined,
+      maximumDate: latest ? toPicker(latest) : undefined,
       positiveButton: { label: labels.confirm },
       negativeButton: { label: labels.cancel },
       onValueChange: (_event, date) => pick(date),

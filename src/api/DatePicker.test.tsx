@@ -9,6 +9,9 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   default: jest.fn(() => null),
   DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
 }));
+jest.mock('react-native-localize', () => ({ getTimeZone: () => 'Pacific/Auckland' }));
+
+const inAuckland = time => new Date(`${time}+13:00`);
 
 const props = {
   value: '2026-11-14',
@@ -21,9 +24,9 @@ const props = {
   onDismiss: jest.fn(),
 };
 const localDays = {
-  value: new Date(2026, 10, 14, 12),
-  minimumDate: new Date(2026, 10, 1, 12),
-  maximumDate: new Date(2027, 0, 7, 12),
+  value: inAuckland('2026-11-14T12:00'),
+  minimumDate: inAuckland('2026-11-01T12:00'),
+  maximumDate: inAuckland('2027-01-07T12:00'),
 };
 
 beforeEach(() => jest.clearAllMocks());
@@ -48,14 +51,14 @@ describe('on iOS', () => {
 
   test('confirming picks the local day', async () => {
     await render(<DatePicker {...props} />);
-    await act(() => calendar().onValueChange({}, new Date(2026, 11, 24, 0, 5)));
+    await act(() => calendar().onValueChange({}, inAuckland('2026-12-24T00:05')));
     await fireEvent.press(button('Fertig'));
     expect(props.onPick.mock.calls).toEqual([['2026-12-24']]);
   });
 
   test('cancelling picks nothing', async () => {
     await render(<DatePicker {...props} />);
-    await act(() => calendar().onValueChange({}, new Date(2026, 11, 24)));
+    await act(() => calendar().onValueChange({}, inAuckland('2026-12-24T00:00')));
     await fireEvent.press(button('Abbrechen'));
     expect(props.onDismiss).toHaveBeenCalledTimes(1);
     expect(props.onPick).not.toHaveBeenCalled();
@@ -101,7 +104,7 @@ describe('on Android', () => {
 
   test('picks the local day', async () => {
     await render(<DatePicker {...props} />);
-    dialog().onValueChange({}, new Date(2026, 11, 24, 23, 55));
+    dialog().onValueChange({}, inAuckland('2026-12-24T23:55'));
     expect(props.onPick).toHaveBeenCalledWith('2026-12-24');
   });
 
@@ -109,7 +112,7 @@ describe('on Android', () => {
     const onPick = jest.fn();
     await render(<DatePicker {...props} />);
     await screen.rerender(<DatePicker {...props} onPick={onPick} />);
-    dialog().onValueChange({}, new Date(2026, 11, 24));
+    dialog().onValueChange({}, inAuckland('2026-12-24T00:00'));
     expect(DateTimePickerAndroid.open).toHaveBeenCalledTimes(1);
     expect(onPick).toHaveBeenCalledTimes(1);
   });

@@ -2,8 +2,9 @@ import DateTimePicker from '@react-native-community/datetimepicker';
 import { useState } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { dayOf, noonOn, type CalendarDay } from '../utils/calendar/days';
+import type { CalendarDay } from '../utils/calendar/days';
 import type { DatePickerProps } from './DatePicker';
+import { fromPicker, toPicker } from './pickerDays';
 
 /** iOS's own calendar, in a sheet at the foot of the screen. */
 export function DateSheet(props: DatePickerProps) {
@@ -27,13 +28,13 @@ export function DateSheet(props: DatePickerProps) {
             <DateTimePicker
               mode="date"
               display="inline"
-              value={noonOn(day)}
-              minimumDate={earliest ? noonOn(earliest) : undefined}
-              maximumDate={latest ? noonOn(latest) : undefined}
+              value={toPicker(day)}
+              minimumDate={earliest ? toPicker(earliest) : undefined}
+              maximumDate={latest ? toPicker(latest) : undefined}
               // Plain "en" would start the week on Sunday.
               locale={language === 'en' ? 'en-GB' : language}
               themeVariant={dark ? 'dark' : 'light'}
-              onValueChange={(_event, date) => setDay(dayOf(date))}
+              onValueChange={(_event, date) => setDay(fromPicker(date))}
               style={styles.calendar}
             />
           </ScrollView>

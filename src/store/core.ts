@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import type { Services } from '../api/services';
-import { dayOf, type CalendarDay } from '../utils/calendar/days';
+import type { CalendarDay } from '../utils/calendar/days';
+import { dayIn } from '../utils/calendar/timeZones';
 import type { Claim } from '../utils/claims/claim';
 import type { Stamp } from '../utils/claims/events';
 import { bestLanguage } from '../utils/i18n/languages';
@@ -13,13 +14,16 @@ import type { AppState } from './state';
 export function createCore(services: Services) {
   const { clock, device, ids, storage } = services;
 
+  const today = () => dayIn(clock.timeZone(), clock.now());
+
   const store = createStore<AppState>(() => ({
     ...NOTHING_SAVED,
     phase: 'LOADING',
-    today: dayOf(clock.now()),
+    today: today(),
     phoneLanguage: bestLanguage(device.languages()),
     permission: 'NOT_ASKED',
     remindersUnset: false,
+    remindersRenewed: false,
   }));
 
   // Each write computes from what the one before it saved.
@@ -66,8 +70,7 @@ export function createCore(services: Services) {
   }
 
   function stamp(on?: CalendarDay): Stamp {
-    const now = clock.now();
-    return { id: ids.next(), at: now.toISOString(), on: on ?? dayOf(now) };
+    return { id: ids.next(), at: clock.now().toISOString(), on: on ?? today() };
   }
 
   function claimOf(id: string): Claim {
@@ -76,7 +79,7 @@ export function createCore(services: Services) {
     return claim;
   }
 
-  return { services, store, inTurn, save, removeClaim, stamp, claimOf };
+  return { services, store, inTurn, save, removeClaim, today, stamp, claimOf };
 }
 
 export type Core = ReturnType<typeof createCore>;

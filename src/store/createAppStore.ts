@@ -1,5 +1,4 @@
 import type { Services } from '../api/services';
-import { dayOf } from '../utils/calendar/days';
 import type { Settings } from '../utils/settings/settings';
 import { createBackupActions } from './backupActions';
 import { createClaimActions } from './claimActions';
@@ -42,7 +41,7 @@ export function createAppStore(services: Services) {
   const refresh = () => inTurn(() => followPhone(core));
 
   function refreshIfNewDay() {
-    if (dayOf(clock.now()) !== store.getState().today) refresh();
+    if (core.today() !== store.getState().today) refresh();
   }
 
   const saveUnlock = (token: string) =>

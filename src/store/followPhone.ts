@@ -1,4 +1,3 @@
-import { dayOf } from '../utils/calendar/days';
 import { bestLanguage } from '../utils/i18n/languages';
 import type { Core } from './core';
 import { syncReminders } from './reminderSync';
@@ -7,7 +6,7 @@ import { syncReminders } from './reminderSync';
 export async function followPhone(core: Core): Promise<void> {
   const { services, store } = core;
   store.setState({
-    today: dayOf(services.clock.now()),
+    today: core.today(),
     phoneLanguage: bestLanguage(services.device.languages()),
   });
   if (store.getState().phase === 'READY') await syncReminders(core);

@@ -1,20 +1,24 @@
 import type { PendingReminder } from '../api/reminders';
 import type { Claim } from '../utils/claims/claim';
-import { remindersFor } from '../utils/claims/reminders';
+import { remindersFor, type Reminder } from '../utils/claims/reminders';
 import { wordsFor } from '../utils/i18n/words';
 import { present } from '../utils/present';
 import type { Core } from './core';
-import { appLanguage, canEscalate, type AppState } from './state';
+import { appLanguage, canEscalate } from './state';
 
 /** Android holds 50 and iOS 64. The rest follow at a later launch. */
 const MOST_REMINDERS = 50;
+
+/** Any later than a day, and a reminder could warn of a deadline that has gone. */
+const LATEST_MS = 24 * 60 * 60 * 1000;
 
 /**
  * Makes the phone's reminders match the saved claims. It never throws, because the save that came
  * before it stands. After one claim changed, only its reminders are worked out again.
  */
-export async function syncReminders({ services, store }: Core, changedId?: string): Promise<void> {
-  const { reminders, clock, errors } = services;
+export async function syncReminders(core: Core, changedId?: string): Promise<void> {
+  const { store } = core;
+  const { reminders, errors } = core.services;
   try {
     const permission = await reminders.permissionStatus();
     store.setState({ permission });
@@ -25,11 +29,12 @@ export async function syncReminders({ services, store }: Core, changedId?: strin
     const unchanged = changedId ? pending.filter(({ claimId }) => claimId !== changedId) : [];
     const wanted =
       permission === 'GRANTED'
-        ? mostNeeded([...unchanged, ...remindersAhead(state, claims, clock.now())])
+        ? mostNeeded([...unchanged, ...remindersToCome(core, claims, pending)])
         : [];
 
     const wantedKeys = new Set(wanted.map(keyOf));
-    const pendingKeys = new Set(pending.map(keyOf));
+    // Since the last run, a force stop may have dropped every alarm that the phone still lists.
+    const pendingKeys = new Set(state.remindersRenewed ? pending.map(keyOf) : []);
     const unwanted = pending.filter(one => !wantedKeys.has(keyOf(one)));
     // Cancelling takes all of a claim's reminders, so those still wanted are set again.
     const claimsToCancel = new Set(unwanted.map(one => one.claimId));
@@ -42,7 +47,10 @@ export async function syncReminders({ services, store }: Core, changedId?: strin
     for (const { claimId, at, ...message } of missing) {
       await reminders.schedule(claimId, at, { ...message, channelName });
     }
-    store.setState({ remindersUnset: changedId ? state.remindersUnset : false });
+    store.setState({
+      remindersUnset: changedId ? state.remindersUnset : false,
+      remindersRenewed: true,
+    });
   } catch (error) {
     errors.report('REMINDERS', error);
     store.setState({ remindersUnset: true });
@@ -61,15 +69,38 @@ export function offerReminders(core: Core): void {
   if (core.store.getState().permission !== 'GRANTED') askToRemind(core);
 }
 
-function remindersAhead(state: AppState, claims: Claim[], now: Date): PendingReminder[] {
+/** Those still ahead, and those that fell due but that the phone has not shown yet. */
+function remindersToCome(
+  { store, services }: Core,
+  claims: Claim[],
+  pending: PendingReminder[],
+): PendingReminder[] {
+  const state = store.getState();
   const words = wordsFor(appLanguage(state));
-  const ahead = claims
-    .filter(claim => canEscalate(state, claim))
-    .flatMap(claim => remindersFor(claim, now).map(one => ({ ...one, claim, claimId: claim.id })));
+  const now = services.clock.now();
+  const timeZone = services.clock.timeZone();
 
-  return mostNeeded(ahead).map(({ claim, claimId, about, daysAhead, at, day }) => ({
+  function overdueOn(claim: Claim): Reminder[] {
+    const unshown = pending.filter(one => one.claimId === claim.id).map(one => one.kind);
+    if (unshown.length === 0) return [];
+    return remindersFor(claim, new Date(now.getTime() - LATEST_MS), timeZone).filter(
+      one => one.at <= now && unshown.includes(kindOf(one)),
+    );
+  }
+
+  const toCome = claims
+    .filter(claim => canEscalate(state, claim))
+    .flatMap(claim =>
+      [...overdueOn(claim), ...remindersFor(claim, now, timeZone)].map(one => ({
+        ...one,
+        claim,
+        claimId: claim.id,
+      })),
+    );
+
+  return mostNeeded(toCome).map(({ claim, claimId, about, daysAhead, at, day }) => ({
     claimId,
-    kind: daysAhead > 0 ? `${about}-${daysAhead}` : about,
+    kind: kindOf({ about, daysAhead }),
     at,
     title: words.t(`reminders.${about}.title`),
     body: words.t(`reminders.${about}.body`, {
@@ -78,6 +109,10 @@ function remindersAhead(state: AppState, claims: Claim[], now: Date): PendingRem
       date: words.day(day),
     }),
   }));
+}
+
+function kindOf({ about, daysAhead }: Pick<Reminder, 'about' | 'daysAhead'>): string {
+  return daysAhead > 0 ? `${about}-${daysAhead}` : about;
 }
 
 /** Each claim's next reminder goes before any claim's later ones, and then the soonest first. */

@@ -1,5 +1,5 @@
 import { ClaimFullError, outgrowsItsRoom } from '../utils/backup/storableClaim';
-import { dayOf, type CalendarDay } from '../utils/calendar/days';
+import type { CalendarDay } from '../utils/calendar/days';
 import type { Claim } from '../utils/claims/claim';
 import type { Stamp } from '../utils/claims/events';
 import { dayForNewStep } from '../utils/claims/steps';
@@ -25,7 +25,7 @@ export function revise(
 ): Promise<void> {
   return core.inTurn(async () => {
     const before = core.claimOf(id);
-    const stamp = core.stamp(on ?? dayForNewStep(before, dayOf(core.services.clock.now())));
+    const stamp = core.stamp(on ?? dayForNewStep(before, core.today()));
     const after = edit(before, stamp);
     if (!isEssential && outgrowsItsRoom(before, after)) throw new ClaimFullError();
 

@@ -11,6 +11,8 @@ export type AppState = Saved & {
   permission: NotificationPermission;
   /** The phone turned a reminder down. It is tried again in the foreground. */
   remindersUnset: boolean;
+  /** Every reminder has been set anew since the app started. */
+  remindersRenewed: boolean;
 };
 
 export function appLanguage({ settings, phoneLanguage }: AppState): Language {

@@ -1,5 +1,5 @@
 import { buildClaim, withHistory } from '../../dev/samples/buildClaim';
-import { onPhone, shown, tap } from '../support/app';
+import { onPhone, restart, shown, tap } from '../support/app';
 import { passenger } from '../support/passenger';
 import { chasesSet, openWith, ROUTE, sent } from './support';
 
@@ -53,6 +53,54 @@ describe('a reminder that the phone refuses', () => {
     expect(await chasesSet(phone)).toHaveLength(1);
     expect(shown()).not.toContain('didn’t accept a reminder');
   });
+});
+
+const kindsShown = phone => phone.notifications().map(({ kind }) => kind);
+
+describe('a reminder that Android is late with', () => {
+  async function openBeforeItComes() {
+    const phone = await openWith([sent()]);
+    phone.holdAlarms(true);
+    await onPhone(() => phone.advanceDays(10));
+    return phone;
+  }
+
+  test('still comes after the app was opened', async () => {
+    const phone = await openBeforeItComes();
+
+    phone.holdAlarms(false);
+
+    expect(kindsShown(phone)).toEqual(['CHASE']);
+  });
+
+  test('comes only once', async () => {
+    const phone = await openBeforeItComes();
+    phone.holdAlarms(false);
+
+    await restart(phone);
+    await onPhone(() => phone.advanceDays(1));
+
+    expect(kindsShown(phone)).toEqual(['CHASE']);
+  });
+
+  test('does not come for a claim that has been closed', async () => {
+    const phone = await openBeforeItComes();
+    await tap(ROUTE, 'More actions', 'Close claim');
+
+    phone.holdAlarms(false);
+
+    expect(kindsShown(phone)).toEqual([]);
+  });
+});
+
+test('after a force stop, opening the app sets its reminders again', async () => {
+  const phone = await openWith([sent()]);
+  phone.forceStop();
+
+  await restart(phone);
+  await onPhone(() => phone.advanceDays(10));
+
+  expect(kindsShown(phone)).toEqual(['CHASE']);
 });
 
 describe('when the clock is set back', () => {

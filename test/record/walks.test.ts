@@ -40,7 +40,7 @@ function outlookOf(claim, today) {
     step: nextStep(claim, today),
     open: outstanding(claim),
     deadlines: deadlinesOf(claim),
-    reminders: remindersFor(claim, noonOn(today)),
+    reminders: remindersFor(claim, noonOn(today), 'Europe/Berlin'),
     letters: availableLetters(claim).map(kind => toText(writeLetter(claim, kind, options))),
   };
 }

@@ -1,9 +1,5 @@
-import moment from 'moment-timezone/moment-timezone';
-import clockChanges from '../../../assets/data/clockChanges.json';
 import type { CalendarDay } from './days';
-
-// Our own table, because Hermes's Intl does not know every airport's zone.
-moment.tz.load(clockChanges);
+import { isKnownZone, offsetAt } from './timeZones';
 
 const MINUTE = 60_000;
 const DAY = 24 * 60 * MINUTE;
@@ -39,12 +35,14 @@ export function withColon(typed: string): string {
  * night the clocks go back, and none for the hour that they skip.
  */
 export function momentsShowing(day: CalendarDay, time: string, timeZone: string): number[] {
-  const zone = moment.tz.zone(timeZone);
-  if (!zone) throw new Error(`Unknown time zone ${timeZone}`);
+  if (!isKnownZone(timeZone)) throw new Error(`Unknown time zone ${timeZone}`);
 
   const asIfUtc = Date.parse(`${day}T${time}:00Z`);
-  const offsetsAround = new Set([zone.utcOffset(asIfUtc - DAY), zone.utcOffset(asIfUtc + DAY)]);
+  const offsetsAround = new Set([
+    offsetAt(asIfUtc - DAY, timeZone),
+    offsetAt(asIfUtc + DAY, timeZone),
+  ]);
   return [...offsetsAround]
-    .filter(offset => zone.utcOffset(asIfUtc + offset * MINUTE) === offset)
-    .map(offset => asIfUtc / MINUTE + offset);
+    .filter(offset => offsetAt(asIfUtc + offset, timeZone) === offset)
+    .map(offset => (asIfUtc + offset) / MINUTE);
 }

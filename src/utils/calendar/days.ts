@@ -23,7 +23,7 @@ export const instantSchema = v.pipe(
   v.check(instant => instant.endsWith('Z') && v.is(calendarDaySchema, instant.slice(0, 10))),
 );
 
-/** The day that the phone's own calendar shows at this instant. */
+/** The way back from `noonOn`. For the day that it is now, use `dayIn` with the phone's zone. */
 export function dayOf(instant: Date): CalendarDay {
   return formatISO(instant, { representation: 'date' });
 }

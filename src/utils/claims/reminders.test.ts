@@ -14,9 +14,12 @@ import { UNLISTED_COSTS } from './items';
 import { remindersFor } from './reminders';
 import { withStep } from './steps';
 
+const HERE = Intl.DateTimeFormat().resolvedOptions().timeZone;
+
 function daysOf(claim, now = new Date('2026-11-16T12:00')) {
   const days = {};
-  for (const { about, at } of remindersFor(claim, now)) (days[about] ??= []).push(dayOf(at));
+  for (const { about, comesOn } of remindersFor(claim, now, HERE))
+    (days[about] ??= []).push(comesOn);
   return days;
 }
 const after = step => withHistory(sentClaim(), ['2026-12-01', step]);
@@ -38,7 +41,7 @@ test('a step recorded at 02:28 is still reminded of at ten in the morning', () =
     at: at.toISOString(),
   });
 
-  expect(remindersFor(claim, at)[0].at).toEqual(new Date('2026-12-15T10:00'));
+  expect(remindersFor(claim, at, HERE)[0].at).toEqual(new Date('2026-12-15T10:00'));
 });
 
 test('on the eve of a deadline, the warning comes on its last morning', () => {

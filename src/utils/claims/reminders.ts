@@ -1,6 +1,6 @@
-import { setHours } from 'date-fns/setHours';
 import { lostFrom } from '../baggage/rules/notices';
-import { dayOf, noonOn, plusDays, type CalendarDay } from '../calendar/days';
+import { compareDays, plusDays, type CalendarDay } from '../calendar/days';
+import { dayIn, instantIn } from '../calendar/timeZones';
 import { present } from '../present';
 import { isBagNotice, type Deadline } from '../terms/terms';
 import { bagOf } from './bagClaim';
@@ -14,42 +14,48 @@ const WARNING_DAYS = [30, 7, 1];
 const BAG_WARNING_DAYS = [7, 3, 1, 0];
 /** The seven days for damage can run out unnoticed, so while a bag is missing we ask every six. */
 const DAYS_BEFORE_LOST_TO_ASK = [18, 12, 6];
-const REMINDER_HOUR = 10;
+const REMINDER_TIME = '10:00';
 
-export type Reminder = {
+type Occasion = {
   about: Deadline['kind'] | 'CHASE' | 'FORUM_OPENS' | 'BAG_BACK' | 'BAG_LOST';
   /** The day that it is about, and how many days before that it comes. */
   day: CalendarDay;
   daysAhead: number;
-  at: Date;
+  comesOn: CalendarDay;
 };
 
+export type Reminder = Occasion & { at: Date };
+
 /** Those that the claim calls for from now on, the soonest first. */
-export function remindersFor(claim: Claim, now: Date): Reminder[] {
+export function remindersFor(claim: Claim, now: Date, timeZone: string): Reminder[] {
   if (!isOpen(claim)) return [];
 
+  const timeOn = (day: CalendarDay) => instantIn(timeZone, day, REMINDER_TIME);
+  const today = dayIn(timeZone, now);
+  const lastGone = timeOn(today) <= now ? today : plusDays(today, -1);
+
   const chaseOn = chaseDay(claim);
-  const yesterday = plusDays(dayOf(now), -1);
-  const opensOn = openItems(claim).length > 0 ? forumOpensAfter(claim, yesterday) : null;
+  const opensOn = openItems(claim).length > 0 ? forumOpensAfter(claim, lastGone) : null;
   return present([
     chaseOn !== null && reminder('CHASE', chaseOn),
     opensOn !== null && reminder('FORUM_OPENS', opensOn),
     ...whileTheBagIsMissing(claim),
-    ...deadlinesOf(claim).flatMap(deadline => warningsOf(deadline, now)),
+    ...deadlinesOf(claim).flatMap(deadline => warningsOf(deadline, lastGone)),
   ])
-    .filter(({ at }) => at > now)
-    .sort((one, other) => one.at.getTime() - other.at.getTime());
+    .filter(({ comesOn }) => comesOn > lastGone)
+    .sort((one, other) => compareDays(one.comesOn, other.comesOn))
+    .map(occasion => ({ ...occasion, at: timeOn(occasion.comesOn) }));
 }
 
 /** A deadline too near for any of the usual warnings gets one on its last morning. */
-function warningsOf(deadline: Deadline, now: Date): Reminder[] {
+function warningsOf(deadline: Deadline, lastGone: CalendarDay): Occasion[] {
   const { kind, day } = deadline;
   const days = isBagNotice(deadline) ? BAG_WARNING_DAYS : WARNING_DAYS;
   const usual = days.map(daysAhead => reminder(kind, day, daysAhead));
-  return usual.some(({ at }) => at > now) ? usual : [reminder(kind, day)];
+  return usual.some(({ comesOn }) => comesOn > lastGone) ? usual : [reminder(kind, day)];
 }
 
-function whileTheBagIsMissing(claim: Claim): Reminder[] {
+function whileTheBagIsMissing(claim: Claim): Occasion[] {
   const bag = bagOf(claim);
   if (!bag || bag.receivedOn || bag.lossAdmitted) return [];
   const day = lostFrom(bag);
@@ -59,6 +65,6 @@ function whileTheBagIsMissing(claim: Claim): Reminder[] {
   ];
 }
 
-function reminder(about: Reminder['about'], day: CalendarDay, daysAhead = 0): Reminder {
-  return { about, day, daysAhead, at: setHours(noonOn(plusDays(day, -daysAhead)), REMINDER_HOUR) };
+function reminder(about: Occasion['about'], day: CalendarDay, daysAhead = 0): Occasion {
+  return { about, day, daysAhead, comesOn: plusDays(day, -daysAhead) };
 }
