@@ -23,6 +23,7 @@ const ICONS: Record<CostKind, IconName> = {
   MEALS: 'silverware-fork-knife',
   HOTEL: 'bed-outline',
   TRANSPORT: 'taxi',
+  TRANSFER: 'bus',
   REPLACEMENT: 'airplane',
   REFUND: 'cash-refund',
   LOST_BOOKING: 'calendar-remove-outline',

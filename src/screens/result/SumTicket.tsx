@@ -1,8 +1,7 @@
 import { useWords } from '../../store/hooks';
 import { placesOf } from '../../utils/directory/places';
-import { sumsInWords } from '../../utils/flight/advice/explainSum';
 import type { FlightFacts } from '../../utils/flight/rules/facts';
-import type { EligibleVerdict } from '../../utils/flight/rules/verdict';
+import { sumsOwed, type EligibleVerdict } from '../../utils/flight/rules/verdict';
 import { Text } from '../components/Text';
 import { Ticket } from '../components/Ticket';
 import { useAnnouncement } from '../hooks/useAnnouncement';
@@ -13,21 +12,21 @@ export function SumTicket({ facts, verdict }: EligibleProps) {
   const words = useWords();
   const { t } = words;
   const lead = t(verdict.strength === 'WEAK' ? 'result.youCanTry' : 'result.youCanClaim');
-  const sum = sumsInWords(verdict, words);
+  const sum = sumsOwed(verdict);
   const each = t(`result.each.${verdict.regime}`, {
-    sum: sum.each,
+    sum: words.sums(sum.each),
     count: facts.passengers,
   });
   useAnnouncement(
-    `${lead} ${words.list(sum.total)}. ${each}. ${t(`result.strength.${verdict.strength}`)}`,
+    `${lead} ${words.sums(sum.total)}. ${each}. ${t(`result.strength.${verdict.strength}`)}`,
   );
 
   return (
     <Ticket look="hero" places={placesOf(facts)}>
       <Text color="onHeroMuted">{lead}</Text>
       {sum.total.map(part => (
-        <Text key={part} variant={verdict.miles ? 'title' : 'display'} color="accent">
-          {part}
+        <Text key={part.currency} variant={verdict.miles ? 'title' : 'display'} color="accent">
+          {words.money(part)}
         </Text>
       ))}
       <Text color="onHero">{each}</Text>

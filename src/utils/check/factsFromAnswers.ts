@@ -9,6 +9,7 @@ import {
   type FlightFacts,
   type Reroute,
 } from '../flight/rules/facts';
+import { stretchToReplace } from '../flight/rules/replacement';
 import { ENOUGH_NOTICE_DAYS } from '../flight/rules/ruleSets';
 import { answered } from '../forms/reading';
 import { readMiles } from '../forms/readMiles';
@@ -94,12 +95,14 @@ function cancellationOf(answers: Answers): Cancellation {
 function replacementOf(answers: Answers) {
   const { replacement, replacementFrom: from, replacementTo: to, secondTrouble } = answers;
   const reroute = rerouteOf(answers);
+  const booked = stretchToReplace(tripOf(answers));
   const hadLongNotice = (readNotice(answers).value ?? 0) >= ENOUGH_NOTICE_DAYS;
   const rerouteTellsIt = reroute !== null || (replacement === 'NONE' && !hadLongNotice);
   return {
     reroute,
     offer: rerouteTellsIt ? undefined : (replacement ?? undefined),
-    replacementAirports: from && to ? { from, to } : undefined,
+    replacementAirports:
+      from && to && (from !== booked.from || to !== booked.to) ? { from, to } : undefined,
     secondTrouble:
       secondTrouble && secondTrouble !== 'NONE'
         ? {

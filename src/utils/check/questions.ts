@@ -88,6 +88,8 @@ function aboutTheCancellation(answers: Answers): Asked {
   switch (answers.change) {
     case 'CANCELLED':
       return [...aboutTheReplacement(answers, paying), wish];
+    case 'MOVED_LATER':
+      return ['replacement', 'replacementArrival', wish];
     case 'MOVED_EARLIER': {
       const early = -minutesLater(answers, 'replacementDeparture');
       const arrivalDecides =

@@ -39,7 +39,10 @@ export function gapSetting(answers: Answers, name: GapName): GapSetting {
     return { ...place, journey: trip.disruptedLeg ? 'LONG' : undefined, only: 'EARLIER' };
   }
   const isLong = trip.via.length > 0 || endsOf(trip).distanceKm > BAND_ENDS_KM.B2;
-  const mayBeEarlier = name === 'replacementArrival' && answers.trouble !== 'DIVERTED';
+  const mayBeEarlier =
+    name === 'replacementArrival' &&
+    answers.trouble !== 'DIVERTED' &&
+    answers.change !== 'MOVED_LATER';
   return { ...place, journey: isLong ? 'LONG' : 'SHORT', only: mayBeEarlier ? undefined : 'LATER' };
 }
 

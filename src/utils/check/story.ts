@@ -7,7 +7,7 @@ import { REASONS } from '../terms/grounds';
 import { EMPTY_GAP, gapSchema } from './gap';
 
 export const WAYS_THERE = ['FLEW', 'OWN_WAY', 'GAVE_UP'] as const;
-export const CHANGES = ['CANCELLED', 'MOVED_EARLIER'] as const;
+export const CHANGES = ['CANCELLED', 'MOVED_EARLIER', 'MOVED_LATER'] as const;
 export const DIVERSIONS = ['NEARBY', 'DIVERTED', 'TURNED_BACK'] as const;
 export const DENIALS = ['BUMPED', 'DOCUMENTS_VALID', 'VOLUNTEERED', 'JUSTIFIED'] as const;
 export const SECOND_TROUBLES = ['NONE', 'DELAY', 'CANCEL', 'DENIED'] as const;

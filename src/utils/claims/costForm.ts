@@ -50,7 +50,7 @@ export function mayHaveRepaid(claim: Claim, costId: string): Money[] {
 
 export function costFormRules(claim: Claim, costId: string, language: Language) {
   const rule = fieldRule<CostForm>;
-  const others = claim.costs.filter(({ id }) => id !== costId);
+  const others = termsOf(claim).isPartySplit ? [] : claim.costs.filter(({ id }) => id !== costId);
   return object({
     kind: rule(({ kind }) =>
       kind ? clashesWith(kind, others) && 'refundAndReplacement' : 'costKindMissing',

@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import type { Money } from '../money/money';
 import type { Standing } from '../terms/standing';
 import { flightFactsSchema } from './rules/facts';
-import { coveredVerdictSchema } from './rules/verdict';
+import { coveredVerdictSchema, sumsOwed } from './rules/verdict';
 
 /** A claim under EU261 or UK261. */
 export const flightMatterSchema = v.object({
@@ -18,4 +18,8 @@ export type FlightClaim = FlightMatter & Standing;
 
 export function fixedSumOf({ verdict, costsOnly }: FlightMatter): Money | null {
   return verdict.eligible && !costsOnly ? verdict.total : null;
+}
+
+export function fixedSumsOf({ verdict, costsOnly }: FlightMatter): Money[] {
+  return verdict.eligible && !costsOnly ? sumsOwed(verdict).total : [];
 }

@@ -1,6 +1,5 @@
-import { present } from '../present';
 import type { Pleading, Writing } from '../terms/pleading';
-import { fixedSumOf, type FlightMatter } from './flightMatter';
+import { fixedSumsOf, type FlightMatter } from './flightMatter';
 import {
   answerToTheExcuse,
   pointsOnTheExcuse,
@@ -11,8 +10,9 @@ import { flightBrief } from './paragraphs/flightBrief';
 import { moneyNotVouchers, timeToAnswer } from './paragraphs/payment';
 import { answerToRefusal, rulingsAgainstRefusal } from './paragraphs/refusal';
 import { rightToCosts } from './paragraphs/rightToCosts';
+import { theSum, theSumInShort } from './paragraphs/theSum';
 import { whatHappened, whatWentWrong } from './paragraphs/whatHappened';
-import { theSum, theSumInShort, whyItIsOwed } from './paragraphs/whyItIsOwed';
+import { whyItIsOwed } from './paragraphs/whyItIsOwed';
 import { adviceOnRefusal } from './refusals/adviceOnRefusal';
 
 export function flightPleading(matter: FlightMatter, writing: Writing): Pleading {
@@ -31,7 +31,10 @@ export function flightPleading(matter: FlightMatter, writing: Writing): Pleading
 
     whyItIsOwed: () => whyItIsOwed(brief),
     theSum: () => theSum(brief),
-    theSumInShort: () => present([fixedSumOf(matter)]).map(sum => theSumInShort(brief, sum)),
+    theSumInShort: () => {
+      const sums = fixedSumsOf(matter);
+      return sums.length > 0 ? [theSumInShort(brief, sums)] : [];
+    },
     rightToCosts: answered => rightToCosts(brief, answered),
 
     whyItIsNoExcuse: () => whyItIsNoExcuse(brief),

@@ -18,6 +18,7 @@ export function flightTerms(matter: FlightMatter): Terms {
     deadlines: flightDeadlines(verdict),
     daysToReply: daysAllowedByLaw(matter),
     costKinds: claimableKinds(facts, verdict),
+    isPartySplit: Boolean(facts.stayedBehind),
     troubleBeganOn: plusDays(facts.flightDate, -noticeDays),
     grounds: { causes: [...VAGUE_GROUNDS, ...REASONS], objections: [...OBJECTIONS] },
     regulatorId: verdict.regulatorId,

@@ -6,7 +6,7 @@ import { fr } from 'date-fns/locale/fr';
 import { it } from 'date-fns/locale/it';
 import { createInstance, type TFunction } from 'i18next';
 import { noonOn, type CalendarDay } from '../calendar/days';
-import { decimalsOf, majorUnitsOf, type Money } from '../money/money';
+import { decimalsOf, majorUnitsOf, MILES, type Money } from '../money/money';
 import type { Language } from './languages';
 import type { Place } from './place';
 import { textsIn, type Texts } from './texts';
@@ -44,6 +44,7 @@ export class Words {
   /** Whole sums have no decimals: €250, but €187.50. */
   money(amount: Money): string {
     const units = majorUnitsOf(amount);
+    if (amount.currency === MILES) return this.t('common.miles', { miles: this.number(units) });
     const decimals = Number.isInteger(units) ? 0 : decimalsOf(amount.currency);
     return this.moneyFormat(amount.currency, decimals).format(units);
   }

@@ -2,7 +2,7 @@ import { rulingOf, type RulingId } from '../directory/rulings';
 import type { Words } from '../i18n/words';
 import type { Authority } from './authority';
 import { POINTS, type Point } from './points';
-import { rulingsUnder, type Regime } from './regime';
+import { bindsUnder, rulingsUnder, type Regime } from './regime';
 
 /** "7(1)(a)" as each language's lawyers write it, such as "Art. 7 Abs. 1 Buchst. a". */
 export function citeArticle({ t, texts: { law } }: Words, reference: string): string {
@@ -34,5 +34,10 @@ export function citeAuthority(words: Words, { article, ruling }: Authority): str
 /** A whole sentence that makes the point and names the rulings behind it. */
 export function statePoint(words: Words, point: Point, regime: Regime): string {
   const rulings = rulingsUnder(regime, POINTS[point]).map(id => citeRuling(words, id));
-  return words.t(`law.points.${point}`, { rulings: rulings.join(words.texts.law.betweenRulings) });
+  const sentence = words.t(`law.points.${point}`, {
+    rulings: rulings.join(words.texts.law.betweenRulings),
+  });
+  return bindsUnder(regime, POINTS[point])
+    ? sentence
+    : `${sentence} ${words.t('law.mayBeTakenIntoAccount')}`;
 }

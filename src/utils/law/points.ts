@@ -12,6 +12,8 @@ export const POINTS = {
   WHOLE_BOOKING_COVERED: ['gahan', 'wegener'],
   PARTNER_OUTBOUND: ['ceske-aerolinie'],
   PARTNER_INBOUND: ['klm-2020'],
+  ONE_TICKET: ['flightright-2022'],
+  SECOND_SUM: ['finnair-double'],
   HIRED_AIRCRAFT: ['wirth'],
   MOVED_EARLIER: ['azurair'],
   DIVERTED: ['tuifly-diversion'],

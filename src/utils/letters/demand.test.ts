@@ -176,7 +176,7 @@ describe('expenses', () => {
   test('for the transfer after a short diversion rest on the ruling about it', () => {
     const facts = { disruption: { ...lateBy(60), divertedNearby: true } };
 
-    expect(demandFor(facts, { costs: [cost('TRANSPORT', euros(40))] })).toContain('C-826/19');
+    expect(demandFor(facts, { costs: [cost('TRANSFER', euros(40))] })).toContain('C-826/19');
   });
 });
 

@@ -5,6 +5,9 @@ const decimalsByCode = new Map(currencies.map(({ code, digits }) => [code, digit
 
 export const CURRENCY_CODES = [...decimalsByCode.keys()];
 
+/** ISO 4217's code for "no currency". Miles are counted like money, and like money never converted. */
+export const MILES = 'XXX';
+
 export function isCurrency(code: string): boolean {
   return decimalsByCode.has(code);
 }

@@ -12,6 +12,7 @@ const COST_KINDS = [
   'MEALS',
   'HOTEL',
   'TRANSPORT',
+  'TRANSFER',
   'REPLACEMENT',
   'REFUND',
   ...LOSS_KINDS,

@@ -45,6 +45,8 @@ export type Terms = {
   /** The least time that the law gives the airline to answer a demand. */
   daysToReply: number;
   costKinds: CostKind[];
+  /** Some went on and some went home, so one claim can hold both a refund and other tickets. */
+  isPartySplit?: boolean;
   /** No cost or step belongs before this day. */
   troubleBeganOn: CalendarDay;
   grounds: { causes: Ground[]; objections: Ground[] };

@@ -8,6 +8,10 @@ import { isCovered, type Verdict } from '../rules/verdict';
 export type FailedVerdict = Verdict & { eligible: false };
 
 export function explainFailure(facts: FlightFacts, verdict: FailedVerdict, words: Words): string {
+  const { disruption } = facts;
+  const wasPutBack = disruption.type === 'CANCEL' && disruption.form === 'MOVED_LATER';
+  if (wasPutBack && verdict.failed === 'MOVED_TOO_LITTLE')
+    return words.t('result.failures.MOVED_TOO_LITTLE.later');
   return words.t(`result.failures.${verdict.failed}.body`, {
     airline: airlineAtFault(facts).name,
     ...(isCovered(verdict) && durationsToQuote(facts, RULE_SETS[verdict.ruleSet], words)),

@@ -22,7 +22,7 @@ export function explainFinding(
           disruption.type === 'DELAY' ? describeDelay(words, disruption.delayMinutes) : undefined,
       });
     case 'SHORT_NOTICE':
-      if (disruption.type === 'CANCEL' && disruption.form)
+      if (disruption.type === 'CANCEL' && disruption.form && disruption.form !== 'MOVED_LATER')
         return t(`result.countsAsCancelled.${disruption.form}`);
       return isReplaceable(disruption) && disruption.reroute
         ? t('result.findings.SHORT_NOTICE.replaced')
@@ -31,8 +31,9 @@ export function explainFinding(
       return t(`result.findings.TIMETABLE_CHANGED.${rating}`, {
         delay: words.duration(disruption.type === 'DELAY' ? delayByNewTimetable(disruption) : 0),
       });
+    case 'PUT_BACK':
     case 'SECOND_SUM':
-      return t(`result.findings.SECOND_SUM.${rating === 'STRONG' ? rating : 'MODERATE'}`, {
+      return t(`result.findings.${code}.${rating === 'STRONG' ? rating : 'MODERATE'}`, {
         sum: verdict.secondSum && words.money(verdict.secondSum),
       });
     case 'ANSWERS_FOR_PARTNER':

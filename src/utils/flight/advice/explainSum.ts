@@ -1,24 +1,11 @@
 import { Words } from '../../i18n/words';
-import { percentOf, type Money } from '../../money/money';
+import { percentOf } from '../../money/money';
 import { present } from '../../present';
 import type { FlightFacts } from '../rules/facts';
 import { BAND_ENDS_KM, BANDS, DOWNGRADE_PERCENT, RULE_SETS, type Band } from '../rules/ruleSets';
 import { secondTroubleOf } from '../rules/secondSum';
 import { fullSum } from '../rules/sums';
 import type { Basis, EligibleVerdict } from '../rules/verdict';
-
-/** What is owed in all and to each passenger: money, miles or both. */
-export function sumsInWords({ total, perPassenger, miles }: EligibleVerdict, words: Words) {
-  const parts = (money: Money, inMiles: number | undefined) =>
-    present([
-      inMiles !== undefined && words.t('result.miles', { miles: words.number(inMiles) }),
-      (!miles || money.minorUnits > 0) && words.money(money),
-    ]);
-  return {
-    total: parts(total, miles?.total),
-    each: words.list(parts(perPassenger, miles?.perPassenger)),
-  };
-}
 
 export type BandScale = { band: Band; value: string; range: string }[];
 

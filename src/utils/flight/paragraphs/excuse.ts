@@ -22,9 +22,9 @@ export function whyItIsNoExcuse(brief: FlightBrief): TextBlock[] {
 }
 
 /** Empty where no cause could defeat what is still claimed. */
-export function pointsOnTheExcuse({ facts, isFixedSumOpen }: FlightBrief): Point[] {
+export function pointsOnTheExcuse({ facts, rules, isFixedSumOpen }: FlightBrief): Point[] {
   const causeCounts = isFixedSumOpen && causeMatters(facts.disruption.type);
-  return causeCounts ? pointsOnTheCause(facts) : [];
+  return causeCounts ? pointsOnTheCause(facts, rules.regime) : [];
 }
 
 /** "None" also stands for "I don't know", so the letter says nothing about it. */
@@ -50,6 +50,7 @@ export function demandForProof(
   );
   return paragraph(
     t('letters.excuse.proveIt'),
+    cause === 'ATC' && t('letters.excuse.theDecision'),
     rules.request && t('letters.excuse.nameIt', { article: article(rules.request.article) }),
     !helpsTheAirline && point('SEATS_ON_OTHER_AIRLINES'),
   );

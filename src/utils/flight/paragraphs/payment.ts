@@ -18,6 +18,8 @@ export function moneyNotVouchers({
   t,
   article,
 }: FlightBrief): string {
+  if (facts.disruption.type === 'DOWNGRADE' && facts.disruption.miles)
+    return t('letters.payment.milesBack');
   const applies = facts.disruption.type !== 'DOWNGRADE' || rules.payment.coversDowngrades;
   return isFixedSumOpen && applies
     ? t('letters.payment.noVouchers', { article: article(rules.payment.article) })

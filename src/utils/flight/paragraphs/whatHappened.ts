@@ -3,15 +3,17 @@ import { paragraph, type TextBlock } from '../../documents/document';
 import { present } from '../../present';
 import { describeBooking } from '../../terms/journey';
 import { describeDelay } from '../describeDelay';
-import type {
-  Cancellation,
-  Delay,
-  DeniedBoarding,
-  Downgrade,
-  Reroute,
-  Times,
+import {
+  gotThere,
+  type Cancellation,
+  type Delay,
+  type DeniedBoarding,
+  type Downgrade,
 } from '../rules/facts';
+import { endedInTheAir } from '../rules/replacement';
+import { pricePaid } from '../rules/sums';
 import type { FlightBrief } from './flightBrief';
+import { clockTimes, theReplacement } from './theReplacement';
 
 /** The booking and what went wrong, using only what the passenger told us. */
 export function whatHappened(brief: FlightBrief): TextBlock[] {
@@ -24,37 +26,48 @@ export function whatWentWrong(brief: FlightBrief): string[] {
     case 'DELAY':
       return delay(brief, facts);
     case 'CANCEL':
-      return [...cancellation(brief, facts), ...replacement(brief, facts.reroute)];
+      return [...cancellation(brief, facts), ...theReplacement(brief, facts)];
     case 'DENIED':
-      return [deniedBoarding(brief, facts), ...replacement(brief, facts.reroute)];
+      return [deniedBoarding(brief, facts), ...theReplacement(brief, facts)];
     case 'DOWNGRADE':
       return [downgrade(brief, facts)];
   }
 }
 
 function whoFlew(brief: FlightBrief): string[] {
-  const { facts } = brief;
-  return legsOf(facts).flatMap((leg, index) => {
-    const airline = facts.legAirlines?.[index]?.name;
-    if (!airline) return [];
-    const sentence = index === facts.disruptedLeg ? 'disruptedLegAirline' : 'legAirline';
-    return brief.t(`letters.facts.${sentence}`, { ...legNames(brief, leg), airline });
+  const { facts, verdict, t } = brief;
+  const legs = legsOf(facts).map((leg, index) => {
+    const values = {
+      ...legNames(brief, leg),
+      airline: (facts.legAirlines?.[index] ?? facts.airline).name,
+    };
+    if (index === facts.disruptedLeg) return t('letters.facts.disruptedLegAirline', values);
+    return facts.legAirlines && t('letters.facts.legAirline', values);
   });
+  return present([
+    ...legs,
+    verdict.answersForPartner &&
+      facts.codeShare &&
+      t('letters.facts.codeShare', { airline: verdict.airline.name }),
+  ]);
 }
 
 function delay(brief: FlightBrief, facts: Delay): string[] {
   const { journey, rules, words, t, count } = brief;
   const city = words.city(journey.to);
   const length = describeDelay(words, facts.delayMinutes, 'long');
-  const end = facts.endedWhen ?? rules.delay.endsWhen;
+  const end = facts.madeOwnWay ? 'OWN_WAY' : (facts.endedWhen ?? rules.delay.endsWhen);
   const waitMinutes = facts.waitMinutes ?? 0;
   return present([
     facts.divertedNearby && t('letters.facts.divertedNearby'),
-    facts.travelled
+    facts.madeOwnWay && t('letters.facts.ownWay', { count }),
+    gotThere(facts)
       ? t('letters.facts.arrivedLate', { city, delay: length, count })
       : t('letters.facts.gaveUp', { count }),
     facts.arrivalTimes &&
       t(`letters.facts.arrivalTimes.${end}`, clockTimes(brief, facts.arrivalTimes)),
+    facts.retimed &&
+      t('letters.facts.retimed', { gap: words.duration(facts.retimed.laterByMinutes, 'long') }),
     waitMinutes > 0 && t('letters.facts.waited', { wait: words.duration(waitMinutes, 'long') }),
   ]);
 }
@@ -62,7 +75,7 @@ function delay(brief: FlightBrief, facts: Delay): string[] {
 function cancellation({ words, t }: FlightBrief, facts: Cancellation): string[] {
   const { form, noticeDays, toldOn } = facts;
   const what = t(`letters.facts.cancelled.${form ?? 'CANCELLED'}`);
-  if (form === 'DIVERTED' || form === 'TURNED_BACK') return [what];
+  if (endedInTheAir(facts)) return [what];
   if (noticeDays === 0) return [what, t('letters.facts.noNotice')];
   return [
     what,
@@ -79,35 +92,11 @@ function deniedBoarding({ t, count }: FlightBrief, facts: DeniedBoarding): strin
     : t('letters.facts.denied', { count });
 }
 
-function replacement(brief: FlightBrief, reroute: Reroute | null): string[] {
-  const { verdict, journey, words, t } = brief;
-  // Where no fixed sum can be due, the wizard does not ask about a replacement.
-  if (!reroute) return verdict.eligible ? [t('letters.facts.noReplacement')] : [];
-
-  const { departsEarlyMinutes, arrivesLateMinutes, departureTimes, arrivalTimes } = reroute;
-  const sentences = `letters.facts.replacement.${reroute.taken ? 'taken' : 'offered'}` as const;
-  const city = words.city(journey.to);
-  const gap = (minutes: number) => words.duration(Math.abs(minutes), 'long');
-  return present([
-    t(`${sentences}.${timing(arrivesLateMinutes)}`, { city, gap: gap(arrivesLateMinutes) }),
-    arrivalTimes && t('letters.facts.replacement.arrivalTimes', clockTimes(brief, arrivalTimes)),
-    departsEarlyMinutes > 0 &&
-      t('letters.facts.replacement.leftEarly', { gap: gap(departsEarlyMinutes) }),
-    departureTimes &&
-      t('letters.facts.replacement.departureTimes', clockTimes(brief, departureTimes)),
-  ]);
-}
-
-function timing(minutesLate: number): 'late' | 'early' | 'onTime' {
-  if (minutesLate === 0) return 'onTime';
-  return minutesLate > 0 ? 'late' : 'early';
-}
-
 function downgrade(brief: FlightBrief, facts: Downgrade): string {
   const { words, t, count } = brief;
   return t('letters.facts.downgraded', {
     ...legNames(brief, facts.leg ?? brief.facts),
-    fare: words.money(facts.fare),
+    fare: words.sums(pricePaid(facts)),
     count,
   });
 }
@@ -118,13 +107,4 @@ function legNames({ journey, words }: FlightBrief, leg: Leg) {
     return place ? words.airport(place) : iata;
   };
   return { from: nameOf(leg.from), to: nameOf(leg.to) };
-}
-
-function clockTimes({ words }: FlightBrief, { due, actual }: Times) {
-  return {
-    dueTime: due.time,
-    dueDate: words.longDay(due.day),
-    time: actual.time,
-    date: words.longDay(actual.day),
-  };
 }

@@ -1,11 +1,11 @@
+import { regionOf } from '../../directory/territories';
 import { paragraph, type TextBlock } from '../../documents/document';
-import type { Money } from '../../money/money';
 import { present } from '../../present';
-import type { Cancellation, Delay, DeniedBoarding } from '../rules/facts';
-import { connectionPoints, denialPoint } from '../rules/points';
-import { BAND_POINTS, DOWNGRADE_PERCENT } from '../rules/ruleSets';
-import { fullSum } from '../rules/sums';
+import { isAlsoADelay, type Cancellation, type Delay, type DeniedBoarding } from '../rules/facts';
+import { replacementWasClose } from '../rules/failedRule';
+import { classingPoint, connectionPoints, denialPoint } from '../rules/points';
 import type { FlightBrief } from './flightBrief';
+import { theSum } from './theSum';
 
 /** Why the law applies and what it gives. A claim for costs alone needs only the first. */
 export function whyItIsOwed(brief: FlightBrief): TextBlock[] {
@@ -33,15 +33,9 @@ export function whyTheLawApplies({
     to: words.city(journey.to),
     airline: airline.name,
   };
-  return coveredBy === 'DEPARTURE'
-    ? t('letters.law.coveredByDeparture', values)
-    : t(`letters.law.coveredByArrival.${regime}`, values);
-}
-
-/** The article that sets this claim's sum, down to the point for its band. */
-function sumArticle({ facts, verdict, rules, article }: FlightBrief): string {
-  const rule = facts.disruption.type === 'DOWNGRADE' ? rules.downgrade : rules.sums;
-  return article(rule.article + BAND_POINTS[verdict.band]);
+  if (coveredBy === 'DEPARTURE') return t('letters.law.coveredByDeparture', values);
+  const isCommunityCarrier = regime === 'EU' && regionOf(airline.licenceCountry) === 'EU';
+  return t(`letters.law.coveredByArrival.${isCommunityCarrier ? 'COMMUNITY' : regime}`, values);
 }
 
 function rightToPayment(brief: FlightBrief): string[] {
@@ -64,28 +58,41 @@ function rightToPayment(brief: FlightBrief): string[] {
   }
 }
 
-function afterDelay({ facts, rules, t, article, point }: FlightBrief, delay: Delay): string[] {
-  const { article: inTheText, connectionArticle, endsWhen } = rules.delay;
+function rightAfterDelay({ rules, t, article, point }: FlightBrief): string {
+  return rules.delay.article
+    ? t(`letters.law.delay.${rules.regime}`, { article: article(rules.delay.article) })
+    : point('DELAY_COUNTS');
+}
+
+function afterDelay(brief: FlightBrief, delay: Delay): string[] {
+  const { facts, rules, t, article, point } = brief;
+  const { connectionArticle, endsWhen } = rules.delay;
   const onConnections = connectionArticle
     ? t('letters.law.missedConnection', { article: article(connectionArticle) })
     : point('LAST_STOP_COUNTS');
-  const quotesTheDoors = endsWhen === 'DOORS_OPEN' && delay.arrivalTimes && !delay.divertedNearby;
+  const quotesTheDoors =
+    endsWhen === 'DOORS_OPEN' && delay.arrivalTimes && delay.travelled && !delay.divertedNearby;
   return present([
-    inTheText
-      ? t(`letters.law.delay.${rules.regime}`, { article: article(inTheText) })
-      : point('DELAY_COUNTS'),
+    rightAfterDelay(brief),
+    delay.retimed && point('BOOKED_TIME_COUNTS'),
     quotesTheDoors && point('ARRIVAL_IS_DOORS_OPEN'),
     delay.divertedNearby && point('DIVERTED_NEARBY'),
     facts.via.length > 0 && onConnections,
   ]);
 }
 
-function afterCancellation(brief: FlightBrief, { form, reroute }: Cancellation): string[] {
+function afterCancellation(brief: FlightBrief, cancellation: Cancellation): string[] {
   const { rules, t, article, point } = brief;
+  const classing = classingPoint(cancellation);
+  const wasTooFar = cancellation.reroute !== null && !replacementWasClose(cancellation, rules);
   return present([
-    form && point(form),
+    classing && point(classing),
+    cancellation.form === 'MOVED_LATER' && t('letters.law.movedLater'),
     t('letters.law.cancellation', { article: article(rules.cancellation.article) }),
-    reroute && t('letters.law.replacementTooFar', { article: article(rules.notice.article) }),
+    wasTooFar && t('letters.law.replacementTooFar', { article: article(rules.notice.article) }),
+    ...(isAlsoADelay(cancellation)
+      ? [t('letters.law.orElseADelay'), rightAfterDelay(brief), point('BOOKED_TIME_COUNTS')]
+      : []),
   ]);
 }
 
@@ -95,39 +102,12 @@ function afterDeniedBoarding(brief: FlightBrief, denied: DeniedBoarding): string
     return [t('letters.law.volunteer', { article: article(rules.volunteers.article), count })];
   }
   return [
-    t('letters.law.deniedBoarding', { article: article(rules.deniedBoarding.article) }),
+    t(
+      rules.deniedBoarding.isDueAtOnce
+        ? 'letters.law.deniedBoardingAtOnce'
+        : 'letters.law.deniedBoarding',
+      { article: article(rules.deniedBoarding.article) },
+    ),
     point(denialPoint(denied)),
   ];
-}
-
-/** How the compensation is worked out, for as long as any of it is unpaid. */
-export function theSum(brief: FlightBrief): TextBlock[] {
-  const { facts, verdict, isFixedSumOpen, rules, words, t, count, article } = brief;
-  if (!verdict.eligible || !isFixedSumOpen) return [];
-
-  const { band, reduction } = verdict;
-  const values = { km: words.number(verdict.distanceKm), article: sumArticle(brief) };
-  const each = words.money(verdict.perPassenger);
-  return paragraph(
-    facts.disruption.type === 'DOWNGRADE'
-      ? t('letters.sum.share', { ...values, percent: DOWNGRADE_PERCENT[band], sum: each })
-      : t('letters.sum.band', { ...values, sum: words.money(fullSum(band, rules)) }),
-    reduction &&
-      t('letters.sum.reduced', {
-        article: article(reduction.article),
-        percent: reduction.percent,
-        sum: each,
-      }),
-    count > 1 && t('letters.sum.total', { passengers: count, sum: words.money(verdict.total) }),
-  );
-}
-
-export function theSumInShort(brief: FlightBrief, sum: Money): string {
-  const { verdict, rules, words, t } = brief;
-  return t('letters.short.compensation', {
-    sum: words.money(sum),
-    article: sumArticle(brief),
-    law: t(`law.shortNames.${rules.regime}`),
-    km: words.number(verdict.distanceKm),
-  });
 }

@@ -5,10 +5,11 @@ import { includesCare } from '../../terms/costs';
 import { isMontrealGround, type Ground, type Reason } from '../../terms/grounds';
 import type { Holds } from '../../terms/pleading';
 import type { FlightClaim } from '../flightMatter';
-import { causeMatters, CAUSES, pointsOnTheCause } from '../rules/causes';
+import { causeMatters, CAUSES, pointsAgainst, pointsOnTheCause } from '../rules/causes';
 import { rootCauseOf, type DeniedBoarding } from '../rules/facts';
 import { connectionPoints, denialPoint } from '../rules/points';
-import { RULE_SETS } from '../rules/ruleSets';
+import { ENOUGH_NOTICE_DAYS, RULE_SETS } from '../rules/ruleSets';
+import { delayByNewTimetable } from '../rules/timetable';
 import type { Finding } from '../rules/verdict';
 import { earlierStory } from './changedStory';
 
@@ -31,10 +32,13 @@ type Answer =
   | 'DOORS_OPEN'
   | 'PARKED'
   | 'TRANSFER'
+  | 'OWN_ARRIVAL'
+  | 'TIMETABLE'
   | 'NOT_A_DELAY'
   | 'NOTICE_MUST_ARRIVE'
   | 'BOOKED_TIME'
   | 'PARTNER'
+  | 'ONE_TICKET'
   | 'OPERATOR'
   | 'WHOLE_JOURNEY'
   | 'IN_TIME'
@@ -102,11 +106,14 @@ function isDoubtful({ verdict }: FlightClaim, ...codes: Finding['code'][]): bool
 }
 
 function namedCause(claim: FlightClaim, ground: Reason): Assessment {
-  const { facts } = claim;
+  const {
+    facts,
+    verdict: { regime },
+  } = claim;
   const repeatsKnockOn = ground === 'KNOCK_ON' && facts.reason === 'KNOCK_ON';
   const cause = repeatsKnockOn ? rootCauseOf(facts) : ground;
   const { rating } = CAUSES[cause];
-  const points = repeatsKnockOn ? pointsOnTheCause(facts) : CAUSES[cause].points;
+  const points = repeatsKnockOn ? pointsOnTheCause(facts, regime) : pointsAgainst(cause, regime);
 
   // We cannot trust a good excuse that replaces a bad one, nor judge an unlisted reason.
   const before = earlierStory(claim, ground);
@@ -119,13 +126,13 @@ function namedCause(claim: FlightClaim, ground: Reason): Assessment {
 }
 
 /** With no cause in the refusal, the one given on the day is the one to answer. */
-function unexplained({ facts }: FlightClaim, ground: Ground): Assessment {
+function unexplained({ facts, verdict }: FlightClaim, ground: Ground): Assessment {
   const { rating } = CAUSES[rootCauseOf(facts)];
   const hadAnExcuse = ground !== 'OPERATIONAL' && rating !== 'STRONG';
   return {
     holds: hadAnExcuse ? 'MAYBE' : 'NO',
     answer: 'UNEXPLAINED',
-    points: pointsOnTheCause(facts),
+    points: pointsOnTheCause(facts, verdict.regime),
   };
 }
 
@@ -148,8 +155,19 @@ function underThreeHours({ facts, verdict }: FlightClaim): Assessment {
   if (disruption.type !== 'DELAY') return doesNotHold('NOT_A_DELAY', 'THREE_HOURS_IS_FOR_DELAYS');
 
   const { fromMinutes, endsWhen } = RULE_SETS[verdict.ruleSet].delay;
+  const byTheTimetable = delayByNewTimetable(disruption);
+  if (disruption.retimed && byTheTimetable < fromMinutes) {
+    const hadEnoughNotice = disruption.retimed.noticeDays >= ENOUGH_NOTICE_DAYS;
+    return {
+      holds: hadEnoughNotice ? 'PROBABLY' : 'MAYBE',
+      answer: 'TIMETABLE',
+      points: ['BOOKED_TIME_COUNTS'],
+    };
+  }
+
+  if (disruption.madeOwnWay) return { holds: 'MAYBE', answer: 'OWN_ARRIVAL', points: [] };
   return {
-    holds: disruption.delayMinutes < fromMinutes + CLOSE_CALL_MINUTES ? 'MAYBE' : 'NO',
+    holds: byTheTimetable < fromMinutes + CLOSE_CALL_MINUTES ? 'MAYBE' : 'NO',
     answer: disruption.divertedNearby ? 'TRANSFER' : endsWhen,
     points: present<Point>([
       endsWhen === 'DOORS_OPEN' && !disruption.divertedNearby && 'ARRIVAL_IS_DOORS_OPEN',
@@ -161,6 +179,8 @@ function underThreeHours({ facts, verdict }: FlightClaim): Assessment {
 
 function wrongAirline(claim: FlightClaim): Assessment {
   if (!claim.verdict.answersForPartner) return doesNotHold('OPERATOR', 'HIRED_AIRCRAFT');
+  if (claim.facts.codeShare === false)
+    return { holds: 'MAYBE', answer: 'ONE_TICKET', points: ['ONE_TICKET'] };
   return {
     holds: isDoubtful(claim, 'ANSWERS_FOR_PARTNER') ? 'MAYBE' : 'NO',
     answer: 'PARTNER',

@@ -1,7 +1,7 @@
 import type { RulingId } from '../../directory/rulings';
 import type { Authority } from '../../law/authority';
 import { POINTS, type Point } from '../../law/points';
-import { rulingsUnder } from '../../law/regime';
+import { rulingsUnder, type Regime } from '../../law/regime';
 import type { Strength } from '../../law/strength';
 import type { Reason } from '../../terms/grounds';
 import { rootCauseOf, type Disruption, type FlightFacts } from './facts';
@@ -50,10 +50,17 @@ export function causeMatters(type: Disruption['type']): boolean {
   return type === 'DELAY' || type === 'CANCEL';
 }
 
+/** UK law has a test of its own for air traffic decisions, in Article 2(o). */
+export function pointsAgainst(cause: Reason, regime: Regime): Point[] {
+  const hasItsOwnTest = regime === 'UK' && cause === 'ATC';
+  return CAUSES[cause].points.filter(point => !(hasItsOwnTest && point === 'EXTRAORDINARY_TEST'));
+}
+
 /** What a letter says about the reason given on the day. */
-export function pointsOnTheCause(facts: FlightFacts): Point[] {
+export function pointsOnTheCause(facts: FlightFacts, regime: Regime): Point[] {
   const cause = rootCauseOf(facts);
-  const { rating, points } = CAUSES[cause];
+  const { rating } = CAUSES[cause];
+  const points = pointsAgainst(cause, regime);
   const blamesAnEarlierFlight = rating !== 'STRONG' && cause !== facts.reason;
   // The ruling on the direct link excused an airline for an unruly passenger on an earlier flight.
   return blamesAnEarlierFlight && cause !== 'PASSENGER' ? [...points, 'DIRECT_LINK'] : points;

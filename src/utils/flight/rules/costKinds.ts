@@ -2,7 +2,7 @@ import { present } from '../../present';
 import { CARE_KINDS, type CostKind } from '../../terms/costs';
 import { careOwed } from './care';
 import type { FlightFacts } from './facts';
-import { isReplaceable, offerOf } from './replacement';
+import { isReplaceable, offerOf, wasDivertedFar } from './replacement';
 import { RULE_SETS, type RuleSet } from './ruleSets';
 import type { Basis } from './verdict';
 
@@ -11,12 +11,14 @@ export function claimableKinds(facts: FlightFacts, basis: Basis): CostKind[] {
   const { disruption } = facts;
   if (disruption.type === 'DOWNGRADE' || careOwed(facts, basis) === 'NO') return [];
 
+  const transfer = isTransferOwed(facts) && 'TRANSFER';
   // Article 8(2): a flight in a package is refunded by the organiser.
   const refund = !facts.packageHoliday && 'REFUND';
   if (disruption.type === 'DELAY') {
     const waitedLongEnough =
       (disruption.waitMinutes ?? 0) >= RULE_SETS[basis.ruleSet].refund.fromWaitMinutes;
     return present<CostKind>([
+      transfer,
       ...CARE_KINDS,
       (facts.via.length > 0 || disruption.madeOwnWay) && 'REPLACEMENT',
       !disruption.travelled && waitedLongEnough && refund,
@@ -25,15 +27,17 @@ export function claimableKinds(facts: FlightFacts, basis: Basis): CostKind[] {
   const volunteered = disruption.type === 'DENIED' && disruption.volunteered;
   const lostCare = volunteered && !RULE_SETS[basis.ruleSet].volunteers.keepTheSum;
   return present<CostKind>([
+    transfer,
     ...(lostCare ? [] : CARE_KINDS),
     'REPLACEMENT',
     (offerOf(disruption) !== 'TAKEN' || Boolean(facts.stayedBehind)) && refund,
   ]);
 }
 
-/** Article 8(3): the airline pays to join another airport to the one booked. */
+/** Article 8: the airline pays to join another airport to the one booked. */
 export function isTransferOwed({ disruption }: FlightFacts): boolean {
   if (disruption.type === 'DELAY') return disruption.divertedNearby === true;
+  if (wasDivertedFar(disruption)) return true;
   return isReplaceable(disruption) && disruption.replacementAirports !== undefined;
 }
 

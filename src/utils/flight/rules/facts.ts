@@ -13,6 +13,8 @@ export const MOST_PASSENGERS = 9;
 export const MOST_MINUTES_MADE_UP = 90;
 /** Azurair: a flight brought forward by more than this counts as cancelled. */
 export const MOVED_EARLIER_LIMIT_MINUTES = 60;
+/** Azurair: one put back by less than this does not. */
+const MOVED_LATER_LIMIT_MINUTES = 180;
 
 const wholeNumber = v.pipe(v.number(), v.integer());
 
@@ -91,7 +93,7 @@ const cancellationSchema = v.object({
   ...replacementEntries,
   toldOn: v.optional(calendarDaySchema),
   /** What happened, where the law counts it as a cancellation though the airline may not. */
-  form: v.optional(v.picklist(['MOVED_EARLIER', 'DIVERTED', 'TURNED_BACK'])),
+  form: v.optional(v.picklist(['MOVED_EARLIER', 'MOVED_LATER', 'DIVERTED', 'TURNED_BACK'])),
   /** Set while the passenger has only told us how things stood before the day of the flight. */
   wish: v.optional(v.picklist(WISHES)),
 });
@@ -165,8 +167,14 @@ export function gotThere({ travelled, madeOwnWay }: Delay): boolean {
 }
 
 export function wasMovedTooLittle({ form, reroute }: Cancellation): boolean {
-  if (form !== 'MOVED_EARLIER' || !reroute) return false;
-  return reroute.departsEarlyMinutes <= MOVED_EARLIER_LIMIT_MINUTES;
+  if (!reroute) return false;
+  if (form === 'MOVED_LATER') return reroute.arrivesLateMinutes < MOVED_LATER_LIMIT_MINUTES;
+  return form === 'MOVED_EARLIER' && reroute.departsEarlyMinutes <= MOVED_EARLIER_LIMIT_MINUTES;
+}
+
+/** Whoever takes a flight that was put back arrives late, whatever the change is called. */
+export function isAlsoADelay({ form, reroute }: Cancellation): boolean {
+  return form === 'MOVED_LATER' && reroute?.taken === true;
 }
 
 /** A knock-on is judged by what happened to the earlier flight, when the passenger knows it. */

@@ -3,6 +3,7 @@ import { legsOf } from '../../directory/route';
 import type { Authority } from '../../law/authority';
 import {
   gotThere,
+  isAlsoADelay,
   wasMovedTooLittle,
   type Cancellation,
   type Delay,
@@ -49,17 +50,23 @@ function delayFailure(delay: Delay, rules: RuleSet): Failure | null {
 function cancellationFailure(cancellation: Cancellation, rules: RuleSet): Failure | null {
   if (wasMovedTooLittle(cancellation)) return { failed: 'MOVED_TOO_LITTLE', ruling: 'azurair' };
 
-  const { noticeDays, reroute } = cancellation;
   const { article, enoughDays } = rules.notice;
-  if (noticeDays >= enoughDays) return { failed: 'ENOUGH_NOTICE', article };
+  if (cancellation.noticeDays >= enoughDays) return { failed: 'ENOUGH_NOTICE', article };
 
+  const isExcused = replacementWasClose(cancellation, rules) && !isAlsoADelay(cancellation);
+  return isExcused ? { failed: 'CLOSE_REPLACEMENT', article } : null;
+}
+
+export function replacementWasClose(
+  { noticeDays, reroute }: Cancellation,
+  rules: RuleSet,
+): boolean {
   const tier = noticeTierFor(rules, noticeDays);
-  const replacementWasClose =
-    reroute &&
-    tier &&
+  if (!reroute || !tier) return false;
+  return (
     reroute.departsEarlyMinutes <= tier.earlyByAtMostMinutes &&
-    reroute.arrivesLateMinutes < tier.lateByUnderMinutes;
-  return replacementWasClose ? { failed: 'CLOSE_REPLACEMENT', article } : null;
+    reroute.arrivesLateMinutes < tier.lateByUnderMinutes
+  );
 }
 
 function deniedBoardingFailure(denied: DeniedBoarding, rules: RuleSet): Failure | null {

@@ -7,8 +7,14 @@ import { bindsUnder } from '../../law/regime';
 import { STRENGTHS, type Strength } from '../../law/strength';
 import { causeAuthority, causeMatters, CAUSES } from './causes';
 import type { Cover } from './cover';
-import { rootCauseOf, type Disruption, type FlightFacts } from './facts';
-import { delayAuthority } from './failedRule';
+import {
+  isAlsoADelay,
+  rootCauseOf,
+  type Cancellation,
+  type Disruption,
+  type FlightFacts,
+} from './facts';
+import { delayAuthority, replacementWasClose } from './failedRule';
 import { classingPoint } from './points';
 import { DEADLINE_IS_NEAR_DAYS, type Band, type RuleSet } from './ruleSets';
 import { secondSumFinding } from './secondSum';
@@ -46,6 +52,7 @@ function entitlementFinding(disruption: Disruption, rules: RuleSet): Finding {
     case 'DELAY':
       return { code: 'LONG_DELAY', rating, ...delayAuthority(rules) };
     case 'CANCEL':
+      if (disruption.form === 'MOVED_LATER') return putBackFinding(disruption, rules);
       return { code: 'SHORT_NOTICE', rating, article: rules.cancellation.article };
     case 'DENIED':
       return disruption.volunteered
@@ -54,6 +61,16 @@ function entitlementFinding(disruption: Disruption, rules: RuleSet): Finding {
     case 'DOWNGRADE':
       return { code: 'DOWNGRADED', rating, article: rules.downgrade.article };
   }
+}
+
+/** No ruling says whether such a move is a delay or a cancellation. It is safe where both pay. */
+function putBackFinding(cancellation: Cancellation, rules: RuleSet): Finding {
+  const bothPay = isAlsoADelay(cancellation) && !replacementWasClose(cancellation, rules);
+  return {
+    code: 'PUT_BACK',
+    rating: bothPay ? 'STRONG' : 'MODERATE',
+    article: rules.cancellation.article,
+  };
 }
 
 /** The courts have refused only those who never checked in, or arrived under three hours late. */

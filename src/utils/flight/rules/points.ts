@@ -1,11 +1,14 @@
-import type { Route } from '../../directory/route';
 import type { Point } from '../../law/points';
-import type { DeniedBoarding, Disruption } from './facts';
+import type { DeniedBoarding, Disruption, FlightFacts } from './facts';
 import type { Basis } from './verdict';
 
 /** Why this airline answers for every leg. Empty where that needs no ruling. */
-export function connectionPoints({ via }: Route, { coveredBy, answersForPartner }: Basis): Point[] {
+export function connectionPoints(
+  { via, codeShare }: FlightFacts,
+  { coveredBy, answersForPartner }: Basis,
+): Point[] {
   const isOutbound = coveredBy === 'DEPARTURE';
+  if (answersForPartner && codeShare === false) return ['ONE_TICKET'];
   if (answersForPartner) return [isOutbound ? 'PARTNER_OUTBOUND' : 'PARTNER_INBOUND'];
   return isOutbound && via.length > 0 ? ['WHOLE_BOOKING_COVERED'] : [];
 }
@@ -16,6 +19,7 @@ export function denialPoint({ documentsWereValid }: DeniedBoarding): Point {
 
 /** The point by which something else counts as a delay or a cancellation. */
 export function classingPoint(disruption: Disruption): Point | undefined {
-  if (disruption.type === 'CANCEL') return disruption.form;
+  if (disruption.type === 'CANCEL')
+    return disruption.form === 'MOVED_LATER' ? undefined : disruption.form;
   return disruption.type === 'DELAY' && disruption.divertedNearby ? 'DIVERTED_NEARBY' : undefined;
 }

@@ -39,3 +39,7 @@ export function wasFlown(disruption: Replaceable): boolean {
 export function endedInTheAir({ form }: Cancellation): boolean {
   return form === 'DIVERTED' || form === 'TURNED_BACK';
 }
+
+export function wasDivertedFar(disruption: Disruption): boolean {
+  return disruption.type === 'CANCEL' && disruption.form === 'DIVERTED';
+}

@@ -46,7 +46,7 @@ export type RuleSet = {
     enoughDays: number;
     tiers: NoticeTier[];
   };
-  deniedBoarding: { article: string; groundsArticle: string };
+  deniedBoarding: { article: string; groundsArticle: string; isDueAtOnce: boolean };
   volunteers: { article: string; keepTheSum: boolean };
   halving: { article: string; replacementLateUpToMinutes: Partial<Record<Band, number>> };
   earlierReplacement: {
@@ -61,7 +61,7 @@ export type RuleSet = {
   complaint: { article: string } | null;
   care: { article: string; fromWaitMinutes: Record<Band, number> };
   refund: { article: string; fromWaitMinutes: number };
-  rerouting: { article: string };
+  rerouting: { article: string; transferArticle: string };
   /** A limit on asking for the fixed sum, on the answer, and on repaying costs (Article 9(4)). */
   request: {
     article: string;
@@ -102,7 +102,7 @@ const EU_2004: RuleSet = {
       { fromDays: 0, earlyByAtMostMinutes: 60, lateByUnderMinutes: 120 },
     ],
   },
-  deniedBoarding: { article: '4(3)', groundsArticle: '2(j)' },
+  deniedBoarding: { article: '4(3)', groundsArticle: '2(j)', isDueAtOnce: true },
   volunteers: { article: '4(1)', keepTheSum: false },
   halving: { article: '7(2)', replacementLateUpToMinutes: { B1: 120, B2: 180, B3: 240 } },
   earlierReplacement: null,
@@ -112,7 +112,7 @@ const EU_2004: RuleSet = {
   complaint: null,
   care: { article: '9', fromWaitMinutes: { B1: 120, B2: 180, B3: 240 } },
   refund: { article: '8(1)(a)', fromWaitMinutes: 300 },
-  rerouting: { article: '8(1)(b)' },
+  rerouting: { article: '8(1)(b)', transferArticle: '8(3)' },
   request: null,
   nationalBody: null,
 };
@@ -138,7 +138,7 @@ const EU_2027: RuleSet = {
     enoughDays: ENOUGH_NOTICE_DAYS,
     tiers: [{ fromDays: 0, earlyByAtMostMinutes: 60, lateByUnderMinutes: 120 }],
   },
-  deniedBoarding: { article: '4(4)', groundsArticle: '2(j)' },
+  deniedBoarding: { article: '4(4)', groundsArticle: '2(j)', isDueAtOnce: false },
   volunteers: { article: '4(2)', keepTheSum: true },
   halving: { article: '7(2)', replacementLateUpToMinutes: { B3: 240 } },
   earlierReplacement: {
@@ -154,6 +154,8 @@ const EU_2027: RuleSet = {
   payment: { article: '7(7)', coversDowngrades: false },
   complaint: { article: '15a' },
   care: { article: '9', fromWaitMinutes: { B1: 120, B2: 120, B3: 120 } },
+  // The amended 8(3) is about booking one's own flight, so letters cite the article as a whole.
+  rerouting: { article: '8(1)(b)', transferArticle: '8' },
   request: { article: '7(9)', withinMonths: 9, answerWithinDays: 30, repayCostsWithinDays: 14 },
   nationalBody: { waitMonths: 2, monthsAfterRefusal: 3 },
 };

@@ -4,8 +4,9 @@ import {
   isFrenchOverseas,
   isInEurope,
 } from '../../directory/territories';
-import { moneyOf, percentOf, type Money } from '../../money/money';
-import type { Disruption, DisruptionKind, FlightFacts, Reroute } from './facts';
+import { MILES, moneyOf, percentOf, times, type Money } from '../../money/money';
+import { present } from '../../present';
+import type { Disruption, DisruptionKind, Downgrade, FlightFacts, Reroute } from './facts';
 import { failedRule } from './failedRule';
 import { BAND_ENDS_KM, DOWNGRADE_PERCENT, type Band, type RuleSet } from './ruleSets';
 import type { Reduction } from './verdict';
@@ -36,8 +37,13 @@ export function sumIfDue(facts: FlightFacts, band: Band, rules: RuleSet): Money 
 
 export function milesOwed({ disruption, passengers }: FlightFacts, band: Band) {
   if (disruption.type !== 'DOWNGRADE' || !disruption.miles) return undefined;
-  const perPassenger = Math.round((disruption.miles * DOWNGRADE_PERCENT[band]) / 100);
-  return { perPassenger, total: perPassenger * passengers };
+  const perPassenger = percentOf(moneyOf(disruption.miles, MILES), DOWNGRADE_PERCENT[band]);
+  return { perPassenger, total: times(perPassenger, passengers) };
+}
+
+export function pricePaid({ miles, fare }: Downgrade): Money[] {
+  if (!miles) return [fare];
+  return present([moneyOf(miles, MILES), fare.minorUnits > 0 && fare]);
 }
 
 /** The band next door, where the distance is close to its edge. */
@@ -54,15 +60,14 @@ export function bandAcrossTheEdge(disruption: Disruption, ends: Ends, rules: Rul
 
 export function reductionOf(disruption: Disruption, band: Band, rules: RuleSet): Reduction | null {
   if (disruption.type === 'DOWNGRADE') return null;
-  if (disruption.type === 'DELAY') {
-    const isShort =
-      band === 'B3' && disruption.delayMinutes <= rules.delay.topBandHalvedUpToMinutes;
-    return isShort ? halving('SHORT_DELAY', rules) : null;
-  }
+  if (disruption.type === 'DELAY') return cutForAShortDelay(disruption.delayMinutes, band, rules);
 
   const { reroute } = disruption;
   if (!reroute) return null;
   if (disruption.type === 'DENIED') return cutForArrivingPromptly(reroute, band, rules);
+
+  if (disruption.form === 'MOVED_LATER')
+    return cutForAShortDelay(reroute.arrivesLateMinutes, band, rules);
 
   const earlierCut = cutForLeavingEarlier(reroute, rules);
   // Azurair: a flight that was only brought forward is not halved for when it lands.
@@ -81,6 +86,11 @@ function isCapped(disruption: DisruptionKind, { from, to }: Ends, rules: RuleSet
 
 function halving(code: Reduction['code'], rules: RuleSet): Reduction {
   return { code, percent: 50, article: rules.halving.article };
+}
+
+function cutForAShortDelay(minutes: number, band: Band, rules: RuleSet): Reduction | null {
+  const isShort = band === 'B3' && minutes <= rules.delay.topBandHalvedUpToMinutes;
+  return isShort ? halving('SHORT_DELAY', rules) : null;
 }
 
 function cutForLeavingEarlier(reroute: Reroute, rules: RuleSet): Reduction | null {

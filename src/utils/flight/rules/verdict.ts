@@ -6,6 +6,7 @@ import { authoritySchema, type Authority } from '../../law/authority';
 import { REGIMES } from '../../law/regime';
 import { STRENGTHS } from '../../law/strength';
 import { moneySchema } from '../../money/money';
+import { present } from '../../present';
 import { BANDS, RULE_SET_IDS } from './ruleSets';
 
 const findingSchema = v.object({
@@ -18,6 +19,7 @@ const findingSchema = v.object({
     'DOWNGRADED',
     'CAUSE',
     'CAUSE_IRRELEVANT',
+    'PUT_BACK',
     'OWN_WAY',
     'TIMETABLE_CHANGED',
     'SECOND_SUM',
@@ -67,7 +69,7 @@ const eligibleSchema = v.object({
   /** Each passenger's sum for a replacement that went wrong in its turn. */
   secondSum: v.optional(moneySchema),
   /** The share of a fare that was paid in miles. */
-  miles: v.optional(v.object({ perPassenger: v.number(), total: v.number() })),
+  miles: v.optional(v.object({ perPassenger: moneySchema, total: moneySchema })),
   reduction: v.nullable(reductionSchema),
   strength: v.picklist(STRENGTHS),
   reasons: v.array(findingSchema),
@@ -125,4 +127,13 @@ export type Verdict = CoveredVerdict | UncoveredVerdict;
 
 export function isCovered(verdict: Verdict): verdict is CoveredVerdict {
   return 'regime' in verdict;
+}
+
+/** What each passenger and all together are owed: money, miles or both. */
+export function sumsOwed({ perPassenger, total, miles }: EligibleVerdict) {
+  const isMilesAlone = miles !== undefined && total.minorUnits === 0;
+  return {
+    each: present([miles?.perPassenger, !isMilesAlone && perPassenger]),
+    total: present([miles?.total, !isMilesAlone && total]),
+  };
 }

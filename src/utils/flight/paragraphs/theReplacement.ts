@@ -1,0 +1,81 @@
+import { placesOf } from '../../directory/places';
+import { present } from '../../present';
+import { airlineAtFault, type Reroute, type Times } from '../rules/facts';
+import { offerOf, wasFlown, type Replaceable } from '../rules/replacement';
+import type { FlightBrief } from './flightBrief';
+
+/** What the airline offered in place of the flight, and what came of it. */
+export function theReplacement(brief: FlightBrief, disruption: Replaceable): string[] {
+  const { facts, verdict, t, count } = brief;
+  const offer = offerOf(disruption);
+  return present([
+    offer === 'REFUSED' &&
+      t('letters.facts.refusedToReroute', { airline: airlineAtFault(facts).name, count }),
+    offer === 'NONE' && t('letters.facts.noReplacement'),
+    ...(disruption.reroute ? itsTimes(brief, disruption, disruption.reroute) : []),
+    itsAirports(brief, disruption),
+    ...(verdict.eligible && verdict.secondSum ? itsOwnTrouble(brief, disruption) : []),
+    Boolean(facts.stayedBehind) &&
+      t('letters.facts.stayedBehind', { count: facts.stayedBehind, passengers: count }),
+  ]);
+}
+
+function itsTimes(brief: FlightBrief, disruption: Replaceable, reroute: Reroute): string[] {
+  const { facts, journey, words, t } = brief;
+  const { departsEarlyMinutes, arrivesLateMinutes, departureTimes, arrivalTimes } = reroute;
+  const gap = (minutes: number) => words.duration(Math.abs(minutes), 'long');
+  const arrival = { city: words.city(journey.to), gap: gap(arrivesLateMinutes) };
+  const sentences =
+    `letters.facts.replacement.${wasFlown(disruption) ? 'taken' : 'offered'}` as const;
+  const landedElsewhere = (disruption.replacementAirports?.to ?? facts.to) !== facts.to;
+  // Of a flight moved earlier, the passenger may have told us only the departure.
+  const arrivalWasGiven =
+    disruption.type !== 'CANCEL' ||
+    disruption.form !== 'MOVED_EARLIER' ||
+    arrivalTimes !== undefined ||
+    arrivesLateMinutes !== -departsEarlyMinutes;
+  return present([
+    landedElsewhere
+      ? arrivesLateMinutes > 0 && t('letters.facts.replacement.withTransfer', arrival)
+      : arrivalWasGiven && t(`${sentences}.${timing(arrivesLateMinutes)}`, arrival),
+    arrivalTimes && t('letters.facts.replacement.arrivalTimes', clockTimes(brief, arrivalTimes)),
+    departsEarlyMinutes > 0 &&
+      t('letters.facts.replacement.leftEarly', { gap: gap(departsEarlyMinutes) }),
+    departureTimes &&
+      t('letters.facts.replacement.departureTimes', clockTimes(brief, departureTimes)),
+  ]);
+}
+
+function timing(minutesLate: number): 'late' | 'early' | 'onTime' {
+  if (minutesLate === 0) return 'onTime';
+  return minutesLate > 0 ? 'late' : 'early';
+}
+
+function itsAirports({ words, t }: FlightBrief, { replacementAirports }: Replaceable) {
+  if (!replacementAirports) return null;
+  const { from, to } = placesOf({ ...replacementAirports, via: [] });
+  return t('letters.facts.replacement.airports', {
+    from: words.airport(from),
+    to: words.airport(to),
+  });
+}
+
+function itsOwnTrouble({ words, t }: FlightBrief, { secondTrouble }: Replaceable): string[] {
+  if (!secondTrouble) return [];
+  const { type, lateMinutes, reason } = secondTrouble;
+  return present([
+    t(`letters.facts.secondTrouble.${type}`, { gap: words.duration(lateMinutes, 'long') }),
+    reason !== 'NONE' &&
+      reason !== 'OTHER' &&
+      t('letters.facts.secondTrouble.reason', { reason: t(`grounds.${reason}.phrase`) }),
+  ]);
+}
+
+export function clockTimes({ words }: FlightBrief, { due, actual }: Times) {
+  return {
+    dueTime: due.time,
+    dueDate: words.longDay(due.day),
+    time: actual.time,
+    date: words.longDay(actual.day),
+  };
+}
