@@ -54,6 +54,7 @@ export function createOutbox(state: PhoneState) {
       }
       add({ kind: 'FILE', file: { ...file, mimeType } });
     },
+    removeSharedFiles: async () => cache.clear(),
   };
 
   const records = {
@@ -61,6 +62,7 @@ export function createOutbox(state: PhoneState) {
     browserLinks: () => items().flatMap(item => (item.kind === 'BROWSER' ? [item.url] : [])),
     sharedTexts: () => items().flatMap(item => (item.kind === 'TEXT' ? [item.message] : [])),
     sharedFiles: () => items().flatMap(item => (item.kind === 'FILE' ? [item.file] : [])),
+    cachedFiles: () => [...cache.keys()],
     copiedTexts: () => items().flatMap(item => (item.kind === 'CLIPBOARD' ? [item.text] : [])),
     settingsOpened: () => items().some(item => item.kind === 'SETTINGS'),
   };

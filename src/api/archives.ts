@@ -31,7 +31,7 @@ export interface Archives {
 }
 
 async function emptyFolder(name: string): Promise<string> {
-  const folder = shareablePath(name);
+  const folder = await shareablePath(name);
   await removeIfThere(folder);
   await FileSystem.mkdir(folder);
   return folder;
@@ -93,5 +93,5 @@ async function open(file: PickedFile): Promise<Reading<Archive, ArchiveProblem>>
 export const archives: Archives = {
   pack,
   open,
-  discard: () => removeIfThere(shareablePath('unpacking')),
+  discard: async () => removeIfThere(await shareablePath('unpacking')),
 };

@@ -16,6 +16,7 @@ const uri = 'content://downloads/7';
 
 beforeEach(async () => {
   jest.clearAllMocks();
+  FileSystem.mkdir = jest.fn();
   await FileSystem.writeFile(uri, '{"claims":[]}');
   (pick as jest.Mock).mockResolvedValue([{ uri, size: 13 }]);
 });

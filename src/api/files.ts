@@ -27,7 +27,7 @@ export function fileAt(uri: string, bytes: number): PickedFile {
 
 /** Some of Android's cloud drives give no size, but a copy has one. */
 export async function measuredCopyOf(uri: string): Promise<PickedFile> {
-  const copy = shareablePath('picked');
+  const copy = await shareablePath('picked');
   await removeIfThere(copy);
   await FileSystem.cp(uri, copy);
   return fileAt(copy, (await FileSystem.stat(copy)).size);

@@ -14,6 +14,7 @@ const WHITE_A4 = { width: 595, height: 842, bgColor: '#FFFFFF' };
 
 beforeEach(() => {
   files.clear();
+  FileSystem.mkdir = jest.fn();
   let converting = false;
   jest.mocked(generatePDF).mockImplementation(async ({ html }) => {
     if (converting) throw new Error('Another PDF conversion is currently in progress');
@@ -42,7 +43,7 @@ test('iOS prints on white A4 with 20 mm of padding in place of those margins', a
 
 test('leaves one file, in the cache, under the name asked for', async () => {
   const path = await pdf.make('<p>Letter</p>', 'IB1331-demand.pdf');
-  expect(path).toBe(`${Dirs.CacheDir}/IB1331-demand.pdf`);
+  expect(path).toBe(`${Dirs.CacheDir}/shared/IB1331-demand.pdf`);
   expect([...files.keys()]).toEqual([path]);
 });
 
@@ -55,7 +56,7 @@ test('a second conversion waits for the first', async () => {
 test('a failed conversion does not hold up the next', async () => {
   jest.mocked(generatePDF).mockRejectedValueOnce(new Error('PDF conversion timed out'));
   await expect(pdf.make('one', '1.pdf')).rejects.toThrow('timed out');
-  expect(await pdf.make('two', '2.pdf')).toBe(`${Dirs.CacheDir}/2.pdf`);
+  expect(await pdf.make('two', '2.pdf')).toBe(`${Dirs.CacheDir}/shared/2.pdf`);
 });
 
 test('a conversion that never answers is given up, and the next one is printed', async () => {

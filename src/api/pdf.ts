@@ -47,7 +47,7 @@ async function print(html: string, fileName: string): Promise<string> {
     ...A4_POINTS,
     bgColor: '#FFFFFF',
   });
-  const path = shareablePath(fileName);
+  const path = await shareablePath(fileName);
   await FileSystem.mv(filePath, path);
   return path;
 }

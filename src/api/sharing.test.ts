@@ -2,6 +2,9 @@ import { Share } from 'react-native';
 import FileShare from 'react-native-share';
 import { sharing } from './sharing';
 
+jest.mock('react-native-file-access', () =>
+  jest.requireActual('react-native-file-access/jest/mock'),
+);
 jest.mock('react-native-share', () => ({ open: jest.fn() }));
 
 test('gives the subject of a text to both platforms', async () => {

@@ -1,10 +1,13 @@
 import { Share } from 'react-native';
 import FileShare from 'react-native-share';
+import { removeSharedFiles } from './shareablePath';
 
 /** The system share sheet. Closing it without sharing is not an error. */
 export interface Sharing {
   shareText(subject: string, text: string): Promise<void>;
   shareFile(path: string, mimeType: string): Promise<void>;
+  /** Not straight after sharing: on Android the other app reads the file in its own time. */
+  removeSharedFiles(): Promise<void>;
 }
 
 export const sharing: Sharing = {
@@ -17,4 +20,6 @@ export const sharing: Sharing = {
     const url = `file://${path.split('/').map(encodeURIComponent).join('/')}`;
     await FileShare.open({ url, type: mimeType, failOnCancel: false });
   },
+
+  removeSharedFiles,
 };

@@ -12,7 +12,7 @@ import type { AppState } from './state';
 
 /** The state, and the only ways to change what is saved: write first, and update after. */
 export function createCore(services: Services) {
-  const { clock, device, ids, storage } = services;
+  const { clock, device, errors, ids, sharing, storage } = services;
 
   const today = () => dayIn(clock.timeZone(), clock.now());
 
@@ -67,6 +67,12 @@ export function createCore(services: Services) {
     claims.delete(id);
     store.setState({ claims });
     await removeFilesLetGo(services, state, store.getState());
+    await removeSharedFiles();
+  }
+
+  /** The copies of letters and backups that were made for the share sheet. */
+  function removeSharedFiles(): Promise<void> {
+    return sharing.removeSharedFiles().catch(error => errors.report('FILES', error));
   }
 
   function stamp(on?: CalendarDay): Stamp {
@@ -79,7 +85,7 @@ export function createCore(services: Services) {
     return claim;
   }
 
-  return { services, store, inTurn, save, removeClaim, today, stamp, claimOf };
+  return { services, store, inTurn, save, removeClaim, removeSharedFiles, today, stamp, claimOf };
 }
 
 export type Core = ReturnType<typeof createCore>;

@@ -72,6 +72,7 @@ export function createAppStore(services: Services) {
   /** Reads what is saved and starts listening to the phone. Returns the way to stop. */
   function start(): () => void {
     load();
+    core.removeSharedFiles();
     const stops = [
       purchases.start(saveUnlock),
       device.onForeground(refresh),
