@@ -46,3 +46,15 @@ test('any other error of the picker is passed on', async () => {
   (pick as jest.Mock).mockRejectedValue({ code: 'UNABLE_TO_OPEN_FILE_TYPE' });
   await expect(files.pick()).rejects.toEqual({ code: 'UNABLE_TO_OPEN_FILE_TYPE' });
 });
+
+test('on iOS a file is handed over only once the picker has slid away', async () => {
+  jest.useFakeTimers();
+  const handedOver = jest.fn();
+  files.pick().then(handedOver);
+
+  await jest.advanceTimersByTimeAsync(400);
+  expect(handedOver).not.toHaveBeenCalled();
+  await jest.advanceTimersByTimeAsync(100);
+  expect(handedOver).toHaveBeenCalled();
+  jest.useRealTimers();
+});

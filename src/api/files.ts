@@ -1,5 +1,6 @@
 import { errorCodes, isErrorWithCode, pick, types } from '@react-native-documents/picker';
 import { FileSystem } from 'react-native-file-access';
+import { pickerGone } from './pickerGone';
 import { removeIfThere } from './removeIfThere';
 import { shareablePath } from './shareablePath';
 
@@ -38,6 +39,7 @@ export const files: Files = {
     try {
       // Any type: a file that came through mail or a messenger has often lost its own.
       const [file] = await pick({ type: types.allFiles });
+      await pickerGone();
       return file.size ? fileAt(file.uri, file.size) : await measuredCopyOf(file.uri);
     } catch (error) {
       if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) return null;
