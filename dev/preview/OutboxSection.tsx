@@ -29,6 +29,7 @@ function Entry({ item }: { item: OutboxItem }) {
     case 'CLIPBOARD':
       return <TextEntry label="Copied" text={item.text} />;
     case 'FILE':
+    case 'VIEWED':
       return <FileEntry file={item.file} />;
     case 'SETTINGS':
       return <strong>Opened the phone’s settings</strong>;

@@ -21,10 +21,10 @@ import {
 const RECEIPT = 'sample-receipt.jpg';
 
 /** Saves a claim at each stage of its life, and the unlock that several claims need. */
-export async function loadSampleClaims({ clock, receipts, storage }: Services): Promise<void> {
+export async function loadSampleClaims({ clock, attachments, storage }: Services): Promise<void> {
   const now = clock.now();
   const unlock = { token: TEST_TOKEN, purchasedAt: now.toISOString() };
-  await receipts.write(RECEIPT, sampleReceipt.pngBase64);
+  await attachments.write(RECEIPT, sampleReceipt.pngBase64);
   await storage.setMany(
     encode({ claims: sampleClaims(dayOf(now)), entitlement: { freeClaimUsed: true, unlock } }),
   );

@@ -1,14 +1,13 @@
 import { strToU8, unzipSync, zipSync } from 'fflate';
 import type { Archives } from '../../src/api/archives';
-import type { ReceiptFiles } from '../../src/api/receipts';
+import type { AttachmentFiles } from '../../src/api/attachments';
 import { fileTypeOf } from '../../src/utils/documents/fileType';
 import { fileHolding, fromBase64, toBase64 } from './bytes';
-
-type WriteToCache = (name: string, base64: string) => Promise<string>;
+import type { WriteToCache } from './outbox';
 
 /** Real zips, made in memory. Unlike the phone's library, it does not check their checksums. */
 export function createFakeArchives(
-  attachments: ReceiptFiles,
+  attachments: AttachmentFiles,
   writeToCache: WriteToCache,
 ): Archives {
   return {

@@ -12,7 +12,7 @@ import { createPhoneState, type PurchaseChoice } from './phoneState';
 import { createFakePickers } from './pickers';
 import { createFakePurchases } from './purchases';
 import { createFakeReader } from './reader';
-import { createFakeReceipts } from './receipts';
+import { createFakeAttachments } from './attachments';
 import { createFakeReminders } from './reminders';
 import { createFakeStorage } from './storage';
 import { createFakeWebPage } from './WebPage';
@@ -40,11 +40,15 @@ export function createFakePhone(options: FakePhoneOptions = {}) {
   const pickers = createFakePickers();
   const purchases = createFakePurchases(state);
   const reader = createFakeReader();
-  const receipts = createFakeReceipts(state, folderOf(appFolder, 'receipts'));
+  const attachments = createFakeAttachments(
+    state,
+    folderOf(appFolder, 'receipts'),
+    outbox.writeBase64ToCache,
+  );
   const reminders = createFakeReminders(state, clock);
 
   const services: Services = {
-    archives: createFakeArchives(receipts, outbox.writeBase64ToCache),
+    archives: createFakeArchives(attachments, outbox.writeBase64ToCache),
     clipboard: outbox.clipboard,
     clock,
     connection: { isOnline: async () => state.getState().online },
@@ -57,7 +61,7 @@ export function createFakePhone(options: FakePhoneOptions = {}) {
     photos: { pick: pickers.pickPhoto },
     purchases: purchases.service,
     reader: reader.service,
-    receipts,
+    attachments,
     reminders: reminders.service,
     sharing: outbox.sharing,
     storage: createFakeStorage(state, folderOf(appFolder, 'storage')),

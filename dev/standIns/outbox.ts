@@ -8,11 +8,14 @@ import type { PhoneState } from './phoneState';
 type CachedFile = { name: string; content: string; isBase64?: true };
 export type SharedFile = CachedFile & { mimeType: string };
 
+export type WriteToCache = (name: string, base64: string) => Promise<string>;
+
 export type OutboxItem =
   | { kind: 'MAIL'; url: string }
   | { kind: 'BROWSER'; url: string }
   | { kind: 'TEXT'; message: { subject: string; text: string } }
   | { kind: 'FILE'; file: SharedFile }
+  | { kind: 'VIEWED'; file: SharedFile }
   | { kind: 'CLIPBOARD'; text: string }
   | { kind: 'SETTINGS' };
 
@@ -45,14 +48,18 @@ export function createOutbox(state: PhoneState) {
     },
   };
 
+  function cached(path: string, mimeType: string): SharedFile {
+    const file = cache.get(path);
+    if (!file) throw new Error(`There is no file at ${path}.`);
+    return { ...file, mimeType };
+  }
+
   const sharing: Sharing = {
     shareText: async (subject, text) => add({ kind: 'TEXT', message: { subject, text } }),
-    async shareFile(path, mimeType) {
-      const file = cache.get(path);
-      if (!file) {
-        throw new Error(`There is no file at ${path}.`);
-      }
-      add({ kind: 'FILE', file: { ...file, mimeType } });
+    shareFile: async (path, mimeType) => add({ kind: 'FILE', file: cached(path, mimeType) }),
+    async viewFile(path, mimeType) {
+      add({ kind: 'VIEWED', file: cached(path, mimeType) });
+      return true;
     },
     removeSharedFiles: async () => cache.clear(),
   };
@@ -63,6 +70,7 @@ export function createOutbox(state: PhoneState) {
     sharedTexts: () => items().flatMap(item => (item.kind === 'TEXT' ? [item.message] : [])),
     sharedFiles: () => items().flatMap(item => (item.kind === 'FILE' ? [item.file] : [])),
     cachedFiles: () => [...cache.keys()],
+    viewedFiles: () => items().flatMap(item => (item.kind === 'VIEWED' ? [item.file] : [])),
     copiedTexts: () => items().flatMap(item => (item.kind === 'CLIPBOARD' ? [item.text] : [])),
     settingsOpened: () => items().some(item => item.kind === 'SETTINGS'),
   };

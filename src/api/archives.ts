@@ -3,7 +3,7 @@ import { listContents, NO_COMPRESSION, unzip, zip } from 'react-native-zip-archi
 import { fileTypeOf } from '../utils/documents/fileType';
 import type { Reading } from '../utils/forms/reading';
 import { fileAt, type PickedFile } from './files';
-import { pathOf } from './receipts';
+import { pathOf } from './attachments';
 import { removeIfThere } from './removeIfThere';
 import { shareablePath } from './shareablePath';
 

@@ -13,7 +13,7 @@ import { photos } from './photos';
 import { createPurchases } from './purchases';
 import { createReader } from './reader';
 import { ReaderWebView } from './ReaderWebView';
-import { receipts } from './receipts';
+import { attachments } from './attachments';
 import { reminders } from './reminders';
 import type { Services } from './services';
 import { sharing } from './sharing';
@@ -34,7 +34,7 @@ export const phoneServices: Services = {
   photos,
   purchases: createPurchases(device),
   reader: createReader(ReaderWebView),
-  receipts,
+  attachments,
   reminders,
   sharing,
   storage,

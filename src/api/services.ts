@@ -13,7 +13,7 @@ import type { PdfMaker } from './pdf';
 import type { PhotoPicker } from './photos';
 import type { PurchaseService } from './purchases';
 import type { Reader } from './reader';
-import type { ReceiptFiles } from './receipts';
+import type { AttachmentFiles } from './attachments';
 import type { ReminderScheduler } from './reminders';
 import type { Sharing } from './sharing';
 import type { Storage } from './storage';
@@ -34,7 +34,7 @@ export type Services = {
   photos: PhotoPicker;
   purchases: PurchaseService;
   reader: Reader;
-  receipts: ReceiptFiles;
+  attachments: AttachmentFiles;
   reminders: ReminderScheduler;
   sharing: Sharing;
   storage: Storage;

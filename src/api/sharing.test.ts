@@ -1,7 +1,13 @@
+import { viewDocument } from '@react-native-documents/viewer';
 import { Share } from 'react-native';
 import FileShare from 'react-native-share';
 import { sharing } from './sharing';
 
+jest.mock('@react-native-documents/viewer', () => ({
+  viewDocument: jest.fn(),
+  errorCodes: { UNABLE_TO_OPEN_FILE_TYPE: 'UNABLE_TO_OPEN_FILE_TYPE' },
+  isErrorWithCode: (error: object) => 'code' in error,
+}));
 jest.mock('react-native-file-access', () =>
   jest.requireActual('react-native-file-access/jest/mock'),
 );
@@ -32,4 +38,14 @@ test('escapes what an address would misread in a file name', async () => {
   expect(jest.mocked(FileShare.open).mock.lastCall?.[0].url).toBe(
     'file:///cache/R%C3%A9clamation%20%231.pdf',
   );
+});
+
+test('the viewer is given an address, since it takes a bare path for a bookmark', async () => {
+  await sharing.viewFile('/cache/booking.pdf', 'application/pdf');
+  expect(jest.mocked(viewDocument).mock.lastCall[0].uri).toBe('file:///cache/booking.pdf');
+});
+
+test('a phone with no app for the file is no error', async () => {
+  jest.mocked(viewDocument).mockRejectedValueOnce({ code: 'UNABLE_TO_OPEN_FILE_TYPE' });
+  expect(await sharing.viewFile('/cache/pass.pkpass', 'application/vnd.apple.pkpass')).toBe(false);
 });

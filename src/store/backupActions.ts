@@ -27,10 +27,10 @@ export type SizedClaim = { id: string; bytes: number };
 
 export function createBackupActions(core: Core) {
   const { services, store, inTurn, save } = core;
-  const { archives, clock, errors, files, receipts, sharing } = services;
+  const { archives, clock, errors, files, attachments, sharing } = services;
 
   async function measure(claims: Claim[]): Promise<SizedClaim[]> {
-    const sizes = await receipts.sizes();
+    const sizes = await attachments.sizes();
     return claims.map(claim => ({ id: claim.id, bytes: bytesInBackup(claim, sizes) }));
   }
 
@@ -46,7 +46,7 @@ export function createBackupActions(core: Core) {
 
   /** Also puts back any file that a claim already on the phone has lost. Returns how many it took. */
   async function restoreFiles(backup: OpenBackup, incoming: Claim[]): Promise<number> {
-    const onDisk = await receipts.sizes();
+    const onDisk = await attachments.sizes();
     const claims = [...incoming, ...store.getState().claims.values()];
     const named = new Set(claims.flatMap(fileNamesOf));
     const lacking = [...named].filter(name => backup.hasFile(name) && !onDisk.has(name));

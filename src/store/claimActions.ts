@@ -56,7 +56,7 @@ export function createClaimActions(core: Core) {
     async keepReceipt(base64: string): Promise<Attachment> {
       const id = services.ids.next();
       const fileName = `${id}.jpg`;
-      await services.receipts.write(fileName, base64);
+      await services.attachments.write(fileName, base64);
       return { id, fileName, mimeType: 'image/jpeg', kind: 'RECEIPT' };
     },
 

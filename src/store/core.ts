@@ -6,7 +6,7 @@ import type { Claim } from '../utils/claims/claim';
 import type { Stamp } from '../utils/claims/events';
 import { bestLanguage } from '../utils/i18n/languages';
 import { createQueue } from '../utils/queue';
-import { removeFilesLetGo } from './receiptFiles';
+import { removeFilesLetGo } from './unusedFiles';
 import { claimKey, encode, NOTHING_SAVED, setAsideKey, type Change } from './savedFormat';
 import type { AppState } from './state';
 

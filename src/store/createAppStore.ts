@@ -5,7 +5,7 @@ import { createClaimActions } from './claimActions';
 import { createCore } from './core';
 import { followPhone } from './followPhone';
 import { createFormActions } from './formActions';
-import { sweepFiles } from './receiptFiles';
+import { sweepFiles } from './unusedFiles';
 import { askToRemind, syncReminders } from './reminderSync';
 import { decode } from './savedFormat';
 import { createSendingActions } from './sendingActions';

@@ -27,7 +27,7 @@ export async function openBackup(services: Services, file: PickedFile): Opening 
   return problem ? { problem } : openZip(services, archive);
 }
 
-async function openZip({ receipts, errors }: Services, archive: Archive): Opening {
+async function openZip({ attachments, errors }: Services, archive: Archive): Opening {
   const problem = problemWithEntries(archive.entries);
   if (problem) return { problem };
 
@@ -41,12 +41,12 @@ async function openZip({ receipts, errors }: Services, archive: Archive): Openin
     value: {
       ...backup.value,
       hasFile: name => files.has(name),
-      restoreFile: name => receipts.moveIn(name, answered(files.get(name))),
+      restoreFile: name => attachments.moveIn(name, answered(files.get(name))),
     },
   };
 }
 
-async function openFormat1({ receipts }: Services, file: PickedFile): Opening {
+async function openFormat1({ attachments }: Services, file: PickedFile): Opening {
   if (file.bytes > LARGEST_FORMAT_1_BYTES) return { problem: 'NOT_A_BACKUP' };
   const { value, problem } = readFormat1Backup(await file.readText());
   if (problem) return { problem };
@@ -57,7 +57,7 @@ async function openFormat1({ receipts }: Services, file: PickedFile): Opening {
       claims,
       settings: null,
       hasFile: name => name in photos,
-      restoreFile: name => receipts.write(name, answered(photos[name])),
+      restoreFile: name => attachments.write(name, answered(photos[name])),
     },
   };
 }

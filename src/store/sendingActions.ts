@@ -15,7 +15,7 @@ import type { Core } from './core';
 
 /** The ways that a claim's papers leave the app. */
 export function createSendingActions({ services, inTurn, save, claimOf }: Core) {
-  const { clipboard, links, pdf, receipts, sharing } = services;
+  const { clipboard, links, pdf, attachments, sharing } = services;
 
   async function shareAsPdf({ journey }: Claim, document: Printable, title: string) {
     const name = fileName([title, journey.flightNumber, journey.flightDate], 'pdf');
@@ -50,7 +50,7 @@ export function createSendingActions({ services, inTurn, save, claimOf }: Core) 
     async shareCaseFile(id: string, options: LetterOptions) {
       const claim = claimOf(id);
       const photos: ReceiptPhotos = new Map();
-      for (const name of fileNamesOf(claim)) photos.set(name, await receipts.read(name));
+      for (const name of fileNamesOf(claim)) photos.set(name, await attachments.read(name));
 
       const title = wordsFor(options.language).t('letters.caseFile.name');
       await shareAsPdf(claim, caseFile(claim, photos, options), title);

@@ -132,7 +132,7 @@ test('a backup that a Mac unzipped and zipped again still imports', async () => 
   await importFile(phone, zipOf(Object.fromEntries(inAFolder)));
 
   expect(await savedClaims(phone)).toEqual([claim]);
-  expect(await phone.services.receipts.read('meal.jpg')).toBe(PHOTO);
+  expect(await phone.services.attachments.read('meal.jpg')).toBe(PHOTO);
 });
 
 test('a file in the zip that no claim names is not kept', async () => {
@@ -182,7 +182,7 @@ describe('claims that are too large for one backup', () => {
   async function exportTooMuch() {
     const phone = await openWith([claim, other]);
     const sizes = new Map(['meal.jpg', 'other.jpg'].map(name => [name, 300_000_000]));
-    jest.spyOn(phone.services.receipts, 'sizes').mockResolvedValue(sizes);
+    jest.spyOn(phone.services.attachments, 'sizes').mockResolvedValue(sizes);
     await exportFile(phone);
     return phone;
   }

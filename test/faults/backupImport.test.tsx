@@ -34,7 +34,7 @@ describe('moving to another phone', () => {
     const phone = await move();
 
     expect(await savedClaims(phone)).toEqual([claim]);
-    expect(await phone.services.receipts.read('meal.jpg')).toBe(PHOTO);
+    expect(await phone.services.attachments.read('meal.jpg')).toBe(PHOTO);
   });
 
   test('brings the reminder to chase', async () => {
@@ -90,7 +90,7 @@ test.each([
 });
 
 test.each([
-  ['at a photo', 'receipts', 'moveIn'],
+  ['at a photo', 'attachments', 'moveIn'],
   ['between the photos and the claims', 'storage', 'setMany'],
   ['after the claims', 'reminders', 'schedule'],
 ])('an import that stopped %s can be repeated', async (_, service, method) => {

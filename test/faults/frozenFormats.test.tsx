@@ -95,7 +95,7 @@ describe.each([
 
     expect(await savedClaims(phone)).toMatchObject(exported.map(whole));
     for (const [name, base64] of Object.entries(receipts)) {
-      expect(await phone.services.receipts.read(name)).toBe(base64);
+      expect(await phone.services.attachments.read(name)).toBe(base64);
     }
   });
 });

@@ -93,7 +93,7 @@ test('stopped between saving and scheduling, the reminder is set at the next lau
 
 test('stopped halfway through a delete, the rest goes at the next launch', async () => {
   const phone = await openWith([sent(claimWithMeal())]);
-  stopAt(phone.services.receipts, 'remove');
+  stopAt(phone.services.attachments, 'remove');
   await tap(ROUTE, 'More actions', 'Delete claim', 'Delete');
 
   await restart(phone);

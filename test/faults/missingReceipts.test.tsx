@@ -17,7 +17,7 @@ const claim = claimWithMeal(['lost.jpg', 'kept.jpg']);
 
 async function openWithAPhotoLost() {
   const phone = await openWith([claim]);
-  await phone.services.receipts.remove('lost.jpg');
+  await phone.services.attachments.remove('lost.jpg');
   return phone;
 }
 
@@ -48,7 +48,7 @@ test('a backup is made without a missing photo, with a warning', async () => {
 test('a photo that cannot be read does not stop the backup', async () => {
   const phone = await openWith([claim]);
   jest
-    .spyOn(phone.services.receipts, 'read')
+    .spyOn(phone.services.attachments, 'read')
     .mockRejectedValueOnce(new SimulatedFault('I/O error'));
 
   const file = await exportFile(phone);
@@ -72,5 +72,5 @@ test('an earlier backup puts a missing photo back', async () => {
 
   await importFile(phone, backupOf(claim));
 
-  expect(await phone.services.receipts.read('lost.jpg')).toBe(PHOTO);
+  expect(await phone.services.attachments.read('lost.jpg')).toBe(PHOTO);
 });

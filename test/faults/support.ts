@@ -37,7 +37,8 @@ function photosOf(claims) {
 /** Opens the app with these claims and their photos. `records` are raw texts saved over them. */
 export async function openWith(claims, { records = {}, unlocked = false } = {}) {
   const phone = await phoneWith({ claims, unlocked });
-  for (const [name, base64] of photosOf(claims)) await phone.services.receipts.write(name, base64);
+  for (const [name, base64] of photosOf(claims))
+    await phone.services.attachments.write(name, base64);
   await phone.services.storage.setMany(records);
   await phone.services.reminders.requestPermission();
   return launch(phone);
@@ -48,7 +49,7 @@ export async function savedClaims(phone) {
 }
 
 export async function savedPhotos(phone) {
-  return [...(await phone.services.receipts.sizes()).keys()];
+  return [...(await phone.services.attachments.sizes()).keys()];
 }
 
 export async function chasesSet(phone) {

@@ -146,3 +146,8 @@ test.each([
     });
   }
 });
+
+test('the viewer and the web view, which ask for one authority, share a file provider', () => {
+  expect(manifest).toMatch(/DocumentViewerFileProvider"[^>]*tools:node="remove"/);
+  expect(read(`${MAIN}/res/xml/file_provider_paths.xml`)).toContain('<cache-path');
+});

@@ -71,16 +71,16 @@ export function ReceiptsField({ photos, room, task, onChange }: Props) {
 
 function Picture({ photo: { fileName } }: { photo: Attachment }) {
   const { t } = useWords();
-  const { receipts, errors } = useServices();
+  const { attachments, errors } = useServices();
   // Undefined while the file is being read, and null when it cannot be.
   const [base64, setBase64] = useState<string | null>();
 
   useEffect(() => {
-    receipts.read(fileName).then(setBase64, error => {
+    attachments.read(fileName).then(setBase64, error => {
       errors.report('FILES', error);
       setBase64(null);
     });
-  }, [errors, fileName, receipts]);
+  }, [errors, fileName, attachments]);
 
   if (base64 === null) return <Notice tone="warning" text={t('costs.receipts.missing')} />;
   if (base64 === undefined) return null;

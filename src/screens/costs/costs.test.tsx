@@ -11,7 +11,7 @@ import { openApp, shown, tap, type } from '../../../test/support/app';
 import { UNLISTED_COSTS } from '../../utils/claims/items';
 
 const claimWith = (...costs) => buildClaim({ disruption: cancelled() }, { costs });
-const receiptCount = async phone => (await phone.services.receipts.sizes()).size;
+const receiptCount = async phone => (await phone.services.attachments.sizes()).size;
 
 async function openExpenses(claim = claimWith()) {
   const phone = await openApp({ claims: [claim] });

@@ -67,5 +67,11 @@
                 <data android:mimeType="text/plain" />
             </intent-filter>
         </activity>
+
+        <!-- It asks for the same authority as the web view's, which serves both: see file_provider_paths.xml. -->
+        <provider
+            android:name="com.reactnativedocumentviewer.DocumentViewerFileProvider"
+            android:authorities="${applicationId}.fileprovider"
+            tools:node="remove" />
     </application>
 </manifest>

@@ -29,15 +29,15 @@ export async function removeFilesLetGo(
  */
 export async function sweepFiles(services: Services, saved: Saved): Promise<void> {
   if (saved.unreadable.length > 0 || saved.hasSetAside) return;
-  const onDisk = await services.receipts.sizes();
+  const onDisk = await services.attachments.sizes();
   await removeUnused(services, [...onDisk.keys()], saved);
 }
 
 /** It never throws: a file that stays behind is swept up at the next launch. */
-async function removeUnused({ receipts, errors }: Services, names: string[], saved: Saved) {
+async function removeUnused({ attachments, errors }: Services, names: string[], saved: Saved) {
   const inUse = new Set(filesNamedBy([...saved.claims.values()], saved.unfinished));
   for (const name of names.filter(one => !inUse.has(one))) {
-    await receipts.remove(name).catch(error => errors.report('FILES', error));
+    await attachments.remove(name).catch(error => errors.report('FILES', error));
   }
 }
 

@@ -2,30 +2,36 @@ import { Dirs, FileSystem } from 'react-native-file-access';
 import { createQueue } from '../utils/queue';
 import type { PickedFile } from './files';
 import { removeIfThere } from './removeIfThere';
+import { shareablePath } from './shareablePath';
 
-/** Receipt photos in the app's own folder, known by name because the folder can move. */
-export interface ReceiptFiles {
+/** The claims' documents in the app's own folder, known by name because the folder can move. */
+export interface AttachmentFiles {
   /** A file is either whole or absent, even if the app stops while writing. */
   write(name: string, base64: string): Promise<void>;
   /** Takes over a file on the app's own disk, without reading it. */
   moveIn(name: string, file: PickedFile): Promise<void>;
   /** Null when the file is missing. */
   read(name: string): Promise<string | null>;
-  /** The size in bytes of every receipt, by name. */
+  /** Returns the path of a copy called `fileName`, which other apps can be given. */
+  copyForSharing(name: string, fileName: string): Promise<string>;
+  /** The size in bytes of every file, by name. */
   sizes(): Promise<Map<string, number>>;
   /** Does nothing when the file is missing. */
   remove(name: string): Promise<void>;
 }
 
-/** Made at launch by MainApplication.kt and by AppDelegate.swift, which keeps it out of iCloud. */
+/**
+ * Made at launch by MainApplication.kt and by AppDelegate.swift, which keeps it out of iCloud.
+ * Passengers have files in it, so it keeps its name.
+ */
 const FOLDER = `${Dirs.DocumentDir}/receipts`;
 
-/** A photo is written under this name and renamed once it is whole. */
+/** A file is written under this name and renamed once it is whole. */
 const UNFINISHED = '.unfinished';
 
 /** Names also come from imported backups, and must not lead out of the folder. */
 export function pathOf(name: string): string {
-  if (!/^[\w-][\w.-]*$/.test(name)) throw new Error(`"${name}" is not the name of a receipt.`);
+  if (!/^[\w-][\w.-]*$/.test(name)) throw new Error(`"${name}" is not the name of an attachment.`);
   return `${FOLDER}/${name}`;
 }
 
@@ -39,7 +45,7 @@ function putWhole(name: string, fill: (path: string) => Promise<void>): Promise<
   });
 }
 
-export const receipts: ReceiptFiles = {
+export const attachments: AttachmentFiles = {
   write: (name, base64) => putWhole(name, path => FileSystem.writeFile(path, base64, 'base64')),
 
   moveIn: (name, file) => putWhole(name, path => FileSystem.mv(file.uri, path)),
@@ -47,6 +53,13 @@ export const receipts: ReceiptFiles = {
   async read(name) {
     const path = pathOf(name);
     return (await FileSystem.exists(path)) ? FileSystem.readFile(path, 'base64') : null;
+  },
+
+  async copyForSharing(name, fileName) {
+    const copy = await shareablePath(fileName);
+    await removeIfThere(copy);
+    await FileSystem.cp(pathOf(name), copy);
+    return copy;
   },
 
   async sizes() {

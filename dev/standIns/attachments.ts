@@ -1,11 +1,16 @@
-import type { ReceiptFiles } from '../../src/api/receipts';
+import type { AttachmentFiles } from '../../src/api/attachments';
 import { entriesOf, type Disk } from './disk';
 import { failIfArmed } from './faults';
+import type { WriteToCache } from './outbox';
 import type { PhoneState } from './phoneState';
 
 const HUGE_BYTES = 700_000_000;
 
-export function createFakeReceipts(state: PhoneState, folder: Disk): ReceiptFiles {
+export function createFakeAttachments(
+  state: PhoneState,
+  folder: Disk,
+  writeToCache: WriteToCache,
+): AttachmentFiles {
   const sizeOf = (base64: string) => (state.getState().hugeReceipts ? HUGE_BYTES : bytesIn(base64));
 
   async function write(name: string, base64: string) {
@@ -17,6 +22,11 @@ export function createFakeReceipts(state: PhoneState, folder: Disk): ReceiptFile
     write,
     moveIn: async (name, file) => write(name, await file.readBase64()),
     read: async name => folder.read(name) ?? null,
+    async copyForSharing(name, fileName) {
+      const base64 = folder.read(name);
+      if (base64 === undefined) throw new Error(`There is no file called ${name}.`);
+      return writeToCache(fileName, base64);
+    },
     sizes: async () => new Map(entriesOf(folder).map(([name, base64]) => [name, sizeOf(base64)])),
     remove: name => folder.remove([name]),
   };
