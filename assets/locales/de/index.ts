@@ -2,6 +2,7 @@ import about from './about.json';
 import airlinePage from './airlinePage.json';
 import backup from './backup.json';
 import bag from './bag.json';
+import bagCheck from './bagCheck.json';
 import check from './check.json';
 import claim from './claim.json';
 import common from './common.json';
@@ -38,6 +39,7 @@ export const de = {
   airlinePage,
   backup,
   bag,
+  bagCheck,
   check,
   claim,
   common,

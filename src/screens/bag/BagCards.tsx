@@ -8,10 +8,10 @@ import { Fact } from '../components/Row';
 import { Topic } from '../components/Topic';
 import { Ceiling } from './Ceiling';
 
-type Props = { matter: BaggageMatter; complaintsSent?: ComplaintSent[] };
+export type BagCardsProps = { matter: BaggageMatter; complaintsSent?: ComplaintSent[] };
 
 /** The ceiling, the time limits and what can be claimed, on a result and on its claim. */
-export function BagCards({ matter, complaintsSent }: Props) {
+export function BagCards({ matter, complaintsSent }: BagCardsProps) {
   const { t } = useWords();
   const first = matter.facts.airline.name;
   const last = airlineLiable(matter).name;
@@ -33,7 +33,7 @@ export function BagCards({ matter, complaintsSent }: Props) {
   );
 }
 
-function TimeLimits({ matter: { facts, limits }, complaintsSent = [] }: Props) {
+function TimeLimits({ matter: { facts, limits }, complaintsSent = [] }: BagCardsProps) {
   const words = useWords();
   const { t } = words;
   const today = useToday();

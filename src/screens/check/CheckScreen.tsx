@@ -2,10 +2,11 @@ import { useState, type ComponentType } from 'react';
 import { Keyboard } from 'react-native';
 import { useAppState, useToday, useWords } from '../../store/hooks';
 import { NO_ANSWERS, type Answers } from '../../utils/check/answers';
-import { answersFromClaim } from '../../utils/check/answersFromClaim';
+import { answersForBag, answersToEdit, bagFromAnswers } from '../../utils/check/bagCheck';
 import { factsFromAnswers } from '../../utils/check/factsFromAnswers';
 import { flightNumberOf } from '../../utils/check/operator';
 import { STEPS, stepSchema, type Step } from '../../utils/check/stepSchemas';
+import { HarmStep, ReportStep } from '../bag/BagSteps';
 import { DiscardSheet } from '../components/AskBeforeLeaving';
 import { Button, IconButton } from '../components/Button';
 import { Stack } from '../components/Layout';
@@ -30,28 +31,39 @@ const STEP_VIEWS: Record<Step, ComponentType<StepProps>> = {
   reason: ReasonStep,
 };
 
+const BAG_STEP_VIEWS = { ...STEP_VIEWS, details: HarmStep, reason: ReportStep };
+
 export function CheckScreen({ navigation, route }: ScreenProps<'Check'>) {
-  const { claimId, chosenLaw } = route.params;
+  const { claimId, chosenLaw, bagOn } = route.params;
   const { t, language } = useWords();
   const today = useToday();
   const claim = useAppState(state => (claimId ? state.claims.get(claimId) : undefined));
-  const [step, setStep] = useState<Step>('route');
+  const [step, setStep] = useState<Step>(bagOn ? 'details' : 'route');
   const [isAskingToDiscard, setIsAskingToDiscard] = useState(false);
 
   const index = STEPS.indexOf(step);
   const previous = STEPS[index - 1];
   const next = STEPS[index + 1];
 
+  const freshAnswers = bagOn ? answersForBag(bagOn.facts, bagOn.flightNumber) : NO_ANSWERS;
   const form = useForm({
-    initialValues:
-      claim && claim.matter.kind !== 'BAGGAGE'
-        ? answersFromClaim({ ...claim.matter, ...claim.journey }, language, today)
-        : NO_ANSWERS,
+    initialValues: claim ? answersToEdit(claim, language, today) : freshAnswers,
     schema: stepSchema(step, today, language, claim?.createdOn),
     onSubmit: answers => (next ? setStep(next) : showResult(answers)),
   });
 
   function showResult(answers: Answers) {
+    if (answers.isAboutBag) showBagResult(answers);
+    else showFlightResult(answers);
+  }
+
+  function showBagResult(answers: Answers) {
+    const bag = { facts: bagFromAnswers(answers), flightNumber: flightNumberOf(answers) };
+    if (claimId) navigation.navigate('EditedBagResult', { ...bag, claimId });
+    else navigation.navigate('BagResult', bag);
+  }
+
+  function showFlightResult(answers: Answers) {
     const flight = {
       facts: { ...factsFromAnswers(answers, language), chosenLaw },
       flightNumber: flightNumberOf(answers),
@@ -73,7 +85,7 @@ export function CheckScreen({ navigation, route }: ScreenProps<'Check'>) {
 
   useBackGuard(form.isChanged || index > 0, () => (previous ? setStep(previous) : close()));
 
-  const StepView = STEP_VIEWS[step];
+  const StepView = (form.values.isAboutBag ? BAG_STEP_VIEWS : STEP_VIEWS)[step];
   return (
     <Screen
       scrolls={false}
@@ -97,7 +109,7 @@ export function CheckScreen({ navigation, route }: ScreenProps<'Check'>) {
       <Progress done={index + 1} />
       <Scroller key={step}>
         <Stack gap="xl">
-          <StepView form={form} />
+          <StepView form={form} editing={claim?.matter.kind} />
         </Stack>
       </Scroller>
       {isAskingToDiscard && (

@@ -1,5 +1,7 @@
 import { useWords } from '../../store/hooks';
+import { isConnecting } from '../../utils/check/connections';
 import { legNames } from '../../utils/check/wording';
+import { present } from '../../utils/present';
 import { ChoiceField } from '../components/Choices';
 import type { StepProps } from './StepFrame';
 
@@ -8,7 +10,10 @@ export function LegField({ form }: StepProps) {
   return (
     <ChoiceField
       label={words.t('check.whichLeg')}
-      hint={words.t('check.whichLegHint')}
+      hint={present([
+        words.t('check.whichLegHint'),
+        isConnecting(form.values) && words.t('bagCheck.whichLeg'),
+      ]).join(' ')}
       options={legNames(form.values, words).map((label, value) => ({ value, label }))}
       value={form.values.leg}
       onChange={leg => form.change({ leg })}

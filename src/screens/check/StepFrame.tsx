@@ -3,12 +3,13 @@ import { useWords } from '../../store/hooks';
 import type { Answers } from '../../utils/check/answers';
 import { routeToCheck } from '../../utils/check/connections';
 import { flightNumberOf } from '../../utils/check/operator';
+import type { Question } from '../../utils/check/questions';
 import { STEPS } from '../../utils/check/stepSchemas';
+import type { Matter } from '../../utils/claims/matter';
 import { placesOf } from '../../utils/directory/places';
 import { answered } from '../../utils/forms/reading';
 import { Stack } from '../components/Layout';
 import { Meter } from '../components/Meter';
-import type { Question } from '../../utils/check/questions';
 import { Heading, Text } from '../components/Text';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import type { Form } from '../hooks/useForm';
@@ -16,6 +17,8 @@ import { space } from '../theme/metrics';
 
 export type StepProps = {
   form: Form<Answers>;
+  /** The kind of claim being edited. A flight's cannot become a bag's, nor the other way round. */
+  editing?: Matter['kind'];
   /** The question that the passenger came back to change. */
   question?: Question;
 };

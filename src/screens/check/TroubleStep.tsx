@@ -4,31 +4,45 @@ import { Choices } from '../components/Choices';
 import type { IconName } from '../components/Icon';
 import { FlightHeading, type StepProps } from './StepFrame';
 
-const ICONS: Record<Answers['trouble'], IconName> = {
+type Choice = Answers['trouble'] | 'BAG';
+
+const ICONS: Record<Choice, IconName> = {
   DELAY: 'clock-alert-outline',
   CANCEL: 'airplane-off',
   DENIED: 'account-cancel-outline',
   DIVERTED: 'directions-fork',
   DOWNGRADE: 'seat-recline-normal',
+  BAG: 'bag-suitcase-outline',
 };
 
-export function TroubleStep({ form }: StepProps) {
+export function TroubleStep({ form: { values, change }, editing }: StepProps) {
   const { t } = useWords();
-  const troubles = form.values.isAhead ? (['CANCEL'] as const) : TROUBLES;
   return (
     <>
-      <FlightHeading title={t('check.trouble.title')} answers={form.values} />
-      <Choices
+      <FlightHeading title={t('check.trouble.title')} answers={values} />
+      <Choices<Choice>
         label={t('check.trouble.title')}
-        value={form.values.trouble}
-        options={troubles.map(trouble => ({
-          value: trouble,
-          icon: ICONS[trouble],
-          label: t(`check.trouble.${trouble}.label`),
-          detail: t(`check.trouble.${trouble}.detail`),
+        value={values.isAboutBag ? 'BAG' : values.trouble}
+        options={choicesFor(values, editing).map(choice => ({
+          value: choice,
+          icon: ICONS[choice],
+          label: t(`${textsFor(choice)}.label`),
+          detail: t(`${textsFor(choice)}.detail`),
         }))}
-        onChange={trouble => form.change(withTrouble(form.values, trouble))}
+        onChange={choice =>
+          change(choice === 'BAG' ? { isAboutBag: true } : withTrouble(values, choice))
+        }
       />
     </>
   );
+}
+
+function textsFor(choice: Choice) {
+  return choice === 'BAG' ? 'bagCheck.choice' : (`check.trouble.${choice}` as const);
+}
+
+function choicesFor({ isAhead }: Answers, editing: StepProps['editing']): Choice[] {
+  if (editing === 'BAGGAGE') return ['BAG'];
+  if (isAhead) return ['CANCEL'];
+  return editing ? [...TROUBLES] : [...TROUBLES, 'BAG'];
 }

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useActions, useServices, useWords } from '../../store/hooks';
+import { useActions, useAppState, useServices, useWords } from '../../store/hooks';
 import {
   contactToEdit,
   detailsForm,
@@ -8,7 +8,7 @@ import {
   type DetailsForm,
 } from '../../utils/claims/detailsForm';
 import { contactOf } from '../../utils/claims/matter';
-import type { ClaimDraft } from '../../utils/claims/newClaim';
+import { detailsKnownFor, type ClaimDraft } from '../../utils/claims/newClaim';
 import { FormScreen } from '../components/FormScreen';
 import { Text } from '../components/Text';
 import { useDoubleCheck } from '../hooks/useDoubleCheck';
@@ -23,6 +23,7 @@ export function DetailsScreen({ navigation, route }: ScreenProps<'Details'>) {
   const { t } = words;
   const { ids } = useServices();
   const { createClaim, isClaimedAlready } = useActions();
+  const claims = useAppState(state => state.claims);
   const doubleCheck = useDoubleCheck();
   const task = useTask();
   const [claimId] = useState(() => ids.next());
@@ -47,7 +48,11 @@ export function DetailsScreen({ navigation, route }: ScreenProps<'Details'>) {
   }
 
   const form = useForm({
-    initialValues: detailsForm(checked.matter.facts.passengers, contact),
+    initialValues: detailsForm(
+      checked.matter.facts.passengers,
+      contact,
+      detailsKnownFor(checked, [...claims.values()]),
+    ),
     schema: detailsFormSchema,
     onSubmit: submit,
   });

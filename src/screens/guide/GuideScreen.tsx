@@ -5,6 +5,7 @@ import {
   type GuideLine,
   type GuideTopic,
 } from '../../utils/flight/advice/airportGuide';
+import { BagGuide } from '../bag/BagGuide';
 import type { IconName } from '../components/Icon';
 import { Point } from '../components/Notice';
 import { Fact } from '../components/Row';
@@ -38,6 +39,7 @@ export function GuideScreen() {
           ))}
         </Topic>
       ))}
+      <BagGuide />
     </Screen>
   );
 }

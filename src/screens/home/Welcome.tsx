@@ -30,6 +30,7 @@ export function Welcome({ onCheck }: { onCheck(): void }) {
       </Hero>
       <Card>
         <Point tone="good" text={t('home.welcome.quick')} />
+        <Point tone="good" text={t('home.welcome.bags')} />
         <Point tone="good" text={t('home.welcome.letters')} />
         <Point tone="good" text={t('home.welcome.private')} />
       </Card>

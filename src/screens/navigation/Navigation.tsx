@@ -9,6 +9,7 @@ import { useServices } from '../../store/hooks';
 import { AirlinePageScreen } from '../airlinePage/AirlinePageScreen';
 import { BackupScreen } from '../backup/BackupScreen';
 import { ChooseClaimsScreen } from '../backup/ChooseClaimsScreen';
+import { BagResultScreen, EditedBagResultScreen } from '../bag/BagResultScreen';
 import { BagScreen } from '../bag/BagScreen';
 import { CheckScreen } from '../check/CheckScreen';
 import { ClaimScreen } from '../claim/ClaimScreen';
@@ -18,6 +19,7 @@ import { CostsScreen } from '../costs/CostsScreen';
 import { DetailsScreen } from '../details/DetailsScreen';
 import { EditDetailsScreen } from '../details/EditDetailsScreen';
 import { ForumScreen } from '../forum/ForumScreen';
+import { FurtherLossScreen } from '../furtherLoss/FurtherLossScreen';
 import { GuideScreen } from '../guide/GuideScreen';
 import { HomeScreen } from '../home/HomeScreen';
 import { LetterScreen } from '../letters/LetterScreen';
@@ -53,6 +55,7 @@ const Reply = withClaim<'Reply'>(ReplyScreen);
 const Refusal = withClaim<'Refusal'>(RefusalScreen);
 const Costs = withClaim<'Costs'>(CostsScreen);
 const Cost = withClaim<'Cost'>(CostScreen);
+const EditedBagResult = withClaim<'EditedBagResult'>(EditedBagResultScreen);
 const Bag = withClaim<'Bag'>(BagScreen);
 const Forum = withClaim<'Forum'>(ForumScreen);
 const AirlinePage = withClaim<'AirlinePage'>(AirlinePageScreen);
@@ -83,6 +86,8 @@ export function Navigation() {
         <Stack.Screen name="Home" component={HomeScreen} />
         <Stack.Screen name="Check" component={CheckScreen} />
         <Stack.Screen name="Result" component={ResultScreen} />
+        <Stack.Screen name="BagResult" component={BagResultScreen} />
+        <Stack.Screen name="FurtherLoss" component={FurtherLossScreen} />
         <Stack.Screen name="Details" component={DetailsScreen} />
         <Stack.Screen name="Claim" component={Claim} />
         <Stack.Screen name="Facts" component={Facts} />
@@ -97,6 +102,7 @@ export function Navigation() {
         <Stack.Screen name="Refusal" component={Refusal} />
         <Stack.Screen name="Costs" component={Costs} />
         <Stack.Screen name="Cost" component={Cost} />
+        <Stack.Screen name="EditedBagResult" component={EditedBagResult} />
         <Stack.Screen name="Bag" component={Bag} />
         <Stack.Screen name="Forum" component={Forum} />
         <Stack.Screen name="AirlinePage" component={AirlinePage} />

@@ -3,6 +3,7 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 import type { SizedClaim } from '../../store/backupActions';
+import type { BaggageFacts } from '../../utils/baggage/rules/facts';
 import type { Claim } from '../../utils/claims/claim';
 import type { ReplyKind } from '../../utils/claims/events';
 import type { LetterKind } from '../../utils/claims/letterKinds';
@@ -11,11 +12,13 @@ import type { FlightFacts } from '../../utils/flight/rules/facts';
 
 type OfClaim = { claimId: string };
 type AnsweredFlight = { facts: FlightFacts; flightNumber: string };
+type AnsweredBag = { facts: BaggageFacts; flightNumber: string };
 
 export type ClaimRoutes = {
   Claim: OfClaim;
   Facts: OfClaim;
   EditedResult: OfClaim & AnsweredFlight;
+  EditedBagResult: OfClaim & AnsweredBag;
   EditDetails: OfClaim;
   Letters: OfClaim;
   Letter: OfClaim & { kind: LetterKind };
@@ -34,9 +37,11 @@ export type ClaimRoutes = {
 
 export type Routes = ClaimRoutes & {
   Home: undefined;
-  /** With a `claimId`, the wizard edits that claim. */
-  Check: Partial<OfClaim> & Pick<FlightFacts, 'chosenLaw'>;
+  /** With a `claimId`, the wizard edits that claim. With `bagOn`, it asks about a bag on that flight. */
+  Check: Partial<OfClaim> & Pick<FlightFacts, 'chosenLaw'> & { bagOn?: AnsweredFlight };
   Result: AnsweredFlight;
+  BagResult: AnsweredBag;
+  FurtherLoss: AnsweredFlight;
   Details: { checked: Checked };
   Guide: undefined;
   Paywall: undefined;

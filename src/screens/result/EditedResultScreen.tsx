@@ -4,13 +4,16 @@ import { isOpen } from '../../utils/claims/status';
 import type { FlightMatter } from '../../utils/flight/flightMatter';
 import { verdictAfterEdit, withResultAnswers } from '../../utils/flight/recheck';
 import { canClaimCostsOnly } from '../../utils/flight/rules/care';
+import { checkFlight } from '../../utils/flight/rules/checkFlight';
 import { isCovered } from '../../utils/flight/rules/verdict';
 import { Button } from '../components/Button';
 import { Notice } from '../components/Notice';
 import { Screen } from '../components/Screen';
+import { EditedFurtherLoss } from '../furtherLoss/FurtherLossScreen';
 import { useTask } from '../hooks/useTask';
 import type { ClaimScreenProps } from '../navigation/routes';
 import { Gone } from '../navigation/withClaim';
+import { RuledOutNotice } from './SaveEditScreen';
 import { useResultFacts } from './useResultFacts';
 import { useSaveEdit } from './useSaveEdit';
 import { VerdictView } from './VerdictView';
@@ -18,13 +21,27 @@ import { VerdictView } from './VerdictView';
 type Props = ClaimScreenProps<'EditedResult'>;
 
 export function EditedResultScreen(props: Props) {
-  const { matter } = props.claim;
-  return matter.kind === 'FLIGHT' ? <EditedFlight {...props} saved={matter} /> : <Gone />;
+  const { matter, createdOn } = props.claim;
+  switch (matter.kind) {
+    case 'FLIGHT':
+      return <EditedFlight {...props} saved={matter} />;
+    case 'DELAY_LOSS': {
+      // A corrected flight may turn out to earn the fixed sum after all.
+      const { facts } = props.route.params;
+      const verdict = checkFlight(facts, createdOn);
+      return verdict.eligible ? (
+        <EditedFlight {...props} saved={{ kind: 'FLIGHT', facts, verdict, costsOnly: true }} />
+      ) : (
+        <EditedFurtherLoss {...props} saved={matter} />
+      );
+    }
+    case 'BAGGAGE':
+      return <Gone />;
+  }
 }
 
 function EditedFlight({ claim, saved, route }: Props & { saved: FlightMatter }) {
-  const words = useWords();
-  const { t } = words;
+  const { t } = useWords();
   const task = useTask();
   const [facts, setFacts] = useResultFacts(withResultAnswers(route.params.facts, saved));
   const edit = useSaveEdit(claim, task);
@@ -69,14 +86,7 @@ function EditedFlight({ claim, saved, route }: Props & { saved: FlightMatter }) 
       }
     >
       {endsTheClaim && <Notice tone="warning" text={t('result.edit.endsClaim')} />}
-      {isBlocked && !endsTheClaim && (
-        <Notice
-          tone="warning"
-          text={t('result.edit.costsRuledOut', {
-            kinds: words.list(ruledOut.map(kind => t(`costs.kinds.${kind}`))),
-          })}
-        />
-      )}
+      {!endsTheClaim && <RuledOutNotice kinds={ruledOut} />}
       <VerdictView facts={facts} verdict={verdict} onChange={setFacts} />
       {edit.sheet}
     </Screen>

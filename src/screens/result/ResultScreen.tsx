@@ -1,5 +1,6 @@
 import { useAppState, useToday, useWords } from '../../store/hooks';
 import { canCreateClaim } from '../../store/state';
+import { canClaimFurtherLoss } from '../../utils/baggage/rules/furtherLoss';
 import type { FlightMatter } from '../../utils/flight/flightMatter';
 import { canClaimCostsOnly } from '../../utils/flight/rules/care';
 import { checkFlight } from '../../utils/flight/rules/checkFlight';
@@ -16,7 +17,8 @@ export function ResultScreen({ navigation, route }: ScreenProps<'Result'>) {
   const ifAllowed = usePaywall(useAppState(canCreateClaim));
   const preferredLaw = useAppState(state => state.settings.preferredLaw ?? undefined);
   const [facts, setFacts] = useResultFacts({ ...route.params.facts, preferredLaw });
-  const verdict = checkFlight(facts, useToday());
+  const today = useToday();
+  const verdict = checkFlight(facts, today);
 
   function createClaim({ costsOnly }: Pick<FlightMatter, 'costsOnly'>) {
     if (!isCovered(verdict)) return;
@@ -26,6 +28,7 @@ export function ResultScreen({ navigation, route }: ScreenProps<'Result'>) {
   }
 
   const offersCosts = canClaimCostsOnly(facts, verdict);
+  const offersLossAlone = !verdict.eligible && !offersCosts && canClaimFurtherLoss(facts, today);
   return (
     <Screen
       title={t('result.title')}
@@ -41,8 +44,18 @@ export function ResultScreen({ navigation, route }: ScreenProps<'Result'>) {
               onPress={() => createClaim({ costsOnly: true })}
             />
           )}
+          {offersLossAlone && (
+            <Button
+              label={t('furtherLoss.claim')}
+              onPress={() => navigation.navigate('FurtherLoss', { ...route.params, facts })}
+            />
+          )}
           {!verdict.eligible && !offersCosts && (
-            <Button label={t('common.done')} onPress={() => navigation.popTo('Home')} />
+            <Button
+              label={t('common.done')}
+              look={offersLossAlone ? 'secondary' : 'primary'}
+              onPress={() => navigation.popTo('Home')}
+            />
           )}
         </>
       }

@@ -1,10 +1,14 @@
-import { useWords } from '../../store/hooks';
+import { useToday, useWords } from '../../store/hooks';
+import { canClaimFurtherLoss } from '../../utils/baggage/rules/furtherLoss';
+import { furtherLossOn } from '../../utils/baggage/withFurtherLoss';
 import { whatIsStillDue } from '../../utils/flight/advice/explainFailure';
 import { explainCloseCall, explainReplacements } from '../../utils/flight/advice/explainTimes';
 import { withWait } from '../../utils/flight/rules/care';
 import type { FlightFacts } from '../../utils/flight/rules/facts';
 import { isCovered, type Verdict } from '../../utils/flight/rules/verdict';
+import { Notice } from '../components/Notice';
 import { Text } from '../components/Text';
+import { FurtherLossCard } from '../furtherLoss/FurtherLossCard';
 import { GuideLink } from '../guide/GuideLink';
 import { AdviceCard } from './AdviceCard';
 import { BandCard } from './BandCard';
@@ -20,6 +24,9 @@ type Props = { facts: FlightFacts; verdict: Verdict; onChange(facts: FlightFacts
 export function VerdictView({ facts, verdict, onChange }: Props) {
   const words = useWords();
   const { t } = words;
+  const furtherLoss = canClaimFurtherLoss(facts, useToday()) && (
+    <FurtherLossCard matter={furtherLossOn(facts)} joinsFixedSum={verdict.eligible} />
+  );
   const whateverTheSum = isCovered(verdict) && (
     <>
       <AdviceCard
@@ -54,11 +61,13 @@ export function VerdictView({ facts, verdict, onChange }: Props) {
               onSwitch={chosenLaw => onChange({ ...facts, chosenLaw })}
             />
           )}
+          {furtherLoss}
         </>
       ) : (
         <>
           <NothingDue facts={facts} verdict={verdict} />
           {whateverTheSum}
+          {furtherLoss}
           <AdviceCard
             icon="lightbulb-outline"
             title={t('result.stillDue.title')}
@@ -67,6 +76,7 @@ export function VerdictView({ facts, verdict, onChange }: Props) {
           <GuideLink />
         </>
       )}
+      <Notice tone="muted" text={t('bagCheck.onFlightResult')} />
       <Text variant="caption" color="muted" centred>
         {t('common.legalNotice')}
       </Text>

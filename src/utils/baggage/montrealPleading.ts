@@ -52,12 +52,20 @@ function arrivedLate(facts: DelayFacts, { journey, words }: Writing): string {
 function montrealPleading(matter: MontrealMatter, writing: Writing, own: OwnParts): Pleading {
   const { t } = writing.words;
   const { cover } = matter.limits;
+  const underLaw = t(`montreal.under.${cover}`);
+  const refusals = onRefusals(matter, writing);
   return {
     ...own,
-    ...onRefusals(matter, writing),
+    ...refusals,
+    // A rebuttal has no opening line to say whose articles it cites.
+    answerToRefusal: ground =>
+      paragraph(
+        t('montreal.claimIsUnder', { underLaw }),
+        ...refusals.rulingsAgainstRefusal(ground),
+      ),
     law: t(`montreal.name.${cover}`),
-    underLaw: t(`montreal.under.${cover}`),
-    underLawInShort: t(`montreal.under.${cover}`),
+    underLaw,
+    underLawInShort: underLaw,
     whatHappened: () => paragraph(describeBooking(writing), ...own.whatWentWrong()),
     moneyNotVouchers: () => t('letters.payment.moneyOnly'),
 

@@ -1,4 +1,5 @@
 import type { CalendarDay } from '../calendar/days';
+import type { ComplaintSent } from '../terms/standing';
 import { checkBaggage } from './rules/checkBaggage';
 import { wasDamaged, type BaggageFacts } from './rules/facts';
 import { isLost, lostFrom, noticesOf } from './rules/notices';
@@ -11,8 +12,12 @@ export type Outlook =
       day: CalendarDay;
     };
 
-export function outlookFor(facts: BaggageFacts, today: CalendarDay): Outlook {
-  const verdict = checkBaggage(facts, today);
+export function outlookFor(
+  facts: BaggageFacts,
+  today: CalendarDay,
+  letters: ComplaintSent[] = [],
+): Outlook {
+  const verdict = checkBaggage(facts, today, letters);
   if (verdict.cover === 'UNCONFIRMED') return { kind: 'UNCONFIRMED' };
   if (today > verdict.sueBy) return { kind: 'OUT_OF_TIME', day: verdict.sueBy };
   if (verdict.lost) return { kind: 'LOST' };
@@ -21,6 +26,10 @@ export function outlookFor(facts: BaggageFacts, today: CalendarDay): Outlook {
 
   const running = noticesOf(facts).find(({ by }) => by >= today);
   return running ? { kind: 'WRITE_BY', day: running.by } : { kind: 'CLAIM_BY', day: verdict.sueBy };
+}
+
+export function isTooLate({ kind }: Outlook): boolean {
+  return kind === 'NOTICE_MISSED' || kind === 'OUT_OF_TIME';
 }
 
 export type BagState = 'MISSING' | 'LOST' | 'LATE' | 'DAMAGED';

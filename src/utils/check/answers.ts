@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { bagAnswersSchema, NO_BAG_ANSWERS } from '../baggage/questions/bagAnswers';
 import { calendarDaySchema, daysBetween, type CalendarDay } from '../calendar/days';
 import { carrierSchema } from '../directory/carrier';
 import { REASONS } from '../terms/grounds';
@@ -35,6 +36,9 @@ export const answersSchema = v.object({
 
   trouble: v.picklist(TROUBLES),
   ...storySchema.entries,
+  /** When true, the last two steps ask about the bag, and `trouble` counts for nothing. */
+  isAboutBag: v.boolean(),
+  ...bagAnswersSchema.entries,
 
   reason: v.nullable(v.picklist(REASONS)),
   earlierFlightReason: v.picklist(REASONS),
@@ -59,6 +63,8 @@ export const NO_ANSWERS: Answers = {
   isAhead: null,
   trouble: 'DELAY',
   ...NO_STORY,
+  isAboutBag: false,
+  ...NO_BAG_ANSWERS,
   reason: null,
   earlierFlightReason: 'NONE',
   passengers: 1,
@@ -75,7 +81,7 @@ export function withFlightDate(answers: Answers, flightDate: CalendarDay): Answe
 
 /** What was said about one kind of trouble is no answer about another. */
 export function withTrouble(answers: Answers, trouble: Answers['trouble']): Answers {
-  return trouble === answers.trouble ? answers : { ...answers, ...NO_STORY, trouble };
+  return { ...answers, ...(trouble !== answers.trouble && NO_STORY), trouble, isAboutBag: false };
 }
 
 /** The same goes for the kinds of cancellation, diversion and denied boarding. */

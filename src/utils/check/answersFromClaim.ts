@@ -8,6 +8,7 @@ import {
   type Downgrade,
   type FlightFacts,
   type Reroute,
+  type Trip,
 } from '../flight/rules/facts';
 import { offerOf, type Replaceable } from '../flight/rules/replacement';
 import { asTyped } from '../forms/readMoney';
@@ -26,17 +27,7 @@ export function answersFromClaim(
 ): Answers {
   const isAhead = facts.flightDate > today;
   const answers: Answers = {
-    ...NO_ANSWERS,
-    from: facts.from,
-    to: facts.to,
-    via: facts.via,
-    oneBooking: facts.via.length > 0 ? true : null,
-    leg: facts.disruptedLeg ?? null,
-    airline: facts.airline,
-    sameAirline: facts.via.length > 0 ? !facts.legAirlines : null,
-    laterAirlines: facts.legAirlines?.slice(1) ?? [],
-    flightNumber,
-    flightDate: facts.flightDate,
+    ...answersAboutTrip(facts, flightNumber),
     isAhead: isAhead || null,
     trouble: facts.disruption.type,
     troubleLeg: facts.disruptedLeg ?? null,
@@ -49,6 +40,23 @@ export function answersFromClaim(
     ...disruptionAnswers(facts, language, isAhead),
   };
   return onlyWhatIsAsked(withOperator(answers, airlineAtFault(facts)));
+}
+
+/** The first two steps, but for who flew. */
+export function answersAboutTrip(trip: Trip, flightNumber: string): Answers {
+  return {
+    ...NO_ANSWERS,
+    from: trip.from,
+    to: trip.to,
+    via: trip.via,
+    oneBooking: trip.via.length > 0 ? true : null,
+    leg: trip.disruptedLeg ?? null,
+    airline: trip.airline,
+    sameAirline: trip.via.length > 0 ? !trip.legAirlines : null,
+    laterAirlines: trip.legAirlines?.slice(1) ?? [],
+    flightNumber,
+    flightDate: trip.flightDate,
+  };
 }
 
 function disruptionAnswers(

@@ -1,7 +1,8 @@
 import { mixed, number, object, string, type Schema } from 'yup';
+import { harmRules, reportRules } from '../baggage/questions/bagRules';
 import type { CalendarDay } from '../calendar/days';
 import { causeMatters } from '../flight/rules/causes';
-import { MOST_PASSENGERS } from '../flight/rules/facts';
+import { MOST_PASSENGERS, type Trip } from '../flight/rules/facts';
 import { fieldRule, type Problem } from '../forms/problems';
 import { oneLine, textUpTo } from '../forms/text';
 import type { Language } from '../i18n/languages';
@@ -11,7 +12,7 @@ import { readFlightNumberParts } from './flightNumber';
 import { firstOpenQuestion } from './openQuestion';
 import { airlinesNamed, operatorOf, operatorQuestion } from './operator';
 import { mayWantARefund } from './questions';
-import { disruptionType } from './trip';
+import { disruptionType, tripOf } from './trip';
 
 export const STEPS = ['route', 'flight', 'trouble', 'details', 'reason'] as const;
 export type Step = (typeof STEPS)[number];
@@ -33,10 +34,16 @@ export function stepSchema(
     case 'trouble':
       return troubleSchema;
     case 'details':
-      return detailsSchema(today, language);
+      return unlessAboutBag(detailsSchema(today, language), trip => harmRules(trip, today));
     case 'reason':
-      return reasonSchema;
+      return unlessAboutBag(reasonSchema, trip => reportRules(trip, today));
   }
+}
+
+function unlessAboutBag(forFlight: Schema, forBag: (trip: Trip) => Schema): Schema {
+  return mixed().when('.', ([answers]: Answers[]) =>
+    answers?.isAboutBag ? forBag(tripOf(answers)) : forFlight,
+  );
 }
 
 const routeSchema = object({
@@ -77,7 +84,8 @@ function flightSchema(today: CalendarDay, claimedOn: CalendarDay) {
 
 const troubleSchema = object({
   trouble: rule(
-    ({ isAhead, trouble }) => isAhead === true && trouble !== 'CANCEL' && 'dateInFuture',
+    ({ isAhead, isAboutBag, trouble }) =>
+      isAhead === true && (isAboutBag || trouble !== 'CANCEL') && 'dateInFuture',
   ),
 });
 

@@ -36,8 +36,11 @@ export function withBag(claim: Claim, matter: BaggageMatter): Claim {
 
 export function withCheck(claim: Claim, checked: Checked, stamp: Stamp): Claim {
   const fields = fieldsFrom(checked);
-  if (isSameAirline(claim.airline, fields.airline))
-    return { ...claim, ...fields, brand: claim.brand };
+  if (isSameAirline(claim.airline, fields.airline)) {
+    const { link } =
+      checked.matter.kind === claim.matter.kind ? claim.contact : contactOf(checked.matter);
+    return { ...claim, ...fields, brand: claim.brand, contact: { ...claim.contact, link } };
+  }
 
   const edited = { ...claim, ...fields, ...fieldsForAirline(claim, fields) };
   const changesTheHistory = leavesStepsBehind(claim, checked) || bringsStepsBack(claim, checked);

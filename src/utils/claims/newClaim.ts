@@ -57,3 +57,17 @@ export function isClaimedAlready({ id, checked, details }: ClaimDraft, claims: C
       claim.details.bookingRef === details.bookingRef,
   );
 }
+
+/** The names and booking on another kind of claim for the same flight. The airline's case is its own. */
+export function detailsKnownFor(
+  { flightNumber, matter }: Checked,
+  claims: Claim[],
+): Details | undefined {
+  const sibling = claims.find(
+    ({ journey, matter: { kind } }) =>
+      kind !== matter.kind &&
+      journey.flightNumber === flightNumber &&
+      journey.flightDate === matter.facts.flightDate,
+  );
+  return sibling && { ...sibling.details, caseNumber: '' };
+}

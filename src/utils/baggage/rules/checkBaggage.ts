@@ -1,4 +1,5 @@
 import type { CalendarDay } from '../../calendar/days';
+import type { ComplaintSent } from '../../terms/standing';
 import type { BaggageFacts } from './facts';
 import { limitsForBags, type MontrealLimits } from './limits';
 import { isLost, missedEvery, noticesOf } from './notices';
@@ -14,11 +15,15 @@ export type BaggageVerdict =
     });
 
 /** Where a passenger stands on `today` over a checked bag that was late, lost or damaged. */
-export function checkBaggage(facts: BaggageFacts, today: CalendarDay): BaggageVerdict {
+export function checkBaggage(
+  facts: BaggageFacts,
+  today: CalendarDay,
+  letters: ComplaintSent[] = [],
+): BaggageVerdict {
   const limits = limitsForBags(facts);
   if (limits.cover === 'UNCONFIRMED') return limits;
 
-  const notices = noticesOf(facts);
+  const notices = noticesOf(facts, letters);
   return {
     ...limits,
     complainBy: notices[0]?.by ?? null,

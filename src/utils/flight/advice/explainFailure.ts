@@ -52,7 +52,6 @@ export function whatIsStillDue(
     failed === 'JUSTIFIED_REFUSAL' && t('result.stillDue.taxes'),
     isCovered(verdict) && hadTheChoice && t('result.stillDue.refundOrFlight'),
     failed === 'DID_NOT_TRAVEL' && t('result.stillDue.refundAfterFiveHours'),
-    failed !== 'US_DOMESTIC' && disruption.type === 'DELAY' && t('result.stillDue.montreal'),
     t('result.stillDue.insurance'),
   ]);
 }

@@ -1,0 +1,71 @@
+import { complaintsSent } from '../../utils/claims/bagClaim';
+import { useAppState, useToday, useWords } from '../../store/hooks';
+import { canCreateClaim } from '../../store/state';
+import { baggageMatter } from '../../utils/baggage/matters';
+import { isTooLate, outlookFor } from '../../utils/baggage/outlook';
+import { Button } from '../components/Button';
+import { Notice } from '../components/Notice';
+import { Screen } from '../components/Screen';
+import { Text } from '../components/Text';
+import { usePaywall } from '../hooks/usePaywall';
+import type { ClaimScreenProps, ScreenProps } from '../navigation/routes';
+import { SaveEditScreen } from '../result/SaveEditScreen';
+import { BagCards, type BagCardsProps } from './BagCards';
+import { OutlookTicket } from './OutlookTicket';
+
+export function BagResultScreen({ navigation, route }: ScreenProps<'BagResult'>) {
+  const { facts, flightNumber } = route.params;
+  const { t } = useWords();
+  const ifAllowed = usePaywall(useAppState(canCreateClaim));
+  const outlook = outlookFor(facts, useToday());
+  const matter = baggageMatter(facts);
+
+  return (
+    <Screen
+      title={t('result.title')}
+      footer={
+        outlook.kind === 'OUT_OF_TIME' ? (
+          <Button label={t('common.done')} onPress={() => navigation.popTo('Home')} />
+        ) : (
+          <Button
+            label={t(outlook.kind === 'NOTICE_MISSED' ? 'bag.askForGoodwill' : 'result.create')}
+            onPress={() =>
+              ifAllowed(() => navigation.navigate('Details', { checked: { flightNumber, matter } }))
+            }
+          />
+        )
+      }
+    >
+      <BagResult matter={matter} />
+    </Screen>
+  );
+}
+
+export function EditedBagResultScreen({ claim, route }: ClaimScreenProps<'EditedBagResult'>) {
+  const { facts, flightNumber } = route.params;
+  const matter = baggageMatter(facts);
+  return (
+    <SaveEditScreen claim={claim} checked={{ flightNumber, matter }}>
+      <BagResult matter={matter} complaintsSent={complaintsSent({ ...claim, matter })} />
+    </SaveEditScreen>
+  );
+}
+
+function BagResult(props: BagCardsProps) {
+  const { facts } = props.matter;
+  const { t } = useWords();
+  const outlook = outlookFor(facts, useToday(), props.complaintsSent);
+  return (
+    <>
+      <OutlookTicket facts={facts} outlook={outlook} />
+      {isTooLate(outlook) ? (
+        <Notice tone="info" text={t('bagCheck.tryInsurer')} />
+      ) : (
+        <BagCards {...props} />
+      )}
+      <Text variant="caption" color="muted" centred>
+        {t('common.legalNotice')}
+      </Text>
+    </>
+  );
+}
