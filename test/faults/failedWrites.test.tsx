@@ -103,7 +103,7 @@ test('a letter whose copy cannot be kept is not emailed, and the screen says so'
   const phone = await openClaim(buildClaim());
   phone.failNextWrite();
 
-  await tap('Email the airline');
+  await tap('Read the letter', 'Email');
 
   expect(phone.mailLinks()).toEqual([]);
   expect(shown()).toContain('Nothing was changed');

@@ -70,7 +70,12 @@ export const WRITING_ACTIONS = [
     onClaim('Read the final notice', 'Mark as sent'),
     'Save',
   ],
-  ['marking a claim referred', [overdue], onClaim('Take it further', 'Mark referred'), 'Save'],
+  [
+    'marking a claim referred',
+    [overdue],
+    onClaim('Take it further', 'I have handed my case over'),
+    'Save',
+  ],
   ['recording a refusal', [waiting], reply('They refused', 'Technical fault'), 'Save'],
   ['recording an offer', [waiting], replyWithSum('They made an offer', 'A voucher'), 'Save'],
   ['recording an agreement', [waiting], replyWithSum('They agreed to pay'), 'Save'],

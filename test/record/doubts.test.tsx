@@ -60,7 +60,7 @@ describe('an expense dated a month before the flight', () => {
 test('a referral before the forum opens is questioned, with the day that it opens', async () => {
   await openClaim(sent());
 
-  await tap('Take it further', 'Mark referred');
+  await tap('Take it further', 'I have handed my case over');
 
   expect(shown()).toContain('They take the case only from 4 Feb 2027');
 });

@@ -2,6 +2,6 @@ import { tap } from '../support/app';
 
 // Each of these starts and ends on the claim's own screen.
 
-export const emailTheAirline = () => tap('Email the airline');
+export const emailTheAirline = () => tap(/^Read the /, 'Email', 'Not yet', 'Back');
 
-export const makeAPdf = () => tap('Read the letter', 'PDF', 'Back');
+export const makeAPdf = () => tap('Read the letter', 'PDF', 'Not yet', 'Back');

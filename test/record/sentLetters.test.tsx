@@ -1,8 +1,8 @@
-import { buildClaim, cancelled, withHistory } from '../../dev/samples/buildClaim';
+import { buildClaim, cancelled, carrier, withHistory } from '../../dev/samples/buildClaim';
 import { onPhone, openClaim, shown, tap } from '../support/app';
 import { passenger } from '../support/passenger';
 import { addExpenses, changePassengers, recordPayment } from '../support/pursuing';
-import { emailTheAirline, makeAPdf } from './sending';
+import { makeAPdf } from './sending';
 
 async function textKeptAsSent() {
   await tap('Letter sent');
@@ -53,10 +53,11 @@ test.each([
   ['the flight is edited', () => changePassengers('One more passenger'), '€500'],
   ['a payment is recorded', () => recordPayment('100', { on: '2027-01-02' }), '€150'],
 ])('once %s, an email to the airline asks for today’s sum', async (_, change, sum) => {
-  const phone = await openClaim(withHistory(buildClaim(), ['2027-01-04', 'DEMAND']));
+  const takesEmail = buildClaim({ airline: carrier('UX') });
+  const phone = await openClaim(withHistory(takesEmail, ['2027-01-04', 'DEMAND']));
   await change();
 
-  await emailTheAirline();
+  await tap('Email the airline');
 
   expect(decodeURIComponent(phone.mailLinks()[0])).toContain(`Please pay ${sum} by 22 January`);
 });

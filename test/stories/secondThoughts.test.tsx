@@ -137,7 +137,7 @@ describe('clock times', () => {
 describe('recording things later', () => {
   test('the letter kept as sent is the one that left the app', async () => {
     const phone = await openClaim(buildClaim());
-    await tap('Email the airline');
+    await tap('Read the letter', 'Email', 'Not yet', 'Back');
     await onPhone(() => phone.advanceDays(1));
     await tap('Expenses', 'Add an expense', 'Hotel');
     await type('Amount', '120');

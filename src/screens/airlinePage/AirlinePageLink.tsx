@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useWords } from '../../store/hooks';
 import type { Claim } from '../../utils/claims/claim';
-import type { LetterKind } from '../../utils/claims/letterKinds';
 import { Icon } from '../components/Icon';
 import { Inline, Stack } from '../components/Layout';
 import { Row } from '../components/Row';
@@ -10,10 +9,10 @@ import { Text } from '../components/Text';
 import type { Task } from '../hooks/useTask';
 import { space } from '../theme/metrics';
 
-type Props = { claim: Claim; task: Task; kind?: LetterKind };
+type Props = { claim: Claim; task: Task; onOpen(): void };
 
 /** The row that opens the airline's page, or where we have no link, how to find it. */
-export function AirlinePageLink({ claim, task, kind }: Props) {
+export function AirlinePageLink({ claim, task, onOpen }: Props) {
   const words = useWords();
   const { t } = words;
   const navigation = useNavigation();
@@ -42,7 +41,10 @@ export function AirlinePageLink({ claim, task, kind }: Props) {
         link.checkedOn ? t('airlinePage.checkedOn', { date: words.day(link.checkedOn) }) : undefined
       }
       onPress={() =>
-        task.runOnline(async () => navigation.navigate('AirlinePage', { claimId: claim.id, kind }))
+        task.runOnline(async () => {
+          onOpen();
+          navigation.navigate('AirlinePage', { claimId: claim.id });
+        })
       }
     />
   );

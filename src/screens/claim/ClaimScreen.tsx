@@ -1,25 +1,25 @@
 import { useState } from 'react';
-import { useToday, useWords } from '../../store/hooks';
-import { describeFlight, describeSum } from '../../utils/claims/describe';
-import { badgeOf } from '../../utils/claims/status';
+import { useWords } from '../../store/hooks';
+import { isPaid } from '../../utils/claims/status';
 import { IconButton } from '../components/Button';
-import { Spread, Stack } from '../components/Layout';
 import { Screen } from '../components/Screen';
-import { StatusBadge } from '../components/StatusBadge';
-import { Text } from '../components/Text';
+import { Section } from '../components/Section';
 import { useTask } from '../hooks/useTask';
 import type { ClaimScreenProps } from '../navigation/routes';
 import { Timeline } from '../timeline/Timeline';
 import { Balances } from './Balances';
 import { ClaimActions } from './ClaimActions';
 import { ClaimMenu } from './ClaimMenu';
+import { ClaimNews } from './ClaimNews';
 import { ClaimNotices } from './ClaimNotices';
+import { ClaimTicket } from './ClaimTicket';
+import { ClaimTiles } from './ClaimTiles';
 import { NextStepCard } from './NextStepCard';
+import { PaidCard } from './PaidCard';
 
 export function ClaimScreen({ claim }: ClaimScreenProps<'Claim'>) {
   const words = useWords();
   const task = useTask();
-  const badge = badgeOf(claim, useToday());
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 
   return (
@@ -34,20 +34,18 @@ export function ClaimScreen({ claim }: ClaimScreenProps<'Claim'>) {
         />
       }
     >
-      <Stack>
-        <Spread>
-          <Text variant="title">{describeSum(words, claim)}</Text>
-          <StatusBadge badge={badge} />
-        </Spread>
-        <Text variant="caption" color="muted">
-          {describeFlight(words, claim)}
-        </Text>
-      </Stack>
-      <NextStepCard claim={claim} task={task} />
+      <ClaimTicket claim={claim} />
+      {isPaid(claim) ? <PaidCard claim={claim} /> : <NextStepCard claim={claim} task={task} />}
       <ClaimNotices claim={claim} />
       <Balances claim={claim} />
-      <Timeline claim={claim} />
-      <ClaimActions claim={claim} task={task} />
+      <ClaimNews claim={claim} />
+      <ClaimTiles claim={claim} />
+      <Section title={words.t('claim.sections.history')}>
+        <Timeline claim={claim} />
+      </Section>
+      <Section title={words.t('claim.sections.more')}>
+        <ClaimActions claim={claim} task={task} />
+      </Section>
       {isMenuOpen && <ClaimMenu claim={claim} task={task} onClose={() => setIsMenuOpen(false)} />}
     </Screen>
   );

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useActions, useToday, useWords } from '../../store/hooks';
 import { daysBetween, type CalendarDay } from '../../utils/calendar/days';
 import type { Claim } from '../../utils/claims/claim';
+import { unsentCopies } from '../../utils/claims/copies';
 import { describeSum, forumName } from '../../utils/claims/describe';
 import { forumFor } from '../../utils/claims/forum';
 import { isOpeningLetter } from '../../utils/claims/letterKinds';
@@ -10,6 +11,7 @@ import { isWaiting, LETTER_FOR_STEP, nextStep, type NextStep } from '../../utils
 import { isOpen } from '../../utils/claims/status';
 import { Button } from '../components/Button';
 import { Card, Stack } from '../components/Layout';
+import { Notice } from '../components/Notice';
 import { Heading, Text } from '../components/Text';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useSending } from '../hooks/useSending';
@@ -44,29 +46,38 @@ export function NextStepCard({ claim, task }: Props) {
   useAnnouncement(title);
   // These ask for patience or thought, so their button does not call for a tap.
   const isQuiet = isWaiting(step) || step.kind === 'WEIGH_LOSS' || step.kind === 'CLOSED';
+  const copy = letter && unsentCopies(claim, letter).at(-1);
 
   return (
     <Card>
       <Stack gap="xs">
         {isOpen(claim) && (
-          <Text variant="caption" color="muted">
+          <Text variant="captionStrong" color={isQuiet ? 'muted' : 'warning'}>
             {t('claim.nextStep')}
           </Text>
         )}
-        <Heading variant="heading">{title}</Heading>
-        <Text variant="small">{body}</Text>
+        <Heading variant={isQuiet ? 'heading' : 'code'}>{title}</Heading>
+        <Text>{body}</Text>
       </Stack>
-      {step.kind !== 'PAID' && (
-        <Button
-          label={t(`steps.${step.kind}.action`)}
-          look={isQuiet ? 'secondary' : 'accent'}
-          busy={task.busy}
-          onPress={() => act(step)}
+      {copy && (
+        <Notice
+          tone="info"
+          text={t('sending.didYou.reminder', {
+            date: words.nearDay(copy.version.writtenOn, today),
+          })}
         />
       )}
-      {letter && isOpeningLetter(letter) && (
-        <MarkSent claim={claim} kind={letter} look="secondary" />
-      )}
+      <Stack>
+        {step.kind !== 'PAID' && (
+          <Button
+            label={t(`steps.${step.kind}.action`)}
+            look={isQuiet ? 'secondary' : 'accent'}
+            busy={task.busy}
+            onPress={() => act(step)}
+          />
+        )}
+        {letter && (copy || isOpeningLetter(letter)) && <MarkSent claim={claim} kind={letter} />}
+      </Stack>
     </Card>
   );
 }

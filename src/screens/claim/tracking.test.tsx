@@ -117,7 +117,7 @@ describe('escalating', () => {
   test('Mark referred leaves the claim waiting for the outcome', async () => {
     await openClaim(overdue);
 
-    await tap('Take it further', 'Mark referred', 'Save');
+    await tap('Take it further', 'I have handed my case over', 'Save');
 
     expect(badge()).toBe('Referred');
     expect(shown()).toContain('Next step\nWait for the outcome');

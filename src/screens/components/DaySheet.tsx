@@ -17,6 +17,8 @@ type Props = {
   day: CalendarDay;
   /** Why this day looks like a slip. It can be saved all the same. */
   doubt?: Optional<string>;
+  /** In place of Save and Cancel. */
+  answers?: { yes: string; no: string };
   onChange(day: CalendarDay): void;
   /** It may return the reason why this cannot be saved. */
   onSave(): Promise<Message | void>;
@@ -25,14 +27,16 @@ type Props = {
 };
 
 /** Asks for the day of a step. It stays open, with that day, until the save has worked. */
-export function DaySheet({ claim, title, doubt, onSave, onClose, children, day, ...field }: Props) {
+export function DaySheet(props: Props) {
+  const { claim, title, doubt, answers, onSave, onClose, children, day, ...field } = props;
   const { t } = useWords();
   const today = useToday();
   const task = useTask();
   return (
     <QuestionSheet
       title={title}
-      confirmLabel={t(doubt ? 'doubts.saveAnyway' : 'common.save')}
+      confirmLabel={answers?.yes ?? t(doubt ? 'doubts.saveAnyway' : 'common.save')}
+      cancelLabel={answers?.no}
       onConfirm={() => task.save(async () => (await onSave()) ?? onClose())}
       onCancel={onClose}
     >

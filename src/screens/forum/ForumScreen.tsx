@@ -1,36 +1,78 @@
-import { useWords } from '../../store/hooks';
-import { canBeReferred, forumFor } from '../../utils/claims/forum';
+import { useToday, useWords } from '../../store/hooks';
+import { canBeReferred, forumFor, forumStillOpen } from '../../utils/claims/forum';
+import { termsOf } from '../../utils/claims/matter';
+import { wasReferred } from '../../utils/claims/moves';
+import { letterToEscalate } from '../../utils/letters/letterToEscalate';
+import { Button } from '../components/Button';
 import { Notice } from '../components/Notice';
+import { RowGroup } from '../components/Row';
 import { Screen } from '../components/Screen';
+import { Section } from '../components/Section';
 import { useTask } from '../hooks/useTask';
+import { useUnlockGate } from '../hooks/useUnlockGate';
 import type { ClaimScreenProps } from '../navigation/routes';
-import { CourtCard, LeadCard, PapersCard, RegulatorCard } from './ForumCards';
+import { CourtCard } from './CourtCard';
+import { ForumLinks } from './ForumLinks';
+import { LeadCard } from './LeadCard';
 import { MarkReferred } from './MarkReferred';
 import { OtherHelp } from './OtherHelp';
+import { PapersCard } from './PapersCard';
+import { RegulatorLinks } from './RegulatorLinks';
 
 export function ForumScreen({ claim }: ClaimScreenProps<'Forum'>) {
   const { t } = useWords();
   const task = useTask();
+  const { openLetter } = useUnlockGate(claim);
+  const today = useToday();
+  const letter = letterToEscalate(claim, today);
   const forum = forumFor(claim);
   const { matter } = claim;
+  const { regulatorId, regulatorTakesReports } = termsOf(claim);
 
   return (
     <Screen
       title={t('forum.title')}
       message={task.message}
-      footer={canBeReferred(claim) && <MarkReferred claim={claim} />}
+      footer={
+        letter && (
+          <Button
+            look="accent"
+            label={t(`forum.actions.${letter}`)}
+            onPress={() => openLetter(letter)}
+          />
+        )
+      }
     >
       {forum ? (
-        <LeadCard claim={claim} forum={forum} task={task} />
+        <LeadCard claim={claim} forum={forum} />
       ) : (
         <Notice tone="info" text={t(matter.kind === 'FLIGHT' ? 'forum.none' : 'bag.forum.none')} />
       )}
-      <PapersCard claim={claim} task={task} />
-      {matter.kind === 'FLIGHT' && forum?.kind !== 'REGULATOR' && (
-        <RegulatorCard id={matter.verdict.regulatorId} task={task} />
+      {forum && !wasReferred(claim) && !forumStillOpen(claim, today) && (
+        <Notice tone="warning" text={t('forum.closed')} />
       )}
-      {matter.kind !== 'FLIGHT' && <OtherHelp matter={matter} task={task} />}
-      <CourtCard claim={claim} />
+      {(forum || canBeReferred(claim)) && (
+        <RowGroup>
+          {forum && <ForumLinks claim={claim} forum={forum} task={task} />}
+          {canBeReferred(claim) && <MarkReferred claim={claim} />}
+        </RowGroup>
+      )}
+      <Section title={t('forum.papers')}>
+        <PapersCard claim={claim} task={task} />
+      </Section>
+      <Section title={t('forum.beyond')}>
+        {regulatorId && regulatorTakesReports && forum?.kind !== 'REGULATOR' && (
+          <RowGroup>
+            <RegulatorLinks
+              id={regulatorId}
+              label={t(`regulators.${regulatorId}.name`)}
+              task={task}
+            />
+          </RowGroup>
+        )}
+        {matter.kind !== 'FLIGHT' && <OtherHelp matter={matter} task={task} />}
+        <CourtCard claim={claim} />
+      </Section>
     </Screen>
   );
 }

@@ -6,8 +6,8 @@ import type { Claim } from '../../utils/claims/claim';
 import { forumOpensAfter } from '../../utils/claims/forum';
 import { dayForNewStep } from '../../utils/claims/steps';
 import { Words } from '../../utils/i18n/words';
-import { Button } from '../components/Button';
 import { DaySheet } from '../components/DaySheet';
+import { Row } from '../components/Row';
 import type { StackNavigation } from '../navigation/routes';
 
 export function MarkReferred({ claim }: { claim: Claim }) {
@@ -25,7 +25,12 @@ export function MarkReferred({ claim }: { claim: Claim }) {
 
   return (
     <>
-      <Button label={t('forum.markReferred')} onPress={() => setDay(dayForNewStep(claim, today))} />
+      <Row
+        icon="check-circle-outline"
+        label={t('forum.markReferred')}
+        detail={t('forum.markReferredDetail')}
+        onPress={() => setDay(dayForNewStep(claim, today))}
+      />
       {day && (
         <DaySheet
           claim={claim}

@@ -17,7 +17,7 @@ test('it leads with the body that decides', async () => {
 test('it gives the days on which the window opens and closes', async () => {
   await openForum();
 
-  expect(shown()).toContain('Takes the case from\n16 Dec 2026\nLast day to refer it\n16 Nov 2027');
+  expect(shown()).toContain('Open to you from\n16 Dec 2026\nOpen to you until\n16 Nov 2027');
 });
 
 test('where the regulator only fines, it comes after the conciliator, with the limits', async () => {
@@ -68,7 +68,7 @@ test('offline, the website needs a connection', async () => {
 test('a draft cannot be marked referred', async () => {
   await openForum(buildClaim());
 
-  expect(shown()).not.toContain('Mark referred');
+  expect(shown()).not.toContain('I have handed my case over');
 });
 
 test('sending the complaint refers the claim', async () => {
@@ -78,3 +78,31 @@ test('sending the complaint refers the claim', async () => {
 
   expect(shown()).toMatch(/Referred.*Wait for the outcome/s);
 });
+
+test.each([
+  ['a draft', buildClaim(), '2027-01-08', 'Write to the airline first', 'Demand letter'],
+  [
+    'a body not open yet',
+    sentClaim(),
+    '2026-12-01',
+    'Give the airline a last chance',
+    'Final notice',
+  ],
+  ['a body that is open', sentClaim(), '2027-01-08', 'Hand your case over', 'Complaint'],
+  [
+    'a window that has closed',
+    sentClaim(),
+    '2027-11-17',
+    'Warn the airline of court',
+    'Letter before action',
+  ],
+])(
+  'with %s, the main action opens the letter that comes next',
+  async (_case, claim, today, action, letter) => {
+    await openForum(claim, today);
+
+    await tap(action);
+
+    expect(shown().split('\n')[0]).toBe(letter);
+  },
+);

@@ -7,6 +7,7 @@ import type { Claim } from '../../utils/claims/claim';
 import { nextDayToAct, pressingDeadlines } from '../../utils/claims/deadlines';
 import { describeFlight, describeSum, describeTimeLeft } from '../../utils/claims/describe';
 import { nextStep } from '../../utils/claims/nextStep';
+import { prospectOf } from '../../utils/claims/prospect';
 import { progressOf } from '../../utils/claims/progress';
 import { badgeOf } from '../../utils/claims/status';
 import { Words } from '../../utils/i18n/words';
@@ -14,6 +15,7 @@ import { present } from '../../utils/present';
 import { Spread, Stack } from '../components/Layout';
 import { Point } from '../components/Notice';
 import { StatusBadge } from '../components/StatusBadge';
+import { ListedSum } from '../components/Sum';
 import { Text } from '../components/Text';
 import { Ticket } from '../components/Ticket';
 import { Touchable } from '../components/Touchable';
@@ -27,6 +29,8 @@ export function ClaimCard({ claim }: { claim: Claim }) {
   const badge = badgeOf(claim, today);
   const flight = describeFlight(words, claim);
   const sum = describeSum(words, claim);
+  const prospect = prospectOf(claim);
+  const longShot = prospect === 'WEAK' && words.t('result.strength.WEAK');
   const progress = progressLine(words, claim, today, reminders);
   const [deadline] = pressingDeadlines(claim, today);
   const timeLeft = deadline && describeTimeLeft(words, deadline, today);
@@ -39,6 +43,7 @@ export function ClaimCard({ claim }: { claim: Claim }) {
     flight,
     sum,
     words.t(`claim.status.${badge}`),
+    longShot,
     progress,
     timeLeft,
     noReminder,
@@ -50,13 +55,13 @@ export function ClaimCard({ claim }: { claim: Claim }) {
       onPress={() => navigation.navigate('Claim', { claimId: claim.id })}
       style={styles.card}
     >
-      <Ticket places={claim.journey} caption={flight}>
+      <Ticket look={badge === 'CLOSED' ? 'spent' : 'plain'} places={claim.journey} caption={flight}>
         <Stack gap="s">
           <Spread>
             <Stack>
-              <Text variant="heading">{sum}</Text>
+              <ListedSum prospect={prospect}>{sum}</ListedSum>
               <Text variant="caption" color="muted">
-                {progress}
+                {present([longShot, progress]).join(' · ')}
               </Text>
             </Stack>
             <StatusBadge badge={badge} />
@@ -88,6 +93,7 @@ function progressLine(
     return t('home.noReply', { count: daysBetween(step.since, today) });
   if (step.kind === 'PAID' && payment)
     return t('home.received', { date: words.nearDay(payment.on, today) });
+  if (step.kind === 'CLOSED') return t(`claim.prospect.${prospectOf(claim)}`);
   return t(`steps.${step.kind}.title`);
 }
 

@@ -5,19 +5,24 @@ import { LANGUAGE_OPTIONS } from '../../utils/i18n/languages';
 import { canWrite } from '../../utils/letters/availability';
 import { FORM_LIMIT } from '../../utils/letters/shortDemand';
 import { writeVersion } from '../../utils/letters/versions';
-import { AirlinePageLink } from '../airlinePage/AirlinePageLink';
+import { bestWayToSend } from '../../utils/letters/wayToSend';
 import { ChoiceRow } from '../components/ChoiceRow';
-import { Notice } from '../components/Notice';
+import { Stack } from '../components/Layout';
+import { Notice, Point } from '../components/Notice';
 import { RowGroup } from '../components/Row';
 import { Screen } from '../components/Screen';
+import { Section } from '../components/Section';
 import { useLetterOptions } from '../hooks/useLetterOptions';
 import { useSending } from '../hooks/useSending';
 import { useTask } from '../hooks/useTask';
 import type { ClaimScreenProps } from '../navigation/routes';
 import { Gone } from '../navigation/withClaim';
+import { Envelope } from './Envelope';
 import { MarkSent } from './MarkSent';
 import { Paper } from './Paper';
 import { SendBar } from './SendBar';
+import { SendButton } from './SendButton';
+import { useSentQuestion } from './useSentQuestion';
 
 export function LetterScreen({ claim, route }: ClaimScreenProps<'Letter'>) {
   const { kind } = route.params;
@@ -25,46 +30,54 @@ export function LetterScreen({ claim, route }: ClaimScreenProps<'Letter'>) {
   const { t } = words;
   const { editClaim } = useActions();
   const task = useTask();
-  const sending = useSending(claim, task);
+  const question = useSentQuestion(claim);
+  const sending = useSending(claim, task, { question });
   const options = useLetterOptions(claim);
   if (!canWrite(claim, kind)) return <Gone />;
 
   const version = writeVersion(claim, kind, options);
   const { letter } = version;
+  const toSend = { claim, version, way: bestWayToSend(claim, kind) };
   return (
     <Screen
       title={t(`letters.kinds.${kind}.name`)}
       message={task.message}
       footer={
-        <>
-          <SendBar sending={sending} version={version} />
+        <Stack>
+          <SendButton {...toSend} sending={sending} busy={task.busy} />
           <MarkSent claim={claim} kind={kind} />
-        </>
+        </Stack>
       }
     >
-      <RowGroup>
-        {goesToTheAirline(kind) && <AirlinePageLink claim={claim} task={task} kind={kind} />}
-        <ChoiceRow
-          icon="translate"
-          label={t('sending.language')}
-          value={letter.language}
-          options={LANGUAGE_OPTIONS}
-          onChange={letterLanguage => task.save(() => editClaim(claim.id, { letterLanguage }))}
-        />
-      </RowGroup>
-      {goesToTheAirline(kind) && claim.contact.emailRefused && (
-        <Notice tone="warning" text={t('sending.emailRefused')} />
-      )}
-      {kind === 'SHORT_DEMAND' && (
-        <Notice
-          tone="info"
-          text={t('sending.characters', {
-            length: words.number(lengthInAForm(letter)),
-            limit: words.number(FORM_LIMIT),
-          })}
-        />
-      )}
-      <Paper letter={letter} />
+      <Envelope {...toSend} />
+      <Section title={t('sending.otherWays')}>
+        <SendBar sending={sending} version={version} />
+        {goesToTheAirline(kind) && claim.contact.emailRefused && (
+          <Point tone="muted" text={t('sending.emailRefused')} />
+        )}
+      </Section>
+      <Section title={t('sending.yourLetter')}>
+        <RowGroup>
+          <ChoiceRow
+            icon="translate"
+            label={t('sending.language')}
+            value={letter.language}
+            options={LANGUAGE_OPTIONS}
+            onChange={letterLanguage => task.save(() => editClaim(claim.id, { letterLanguage }))}
+          />
+        </RowGroup>
+        {kind === 'SHORT_DEMAND' && (
+          <Notice
+            tone="info"
+            text={t('sending.characters', {
+              length: words.number(lengthInAForm(letter)),
+              limit: words.number(FORM_LIMIT),
+            })}
+          />
+        )}
+        <Paper letter={letter} />
+      </Section>
+      {question.sheet}
     </Screen>
   );
 }

@@ -6,7 +6,7 @@ import type { Claim } from '../../utils/claims/claim';
 import type { LetterKind } from '../../utils/claims/letterKinds';
 import { dayForNewStep } from '../../utils/claims/steps';
 import { versionOn, versionsThatLeft } from '../../utils/letters/versions';
-import { Button } from '../components/Button';
+import { LinkButton } from '../components/Button';
 import { DaySheet } from '../components/DaySheet';
 import type { Message } from '../components/Notice';
 import { doubtAboutReferral } from '../forum/MarkReferred';
@@ -16,19 +16,26 @@ import { VersionField, type VersionChoice } from './VersionField';
 
 type Props = { claim: Claim; kind: LetterKind };
 
-export function MarkSent({ look, ...letter }: Props & { look?: 'primary' | 'secondary' }) {
+/** It sends nothing, so it is never a screen's main button. */
+export function MarkSent(letter: Props) {
   const { t } = useWords();
   const [isAsking, setIsAsking] = useState(false);
   return (
     <>
-      <Button label={t('sending.markSent')} look={look} onPress={() => setIsAsking(true)} />
+      <LinkButton centred label={t('sending.markSent')} onPress={() => setIsAsking(true)} />
       {isAsking && <MarkSentSheet {...letter} onClose={() => setIsAsking(false)} />}
     </>
   );
 }
 
+type SheetProps = Props & {
+  /** The app brought it up, and not the passenger. */
+  isAQuestion?: boolean;
+  onClose(): void;
+};
+
 /** Keeps the text that really went, on the day it went, and then shows the claim. */
-function MarkSentSheet({ claim, kind, onClose }: Props & { onClose(): void }) {
+export function MarkSentSheet({ claim, kind, isAQuestion, onClose }: SheetProps) {
   const words = useWords();
   const { t } = words;
   const navigation = useNavigation<StackNavigation>();
@@ -54,7 +61,10 @@ function MarkSentSheet({ claim, kind, onClose }: Props & { onClose(): void }) {
   return (
     <DaySheet
       claim={claim}
-      title={t('sending.sentDay.title')}
+      title={t(isAQuestion ? 'sending.didYou.title' : 'sending.sentDay.title')}
+      answers={
+        isAQuestion ? { yes: t('sending.didYou.yes'), no: t('sending.didYou.no') } : undefined
+      }
       label={t('sending.sentDay.label')}
       day={day}
       doubt={kind === 'COMPLAINT' && doubtAboutReferral(words, claim, day)}

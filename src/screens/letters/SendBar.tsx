@@ -5,7 +5,8 @@ import { Icon, type IconName } from '../components/Icon';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
 import type { Sending } from '../hooks/useSending';
-import { space } from '../theme/metrics';
+import { radius, space } from '../theme/metrics';
+import { usePaint } from '../theme/paint';
 
 export function SendBar({ sending, version }: { sending: Sending; version: Version }) {
   const { t } = useWords();
@@ -32,8 +33,9 @@ export function SendBar({ sending, version }: { sending: Sending; version: Versi
 }
 
 function Tool({ icon, label, onPress }: { icon: IconName; label: string; onPress(): void }) {
+  const paint = usePaint();
   return (
-    <Touchable aria-label={label} onPress={onPress} style={styles.tool}>
+    <Touchable aria-label={label} onPress={onPress} style={[styles.tool, paint.ground.card]}>
       <Icon name={icon} />
       <Text variant="captionStrong" maxFontSizeMultiplier={1.3}>
         {label}
@@ -44,5 +46,12 @@ function Tool({ icon, label, onPress }: { icon: IconName; label: string; onPress
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s },
-  tool: { flexGrow: 1, alignItems: 'center' },
+  tool: {
+    flexGrow: 1,
+    alignItems: 'center',
+    minWidth: '20%',
+    paddingHorizontal: space.xs,
+    paddingVertical: space.s,
+    borderRadius: radius.control,
+  },
 });

@@ -5,14 +5,14 @@ import { remindersOn } from '../../store/state';
 import type { Claim } from '../../utils/claims/claim';
 import { deadlinesOf, nextDeadline } from '../../utils/claims/deadlines';
 import { describeEvent, formerAirlineOf, forumName, noteOf } from '../../utils/claims/describe';
-import { inOrder } from '../../utils/claims/events';
+import { inOrder, type ClaimEvent } from '../../utils/claims/events';
 import { forumOpensOn, forumStillOpen } from '../../utils/claims/forum';
 import { chaseDay, isOpen } from '../../utils/claims/status';
 import { isBagEvent, timelineOf, type TimelineEntry } from '../../utils/claims/timeline';
 import { present } from '../../utils/present';
 import { LinkButton } from '../components/Button';
 import { RowGroup } from '../components/Row';
-import { TimelineRow } from './TimelineRow';
+import { TimelineRow, type Mark } from './TimelineRow';
 
 const SHOWN_AT_FIRST = 8;
 
@@ -66,16 +66,20 @@ function Entry({ claim, entry }: { claim: Claim; entry: TimelineEntry }) {
   }
 
   const aside = entry.removed ? t('timeline.removed') : formerAirlineOf(words, claim, entry);
-  const isSetback = entry.type === 'REFUSED' || (entry.type === 'DECIDED' && !entry.won);
-  const mark = isSetback ? 'setback' : 'done';
   return (
     <TimelineRow
       {...line}
-      mark={aside ? 'aside' : mark}
+      mark={aside ? 'aside' : markOf(entry)}
       note={aside ?? noteOf(entry)}
       onPress={() => openStep(entry.id)}
     />
   );
+}
+
+function markOf(event: ClaimEvent): Mark {
+  if (event.type === 'CLOSED') return 'ended';
+  const isSetback = event.type === 'REFUSED' || (event.type === 'DECIDED' && !event.won);
+  return isSetback ? 'setback' : 'done';
 }
 
 function Ahead({ claim }: { claim: Claim }) {

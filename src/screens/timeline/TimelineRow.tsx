@@ -12,6 +12,7 @@ const MARKS = {
   setback: { name: 'close-circle', color: 'danger' },
   due: { name: 'record-circle-outline', color: 'warning' },
   ahead: { name: 'circle-outline', color: 'muted' },
+  ended: { name: 'stop-circle-outline', color: 'muted' },
   aside: { name: 'minus-circle-outline', color: 'muted' },
 } satisfies Record<string, { name: IconName; color: Tone }>;
 export type Mark = keyof typeof MARKS;
@@ -59,6 +60,6 @@ export function TimelineRow({ mark, text, when, note, onPress }: Props) {
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: TOUCH_TARGET, justifyContent: 'center', paddingVertical: space.xs },
+  row: { minHeight: TOUCH_TARGET, justifyContent: 'center', paddingVertical: space.s },
   chevron: { width: 20 },
 });

@@ -9,6 +9,7 @@ import type { Carrier } from '../directory/carrier';
 import { flightMatterSchema } from '../flight/flightMatter';
 import { flightPleading } from '../flight/flightPleading';
 import { flightTerms } from '../flight/flightTerms';
+import type { Strength } from '../law/strength';
 import type { Pleading, Writing } from '../terms/pleading';
 import type { Terms } from '../terms/terms';
 
@@ -42,6 +43,17 @@ export function pleadingFor(matter: Matter, writing: Writing): Pleading {
       return baggagePleading(matter, writing);
     case 'DELAY_LOSS':
       return delayLossPleading(matter, writing);
+  }
+}
+
+/** How likely the fixed sum is. Proven losses have no rating. */
+export function strengthOf(matter: Matter): Strength | null {
+  switch (matter.kind) {
+    case 'FLIGHT':
+      return matter.verdict.eligible ? matter.verdict.strength : null;
+    case 'BAGGAGE':
+    case 'DELAY_LOSS':
+      return null;
   }
 }
 

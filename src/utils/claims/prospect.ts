@@ -1,0 +1,34 @@
+import { daysBetween, earlierOf } from '../calendar/days';
+import type { Strength } from '../law/strength';
+import { isFixedSumOpen, received } from './balances';
+import type { Claim } from './claim';
+import { FIXED_SUM } from './items';
+import { strengthOf } from './matter';
+import { lastMoveOf } from './moves';
+import { progressOf } from './progress';
+import { isOpen, isPaid } from './status';
+
+/** What the claim's headline sum stands for: money to expect, to hope for, or already decided. */
+export type Prospect = Strength | 'PAID' | 'PART_PAID' | 'UNPAID';
+
+export function prospectOf(claim: Claim): Prospect {
+  if (isPaid(claim)) return 'PAID';
+  if (!isOpen(claim)) return received(claim).length > 0 ? 'PART_PAID' : 'UNPAID';
+
+  const isInDoubt = isFixedSumOpen(claim) && !isConceded(claim);
+  return (isInDoubt && strengthOf(claim.matter)) || 'STRONG';
+}
+
+/** The airline has agreed to pay, or was told to. Agreeing to a meal concedes no fixed sum. */
+export function isConceded(claim: Claim): boolean {
+  const answer = lastMoveOf(claim, 'AGREED', 'REFUSED', 'DECIDED');
+  if (answer?.type === 'DECIDED') return answer.won;
+  return answer?.type === 'AGREED' && (answer.covers.includes(FIXED_SUM) || !isFixedSumOpen(claim));
+}
+
+/** From the first step to the last payment. */
+export function daysUntilPaid(claim: Claim): number {
+  const { moves, payments } = progressOf(claim);
+  const began = earlierOf(claim.createdOn, moves[0]?.on ?? claim.createdOn);
+  return Math.max(0, daysBetween(began, payments.at(-1)?.on ?? began));
+}
