@@ -1,5 +1,4 @@
 import type { BaggageMatter } from '../utils/baggage/matters';
-import type { Attachment } from '../utils/claims/attachments';
 import type { Claim } from '../utils/claims/claim';
 import { withEnteredCost, withoutCost } from '../utils/claims/costChanges';
 import type { EnteredCost } from '../utils/claims/costForm';
@@ -15,7 +14,7 @@ import type { FormId } from './unfinishedForms';
 type Editable = Partial<Pick<Claim, 'details' | 'contact' | 'letterLanguage'>>;
 
 export function createClaimActions(core: Core) {
-  const { services, store, inTurn, save, stamp } = core;
+  const { store, inTurn, save, stamp } = core;
 
   return {
     createClaim: (draft: ClaimDraft) =>
@@ -51,14 +50,6 @@ export function createClaimActions(core: Core) {
 
     changeBag: (claimId: string, matter: BaggageMatter) =>
       revise(core, claimId, claim => withBag(claim, matter)),
-
-    /** A photo is on the disk before anything names it, so no record names a file that is not there. */
-    async keepReceipt(base64: string): Promise<Attachment> {
-      const id = services.ids.next();
-      const fileName = `${id}.jpg`;
-      await services.attachments.write(fileName, base64);
-      return { id, fileName, mimeType: 'image/jpeg', kind: 'RECEIPT' };
-    },
 
     saveCost: (id: string, entered: EnteredCost, finishes?: FormId) =>
       revise(core, id, claim => withEnteredCost(claim, entered), { finishes }),

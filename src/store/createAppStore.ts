@@ -1,15 +1,16 @@
 import type { Services } from '../api/services';
 import type { Settings } from '../utils/settings/settings';
+import { createAttachmentActions } from './attachmentActions';
 import { createBackupActions } from './backupActions';
 import { createClaimActions } from './claimActions';
 import { createCore } from './core';
 import { followPhone } from './followPhone';
 import { createFormActions } from './formActions';
-import { sweepFiles } from './unusedFiles';
 import { askToRemind, syncReminders } from './reminderSync';
 import { decode } from './savedFormat';
 import { createSendingActions } from './sendingActions';
 import { createStepActions } from './stepActions';
+import { sweepFiles } from './unusedFiles';
 
 export function createAppStore(services: Services) {
   const core = createCore(services);
@@ -57,6 +58,7 @@ export function createAppStore(services: Services) {
     ...createStepActions(core),
     ...createSendingActions(core),
     ...createFormActions(core),
+    ...createAttachmentActions(core),
     ...createBackupActions(core),
     load,
     refresh,

@@ -1,5 +1,4 @@
 import { ClaimFullError, outgrowsItsRoom } from '../utils/backup/storableClaim';
-import { fileNamesOf } from '../utils/claims/attachments';
 import type { Claim } from '../utils/claims/claim';
 import { withCopies } from '../utils/claims/copies';
 import { goesToTheAirline, type Version } from '../utils/claims/letterKinds';
@@ -10,12 +9,15 @@ import { toHtml } from '../utils/documents/toHtml';
 import { toText } from '../utils/documents/toText';
 import { wordsFor } from '../utils/i18n/words';
 import type { LetterOptions } from '../utils/letters/brief';
-import { caseFile, type ReceiptPhotos } from '../utils/letters/caseFile';
+import { caseFile } from '../utils/letters/caseFile';
+import { enclosedIn, withEnclosedPages } from '../utils/letters/enclosures';
+import { exhibitsOf, type Drawings } from '../utils/letters/exhibits';
 import type { Core } from './core';
+import { drawAttachments } from './drawings';
 
 /** The ways that a claim's papers leave the app. */
 export function createSendingActions({ services, inTurn, save, claimOf }: Core) {
-  const { clipboard, links, pdf, attachments, sharing } = services;
+  const { clipboard, links, pdf, sharing } = services;
 
   async function shareAsPdf({ journey }: Claim, document: Printable, title: string) {
     const name = fileName([title, journey.flightNumber, journey.flightDate], 'pdf');
@@ -44,17 +46,27 @@ export function createSendingActions({ services, inTurn, save, claimOf }: Core) 
       return { hasMailApp, hasRecipient: recipient !== '' };
     },
 
-    sharePdf: (id: string, { kind, letter }: Version) =>
-      shareAsPdf(claimOf(id), letter, wordsFor(letter.language).t(`letters.kinds.${kind}.name`)),
+    sharePdf: (id: string, version: Version) =>
+      shareAsPdf(claimOf(id), version.letter, nameOf(version)),
+
+    /** This and the case file return what they could show of each document. */
+    async sharePdfWithEnclosures(id: string, version: Version): Promise<Drawings> {
+      const claim = claimOf(id);
+      const drawings = await drawAttachments(services, enclosedIn(claim, version));
+      await shareAsPdf(claim, withEnclosedPages(claim, version, drawings), nameOf(version));
+      return drawings;
+    },
 
     async shareCaseFile(id: string, options: LetterOptions) {
       const claim = claimOf(id);
-      const photos: ReceiptPhotos = new Map();
-      for (const name of fileNamesOf(claim)) photos.set(name, await attachments.read(name));
-
+      const drawings = await drawAttachments(services, exhibitsOf(claim));
       const title = wordsFor(options.language).t('letters.caseFile.name');
-      await shareAsPdf(claim, caseFile(claim, photos, options), title);
-      return { lacksAPhoto: [...photos.values()].includes(null) };
+      await shareAsPdf(claim, caseFile(claim, drawings, options), title);
+      return { lacksAPhoto: [...drawings.values()].some(({ gap }) => gap === 'MISSING') };
     },
   };
+}
+
+function nameOf({ kind, letter }: Version): string {
+  return wordsFor(letter.language).t(`letters.kinds.${kind}.name`);
 }

@@ -1,4 +1,5 @@
 import type { CalendarDay } from '../utils/calendar/days';
+import { withAttachmentsOfReply, type Attachment } from '../utils/claims/attachments';
 import type { Claim } from '../utils/claims/claim';
 import type { ClaimStep, Stamp } from '../utils/claims/events';
 import { everyLetterSent } from '../utils/claims/moves';
@@ -11,6 +12,13 @@ import type { FormId } from './unfinishedForms';
 
 const ESSENTIAL_STEPS: ClaimStep['type'][] = ['PAYMENT', 'CLOSED', 'REOPENED'];
 
+/** The form that a step comes from. A reply's has its documents. */
+type FromForm = { finishes: FormId; attachments?: Attachment[] };
+
+function withDocuments(claim: Claim, eventId: string, form?: FromForm): Claim {
+  return form?.attachments ? withAttachmentsOfReply(claim, eventId, form.attachments) : claim;
+}
+
 export function createStepActions(core: Core) {
   /** An agreement from before the claim was closed is news all the same. */
   function reopenedByAgreement(claim: Claim, step: ClaimStep): Claim {
@@ -20,28 +28,27 @@ export function createStepActions(core: Core) {
   }
 
   return {
-    async recordStep(id: string, step: ClaimStep, on?: CalendarDay, finishes?: FormId) {
+    async recordStep(id: string, step: ClaimStep, on?: CalendarDay, form?: FromForm) {
       const isEssential = ESSENTIAL_STEPS.includes(step.type);
       const record = (claim: Claim, stamp: Stamp) =>
-        reopenedByAgreement(withStep(claim, step, stamp), step);
-      await revise(core, id, record, { on, finishes, isEssential });
+        reopenedByAgreement(withDocuments(withStep(claim, step, stamp), stamp.id, form), step);
+      await revise(core, id, record, { on, finishes: form?.finishes, isEssential });
 
       const isFirstLetter =
         step.type === 'LETTER_SENT' && everyLetterSent(core.claimOf(id)).length === 1;
       if (isFirstLetter) offerReminders(core);
     },
 
-    correctStep: (
-      id: string,
-      eventId: string,
-      step: ClaimStep,
-      on: CalendarDay,
-      finishes?: FormId,
-    ) =>
-      revise(core, id, claim => withCorrection(claim, eventId, step, on), {
-        finishes,
-        isEssential: ESSENTIAL_STEPS.includes(step.type),
-      }),
+    correctStep: (id: string, eventId: string, step: ClaimStep, on: CalendarDay, form?: FromForm) =>
+      revise(
+        core,
+        id,
+        claim => withDocuments(withCorrection(claim, eventId, step, on), eventId, form),
+        {
+          finishes: form?.finishes,
+          isEssential: ESSENTIAL_STEPS.includes(step.type),
+        },
+      ),
 
     removeStep: (id: string, eventId: string) =>
       revise(core, id, claim => withRemoved(claim, eventId, true)),

@@ -26,7 +26,7 @@ test('an expense says that its photo is missing', async () => {
 
   await tap(ROUTE, 'Expenses', 'Meals');
 
-  expect(shown()).toContain('This photo is no longer on the phone');
+  expect(shown()).toContain('This file is missing from the phone');
 });
 
 test('the case file is made without a missing photo, with a warning', async () => {

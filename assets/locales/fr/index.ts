@@ -1,5 +1,6 @@
 import about from './about.json';
 import airlinePage from './airlinePage.json';
+import attachments from './attachments.json';
 import backup from './backup.json';
 import bag from './bag.json';
 import bagCheck from './bagCheck.json';
@@ -37,6 +38,7 @@ import timeline from './timeline.json';
 export const fr = {
   about,
   airlinePage,
+  attachments,
   backup,
   bag,
   bagCheck,

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useActions, useServices, useToday, useWords } from '../../store/hooks';
 import type { FormId } from '../../store/unfinishedForms';
-import { fileNamesOf, receiptsOf } from '../../utils/claims/attachments';
+import { fileNamesOf, receiptsOf, roomForAttachments } from '../../utils/claims/attachments';
 import { costKindsOn } from '../../utils/claims/bagClaim';
 import {
   costForm,
@@ -9,12 +9,12 @@ import {
   costFormSchema,
   isDatedTooEarly,
   mayHaveRepaid,
-  MOST_RECEIPTS_PER_CLAIM,
   readCostForm,
   type CostForm,
   type EnteredCost,
 } from '../../utils/claims/costForm';
 import { present } from '../../utils/present';
+import { AttachmentsField } from '../attachments/AttachmentsField';
 import { IconButton } from '../components/Button';
 import { ChipField, YesNoField } from '../components/Choices';
 import { DayField } from '../components/DayField';
@@ -26,7 +26,6 @@ import { useDoubleCheck } from '../hooks/useDoubleCheck';
 import { useForm } from '../hooks/useForm';
 import { useTask } from '../hooks/useTask';
 import type { ClaimScreenProps } from '../navigation/routes';
-import { ReceiptsField } from './ReceiptsField';
 
 export function CostScreen({ claim, navigation, route }: ClaimScreenProps<'Cost'>) {
   const words = useWords();
@@ -42,7 +41,6 @@ export function CostScreen({ claim, navigation, route }: ClaimScreenProps<'Cost'
   const saved = claim.costs.find(cost => cost.id === route.params.costId);
   const formId: FormId = { form: 'COST', claimId: claim.id, costId: route.params.costId };
   const repaid = words.sums(mayHaveRepaid(claim, costId));
-  const otherPhotos = claim.attachments.length - receiptsOf(claim, costId).length;
   const kinds = new Set(present([...costKindsOn(claim, today), saved?.kind]));
 
   const finishWith = (write: () => Promise<void>) =>
@@ -120,9 +118,12 @@ export function CostScreen({ claim, navigation, route }: ClaimScreenProps<'Cost'
         latest={today}
         onChange={paidOn => change({ paidOn })}
       />
-      <ReceiptsField
-        photos={values.attachments}
-        room={MOST_RECEIPTS_PER_CLAIM - otherPhotos}
+      <AttachmentsField
+        label={t('costs.receipts.label')}
+        hint={t('costs.receipts.hint')}
+        kind="RECEIPT"
+        value={values.attachments}
+        room={roomForAttachments(claim) + receiptsOf(claim, costId).length}
         task={task}
         onChange={attachments => change({ attachments })}
       />

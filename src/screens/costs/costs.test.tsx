@@ -85,7 +85,7 @@ describe('a saved receipt', () => {
   test('is shown when its expense is opened again', async () => {
     await reopenExpenseWithReceipt();
 
-    expect(screen.getByLabelText('Receipt photo')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Receipt')).toBeOnTheScreen();
   });
 
   test.each([

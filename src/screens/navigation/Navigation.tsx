@@ -7,6 +7,9 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useState } from 'react';
 import { useServices } from '../../store/hooks';
 import { AirlinePageScreen } from '../airlinePage/AirlinePageScreen';
+import { AttachmentScreen } from '../attachments/AttachmentScreen';
+import { AttachmentsScreen } from '../attachments/AttachmentsScreen';
+import { EditAttachmentScreen } from '../attachments/EditAttachmentScreen';
 import { BackupScreen } from '../backup/BackupScreen';
 import { ChooseClaimsScreen } from '../backup/ChooseClaimsScreen';
 import { BagResultScreen, EditedBagResultScreen } from '../bag/BagResultScreen';
@@ -55,6 +58,9 @@ const Reply = withClaim<'Reply'>(ReplyScreen);
 const Refusal = withClaim<'Refusal'>(RefusalScreen);
 const Costs = withClaim<'Costs'>(CostsScreen);
 const Cost = withClaim<'Cost'>(CostScreen);
+const Attachments = withClaim<'Attachments'>(AttachmentsScreen);
+const Attachment = withClaim<'Attachment'>(AttachmentScreen);
+const EditAttachment = withClaim<'EditAttachment'>(EditAttachmentScreen);
 const EditedBagResult = withClaim<'EditedBagResult'>(EditedBagResultScreen);
 const Bag = withClaim<'Bag'>(BagScreen);
 const Forum = withClaim<'Forum'>(ForumScreen);
@@ -102,6 +108,9 @@ export function Navigation() {
         <Stack.Screen name="Refusal" component={Refusal} />
         <Stack.Screen name="Costs" component={Costs} />
         <Stack.Screen name="Cost" component={Cost} />
+        <Stack.Screen name="Attachments" component={Attachments} />
+        <Stack.Screen name="Attachment" component={Attachment} />
+        <Stack.Screen name="EditAttachment" component={EditAttachment} />
         <Stack.Screen name="EditedBagResult" component={EditedBagResult} />
         <Stack.Screen name="Bag" component={Bag} />
         <Stack.Screen name="Forum" component={Forum} />

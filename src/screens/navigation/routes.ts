@@ -29,6 +29,9 @@ export type ClaimRoutes = {
   Refusal: OfClaim;
   Costs: OfClaim;
   Cost: OfClaim & { costId?: string };
+  Attachments: OfClaim;
+  Attachment: OfClaim & { attachmentId: string };
+  EditAttachment: OfClaim & { attachmentId: string };
   Forum: OfClaim;
   Bag: OfClaim & { isBack?: boolean };
   /** `kind` is the letter that the passenger came to paste. */

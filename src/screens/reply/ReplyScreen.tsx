@@ -1,11 +1,17 @@
 import { useActions, useIntervalDays, useToday, useWords } from '../../store/hooks';
 import type { FormId } from '../../store/unfinishedForms';
+import {
+  attachmentsOfReply,
+  fileNamesOf,
+  roomForAttachments,
+} from '../../utils/claims/attachments';
 import { isReply } from '../../utils/claims/events';
 import { termsOf } from '../../utils/claims/matter';
 import { readReplyForm, replyFormRules } from '../../utils/claims/replies/readReplyForm';
 import { replyForm, replyFormSchema, type ReplyForm } from '../../utils/claims/replies/replyForm';
 import { suspectAmount } from '../../utils/claims/replies/suspectAmount';
 import { dayForNewStep } from '../../utils/claims/steps';
+import { AttachmentsField } from '../attachments/AttachmentsField';
 import { DayField } from '../components/DayField';
 import { FormScreen } from '../components/FormScreen';
 import { TextField } from '../components/Input';
@@ -33,8 +39,9 @@ export function ReplyScreen({ claim, navigation, route }: ClaimScreenProps<'Repl
   const save = (values: ReplyForm) =>
     task.save(async () => {
       const step = readReplyForm(values, setting, intervalDays);
-      if (saved) await correctStep(claimId, saved.id, step, values.on, formId);
-      else await recordStep(claimId, step, values.on, formId);
+      const fromForm = { finishes: formId, attachments: values.attachments };
+      if (saved) await correctStep(claimId, saved.id, step, values.on, fromForm);
+      else await recordStep(claimId, step, values.on, fromForm);
       navigation.popTo('Claim', { claimId });
     });
 
@@ -48,9 +55,9 @@ export function ReplyScreen({ claim, navigation, route }: ClaimScreenProps<'Repl
     };
   }
 
-  const form = useForm({
+  const form = useForm<ReplyForm>({
     initialValues: replyForm(setting, today),
-    keeping: { id: formId, schema: replyFormSchema },
+    keeping: { id: formId, schema: replyFormSchema, fileNamesIn: fileNamesOf },
     schema: replyFormRules(setting),
     onSubmit: values => doubleCheck.unlessDoubted(doubtAbout(values), () => save(values)),
   });
@@ -77,6 +84,15 @@ export function ReplyScreen({ claim, navigation, route }: ClaimScreenProps<'Repl
         autoCorrect
         label={t('reply.note')}
         hint={t('reply.noteHint')}
+      />
+      <AttachmentsField
+        label={t('attachments.ofReply.label')}
+        hint={t('attachments.ofReply.hint')}
+        kind="REPLY"
+        value={form.values.attachments}
+        room={roomForAttachments(claim) + (saved ? attachmentsOfReply(claim, saved.id).length : 0)}
+        task={task}
+        onChange={attachments => form.change({ attachments })}
       />
       {doubleCheck.sheet}
     </FormScreen>

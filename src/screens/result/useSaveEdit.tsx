@@ -37,7 +37,9 @@ export function useSaveEdit(claim: Claim, task: Task) {
       questionAbout(words, claim, checked) ? setUnconfirmed(checked) : save(checked),
     closeClaim: () =>
       finishWith(() =>
-        actions.recordStep(claimId, { type: 'CLOSED' }, today, { form: 'CHECK', claimId }),
+        actions.recordStep(claimId, { type: 'CLOSED' }, today, {
+          finishes: { form: 'CHECK', claimId },
+        }),
       ),
     sheet: question && (
       <QuestionSheet

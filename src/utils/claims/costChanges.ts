@@ -1,5 +1,6 @@
 import { totalByCurrency } from '../money/money';
 import { withCost, type Cost } from '../terms/costs';
+import { receiptsOf, withAttachmentsReplaced } from './attachments';
 import { paymentsForUnlistedCosts } from './balances';
 import type { Claim } from './claim';
 import type { EnteredCost } from './costForm';
@@ -11,9 +12,8 @@ export function withEnteredCost(
   { cost, attachments, wasRepaid }: EnteredCost,
 ): Claim {
   const listed: Claim = {
-    ...claim,
+    ...withAttachmentsReplaced(claim, receiptsOf(claim, cost.id), attachments),
     costs: withCost(claim.costs, cost),
-    attachments: [...withoutCost(claim, cost.id).attachments, ...attachments],
   };
   const repayments = wasRepaid ? paymentsForUnlistedCosts(claim) : [];
   return repayments.reduce(

@@ -13,9 +13,6 @@ import { paymentsForUnlistedCosts } from './balances';
 import type { Claim } from './claim';
 import { termsOf } from './matter';
 
-/** Keeps a case file small enough to print on a phone, and a claim small enough to back up. */
-export const MOST_RECEIPTS_PER_CLAIM = 40;
-
 export const costFormSchema = v.object({
   kind: v.nullable(costSchema.entries.kind),
   amount: v.object({ text: v.string(), currency: moneySchema.entries.currency }),

@@ -30,6 +30,8 @@ export const versionSchema = v.object({
   replyBy: calendarDaySchema,
   /** Empty where the letter asks for no money, or where the sum is known only from its text. */
   asksFor: v.array(moneySchema),
+  /** The ids of the attachments that go with it. */
+  enclosures: v.array(v.string()),
 });
 export type Version = v.InferOutput<typeof versionSchema>;
 

@@ -36,6 +36,10 @@ export function list(...items: Optional<string>[]): TextBlock[] {
   return [{ type: 'list', lines: present(items) }];
 }
 
+export function onNewPage(blocks: Block[]): Block[] {
+  return blocks.length > 0 ? [{ type: 'pageBreak' }, ...blocks] : [];
+}
+
 /** Pictures are decoded by their content, so this serves a PNG as well. */
 export function photoUri(base64: string): string {
   return `data:image/jpeg;base64,${base64}`;

@@ -14,3 +14,39 @@ export function fileTypeOf(base64: string): FileType | null {
   if (start.startsWith('PK\x03\x04')) return 'ZIP';
   return start.includes('%PDF-') ? 'PDF' : null;
 }
+
+export const MIME_TYPES = [
+  'image/jpeg',
+  'image/png',
+  'application/pdf',
+  'application/vnd.apple.pkpass',
+  'application/vnd.apple.pkpasses',
+] as const;
+export type MimeType = (typeof MIME_TYPES)[number];
+
+/** Null for a kind of file that a claim does not keep. */
+export function mimeTypeOf(base64: string): MimeType | null {
+  switch (fileTypeOf(base64)) {
+    case 'JPEG':
+      return 'image/jpeg';
+    case 'PNG':
+      return 'image/png';
+    case 'PDF':
+      return 'application/pdf';
+    case 'ZIP':
+      return walletTypeOf(atob(base64));
+    case null:
+      return null;
+  }
+}
+
+/** A zip does not compress the names of its files. */
+function walletTypeOf(zip: string): MimeType | null {
+  if (zip.includes('.pkpass')) return 'application/vnd.apple.pkpasses';
+  return zip.includes('pass.json') ? 'application/vnd.apple.pkpass' : null;
+}
+
+export function mediumOf(mimeType: MimeType): 'PICTURE' | 'PDF' | 'WALLET' {
+  if (mimeType === 'application/pdf') return 'PDF';
+  return mimeType.startsWith('image/') ? 'PICTURE' : 'WALLET';
+}

@@ -10,7 +10,8 @@ h1 { font-size: 12pt; margin: 14pt 0 6pt; }
 h2 { font-size: 11pt; margin: 16pt 0 8pt; padding-bottom: 3pt; border-bottom: 1pt solid; }
 h1, h2 { page-break-after: avoid; }
 figure { margin: 0 0 14pt; page-break-inside: avoid; }
-img { display: block; margin-top: 6pt; max-width: 100%; max-height: 200mm; }
+figcaption { font-weight: bold; }
+img { display: block; box-sizing: border-box; margin-top: 6pt; max-width: 100%; max-height: 220mm; border: 0.5pt solid #a5b0c6; }
 .signature { padding-top: 20pt; page-break-before: avoid; page-break-inside: avoid; }
 .footnote { margin-top: 12pt; padding-top: 5pt; border-top: 0.5pt solid #a5b0c6; color: #566178; font-size: 8pt; page-break-before: avoid; }
 .case-ref { white-space: nowrap; }

@@ -10,14 +10,14 @@ const claim = withHistory(
   ['2026-12-01', refusal('CREW', 'The captain was ill.')],
 );
 
-const fileOf = (someClaim, photo = 'AAAA') =>
-  caseFile(someClaim, new Map([['hotel.jpg', photo]]), {
+const fileOf = (someClaim, pages = ['AAAA']) =>
+  caseFile(someClaim, new Map([[claim.attachments[0].id, { pages, pageCount: 1 }]]), {
     language: 'en',
     date: '2027-01-08',
     intervalDays: 14,
   });
 
-test('it holds the summary, chronology, replies, expenses, letters and receipts', () => {
+test('it holds the summary, chronology, replies, expenses, exhibits and letters', () => {
   const headings = fileOf(claim).blocks.filter(block => block.type === 'heading');
 
   expect(headings.map(heading => heading.text)).toEqual([
@@ -25,8 +25,8 @@ test('it holds the summary, chronology, replies, expenses, letters and receipts'
     'Chronology',
     'Replies',
     'Expenses',
+    'Exhibits',
     'Letter 1, as sent on 16 November 2026',
-    'Receipts',
   ]);
 });
 
@@ -48,12 +48,12 @@ test('a receipt is captioned with its expense', () => {
   expect(fileOf(claim).blocks).toContainEqual({
     type: 'photo',
     base64: 'AAAA',
-    caption: 'Hotel: €80',
+    caption: 'Exhibit 1 – Receipt: Hotel, €80',
   });
 });
 
 test('a missing photo is said to be missing', () => {
-  expect(toHtml(fileOf(claim, null))).toContain('The photo of this receipt is not available.');
+  expect(toHtml(fileOf(claim, []))).toContain('Hotel, €80 (not reproduced here)');
 });
 
 test('a letter dated before the claim was made is not passed off as the one sent', () => {

@@ -1,27 +1,23 @@
-import { receiptsOf } from '../claims/attachments';
 import type { Claim } from '../claims/claim';
 import { describeEvent, noteOf } from '../claims/describe';
 import { movesOf, wasWrittenElsewhere } from '../claims/moves';
-import { lines, paragraph, type Block, type Printable } from '../documents/document';
+import { lines, onNewPage, paragraph, type Block, type Printable } from '../documents/document';
 import { journeyNames } from '../terms/journey';
 import { briefFor, type Brief, type LetterOptions } from './brief';
+import { contentsList, numberedExhibits, pagesOf, type Drawings } from './exhibits';
 import { chronology } from './parts/chronology';
-import { describeCost, itemisedCosts } from './parts/costs';
+import { itemisedCosts } from './parts/costs';
 import { references } from './parts/heading';
 import { account } from './parts/payment';
 
-/** Base64 by receipt name. Null where the file is missing. */
-export type ReceiptPhotos = Map<string, string | null>;
-
-const PAGE_BREAK: Block = { type: 'pageBreak' };
-
 /** Everything that an adjudicator or a court needs, in one document. */
-export function caseFile(claim: Claim, photos: ReceiptPhotos, options: LetterOptions): Printable {
+export function caseFile(claim: Claim, drawings: Drawings, options: LetterOptions): Printable {
   const brief = briefFor(claim, 'COMPLAINT', options);
   const { pleading, words, t } = brief;
   const subject = t('letters.caseFile.subject', journeyNames(brief));
   const { passengerNames, address } = claim.details;
   const claimant = [passengerNames[0], ...address.split('\n')].filter(Boolean).join(', ');
+  const exhibits = numberedExhibits(words, claim, drawings);
 
   const blocks: Block[] = [
     { type: 'title', text: subject },
@@ -41,9 +37,10 @@ export function caseFile(claim: Claim, photos: ReceiptPhotos, options: LetterOpt
     ...section(t('letters.caseFile.chronology'), chronology(brief)),
     ...section(t('letters.caseFile.replies'), replies(brief)),
     ...section(t('letters.caseFile.costs'), claim.costs.length > 0 ? itemisedCosts(brief) : []),
+    ...section(t('attachments.print.exhibits'), contentsList(words, exhibits)),
     { type: 'footnote', text: t('letters.notice') },
     ...lettersAsSent(brief),
-    ...onNewPage(section(t('letters.caseFile.receipts'), receipts(brief, photos))),
+    ...onNewPage(pagesOf(words, exhibits)),
   ];
   return { language: options.language, subject, blocks };
 }
@@ -68,22 +65,6 @@ function lettersAsSent({ claim, words, t }: Brief): Block[] {
   });
 }
 
-function receipts({ claim, words, t }: Brief, photos: ReceiptPhotos): Block[] {
-  return claim.costs.flatMap(cost =>
-    receiptsOf(claim, cost.id).flatMap(({ fileName }): Block[] => {
-      const caption = describeCost(words, cost);
-      const base64 = photos.get(fileName);
-      return base64
-        ? [{ type: 'photo', base64, caption }]
-        : lines(caption, t('letters.caseFile.receiptMissing'));
-    }),
-  );
-}
-
 function section(heading: string, blocks: Block[]): Block[] {
   return blocks.length > 0 ? [{ type: 'heading', text: heading }, ...blocks] : [];
-}
-
-function onNewPage(blocks: Block[]): Block[] {
-  return blocks.length > 0 ? [PAGE_BREAK, ...blocks] : [];
 }

@@ -8,6 +8,7 @@ import { claimBefore } from '../claims/steps';
 import type { Money } from '../money/money';
 import { canWrite } from './availability';
 import { replyDayFor, type LetterOptions } from './brief';
+import { enclosuresFor } from './enclosures';
 import { writeLetter } from './writeLetter';
 
 export function writeVersion(claim: Claim, kind: LetterKind, options: LetterOptions): Version {
@@ -17,6 +18,7 @@ export function writeVersion(claim: Claim, kind: LetterKind, options: LetterOpti
     writtenOn: options.date,
     replyBy: replyDayFor(claim, kind, options),
     asksFor: sumAskedFor(claim, kind),
+    enclosures: enclosuresFor(claim, kind).map(({ id }) => id),
   };
 }
 

@@ -8,6 +8,7 @@ import { lines, paragraph, type Letter, type TextBlock } from '../documents/docu
 import { journeyNames } from '../terms/journey';
 import { briefFor, type Brief, type LetterOptions } from './brief';
 import { demand } from './demand';
+import { enclosureList } from './enclosures';
 import { authorisation, complaint, finalNotice, letterBeforeAction } from './escalation';
 import { airlineAddress, references, sender } from './parts/heading';
 import { chaseAgreed, claimBalance, declineOffer, rebuttal } from './replies';
@@ -47,6 +48,7 @@ export function writeLetter(claim: Claim, kind: LetterKind, options: LetterOptio
           ...BODIES[kind](brief),
           ...paragraph(t('letters.closing')),
           { type: 'signature', lines: [claim.details.passengerNames[0]] },
+          ...enclosureList(brief, kind),
         ];
 
   return {

@@ -20,5 +20,6 @@ export function upgradeLetter({ kind, letter, on }: DatedLetter1, intervalDays: 
     writtenOn: on,
     replyBy: plusDays(on, daysGiven ?? intervalDays),
     asksFor: [],
+    enclosures: [],
   };
 }

@@ -4,6 +4,7 @@ import { asTyped } from '../../forms/readMoney';
 import type { Language } from '../../i18n/languages';
 import { moneySchema, remaining, totalIn, type Money } from '../../money/money';
 import { GROUNDS } from '../../terms/grounds';
+import { attachmentSchema, attachmentsOfReply } from '../attachments';
 import { outstanding } from '../balances';
 import type { Claim } from '../claim';
 import { OFFER_KINDS, type EventOf, type ReplyKind } from '../events';
@@ -25,6 +26,7 @@ export const replyFormSchema = v.object({
   won: v.nullable(v.boolean()),
   on: calendarDaySchema,
   note: v.string(),
+  attachments: v.array(attachmentSchema),
 });
 export type ReplyForm = v.InferOutput<typeof replyFormSchema>;
 
@@ -49,6 +51,7 @@ export function replyForm(setting: ReplySetting, today: CalendarDay): ReplyForm 
     won: null,
     on: today,
     note: '',
+    attachments: saved ? attachmentsOfReply(claim, saved.id) : [],
   };
   return saved ? { ...empty, on: saved.on, note: saved.note, ...answersIn(saved, setting) } : empty;
 }

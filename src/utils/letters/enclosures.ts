@@ -1,0 +1,50 @@
+import type { Attachment } from '../claims/attachments';
+import { unpaidCostIds } from '../claims/checklist';
+import type { Claim } from '../claims/claim';
+import { goesToTheAirline, type LetterKind, type Version } from '../claims/letterKinds';
+import { list, onNewPage, paragraph, type Printable, type TextBlock } from '../documents/document';
+import { wordsFor } from '../i18n/words';
+import type { Brief } from './brief';
+import { contentsList, exhibitsOf, pagesOf, titleOf, type Drawings } from './exhibits';
+
+/** Whoever decides sees everything. The airline gets neither its own replies nor repaid receipts. */
+export function enclosuresFor(claim: Claim, kind: LetterKind): Attachment[] {
+  if (kind === 'COMPLAINT') return exhibitsOf(claim);
+  if (!goesToTheAirline(kind)) return [];
+  const unpaid = unpaidCostIds(claim);
+  return exhibitsOf(claim).filter(
+    one => one.kind !== 'REPLY' && (!one.costId || unpaid.includes(one.costId)),
+  );
+}
+
+/** Of the documents that a letter lists, those that the claim still has. */
+export function enclosedIn(claim: Claim, { enclosures }: Version): Attachment[] {
+  return claim.attachments.filter(({ id }) => enclosures.includes(id));
+}
+
+/** Files with one title, such as a family's boarding passes, share a line. */
+export function enclosureList({ claim, words, t }: Brief, kind: LetterKind): TextBlock[] {
+  const titles = enclosuresFor(claim, kind).map(enclosure => titleOf(words, claim, enclosure));
+  const entries = [...new Set(titles)].map(title => {
+    const count = titles.filter(other => other === title).length;
+    return count > 1 ? t('attachments.print.several', { title, number: count }) : title;
+  });
+  if (entries.length === 0) return [];
+  return [
+    ...paragraph(t('attachments.print.enclosures', { count: titles.length })),
+    ...list(...entries),
+  ];
+}
+
+/** The letter, followed by the pages of what it lists. */
+export function withEnclosedPages(claim: Claim, version: Version, drawings: Drawings): Printable {
+  const { letter } = version;
+  const words = wordsFor(letter.language);
+  const enclosures = enclosedIn(claim, version).map(enclosure => ({
+    label: words.t('attachments.print.enclosure', { title: titleOf(words, claim, enclosure) }),
+    drawing: drawings.get(enclosure.id),
+  }));
+  const incomplete = enclosures.filter(({ drawing }) => drawing?.gap);
+  const blocks = [...contentsList(words, incomplete), ...pagesOf(words, enclosures)];
+  return { ...letter, blocks: [...letter.blocks, ...onNewPage(blocks)] };
+}

@@ -1,0 +1,11 @@
+/** What a document shows. NOTICE is the airline's word on the trouble, and REPLY on the claim. */
+export const ATTACHMENT_KINDS = [
+  'BOOKING',
+  'BOARDING_PASS',
+  'NOTICE',
+  'REPLY',
+  'RECEIPT',
+  'AUTHORISATION',
+  'OTHER',
+] as const;
+export type AttachmentKind = (typeof ATTACHMENT_KINDS)[number];
