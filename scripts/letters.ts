@@ -23,6 +23,7 @@ import { toText } from '../src/utils/documents/toText';
 import { bestLanguage } from '../src/utils/i18n/languages';
 import { writeLetter } from '../src/utils/letters/writeLetter';
 import { OBJECTIONS, type Ground } from '../src/utils/terms/grounds';
+import { bagSpecimens } from './bagSpecimens';
 
 const plain = buildClaim({}, { details: { address: 'Calle Mayor 1\n28013 Madrid' } });
 
@@ -107,6 +108,7 @@ const specimens: [LetterKind, Claim[]][] = [
   ],
   ['COMPLAINT', [refused(plain, 'CREW')]],
   ['BEFORE_ACTION', [withHistory(refused(family, 'ATC'), ['2026-12-20', decision(true)])]],
+  ...bagSpecimens,
 ];
 
 const language = bestLanguage(process.argv.slice(2));

@@ -1,5 +1,6 @@
 import type { Language } from '../../src/utils/i18n/languages';
 import type { PreviewPage } from './preview';
+import { bagStops } from './tourOfBags';
 import { claimStops } from './tourOfClaims';
 import { settingsStops } from './tourOfSettings';
 import { recordStops } from './tourOfTheRecord';
@@ -17,7 +18,13 @@ export type Tour = Traveller & {
 /** Visits every screen and state, and calls `stop` at each. The page must open on `TOUR_DAY`. */
 export async function takeTour(preview: PreviewPage, language: Language, stop: Tour['stop']) {
   const tour = { ...travellerOn(preview, language), preview, language, stop };
-  for (const visit of [...wizardStops, ...claimStops, ...recordStops, ...settingsStops]) {
+  for (const visit of [
+    ...wizardStops,
+    ...bagStops,
+    ...claimStops,
+    ...recordStops,
+    ...settingsStops,
+  ]) {
     await visit(tour);
     await tour.pressControl('Restart');
   }

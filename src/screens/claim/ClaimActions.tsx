@@ -5,6 +5,7 @@ import { isOpen } from '../../utils/claims/status';
 import { writeVersion } from '../../utils/letters/versions';
 import { takesEmail } from '../../utils/letters/wayToSend';
 import { AirlinePageLink } from '../airlinePage/AirlinePageLink';
+import { StartBagClaimRow } from '../bag/StartBagClaimRow';
 import { Row, RowGroup } from '../components/Row';
 import { useCurrentLetter } from '../hooks/useCurrentLetter';
 import { useLetterOptions } from '../hooks/useLetterOptions';
@@ -60,6 +61,7 @@ export function ClaimActions({ claim, task }: { claim: Claim; task: Task }) {
         label={t('claim.facts.title')}
         onPress={() => navigation.navigate('Facts', { claimId: claim.id })}
       />
+      <StartBagClaimRow claim={claim} />
       {question.sheet}
     </RowGroup>
   );

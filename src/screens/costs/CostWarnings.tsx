@@ -1,5 +1,6 @@
 import { useWords } from '../../store/hooks';
 import { currencyOf, type MontrealMatter } from '../../utils/baggage/matters';
+import { hasMontrealForum } from '../../utils/baggage/rules/forum';
 import { isSetOffCompulsory, leastAfterSetOff } from '../../utils/baggage/rules/furtherLoss';
 import { approximateCap, exceedsCap, lastDayToSue } from '../../utils/baggage/rules/limits';
 import type { Claim } from '../../utils/claims/claim';
@@ -32,6 +33,7 @@ function SetOff({ matter, costs }: { matter: FlightMatter; costs: Cost[] }) {
     fixedSum && !least && t('furtherLoss.setOff.otherCurrency', { most }),
     fixedSum && isSetOffCompulsory(matter.verdict) && t('furtherLoss.setOff.compulsory'),
     t('furtherLoss.ownLimit', { date: words.day(lastDayToSue(matter.facts.flightDate)) }),
+    !hasMontrealForum(matter.verdict.regulatorId) && t('furtherLoss.courtOnly'),
   ]);
   return <Notice tone="warning" text={sentences.join(' ')} />;
 }

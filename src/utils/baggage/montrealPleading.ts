@@ -25,6 +25,7 @@ export function baggagePleading(matter: BaggageMatter, writing: Writing): Pleadi
     whyItIsOwed: () => liabilityForTheBag(brief),
     rightToCosts: () =>
       present([
+        !matter.facts.receivedOn && !isOpen('CONTENTS') && t('montreal.costs.restReserved'),
         isOpen('CONTENTS') && t('montreal.costs.usedValue'),
         isOpen('BAG_FEE') && t('montreal.costs.bagFee'),
       ]),

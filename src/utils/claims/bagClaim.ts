@@ -3,11 +3,12 @@ import { wasDamaged, type BaggageFacts } from '../baggage/rules/facts';
 import { isLost, lostFrom } from '../baggage/rules/notices';
 import { listsContents } from '../baggage/rules/unsettled';
 import type { CalendarDay } from '../calendar/days';
+import { remaining } from '../money/money';
 import { present } from '../present';
 import type { CostKind } from '../terms/costs';
 import type { ComplaintSent } from '../terms/standing';
 import { isBagNotice, type Deadline } from '../terms/terms';
-import { openItems } from './balances';
+import { openItems, outstanding } from './balances';
 import type { Claim } from './claim';
 import { goesToTheAirline, isBagComplaint, type BagComplaint } from './letterKinds';
 import { termsOf } from './matter';
@@ -15,7 +16,7 @@ import { hasReachedAirline, movesOf } from './moves';
 import { progressOf } from './progress';
 
 export type BagStep =
-  | { kind: 'REPORT_MISSING_BAG' | 'LIST_CONTENTS' }
+  | { kind: 'REPORT_MISSING_BAG' | 'LIST_CONTENTS' | 'SEND_DEMAND' }
   /** `by` is null where we cannot confirm the notice period. */
   | { kind: 'COMPLAIN_OF_DELAY' | 'COMPLAIN_OF_DAMAGE'; by: CalendarDay | null }
   | { kind: 'AWAIT_BAG'; until: CalendarDay };
@@ -48,7 +49,7 @@ export function complaintsSent(claim: Claim): ComplaintSent[] {
 }
 
 /** Whether a letter has told the airline of the bag as it is now, on or before that day. */
-export function hasComplained(claim: Claim, by?: CalendarDay): boolean {
+function hasComplained(claim: Claim, by?: CalendarDay): boolean {
   const bag = bagOf(claim);
   if (!bag) return false;
   return lettersToTheAirline(claim)
@@ -62,7 +63,25 @@ export function hasComplained(claim: Claim, by?: CalendarDay): boolean {
 export function bagStep(claim: Claim, today: CalendarDay): BagStep | null {
   const bag = bagOf(claim);
   if (!bag) return null;
-  return bag.receivedOn ? stepOnceBack(claim, bag, today) : stepWhileMissing(claim, bag, today);
+  const step = bag.receivedOn
+    ? stepOnceBack(claim, bag, today)
+    : stepWhileMissing(claim, bag, today);
+  return step ?? (hasOutgrownItsDemand(claim) ? { kind: 'SEND_DEMAND' } : null);
+}
+
+/** Contents and repairs are often listed after the purchases have been asked for. */
+function hasOutgrownItsDemand(claim: Claim): boolean {
+  const { turn, stage, paymentInDoubt } = progressOf(claim);
+  const asked = lettersToTheAirline(claim)
+    .filter(({ asksFor }) => asksFor.length > 0)
+    .at(-1);
+  const isUndisputed =
+    stage === 'SENT' &&
+    !paymentInDoubt &&
+    (turn?.type === 'LETTER_SENT' || turn?.type === 'PAYMENT');
+  return (
+    isUndisputed && asked !== undefined && remaining(outstanding(claim), asked.asksFor).length > 0
+  );
 }
 
 function stepWhileMissing(claim: Claim, bag: BaggageFacts, today: CalendarDay): BagStep | null {
@@ -86,6 +105,14 @@ function stepOnceBack(claim: Claim, bag: BaggageFacts, today: CalendarDay): BagS
 
   const running = notices.find(notice => notice.day >= today && isNoticeToGive(claim, notice));
   return running ? { kind, by: running.day } : null;
+}
+
+/** A letter sent while the bag was missing counts for the delay, as a report at the airport does. */
+export function afterEarlyComplaints(claim: Claim, deadline: Deadline): Deadline {
+  const isMet =
+    deadline.kind === 'BAG_DELAY' &&
+    lettersToTheAirline(claim).some(({ on }) => on <= deadline.day);
+  return isMet ? { ...deadline, isPrecaution: true } : deadline;
 }
 
 /** A report that the airline has answered needs no letter to back it up. */

@@ -2,7 +2,7 @@ import { plusMonths, type CalendarDay } from '../calendar/days';
 import { present } from '../present';
 import { lossesAmong } from '../terms/costs';
 import { earliestFirst, type Deadline } from '../terms/terms';
-import { isNoticeToGive } from './bagClaim';
+import { afterEarlyComplaints, isNoticeToGive } from './bagClaim';
 import { isFixedSumOpen, openCosts } from './balances';
 import type { Claim } from './claim';
 import { forumClosesOn, forumFor } from './forum';
@@ -20,7 +20,7 @@ export function deadlinesOf(claim: Claim): Deadline[] {
   const forum = forumFor(claim);
   const closesOn = forum && forumClosesOn(claim, forum);
   const all = earliestFirst([
-    ...termsOf(claim).deadlines,
+    ...termsOf(claim).deadlines.map(deadline => afterEarlyComplaints(claim, deadline)),
     closesOn !== null && { kind: 'FORUM', day: closesOn },
   ]);
   return all.filter(deadline => isStillToMeet(claim, deadline));

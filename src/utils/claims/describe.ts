@@ -9,9 +9,13 @@ import { termsOf, type Matter } from './matter';
 import { headlineSums } from './overview';
 import type { TimelineEntry } from './timeline';
 
-/** "Aer Lingus EI 440 · 14 Nov 2026" */
-export function describeFlight(words: Words, { airline, journey }: Claim): string {
-  return `${airline.name} ${journey.flightNumber} · ${words.day(journey.flightDate)}`;
+/** "Aer Lingus EI 440 · 14 Nov 2026". A bag's claim says so, since its flight may have one too. */
+export function describeFlight(words: Words, { airline, journey, matter }: Claim): string {
+  return present([
+    `${airline.name} ${journey.flightNumber}`,
+    words.day(journey.flightDate),
+    matter.kind === 'BAGGAGE' && words.t('bag.label'),
+  ]).join(' · ');
 }
 
 export function lawName({ t }: Words, matter: Matter): string {

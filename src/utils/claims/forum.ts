@@ -1,8 +1,10 @@
+import { hasMontrealForum } from '../baggage/rules/forum';
 import { earlierOf, plusMonths, type CalendarDay } from '../calendar/days';
 import { plusPeriod } from '../calendar/periods';
 import type { ComplaintWindow } from '../directory/regulators';
+import { lossesAmong } from '../terms/costs';
 import type { Forum } from '../terms/terms';
-import { outstanding } from './balances';
+import { openCosts, openItems, outstanding } from './balances';
 import type { Claim } from './claim';
 import { termsOf } from './matter';
 import {
@@ -18,7 +20,14 @@ import { isOpen } from './status';
 
 /** Null where no body takes this claim, which leaves the courts. */
 export function forumFor(claim: Claim): Forum | null {
-  return termsOf(claim).forumFor(outstanding(claim));
+  const terms = termsOf(claim);
+  const isBeyondItsPowers = isOnlyFurtherLossOpen(claim) && !hasMontrealForum(terms.regulatorId);
+  return isBeyondItsPowers ? null : terms.forumFor(outstanding(claim));
+}
+
+function isOnlyFurtherLossOpen(claim: Claim): boolean {
+  const losses = lossesAmong(openCosts(claim));
+  return losses.length > 0 && losses.length === openItems(claim).length;
 }
 
 /** After a refusal, or once the airline has had its time. Null until the airline is asked. */

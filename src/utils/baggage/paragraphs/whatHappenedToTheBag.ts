@@ -1,43 +1,51 @@
 import type { CalendarDay } from '../../calendar/days';
-import { present } from '../../present';
+import { present, type Optional } from '../../present';
 import type { Writing } from '../../terms/pleading';
 import type { BaggageMatter } from '../matters';
 
 export type BagBrief = BaggageMatter & Writing;
 
-/** Each harm is followed by the report of it, using only what the passenger told us. */
+/** In the order it happened, using only what the passenger told us. */
 export function whatHappenedToTheBag(brief: BagBrief): string[] {
   const { facts, words } = brief;
   const { t } = words;
-  const { harms, receivedOn, complainedOn, damageReportedOn } = facts;
-  const reported = (day: CalendarDay, atAirport = false) =>
-    t(`montreal.facts.${atAirport ? 'reportedAtAirport' : 'reported'}`, {
-      date: words.longDay(day),
-    });
-
-  const wasLate = !receivedOn || harms.includes('LATE');
-  const firstReport = complainedOn && reported(complainedOn, facts.complainedAtAirport);
+  const { harms, damageReportedOn } = facts;
+  const wasLate = harms.includes('LATE');
   return present([
-    arrival(brief),
-    wasLate && firstReport,
-    !receivedOn && facts.lossAdmitted && t('montreal.facts.lossAdmitted'),
+    ...arrival(brief),
     harms.includes('DAMAGED') && t('montreal.facts.DAMAGED'),
     harms.includes('ITEMS_MISSING') && t('montreal.facts.ITEMS_MISSING'),
-    wasLate ? damageReportedOn && reported(damageReportedOn) : firstReport,
+    !wasLate && firstReport(brief),
+    damageReportedOn && t('montreal.facts.reported', { date: words.longDay(damageReportedOn) }),
     facts.mobilityAid && t('montreal.facts.mobilityAid'),
   ]);
 }
 
-function arrival({ facts, words }: BagBrief): string {
-  const { t } = words;
-  const { receivedOn, dueOn = facts.flightDate } = facts;
-  if (!receivedOn) return t('montreal.facts.missing', { date: words.longDay(dueOn) });
+function arrival(brief: BagBrief): Optional<string>[] {
+  const { facts, words } = brief;
+  const { receivedOn, complainedOn, dueOn = facts.flightDate } = facts;
+  const dated = (sentence: 'missing' | 'received' | 'late' | 'deliveredLate', day: CalendarDay) =>
+    words.t(`montreal.facts.${sentence}`, { date: words.longDay(day) });
 
-  const date = words.longDay(receivedOn);
-  if (!facts.harms.includes('LATE')) return t('montreal.facts.received', { date });
-  return receivedOn === dueOn
-    ? t('montreal.facts.lateSameDay', { date })
-    : t('montreal.facts.late', { due: words.longDay(dueOn), date });
+  if (!receivedOn) {
+    return [
+      dated('missing', dueOn),
+      firstReport(brief),
+      facts.lossAdmitted && words.t('montreal.facts.lossAdmitted'),
+    ];
+  }
+  if (!facts.harms.includes('LATE')) return [dated('received', receivedOn)];
+  return complainedOn && complainedOn > receivedOn
+    ? [dated('late', dueOn), dated('deliveredLate', receivedOn), firstReport(brief)]
+    : [dated('late', dueOn), firstReport(brief), dated('deliveredLate', receivedOn)];
+}
+
+function firstReport({ facts, words }: BagBrief): Optional<string> {
+  const sentence = facts.complainedAtAirport ? 'reportedAtAirport' : 'reported';
+  return (
+    facts.complainedOn &&
+    words.t(`montreal.facts.${sentence}`, { date: words.longDay(facts.complainedOn) })
+  );
 }
 
 export function bagReferences({ facts, words: { t } }: BagBrief): string[] {

@@ -21,10 +21,10 @@ export function forumStateOf(ticket: Ticket): ForumState | null {
   const states = [ticketEnds(ticket).end, ticket.to, ticket.from].map(airport =>
     stateOf(airportOf(airport).countryCode),
   );
-  return states.find(hasForum) ?? null;
+  return states.find(hasMontrealForum) ?? null;
 }
 
-function hasForum(state: string): state is ForumState {
+export function hasMontrealForum(state: string | null): state is ForumState {
   return FORUM_STATES.some(one => one === state);
 }
 

@@ -2,7 +2,7 @@ import type { CalendarDay } from '../../calendar/days';
 import { gotThere, type Disruption, type FlightFacts } from '../../flight/rules/facts';
 import type { Basis } from '../../flight/rules/verdict';
 import { remaining, type Money } from '../../money/money';
-import { lastDayToSue } from './limits';
+import { isWithinTwoYears } from './limits';
 
 /** How late the passenger reached the end of the journey. Null if they were not late, or never went. */
 export function minutesLate({ disruption }: FlightFacts): number | null {
@@ -29,7 +29,7 @@ function minutesAfterSchedule(disruption: Disruption): number {
 
 /** Whether a passenger who arrived late is still within the two years for what that cost them. */
 export function canClaimFurtherLoss(facts: FlightFacts, today: CalendarDay): boolean {
-  return minutesLate(facts) !== null && today <= lastDayToSue(facts.flightDate);
+  return minutesLate(facts) !== null && isWithinTwoYears(facts.flightDate, today);
 }
 
 /**

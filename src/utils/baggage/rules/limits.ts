@@ -52,6 +52,10 @@ export function lastDayToSue(flightDate: CalendarDay): CalendarDay {
   return plusMonths(flightDate, MONTHS_TO_SUE);
 }
 
+export function isWithinTwoYears(flightDate: CalendarDay, today: CalendarDay): boolean {
+  return flightDate <= today && today <= lastDayToSue(flightDate);
+}
+
 /** Only a guide: a court converts on the day of its judgment (Article 23). */
 export function approximateCap(capSdr: number, currency: keyof typeof montreal.rate.perSdr): Money {
   return moneyOf(Math.round(capSdr * montreal.rate.perSdr[currency]), currency);
