@@ -1,10 +1,7 @@
 import type { Services } from '../api/services';
 import type { Attachment } from '../utils/claims/attachments';
 import { mediumOf } from '../utils/documents/fileType';
-import type { Drawing, Drawings, Gap } from '../utils/letters/exhibits';
-
-/** Pages past this are most likely the airline's terms. */
-export const MOST_PAGES_SHOWN = 20;
+import { MOST_PAGES_SHOWN, type Drawing, type Drawings, type Gap } from '../utils/letters/exhibits';
 
 /** A PDF is printed from one string, which a phone's web view must take whole. */
 const MOST_CHARACTERS_OF_PICTURES = 15_000_000;

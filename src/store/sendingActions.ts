@@ -46,27 +46,21 @@ export function createSendingActions({ services, inTurn, save, claimOf }: Core) 
       return { hasMailApp, hasRecipient: recipient !== '' };
     },
 
-    sharePdf: (id: string, version: Version) =>
-      shareAsPdf(claimOf(id), version.letter, nameOf(version)),
-
     /** This and the case file return what they could show of each document. */
-    async sharePdfWithEnclosures(id: string, version: Version): Promise<Drawings> {
+    async sharePdf(id: string, version: Version): Promise<Drawings> {
       const claim = claimOf(id);
       const drawings = await drawAttachments(services, enclosedIn(claim, version));
-      await shareAsPdf(claim, withEnclosedPages(claim, version, drawings), nameOf(version));
+      const title = wordsFor(version.letter.language).t(`letters.kinds.${version.kind}.name`);
+      await shareAsPdf(claim, withEnclosedPages(claim, version, drawings), title);
       return drawings;
     },
 
-    async shareCaseFile(id: string, options: LetterOptions) {
+    async shareCaseFile(id: string, options: LetterOptions): Promise<Drawings> {
       const claim = claimOf(id);
       const drawings = await drawAttachments(services, exhibitsOf(claim));
       const title = wordsFor(options.language).t('letters.caseFile.name');
       await shareAsPdf(claim, caseFile(claim, drawings, options), title);
-      return { lacksAPhoto: [...drawings.values()].some(({ gap }) => gap === 'MISSING') };
+      return drawings;
     },
   };
-}
-
-function nameOf({ kind, letter }: Version): string {
-  return wordsFor(letter.language).t(`letters.kinds.${kind}.name`);
 }

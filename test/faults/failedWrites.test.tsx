@@ -74,7 +74,7 @@ test('a photo that cannot be written is reported, and is not put on the expense'
   await tap(ROUTE, 'Expenses', 'Add an expense', 'Hotel', 'Take a photo');
 
   expect(alert()).toHaveTextContent(/free space/);
-  expect(screen.queryByLabelText('Receipt photo')).toBeNull();
+  expect(screen.queryByLabelText('Receipt')).toBeNull();
 });
 
 describe('a second try at marking a letter sent', () => {

@@ -35,7 +35,7 @@ test('the case file is made without a missing photo, with a warning', async () =
   await tap(ROUTE, 'Case file');
 
   expect(phone.sharedFiles()[0].content.match(/<img /g)).toHaveLength(1);
-  expect(alert()).toHaveTextContent(/A receipt photo is missing/);
+  expect(alert()).toHaveTextContent(/Receipt: Meals, €12.50 This file is missing/);
 });
 
 test('a backup is made without a missing photo, with a warning', async () => {

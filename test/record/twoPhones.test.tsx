@@ -34,7 +34,7 @@ describe('a claim changed on both phones', () => {
     const phone = await openClaim(claim);
     await recordPayment('250');
     await tap('Back');
-    await chooseFile(phone, { text: backup });
+    await chooseFile(phone, backup);
     return { phone, backup };
   }
 
@@ -67,7 +67,7 @@ describe('a claim changed on both phones', () => {
     const { phone, backup } = await importAConflict();
     await tap('Keep this phone’s', 'Import claims', 'Back', 'Back');
 
-    await chooseFile(phone, { text: backup });
+    await chooseFile(phone, backup);
 
     expect(shown()).toContain('1 claim is already here');
   });

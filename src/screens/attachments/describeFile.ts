@@ -1,9 +1,8 @@
-import { MOST_PAGES_SHOWN } from '../../store/drawings';
 import type { Attachment } from '../../utils/claims/attachments';
 import type { Claim } from '../../utils/claims/claim';
 import { mediumOf } from '../../utils/documents/fileType';
 import { Words } from '../../utils/i18n/words';
-import { titleOf, type Drawings, type Gap } from '../../utils/letters/exhibits';
+import { MOST_PAGES_SHOWN, titleOf, type Gap } from '../../utils/letters/exhibits';
 import { present } from '../../utils/present';
 import type { IconName } from '../components/Icon';
 import type { Message } from '../components/Notice';
@@ -36,10 +35,14 @@ export function explainGap({ t }: Words, gap: Gap): string {
 }
 
 /** Names each document that a PDF lists but does not show in full, with the cause. */
-export function warningOfGaps(words: Words, claim: Claim, drawings: Drawings): Message | undefined {
-  const gaps = new Set(present([...drawings.values()].map(({ gap }) => gap)));
+export function warningOfGaps(
+  words: Words,
+  claim: Claim,
+  gapOf: (attachment: Attachment) => Gap | undefined,
+): Message | undefined {
+  const gaps = new Set(present(claim.attachments.map(gapOf)));
   const warnings = [...gaps].map(gap => {
-    const affected = claim.attachments.filter(({ id }) => drawings.get(id)?.gap === gap);
+    const affected = claim.attachments.filter(attachment => gapOf(attachment) === gap);
     const titles = new Set(affected.map(attachment => titleOf(words, claim, attachment)));
     return [...titles, explainGap(words, gap)].join('\n');
   });

@@ -4,6 +4,7 @@ import type { Claim } from '../../utils/claims/claim';
 import { termsOf } from '../../utils/claims/matter';
 import { everyLetterSent } from '../../utils/claims/moves';
 import { totalOf } from '../../utils/terms/costs';
+import { AttachmentsTile } from '../attachments/AttachmentsTile';
 import { Tile, Tiles } from '../components/Tile';
 
 /** What the claim holds. */
@@ -27,6 +28,7 @@ export function ClaimTiles({ claim }: { claim: Claim }) {
         }
         onPress={() => navigation.navigate('Letters', { claimId })}
       />
+      <AttachmentsTile claim={claim} />
       {takesCosts && (
         <Tile
           icon="receipt-text-outline"

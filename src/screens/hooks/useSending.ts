@@ -1,6 +1,8 @@
 import { useActions, useWords } from '../../store/hooks';
 import type { Claim } from '../../utils/claims/claim';
 import type { Version } from '../../utils/claims/letterKinds';
+import type { Drawings } from '../../utils/letters/exhibits';
+import { warningOfGaps } from '../attachments/describeFile';
 import type { SentQuestion } from '../letters/useSentQuestion';
 import { useLetterOptions } from './useLetterOptions';
 import type { Task } from './useTask';
@@ -12,13 +14,17 @@ type Options = { isSent?: boolean; question?: SentQuestion };
  * unless it `isSent` already, because the claim may change before it is marked as sent.
  */
 export function useSending(claim: Claim, task: Task, { isSent, question }: Options = {}) {
-  const { t } = useWords();
+  const words = useWords();
+  const { t } = words;
   const actions = useActions();
   const options = useLetterOptions(claim);
 
   async function keep(version: Version) {
     if (!isSent) await actions.keepCopy(claim.id, version);
   }
+
+  const gapsIn = (drawings: Drawings) =>
+    warningOfGaps(words, claim, ({ id }) => drawings.get(id)?.gap);
 
   return {
     copy: (version: Version, confirmation: string = t('sending.copied')) =>
@@ -53,18 +59,22 @@ export function useSending(claim: Claim, task: Task, { isSent, question }: Optio
         question?.ask(version.kind);
       }),
 
-    sharePdf: (version: Version) =>
+    sharePdf: (version: Version, { isAlone = false } = {}) =>
       task.run(async () => {
         await keep(version);
-        await actions.sharePdf(claim.id, version);
+        const drawings = await actions.sharePdf(
+          claim.id,
+          isAlone ? { ...version, enclosures: [] } : version,
+        );
         question?.ask(version.kind);
+        return gapsIn(drawings);
       }, t('sending.pdfFailed')),
 
     shareCaseFile: () =>
-      task.run(async () => {
-        const { lacksAPhoto } = await actions.shareCaseFile(claim.id, options);
-        return lacksAPhoto ? { tone: 'warning', text: t('sending.receiptLeftOut') } : undefined;
-      }, t('sending.pdfFailed')),
+      task.run(
+        async () => gapsIn(await actions.shareCaseFile(claim.id, options)),
+        t('sending.pdfFailed'),
+      ),
   };
 }
 

@@ -6,6 +6,7 @@ import { canWrite } from '../../utils/letters/availability';
 import { FORM_LIMIT } from '../../utils/letters/shortDemand';
 import { writeVersion } from '../../utils/letters/versions';
 import { bestWayToSend } from '../../utils/letters/wayToSend';
+import { EnclosuresCard, LackingDocumentsRow } from '../attachments/Enclosures';
 import { ChoiceRow } from '../components/ChoiceRow';
 import { Stack } from '../components/Layout';
 import { Notice, Point } from '../components/Notice';
@@ -50,6 +51,7 @@ export function LetterScreen({ claim, route }: ClaimScreenProps<'Letter'>) {
       }
     >
       <Envelope {...toSend} />
+      <EnclosuresCard claim={claim} version={version} sending={sending} busy={task.busy} />
       <Section title={t('sending.otherWays')}>
         <SendBar sending={sending} version={version} />
         {goesToTheAirline(kind) && claim.contact.emailRefused && (
@@ -65,6 +67,7 @@ export function LetterScreen({ claim, route }: ClaimScreenProps<'Letter'>) {
             options={LANGUAGE_OPTIONS}
             onChange={letterLanguage => task.save(() => editClaim(claim.id, { letterLanguage }))}
           />
+          <LackingDocumentsRow claim={claim} version={version} />
         </RowGroup>
         {kind === 'SHORT_DEMAND' && (
           <Notice

@@ -1,5 +1,6 @@
 import { useWords } from '../../store/hooks';
 import { wasWrittenElsewhere } from '../../utils/claims/moves';
+import { EnclosuresCard } from '../attachments/Enclosures';
 import { Notice } from '../components/Notice';
 import { Screen } from '../components/Screen';
 import { useSending } from '../hooks/useSending';
@@ -29,6 +30,7 @@ export function SentLetterScreen({ claim, route }: ClaimScreenProps<'SentLetter'
         <Notice tone="good" text={words.t('sending.asSent', { date })} />
       )}
       <Paper letter={event.letter} />
+      <EnclosuresCard claim={claim} version={event} sending={sending} busy={task.busy} />
     </Screen>
   );
 }

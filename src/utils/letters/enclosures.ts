@@ -1,4 +1,4 @@
-import type { Attachment } from '../claims/attachments';
+import type { Attachment, Purpose } from '../claims/attachments';
 import { unpaidCostIds } from '../claims/checklist';
 import type { Claim } from '../claims/claim';
 import { goesToTheAirline, type LetterKind, type Version } from '../claims/letterKinds';
@@ -7,13 +7,16 @@ import { wordsFor } from '../i18n/words';
 import type { Brief } from './brief';
 import { contentsList, exhibitsOf, pagesOf, titleOf, type Drawings } from './exhibits';
 
-/** Whoever decides sees everything. The airline gets neither its own replies nor repaid receipts. */
+/** Whoever decides sees everything. The airline has its own replies already. */
+export function goesWith(kind: LetterKind, purpose: Purpose): boolean {
+  return kind === 'COMPLAINT' || (goesToTheAirline(kind) && purpose.kind !== 'REPLY');
+}
+
+/** The receipt for a cost that has been repaid stays behind. */
 export function enclosuresFor(claim: Claim, kind: LetterKind): Attachment[] {
-  if (kind === 'COMPLAINT') return exhibitsOf(claim);
-  if (!goesToTheAirline(kind)) return [];
   const unpaid = unpaidCostIds(claim);
   return exhibitsOf(claim).filter(
-    one => one.kind !== 'REPLY' && (!one.costId || unpaid.includes(one.costId)),
+    one => goesWith(kind, one) && (!one.costId || unpaid.includes(one.costId)),
   );
 }
 
@@ -34,6 +37,17 @@ export function enclosureList({ claim, words, t }: Brief, kind: LetterKind): Tex
     ...paragraph(t('attachments.print.enclosures', { count: titles.length })),
     ...list(...entries),
   ];
+}
+
+/** For a web form, where each character counts: only the kinds of document. */
+export function enclosuresInShort({ claim, t }: Brief): TextBlock[] {
+  const enclosures = enclosuresFor(claim, 'SHORT_DEMAND');
+  if (enclosures.length === 0) return [];
+  const kinds = new Set(enclosures.map(({ kind }) => t(`attachments.kinds.${kind}`)));
+  return paragraph(
+    t('attachments.print.enclosures', { count: enclosures.length }),
+    [...kinds].join(', '),
+  );
 }
 
 /** The letter, followed by the pages of what it lists. */

@@ -2,6 +2,7 @@ import { standingAttachments, type Attachment, type Purpose } from '../claims/at
 import type { Claim } from '../claims/claim';
 import type { ClaimEvent } from '../claims/events';
 import { lines, type Block } from '../documents/document';
+import { mediumOf } from '../documents/fileType';
 import { Words } from '../i18n/words';
 import { present } from '../present';
 
@@ -15,7 +16,16 @@ export type Drawing = { pages: string[]; pageCount: number; gap?: Gap };
 /** By the attachment's id. */
 export type Drawings = ReadonlyMap<string, Drawing>;
 
-/** "Boarding pass: Ana", "Airline's reply of 12 January 2027" or "Receipt: Meals, €20". */
+/** Pages past this are most likely the airline's terms. */
+export const MOST_PAGES_SHOWN = 20;
+
+/** What is known without opening the file. */
+export function knownGapOf({ mimeType, fault, pageCount = 0 }: Attachment): Gap | undefined {
+  if (mediumOf(mimeType) === 'WALLET') return 'WALLET';
+  return pageCount > MOST_PAGES_SHOWN ? 'TOO_LONG' : fault;
+}
+
+/** "Boarding pass: Ana", "Refusal of 12 January 2027" or "Receipt: Meals, €20". */
 export function titleOf(
   words: Words,
   claim: Claim,

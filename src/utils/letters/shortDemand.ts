@@ -1,28 +1,35 @@
 import { openIn, outstanding, received } from '../claims/balances';
 import { namesOnClaim } from '../claims/detailsForm';
-import { lines, paragraph, type Letter } from '../documents/document';
+import { lines, paragraph, type Letter, type TextBlock } from '../documents/document';
 import { lengthInAForm } from '../documents/toText';
 import { present } from '../present';
 import { totalOf } from '../terms/costs';
 import { journeyNames } from '../terms/journey';
 import type { Brief } from './brief';
+import { enclosuresInShort } from './enclosures';
 import { references } from './parts/heading';
 
 /** Many airlines' web forms stop here. The short version of the demand stays under it. */
 export const FORM_LIMIT = 1000;
 
 /**
- * The fullest version that fits a web form. Detail goes first, then the other passengers' names,
- * and last the totals, which grow with every currency.
+ * The fullest version that fits a web form. The list of enclosures goes first, then detail, then the
+ * other passengers' names, and last the totals, which grow with every currency.
  */
 export function shortDemand(brief: Brief, subject: string): Letter {
-  const write = (names: string[], story: string[], request: string[]): Letter => ({
+  const write = (
+    names: string[],
+    story: string[],
+    request: string[],
+    enclosures: TextBlock[] = [],
+  ): Letter => ({
     language: brief.words.language,
     subject,
     blocks: [
       ...lines(journey(brief)),
       ...references(brief, names),
       ...paragraph(...story, ...brief.pleading.theSumInShort(), ...request),
+      ...enclosures,
       { type: 'footnote', text: brief.t('letters.short.notice') },
     ],
   });
@@ -33,6 +40,7 @@ export function shortDemand(brief: Brief, subject: string): Letter {
   const outline = fullStory.slice(0, 2);
   const totals = requestWithTotals(brief);
   const fuller = [
+    write(everyone, fullStory, totals, enclosuresInShort(brief)),
     write(everyone, fullStory, totals),
     write(everyone, outline, totals),
     write(claimant, outline, totals),

@@ -3,20 +3,25 @@ import { useWords } from '../../store/hooks';
 import { standingAttachments } from '../../utils/claims/attachments';
 import { documentsLacking } from '../../utils/claims/checklist';
 import type { Claim } from '../../utils/claims/claim';
-import { Row } from '../components/Row';
+import { Tile } from '../components/Tile';
 
 /** Leads to a claim's documents, and says how many it still lacks. */
-export function AttachmentsRow({ claim }: { claim: Claim }) {
-  const words = useWords();
+export function AttachmentsTile({ claim }: { claim: Claim }) {
+  const { t } = useWords();
   const navigation = useNavigation();
-  const lacking = documentsLacking(claim).length;
-  const added = standingAttachments(claim).length;
+
+  function summary(): string {
+    const lacking = documentsLacking(claim).length;
+    const added = standingAttachments(claim).length;
+    if (lacking > 0) return t('attachments.lacking', { count: lacking });
+    return added > 0 ? t('attachments.kept', { count: added }) : t('attachments.none');
+  }
 
   return (
-    <Row
+    <Tile
       icon="paperclip"
-      label={words.t('attachments.title')}
-      value={lacking > 0 ? words.t('attachments.lacking', { count: lacking }) : words.number(added)}
+      label={t('attachments.title')}
+      value={summary()}
       onPress={() => navigation.navigate('Attachments', { claimId: claim.id })}
     />
   );
