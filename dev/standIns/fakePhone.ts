@@ -7,6 +7,7 @@ import { createFakeDevice } from './device';
 import { createMemoryDisk, folderOf, type Disk } from './disk';
 import { fakeErrorLog } from './errors';
 import { armFault } from './faults';
+import { createFakeOpenIn } from './openIn';
 import { createOutbox } from './outbox';
 import { createPhoneState, type PurchaseChoice } from './phoneState';
 import { createFakePickers } from './pickers';
@@ -37,6 +38,7 @@ export function createFakePhone(options: FakePhoneOptions = {}) {
   const { service: clock, tick } = createFakeClock(state, now);
   const outbox = createOutbox(state);
   const device = createFakeDevice(languages, () => outbox.add({ kind: 'SETTINGS' }));
+  const openIn = createFakeOpenIn();
   const pickers = createFakePickers();
   const purchases = createFakePurchases(state);
   const reader = createFakeReader();
@@ -57,6 +59,7 @@ export function createFakePhone(options: FakePhoneOptions = {}) {
     files: { pick: pickers.pickFile },
     ids: { next: () => nanoid() },
     links: outbox.links,
+    openIn: openIn.service,
     pdf: { make: (html, fileName) => outbox.writeToCache(fileName, html) },
     photos: { pick: pickers.pickPhoto },
     purchases: purchases.service,
@@ -114,6 +117,7 @@ export function createFakePhone(options: FakePhoneOptions = {}) {
     setMailApp: (hasMailApp: boolean) => state.setState({ hasMailApp }),
     setWebPageFails: (webPageFails: boolean) => state.setState({ webPageFails }),
     setHugeReceipts: (hugeReceipts: boolean) => state.setState({ hugeReceipts }),
+    shareWithApp: openIn.shareWithApp,
     setNextPhoto: pickers.setNextPhoto,
     setNextFile: pickers.setNextFile,
     setFileContents: reader.setFileContents,

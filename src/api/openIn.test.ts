@@ -20,6 +20,7 @@ async function listenAfterStartingWith(url) {
 beforeEach(async () => {
   jest.clearAllMocks();
   FileSystem.mkdir = jest.fn();
+  FileSystem.mkdir = jest.fn();
   await FileSystem.writeFile(uri, '%PDF-');
 });
 

@@ -8,6 +8,7 @@ import { errors } from './errors';
 import { files } from './files';
 import { ids } from './ids';
 import { links } from './links';
+import { openIn } from './openIn';
 import { pdf } from './pdf';
 import { photos } from './photos';
 import { createPurchases } from './purchases';
@@ -30,6 +31,7 @@ export const phoneServices: Services = {
   files,
   ids,
   links,
+  openIn,
   pdf,
   photos,
   purchases: createPurchases(device),

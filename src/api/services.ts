@@ -9,6 +9,7 @@ import type { ErrorLog } from './errors';
 import type { Files } from './files';
 import type { Ids } from './ids';
 import type { Links } from './links';
+import type { OpenIn } from './openIn';
 import type { PdfMaker } from './pdf';
 import type { PhotoPicker } from './photos';
 import type { PurchaseService } from './purchases';
@@ -30,6 +31,7 @@ export type Services = {
   files: Files;
   ids: Ids;
   links: Links;
+  openIn: OpenIn;
   pdf: PdfMaker;
   photos: PhotoPicker;
   purchases: PurchaseService;
