@@ -8,6 +8,10 @@ const MAIN = 'android/app/src/main';
 const manifest = read(`${MAIN}/AndroidManifest.xml`);
 const gradle = read('android/app/build.gradle');
 const activity = read(`${MAIN}/java/app/landedlate/MainActivity.kt`);
+const libraryManifests = Object.keys(dependencies)
+  .map(library => `node_modules/${library}/android/src/main/AndroidManifest.xml`)
+  .filter(path => existsSync(path))
+  .map(read);
 
 test("has the app's name, identifier and version", () => {
   expect(read(`${MAIN}/res/values/strings.xml`)).toContain(`"app_name">${displayName}<`);
@@ -20,10 +24,6 @@ test('starts the component that index.js registers', () => {
 });
 
 test("merged with the libraries' manifests, asks only for permissions that the app uses", () => {
-  const libraryManifests = Object.keys(dependencies)
-    .map(library => `node_modules/${library}/android/src/main/AndroidManifest.xml`)
-    .filter(path => existsSync(path))
-    .map(read);
   const asked = captures([manifest, ...libraryManifests].join(), /"android\.permission\.(\w+)"/g);
   const removed = captures(manifest, /"android\.permission\.(\w+)" tools:node="remove"/g);
 
@@ -37,6 +37,18 @@ test("merged with the libraries' manifests, asks only for permissions that the a
       'WAKE_LOCK',
     ]),
   );
+});
+
+test('no two libraries are left with the same provider authority', () => {
+  const removed = captures(
+    manifest,
+    /<provider\s+android:name="[\w.]+\.(\w+)"\s+tools:node="remove"/g,
+  );
+  const authorities = captures(libraryManifests.join(), /<provider([^>]*)>/g)
+    .filter(provider => !removed.some(name => provider.includes(name)))
+    .flatMap(provider => captures(provider, /authorities="(.+?)"/g));
+
+  expect(authorities).toEqual([...new Set(authorities)]);
 });
 
 test('may look for a mail app, and dial a number on an airline’s page', () => {
