@@ -1,6 +1,6 @@
 import { errorCodes, isErrorWithCode, pick, types } from '@react-native-documents/picker';
 import { FileSystem } from 'react-native-file-access';
-import { pickerGone } from './pickerGone';
+import { slidAway } from './slidAway';
 import { removeIfThere } from './removeIfThere';
 import { shareablePath } from './shareablePath';
 
@@ -39,7 +39,7 @@ export const files: Files = {
     try {
       // Any type: a file that came through mail or a messenger has often lost its own.
       const [file] = await pick({ type: types.allFiles });
-      await pickerGone();
+      await slidAway();
       return file.size ? fileAt(file.uri, file.size) : await measuredCopyOf(file.uri);
     } catch (error) {
       if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) return null;

@@ -2,7 +2,7 @@ import { Platform } from 'react-native';
 import { Dirs, FileSystem } from 'react-native-file-access';
 import { launchCamera, launchImageLibrary, type OptionsCommon } from 'react-native-image-picker';
 import { PERMISSIONS, request, RESULTS } from 'react-native-permissions';
-import { pickerGone } from './pickerGone';
+import { slidAway } from './slidAway';
 
 export type PhotoSource = 'CAMERA' | 'LIBRARY';
 
@@ -56,7 +56,7 @@ export const photos: PhotoPicker = {
     if (errorCode === 'permission') return { status: 'NOT_ALLOWED' };
     if (errorCode === 'camera_unavailable') return { status: 'NO_CAMERA' };
 
-    await pickerGone();
+    await slidAway();
     const { uri, base64 } = assets?.[0] ?? {};
     if (!uri || !base64) throw new Error(errorMessage ?? 'The picker returned no picture.');
     await removeTemporaryCopies(uri).catch(() => {

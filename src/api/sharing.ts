@@ -2,6 +2,7 @@ import { errorCodes, isErrorWithCode, viewDocument } from '@react-native-documen
 import { Share } from 'react-native';
 import FileShare from 'react-native-share';
 import { removeSharedFiles } from './shareablePath';
+import { slidAway } from './slidAway';
 
 /** The phone's share sheet and its viewer. Closing the sheet without sharing is not an error. */
 export interface Sharing {
@@ -21,10 +22,12 @@ export const sharing: Sharing = {
   async shareText(subject, text) {
     // Android takes the subject from `title`, and iOS from the options.
     await Share.share({ title: subject, message: text }, { subject });
+    await slidAway();
   },
 
   async shareFile(path, mimeType) {
     await FileShare.open({ url: addressOf(path), type: mimeType, failOnCancel: false });
+    await slidAway();
   },
 
   async viewFile(path, mimeType) {
