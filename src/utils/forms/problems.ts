@@ -9,7 +9,7 @@ export type Problems = Partial<Record<string, Problem>>;
 
 export function problemsIn(schema: Schema, values: object): Problems {
   try {
-    schema.validateSync(values, { abortEarly: false, strict: true });
+    schema.validateSync(values, { abortEarly: false, strict: true, disableStackTrace: true });
     return {};
   } catch (error) {
     if (!ValidationError.isError(error)) throw error;
