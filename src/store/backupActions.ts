@@ -76,7 +76,11 @@ export function createBackupActions(core: Core) {
     return fileName(['Landed Late', format(clock.now(), 'yyyy-MM-dd HHmmss')], 'zip');
   }
 
+  const dismissBackupOffer = () => store.setState({ backupOfferedFor: null });
+
   return {
+    dismissBackupOffer,
+
     measureClaims: () => measure([...store.getState().claims.values()]),
 
     async exportClaims(chosen: SizedClaim[]): Promise<{ filesLeftOut: number }> {
@@ -93,6 +97,7 @@ export function createBackupActions(core: Core) {
         fileNames,
       );
       await sharing.shareFile(path, 'application/zip');
+      dismissBackupOffer();
       return { filesLeftOut };
     },
 

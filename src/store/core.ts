@@ -24,6 +24,7 @@ export function createCore(services: Services) {
     permission: 'NOT_ASKED',
     remindersUnset: false,
     remindersRenewed: false,
+    backupOfferedFor: null,
   }));
 
   // Each write computes from what the one before it saved.

@@ -36,7 +36,9 @@ export function createStepActions(core: Core) {
 
       const isFirstLetter =
         step.type === 'LETTER_SENT' && everyLetterSent(core.claimOf(id)).length === 1;
-      if (isFirstLetter) offerReminders(core);
+      if (!isFirstLetter) return;
+      core.store.setState({ backupOfferedFor: id });
+      offerReminders(core);
     },
 
     correctStep: (id: string, eventId: string, step: ClaimStep, on: CalendarDay, form?: FromForm) =>

@@ -4,6 +4,7 @@ import { remindersOn } from '../../store/state';
 import type { Claim } from '../../utils/claims/claim';
 import { nextDayToAct, pressingDeadlines } from '../../utils/claims/deadlines';
 import { explainDeadline } from '../../utils/claims/describe';
+import { BackupOffer } from '../backup/BackupOffer';
 import { LinkButton } from '../components/Button';
 import { Notice } from '../components/Notice';
 import { NotificationsOffNotice } from '../components/NotificationsOffNotice';
@@ -20,6 +21,7 @@ export function ClaimNotices({ claim }: Props) {
         <Notice key={deadline.kind} tone="warning" text={explainDeadline(words, deadline, today)} />
       ))}
       <ReminderNotice claim={claim} />
+      <BackupOffer claimId={claim.id} />
     </>
   );
 }
