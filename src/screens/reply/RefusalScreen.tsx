@@ -1,8 +1,9 @@
 import { useToday, useWords } from '../../store/hooks';
 import { lastMoveOf } from '../../utils/claims/moves';
 import { pleadingOf } from '../../utils/claims/pleadingOf';
+import { quoteOf, refusalInForce } from '../../utils/claims/refusals';
 import type { Holds } from '../../utils/terms/pleading';
-import { Button } from '../components/Button';
+import { Button, LinkButton } from '../components/Button';
 import { Stack } from '../components/Layout';
 import { Notice } from '../components/Notice';
 import { Screen } from '../components/Screen';
@@ -18,9 +19,10 @@ export function RefusalScreen({ claim, navigation }: ClaimScreenProps<'Refusal'>
   const words = useWords();
   const { t } = words;
   const today = useToday();
-  const ground = lastMoveOf(claim, 'REFUSED')?.ground;
-  if (!ground) return <Gone />;
+  const refusal = refusalInForce(claim);
+  if (!refusal) return <Gone />;
 
+  const { ground } = refusal;
   const advice = pleadingOf(claim, words, today).adviceOnRefusal(ground);
   const { holds, source, earlierStory: before, rulings } = advice;
 
@@ -35,7 +37,9 @@ export function RefusalScreen({ claim, navigation }: ClaimScreenProps<'Refusal'>
       }
     >
       <Stack gap="xs">
-        <Text color="muted">{t('refusal.theySaid', { ground: t(`grounds.${ground}.label`) })}</Text>
+        <Text color="muted">
+          {t('refusal.theySaid', { ground: quoteOf(refusal) || t(`grounds.${ground}.label`) })}
+        </Text>
         <Heading variant="title">{t(`refusal.holds.${holds}.title`)}</Heading>
       </Stack>
       <Notice tone={TONES[holds]} text={advice.text}>
@@ -45,6 +49,14 @@ export function RefusalScreen({ claim, navigation }: ClaimScreenProps<'Refusal'>
           </Text>
         )}
       </Notice>
+      {lastMoveOf(claim, 'REFUSED')?.ground === 'UNCHANGED' && (
+        <Notice tone="info" text={t('refusal.unchanged')}>
+          <LinkButton
+            label={t('forum.title')}
+            onPress={() => navigation.navigate('Forum', { claimId: claim.id })}
+          />
+        </Notice>
+      )}
       {before && (
         <Topic icon="swap-horizontal" title={t('refusal.changedStory.title')}>
           <Text variant="small">

@@ -62,6 +62,7 @@ export function ReplyScreen({ claim, navigation, route }: ClaimScreenProps<'Repl
     onSubmit: values => doubleCheck.unlessDoubted(doubtAbout(values), () => save(values)),
   });
 
+  const isQuoted = form.values.ground === 'OTHER';
   const Fields = REPLY_FIELDS[kind];
   return (
     <FormScreen
@@ -82,8 +83,8 @@ export function ReplyScreen({ claim, navigation, route }: ClaimScreenProps<'Repl
         {...form.textField('note')}
         multiline
         autoCorrect
-        label={t('reply.note')}
-        hint={t('reply.noteHint')}
+        label={t(isQuoted ? 'reply.quote' : 'reply.note')}
+        hint={t(isQuoted ? 'reply.quoteHint' : 'reply.noteHint')}
       />
       <AttachmentsField
         label={t('attachments.ofReply.label')}

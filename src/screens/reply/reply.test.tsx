@@ -51,7 +51,7 @@ test.each([
 
 test('a reply goes on the timeline with its day and the airline’s words', async () => {
   await openClaim();
-  await tap('Record a reply', 'They refused', 'You claimed too late');
+  await tap('Record a reply', 'They refused', 'More reasons', 'You claimed too late');
   await passenger.pickDay('Day it came', '2026-12-03');
   await type('Their words (optional)', 'Claims close after 14 days.');
 

@@ -44,7 +44,7 @@ export function holdsAgainst(answers: Answer[]): Holds {
 
 export function bagGrounds(facts: BaggageFacts): Terms['grounds'] {
   return {
-    causes: ['HANDLER', 'EXTRAORDINARY', 'NONE', 'OTHER'],
+    causes: ['HANDLER', 'EXTRAORDINARY', 'NONE', 'UNCHANGED', 'OTHER'],
     objections: present<Ground>([
       'NO_AIRPORT_REPORT',
       'TOO_LATE',

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { calendarDaySchema, compareDays, instantSchema, type CalendarDay } from '../calendar/days';
 import { moneySchema } from '../money/money';
-import { GROUNDS } from '../terms/grounds';
+import { GROUNDS, seenOnTheDaySchema } from '../terms/grounds';
 import { versionSchema } from './letterKinds';
 
 export const OFFER_KINDS = ['VOUCHER', 'MILES', 'LOWER_SUM'] as const;
@@ -23,7 +23,12 @@ const daysToPay = v.pipe(v.number(), v.integer(), v.minValue(1), v.maxValue(365)
 
 const stepSchema = v.variant('type', [
   v.object({ type: v.literal('LETTER_SENT'), ...versionSchema.entries }),
-  v.object({ type: v.literal('REFUSED'), ground: v.picklist(GROUNDS), note }),
+  v.object({
+    type: v.literal('REFUSED'),
+    ground: v.picklist(GROUNDS),
+    seen: v.optional(seenOnTheDaySchema),
+    note,
+  }),
   v.object({ type: v.literal('OFFERED'), offer: offerSchema, note }),
   v.object({ type: v.literal('AGREED'), amount: moneySchema, covers, daysToPay, note }),
   v.object({

@@ -7,6 +7,7 @@ import { forumFor, forumOpensAfter, forumStillOpen } from './forum';
 import type { LetterKind } from './letterKinds';
 import { lastMoveOf, sentLetters, wasReferred } from './moves';
 import { progressOf, type Move } from './progress';
+import { isSameReason } from './refusals';
 import { isPaid, timeRunsOutOn } from './status';
 
 export type NextStep =
@@ -109,7 +110,7 @@ function stepAfter(turn: Move, claim: Claim, today: CalendarDay): NextStep {
 }
 
 /** Each ground is answered once, and none after the claim has gone beyond the airline. */
-function isWorthAnswering(claim: Claim, { ground }: EventOf<'REFUSED'>): boolean {
+function isWorthAnswering(claim: Claim, refusal: EventOf<'REFUSED'>): boolean {
   if (wasReferred(claim) || sentLetters(claim, 'BEFORE_ACTION').length > 0) return false;
   const rebuttal = sentLetters(claim, 'REBUTTAL').at(-1);
   if (!rebuttal) return true;
@@ -117,8 +118,8 @@ function isWorthAnswering(claim: Claim, { ground }: EventOf<'REFUSED'>): boolean
   const { moves } = progressOf(claim);
   const wasAnswered = moves
     .slice(0, moves.indexOf(rebuttal))
-    .some(move => move.type === 'REFUSED' && move.ground === ground);
-  return ground !== 'NONE' && !wasAnswered;
+    .some(move => move.type === 'REFUSED' && isSameReason(move, refusal));
+  return refusal.ground !== 'NONE' && refusal.ground !== 'UNCHANGED' && !wasAnswered;
 }
 
 /** A report to a regulator that only fines leads to no decision. */

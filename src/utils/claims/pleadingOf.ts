@@ -6,6 +6,7 @@ import { isFixedSumOpen, openCosts } from './balances';
 import type { Claim } from './claim';
 import { pleadingFor } from './matter';
 import { movesOf, reachedAirlineOn } from './moves';
+import { seenOnTheDayOf } from './refusals';
 
 /** The law of this claim as it stands on that day, in words. */
 export function pleadingOf(claim: Claim, words: Words, today: CalendarDay): Pleading {
@@ -21,6 +22,7 @@ export function writingFor(claim: Claim, words: Words, today: CalendarDay): Writ
     openCosts: openCosts(claim),
     askedOn: reachedAirlineOn(claim),
     groundsGiven: movesOf(claim, 'REFUSED').map(refusal => refusal.ground),
+    seenOnTheDay: seenOnTheDayOf(claim),
     complaintsSent: complaintsSent(claim),
   };
 }

@@ -1,5 +1,7 @@
 import { plusDays } from '../calendar/days';
-import { OBJECTIONS, REASONS, VAGUE_GROUNDS } from '../terms/grounds';
+import { findAirport } from '../directory/airports';
+import { stopsOf } from '../directory/route';
+import { OBJECTIONS, REASONS, VAGUE_GROUNDS, type Ground } from '../terms/grounds';
 import type { Terms } from '../terms/terms';
 import { flightDeadlines } from './flightDeadlines';
 import { flightForum } from './flightForum';
@@ -20,11 +22,17 @@ export function flightTerms(matter: FlightMatter): Terms {
     costKinds: claimableKinds(facts, verdict),
     isPartySplit: Boolean(facts.stayedBehind),
     troubleBeganOn: plusDays(facts.flightDate, -noticeDays),
-    grounds: { causes: [...VAGUE_GROUNDS, ...REASONS], objections: [...OBJECTIONS] },
+    grounds: { causes: [...VAGUE_GROUNDS, ...REASONS], objections: objectionsTo(matter) },
     regulatorId: verdict.regulatorId,
     regulatorTakesReports: true,
     forumFor: open => flightForum(matter, open),
   };
+}
+
+function objectionsTo({ facts, verdict }: FlightMatter): Ground[] {
+  const countries = stopsOf(facts).map(iata => findAirport(iata)?.countryCode);
+  const isSwiss = [...countries, verdict.airline.licenceCountry].includes('CH');
+  return OBJECTIONS.filter(ground => isSwiss || ground !== 'SWISS_RULINGS');
 }
 
 function daysAllowedByLaw({ facts, verdict, costsOnly }: FlightMatter): number {

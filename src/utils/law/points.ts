@@ -35,6 +35,8 @@ export const POINTS = {
   SPARE_TIME: ['eglitis'],
   SEATS_ON_OTHER_AIRLINES: ['tap-unruly'],
   TECHNICAL_FAULT: ['huzar', 'wallentin-hermann', 'van-der-lans'],
+  GROUND_DAMAGE: ['siewert'],
+  ONLY_EXCUSED_TIME: ['peskova'],
   CREW_ABSENCE: ['lipton', 'tap-crew'],
   OWN_STRIKE: ['caa-ryanair', 'airhelp-sas', 'krusemann'],
   DIRECT_LINK: ['tap-unruly'],

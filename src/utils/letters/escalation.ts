@@ -2,6 +2,7 @@ import { outstanding } from '../claims/balances';
 import { namesOnClaim } from '../claims/detailsForm';
 import { forumFor } from '../claims/forum';
 import { firstLetterOn, lastMoveOf, repliesOf } from '../claims/moves';
+import { quoteOf, refusalInForce } from '../claims/refusals';
 import { paragraph, type TextBlock } from '../documents/document';
 import { present } from '../present';
 import { journeyNames } from '../terms/journey';
@@ -118,8 +119,13 @@ function whereItStands(brief: Brief): string[] {
 }
 
 function whyTheRefusalFails({ claim, pleading, t }: Brief): TextBlock[] {
-  const ground = lastMoveOf(claim, 'REFUSED')?.ground;
-  if (!ground || ground === 'NONE' || ground === 'OTHER') return [];
+  const refusal = refusalInForce(claim);
+  if (!refusal) return [];
+
+  const { ground } = refusal;
+  const quote = quoteOf(refusal);
+  if (ground === 'NONE' || ground === 'OTHER')
+    return paragraph(quote && t('refusal.letter.quotedToForum', { quote }));
 
   return paragraph(
     t('letters.complaint.refusal', { reason: t(`grounds.${ground}.phrase`) }),

@@ -3,6 +3,7 @@ import { offerValue } from '../claims/describe';
 import type { EventOf, ReplyKind } from '../claims/events';
 import { lastMoveOf } from '../claims/moves';
 import { progressOf } from '../claims/progress';
+import { quoteOf, refusalInForce } from '../claims/refusals';
 import { paragraph, type TextBlock } from '../documents/document';
 import { remaining } from '../money/money';
 import type { Brief } from './brief';
@@ -10,17 +11,17 @@ import { unpaidCosts } from './parts/costs';
 import { account, brokenPromise, requestToPay, whatComesNext } from './parts/payment';
 
 export function rebuttal(brief: Brief): TextBlock[] {
-  const { pleading, words, t } = brief;
-  const { ground, on } = replyToAnswer(brief, 'REFUSED');
+  const { claim, pleading, t } = brief;
+  const latest = replyToAnswer(brief, 'REFUSED');
+  const refusal = refusalInForce(claim) ?? latest;
+  const { ground } = refusal;
   const { holds } = pleading.adviceOnRefusal(ground);
-  const date = words.longDay(on);
 
   return [
     ...pleading.whatHappened(),
     ...paragraph(
-      ground === 'NONE' || ground === 'OTHER'
-        ? t(`letters.rebuttal.refused.${ground}`, { date })
-        : t('letters.rebuttal.refused.named', { date, reason: t(`grounds.${ground}.phrase`) }),
+      howItWasRefused(brief, refusal),
+      latest !== refusal && howItWasRefused(brief, latest),
       t(holds === 'NO' ? 'letters.rebuttal.disagree' : 'letters.rebuttal.reconsider'),
       pleading.asComplaint(),
     ),
@@ -30,6 +31,17 @@ export function rebuttal(brief: Brief): TextBlock[] {
     ...account(brief),
     ...paragraph(requestToPay(brief), t('letters.rebuttal.finalResponse'), whatComesNext(brief)),
   ];
+}
+
+function howItWasRefused({ words, t }: Brief, refusal: EventOf<'REFUSED'>): string {
+  const { ground } = refusal;
+  const date = words.longDay(refusal.on);
+  const quote = quoteOf(refusal);
+  if (quote) return t('refusal.letter.quoted', { date, quote });
+  if (ground === 'UNCHANGED') return t('refusal.letter.unchanged', { date });
+  return ground === 'NONE' || ground === 'OTHER'
+    ? t(`letters.rebuttal.refused.${ground}`, { date })
+    : t('letters.rebuttal.refused.named', { date, reason: t(`grounds.${ground}.phrase`) });
 }
 
 export function declineOffer(brief: Brief): TextBlock[] {

@@ -1,3 +1,5 @@
+import * as v from 'valibot';
+
 /** The common ones come first, in the order that the wizard shows them. */
 export const REASONS = [
   'TECHNICAL',
@@ -21,7 +23,7 @@ export const REASONS = [
 export type Reason = (typeof REASONS)[number];
 
 /** What an airline says when it refuses: no real cause, a cause, or an objection of law. */
-export const VAGUE_GROUNDS = ['EXTRAORDINARY', 'OPERATIONAL'] as const;
+export const VAGUE_GROUNDS = ['EXTRAORDINARY', 'OPERATIONAL', 'UNCHANGED'] as const;
 export const OBJECTIONS = [
   'UNDER_THREE_HOURS',
   'TOLD_AGENT',
@@ -29,12 +31,20 @@ export const OBJECTIONS = [
   'OUTSIDE_EUROPE',
   'TOO_LATE',
   'NO_BOARDING_PASS',
+  'AIRCRAFT_DAMAGE',
+  'PART_OF_DELAY',
+  'SCHEDULE_CHANGE',
+  'DID_NOT_TRAVEL',
+  'INFANT',
+  'PAID_ABROAD',
+  'SWISS_RULINGS',
+  'NO_RECEIPTS',
+  'TOO_EXPENSIVE',
 ] as const;
 /** Raised only against a claim for a bag or for what a delay cost. */
 const MONTREAL_GROUNDS = [
   'HANDLER',
   'NO_AIRPORT_REPORT',
-  'NO_RECEIPTS',
   'OWN_LIMIT',
   'VALUABLES_EXCLUDED',
   'WEAR_AND_TEAR',
@@ -46,4 +56,15 @@ export type Ground = (typeof GROUNDS)[number];
 
 export function isMontrealGround(ground: Ground): ground is (typeof MONTREAL_GROUNDS)[number] {
   return MONTREAL_GROUNDS.some(one => one === ground);
+}
+
+/** What the passenger saw that tests the weather or air traffic control as an excuse. Null: not sure. */
+export const seenOnTheDaySchema = v.object({
+  othersLeft: v.nullable(v.boolean()),
+  earlierSeat: v.nullable(v.boolean()),
+});
+export type SeenOnTheDay = v.InferOutput<typeof seenOnTheDaySchema>;
+
+export function isTestedOnTheDay(ground: Ground | null): ground is 'WEATHER' | 'ATC' {
+  return ground === 'WEATHER' || ground === 'ATC';
 }

@@ -1,6 +1,6 @@
 import type { CalendarDay } from '../calendar/days';
 import type { Cost } from './costs';
-import type { Ground } from './grounds';
+import type { Ground, SeenOnTheDay } from './grounds';
 
 /** A letter to the airline about a bag. */
 export type ComplaintSent = { on: CalendarDay; tellsOfDamage: boolean };
@@ -15,5 +15,7 @@ export type Standing = {
   askedOn: CalendarDay | undefined;
   /** Of every refusal so far, oldest first. */
   groundsGiven: Ground[];
+  /** As the passenger last told it. */
+  seenOnTheDay?: SeenOnTheDay;
   complaintsSent: ComplaintSent[];
 };

@@ -2,11 +2,12 @@ import { object } from 'yup';
 import { fieldRule, type Problem } from '../../forms/problems';
 import { answered } from '../../forms/reading';
 import { readMoney } from '../../forms/readMoney';
-import { textUpTo, tidyLines, wholeNumber } from '../../forms/text';
+import { oneLine, textUpTo, tidyLines, wholeNumber } from '../../forms/text';
 import type { Language } from '../../i18n/languages';
 import { remaining, type Money } from '../../money/money';
 import type { ReplyKind, StepOf } from '../events';
 import { openOn } from '../items';
+import { asksWhatWasSeen } from '../refusals';
 import { coverageOf, readLeft, type Coverage } from './coverage';
 import { asksForAmount, type ReplyForm, type ReplySetting } from './replyForm';
 
@@ -24,7 +25,10 @@ export function replyFormRules(setting: ReplySetting) {
     ),
     left: rule(form => kind === 'PAYMENT' && leftProblem(form, setting)),
     won: rule(form => kind === 'DECIDED' && form.won === null && 'decisionMissing'),
-    note: textUpTo(4000),
+    note: textUpTo(4000).test({
+      message: 'quoteMissing' satisfies Problem,
+      test: (note, { parent }) => parent.ground !== 'OTHER' || oneLine(note) !== '',
+    }),
   });
 }
 
@@ -41,8 +45,12 @@ export function readReplyForm(
   const coverage = coverageOf(form, setting);
 
   switch (kind) {
-    case 'REFUSED':
-      return { type: kind, ground: answered(form.ground), note };
+    case 'REFUSED': {
+      const refusal = { type: kind, ground: answered(form.ground), note };
+      return asksWhatWasSeen(setting.claim, form.ground)
+        ? { ...refusal, seen: form.seen }
+        : refusal;
+    }
     case 'OFFERED': {
       const offerKind = answered(form.offer);
       if (offerKind === 'MILES') {

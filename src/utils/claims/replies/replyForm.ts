@@ -3,7 +3,7 @@ import { calendarDaySchema, type CalendarDay } from '../../calendar/days';
 import { asTyped } from '../../forms/readMoney';
 import type { Language } from '../../i18n/languages';
 import { moneySchema, remaining, totalIn, type Money } from '../../money/money';
-import { GROUNDS } from '../../terms/grounds';
+import { GROUNDS, seenOnTheDaySchema, type SeenOnTheDay } from '../../terms/grounds';
 import { attachmentSchema, attachmentsOfReply } from '../attachments';
 import { outstanding } from '../balances';
 import type { Claim } from '../claim';
@@ -11,9 +11,13 @@ import { OFFER_KINDS, type EventOf, type ReplyKind } from '../events';
 import { claimedOn, itemsClaimed } from '../items';
 import { termsOf } from '../matter';
 import { progressOf } from '../progress';
+import { seenOnTheDayOf } from '../refusals';
+
+const NOT_SURE: SeenOnTheDay = { othersLeft: null, earlierSeat: null };
 
 export const replyFormSchema = v.object({
   ground: v.nullable(v.picklist(GROUNDS)),
+  seen: seenOnTheDaySchema,
   offer: v.nullable(v.picklist(OFFER_KINDS)),
   miles: v.string(),
   amount: v.object({ text: v.string(), currency: moneySchema.entries.currency }),
@@ -42,6 +46,7 @@ export function replyForm(setting: ReplySetting, today: CalendarDay): ReplyForm 
   const { claim, saved } = setting;
   const empty: ReplyForm = {
     ground: null,
+    seen: seenOnTheDayOf(claim) ?? NOT_SURE,
     offer: null,
     miles: '',
     amount: { text: '', currency: outstanding(claim)[0]?.currency ?? termsOf(claim).currency },
@@ -65,7 +70,7 @@ function answersIn(saved: EventOf<ReplyKind>, setting: ReplySetting): Partial<Re
   const { language } = setting;
   switch (saved.type) {
     case 'REFUSED':
-      return { ground: saved.ground };
+      return { ground: saved.ground, seen: saved.seen ?? NOT_SURE };
     case 'OFFERED':
       return saved.offer.kind === 'MILES'
         ? { offer: 'MILES', miles: String(saved.offer.miles) }

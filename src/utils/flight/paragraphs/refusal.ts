@@ -1,7 +1,10 @@
-import { paragraph, type TextBlock } from '../../documents/document';
-import type { Ground } from '../../terms/grounds';
-import { assessRefusal, type Assessment } from '../refusals/assessRefusal';
+import { list, paragraph, type TextBlock } from '../../documents/document';
+import { isTestedOnTheDay, type Ground, type Reason } from '../../terms/grounds';
+import { answerText } from '../refusals/answerText';
+import type { Assessment } from '../refusals/assessment';
+import { assessRefusal } from '../refusals/assessRefusal';
 import { earlierStory } from '../refusals/changedStory';
+import { whatWasSeen } from '../refusals/whatWasSeen';
 import { rootCauseOf } from '../rules/facts';
 import { burdenOfProof, demandForProof, pointsOnTheExcuse, reasonGiven } from './excuse';
 import type { FlightBrief } from './flightBrief';
@@ -22,17 +25,27 @@ export function answerToRefusal(brief: FlightBrief, ground: Ground): TextBlock[]
 export function rulingsAgainstRefusal(brief: FlightBrief, ground: Ground): string[] {
   const madeElsewhere = [...pointsOnTheExcuse(brief), 'CARE_WHATEVER_THE_CAUSE'];
   const { points } = assessRefusal(brief, ground);
-  return points.filter(one => !madeElsewhere.includes(one)).map(brief.point);
+  return [
+    ...whatWasSeen(brief, ground).map(sight => brief.t(`refusal.onTheDay.${sight}.fact`)),
+    ...points.filter(one => !madeElsewhere.includes(one)).map(brief.point),
+  ];
 }
 
 function answer(brief: FlightBrief, assessment: Assessment): TextBlock[] {
-  const { facts, rules, t, article, point } = brief;
+  const { facts, t, point } = brief;
   const points = assessment.points.map(point);
   switch (assessment.answer) {
     case 'CAUSE':
       return [
         ...paragraph(burdenOfProof(brief), ...points),
+        ...paragraph(
+          ...whatWasSeen(brief, assessment.cause).flatMap(sight => [
+            t(`refusal.onTheDay.${sight}.fact`),
+            t(`refusal.onTheDay.${sight}.request`),
+          ]),
+        ),
         ...demandForProof(brief, assessment.cause),
+        ...recordsToSend(brief, assessment.cause),
       ];
     case 'UNEXPLAINED':
       return [
@@ -43,6 +56,7 @@ function answer(brief: FlightBrief, assessment: Assessment): TextBlock[] {
           ...points,
         ),
         ...demandForProof(brief, rootCauseOf(facts)),
+        ...recordsToSend(brief, rootCauseOf(facts)),
       ];
     case 'WHOLE_JOURNEY':
       return paragraph(
@@ -50,14 +64,17 @@ function answer(brief: FlightBrief, assessment: Assessment): TextBlock[] {
         t('refusal.answers.WHOLE_JOURNEY.letter'),
         ...points,
       );
-    case 'NOTICE_MUST_ARRIVE':
-      return paragraph(
-        t('refusal.answers.NOTICE_MUST_ARRIVE.letter', {
-          article: article(rules.notice.proofArticle),
-        }),
-        ...points,
-      );
+    case 'DAMAGE':
+      return paragraph(burdenOfProof(brief), ...points, answerText(brief, 'DAMAGE', 'letter'));
     default:
-      return paragraph(t(`refusal.answers.${assessment.answer}.letter`), ...points);
+      return paragraph(answerText(brief, assessment.answer, 'letter'), ...points);
   }
+}
+
+function recordsToSend({ t }: FlightBrief, cause: Reason): TextBlock[] {
+  if (!isTestedOnTheDay(cause)) return [];
+  return [
+    ...paragraph(t('refusal.records.intro')),
+    ...list(t(`refusal.records.${cause}`), t('refusal.records.log'), t('refusal.records.search')),
+  ];
 }

@@ -3,8 +3,10 @@ import type { Ground } from '../../terms/grounds';
 import type { Advice } from '../../terms/pleading';
 import type { FlightBrief } from '../paragraphs/flightBrief';
 import { causeAuthority } from '../rules/causes';
+import { answerText } from './answerText';
 import { assessRefusal } from './assessRefusal';
 import { earlierStory } from './changedStory';
+import { whatWasSeen } from './whatWasSeen';
 
 export function adviceOnRefusal(brief: FlightBrief, ground: Ground): Advice {
   const { facts, rules, words, t, point } = brief;
@@ -16,11 +18,18 @@ export function adviceOnRefusal(brief: FlightBrief, ground: Ground): Advice {
     rulings: assessment.points.map(point),
   };
   if (assessment.answer !== 'CAUSE') {
-    return { ...advice, text: t(`refusal.answers.${assessment.answer}.advice`), source: undefined };
+    return {
+      ...advice,
+      text: answerText(brief, assessment.answer, 'advice'),
+      source: citeAuthority(words, { ruling: assessment.against }),
+    };
   }
   return {
     ...advice,
-    text: t(`grounds.${assessment.cause}.advice`),
+    text: [
+      t(`grounds.${assessment.cause}.advice`),
+      ...whatWasSeen(brief, assessment.cause).map(sight => t(`refusal.onTheDay.${sight}.advice`)),
+    ].join(' '),
     source: citeAuthority(words, causeAuthority(assessment.cause, facts.disruption, rules)),
   };
 }

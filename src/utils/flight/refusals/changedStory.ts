@@ -15,11 +15,20 @@ function isSpecificCause(ground: Ground): ground is Reason {
   return isReason && ground !== 'NONE' && ground !== 'OTHER' && ground !== 'KNOCK_ON';
 }
 
-/** Pairs that are often two descriptions of one event. */
+/** Pairs that are often two descriptions of one event, the one more exact than the other. */
 const COMPATIBLE_CAUSES: Reason[][] = [
   ['ATC', 'WEATHER'],
   ['ATC', 'STRIKE_EXTERNAL'],
   ['LIGHTNING', 'WEATHER'],
+  ['ATC', 'AIRPORT'],
+  ['WEATHER', 'GROUND_HANDLING'],
+  ['WEATHER', 'AIRPORT'],
+  ['TECHNICAL', 'DESIGN_DEFECT'],
+  ['TECHNICAL', 'AIRLINE_IT'],
+  ['CREW', 'STRIKE_STAFF'],
+  ['SECURITY', 'PASSENGER'],
+  ['AIRPORT', 'STRIKE_EXTERNAL'],
+  ['GROUND_HANDLING', 'STRIKE_EXTERNAL'],
 ];
 
 function isSameStory(one: Reason, other: Reason): boolean {
