@@ -1,6 +1,11 @@
-import { present } from '../utils/present';
 import type { Core } from './core';
-import { keyOfForm, withoutForm, type FormId, type UnfinishedForm } from './unfinishedForms';
+import {
+  keyOfForm,
+  withForm,
+  withoutForm,
+  type FormId,
+  type UnfinishedForm,
+} from './unfinishedForms';
 
 /** Neither rejects: the form on the screen still holds what was typed. */
 export function createFormActions(core: Core) {
@@ -16,7 +21,7 @@ export function createFormActions(core: Core) {
       const { unfinished } = store.getState();
       const others = withoutForm(unfinished, id);
       if (form || others.length < unfinished.length)
-        await save({ unfinished: present([...others, form]) });
+        await save({ unfinished: form ? withForm(unfinished, form) : others });
     }).catch(error => services.errors.report('UNFINISHED_FORM', error));
   }
 

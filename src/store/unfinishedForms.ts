@@ -3,7 +3,12 @@ import { fileNameSchema } from '../utils/claims/attachments';
 import { REPLY_KINDS } from '../utils/claims/events';
 
 const formIdSchema = v.variant('form', [
-  v.object({ form: v.literal('CHECK'), claimId: v.optional(v.string()) }),
+  v.object({
+    form: v.literal('CHECK'),
+    claimId: v.optional(v.string()),
+    /** A screen after the wizard, whose form ends when the check does. */
+    part: v.optional(v.picklist(['RESULT', 'DETAILS'])),
+  }),
   v.object({ form: v.literal('COST'), claimId: v.string(), costId: v.optional(v.string()) }),
   v.object({
     form: v.literal('REPLY'),
@@ -30,5 +35,18 @@ export function keyOfForm(id: FormId): string {
 }
 
 export function withoutForm(forms: UnfinishedForm[], id: FormId): UnfinishedForm[] {
-  return forms.filter(form => keyOfForm(form.id) !== keyOfForm(id));
+  const key = keyOfForm(id);
+  return forms.filter(form => keyOfForm(form.id) !== key && keyOfForm(wholeOf(form.id)) !== key);
+}
+
+export function withForm(forms: UnfinishedForm[], form: UnfinishedForm): UnfinishedForm[] {
+  return [...forms.filter(({ id }) => keyOfForm(id) !== keyOfForm(form.id)), form];
+}
+
+export function isPartOfAnother(id: FormId): boolean {
+  return id.form === 'CHECK' && id.part !== undefined;
+}
+
+function wholeOf(id: FormId): FormId {
+  return id.form === 'CHECK' ? { form: id.form, claimId: id.claimId } : id;
 }

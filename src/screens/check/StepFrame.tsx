@@ -1,10 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { useWords } from '../../store/hooks';
-import type { Answers } from '../../utils/check/answers';
+import { STEPS, type Answers } from '../../utils/check/answers';
 import { routeToCheck } from '../../utils/check/connections';
 import { flightNumberOf } from '../../utils/check/operator';
 import type { Question } from '../../utils/check/questions';
-import { STEPS } from '../../utils/check/stepSchemas';
 import type { Matter } from '../../utils/claims/matter';
 import { placesOf } from '../../utils/directory/places';
 import { answered } from '../../utils/forms/reading';

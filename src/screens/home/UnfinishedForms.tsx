@@ -1,12 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useAppState, useWords } from '../../store/hooks';
-import { keyOfForm, type FormId } from '../../store/unfinishedForms';
+import { isPartOfAnother, keyOfForm, type FormId } from '../../store/unfinishedForms';
 import { Row, RowGroup } from '../components/Row';
 import { useStateWhileInFront } from './useStateWhileInFront';
 
 /** The forms that were open when the app was last stopped. */
 export function UnfinishedForms() {
-  const forms = useStateWhileInFront(state => state.unfinished);
+  const forms = useStateWhileInFront(state => state.unfinished).filter(
+    ({ id }) => !isPartOfAnother(id),
+  );
   if (forms.length === 0) return null;
   return (
     <RowGroup>

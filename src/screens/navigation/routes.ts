@@ -4,6 +4,7 @@ import type {
 } from '@react-navigation/native-stack';
 import type { SizedClaim } from '../../store/backupActions';
 import type { BaggageFacts } from '../../utils/baggage/rules/facts';
+import type { Spot } from '../../utils/check/summary';
 import type { Claim } from '../../utils/claims/claim';
 import type { ReplyKind } from '../../utils/claims/events';
 import type { LetterKind } from '../../utils/claims/letterKinds';
@@ -41,7 +42,11 @@ export type ClaimRoutes = {
 export type Routes = ClaimRoutes & {
   Home: undefined;
   /** With a `claimId`, the wizard edits that claim. With `bagOn`, it asks about a bag on that flight. */
-  Check: Partial<OfClaim> & Pick<FlightFacts, 'chosenLaw'> & { bagOn?: AnsweredFlight };
+  Check: Partial<OfClaim> & {
+    bagOn?: AnsweredFlight;
+    /** The answer that the passenger came back from the result to change. */
+    change?: Spot;
+  };
   Result: AnsweredFlight;
   BagResult: AnsweredBag;
   FurtherLoss: AnsweredFlight;

@@ -2,7 +2,7 @@ import { useWords } from '../../store/hooks';
 import { costsRuledOut } from '../../utils/claims/editing';
 import { isOpen } from '../../utils/claims/status';
 import type { FlightMatter } from '../../utils/flight/flightMatter';
-import { verdictAfterEdit, withResultAnswers } from '../../utils/flight/recheck';
+import { verdictAfterEdit, withSavedAnswers } from '../../utils/flight/recheck';
 import { canClaimCostsOnly } from '../../utils/flight/rules/care';
 import { checkFlight } from '../../utils/flight/rules/checkFlight';
 import { isCovered } from '../../utils/flight/rules/verdict';
@@ -43,7 +43,7 @@ export function EditedResultScreen(props: Props) {
 function EditedFlight({ claim, saved, route }: Props & { saved: FlightMatter }) {
   const { t } = useWords();
   const task = useTask();
-  const [facts, setFacts] = useResultFacts(withResultAnswers(route.params.facts, saved));
+  const [facts, answer] = useResultFacts(withSavedAnswers(route.params.facts, saved), claim.id);
   const edit = useSaveEdit(claim, task);
   const verdict = verdictAfterEdit(saved, facts, claim.createdOn);
   const matter: FlightMatter | null = isCovered(verdict) ? { ...saved, facts, verdict } : null;
@@ -87,7 +87,12 @@ function EditedFlight({ claim, saved, route }: Props & { saved: FlightMatter }) 
     >
       {endsTheClaim && <Notice tone="warning" text={t('result.edit.endsClaim')} />}
       {!endsTheClaim && <RuledOutNotice kinds={ruledOut} />}
-      <VerdictView facts={facts} verdict={verdict} onChange={setFacts} />
+      <VerdictView
+        facts={facts}
+        flightNumber={route.params.flightNumber}
+        verdict={verdict}
+        onAnswer={answer}
+      />
       {edit.sheet}
     </Screen>
   );

@@ -16,7 +16,7 @@ export function ResultScreen({ navigation, route }: ScreenProps<'Result'>) {
   const { t } = useWords();
   const ifAllowed = usePaywall(useAppState(canCreateClaim));
   const preferredLaw = useAppState(state => state.settings.preferredLaw ?? undefined);
-  const [facts, setFacts] = useResultFacts({ ...route.params.facts, preferredLaw });
+  const [facts, answer] = useResultFacts({ ...route.params.facts, preferredLaw });
   const today = useToday();
   const verdict = checkFlight(facts, today);
 
@@ -60,7 +60,12 @@ export function ResultScreen({ navigation, route }: ScreenProps<'Result'>) {
         </>
       }
     >
-      <VerdictView facts={facts} verdict={verdict} onChange={setFacts} />
+      <VerdictView
+        facts={facts}
+        flightNumber={route.params.flightNumber}
+        verdict={verdict}
+        onAnswer={answer}
+      />
     </Screen>
   );
 }

@@ -3,7 +3,7 @@ import { canClaimFurtherLoss } from '../../utils/baggage/rules/furtherLoss';
 import { furtherLossOn } from '../../utils/baggage/withFurtherLoss';
 import { whatIsStillDue } from '../../utils/flight/advice/explainFailure';
 import { explainCloseCall, explainReplacements } from '../../utils/flight/advice/explainTimes';
-import { withWait } from '../../utils/flight/rules/care';
+import type { ResultAnswers } from '../../utils/flight/recheck';
 import type { FlightFacts } from '../../utils/flight/rules/facts';
 import { isCovered, type Verdict } from '../../utils/flight/rules/verdict';
 import { Notice } from '../components/Notice';
@@ -11,6 +11,7 @@ import { Text } from '../components/Text';
 import { FurtherLossCard } from '../furtherLoss/FurtherLossCard';
 import { GuideLink } from '../guide/GuideLink';
 import { AdviceCard } from './AdviceCard';
+import { AnswersCard } from './AnswersCard';
 import { BandCard } from './BandCard';
 import { CareCard } from './CareCard';
 import { FlightDeadlineCard } from './DeadlineCard';
@@ -19,9 +20,14 @@ import { OtherLawCard } from './OtherLawCard';
 import { StrengthCard } from './StrengthCard';
 import { SumTicket } from './SumTicket';
 
-type Props = { facts: FlightFacts; verdict: Verdict; onChange(facts: FlightFacts): void };
+type Props = {
+  facts: FlightFacts;
+  flightNumber: string;
+  verdict: Verdict;
+  onAnswer(answers: ResultAnswers): void;
+};
 
-export function VerdictView({ facts, verdict, onChange }: Props) {
+export function VerdictView({ facts, flightNumber, verdict, onAnswer }: Props) {
   const words = useWords();
   const { t } = words;
   const furtherLoss = canClaimFurtherLoss(facts, useToday()) && (
@@ -39,11 +45,7 @@ export function VerdictView({ facts, verdict, onChange }: Props) {
         title={t('result.closeCall.title')}
         advice={explainCloseCall(facts, verdict, words)}
       />
-      <CareCard
-        facts={facts}
-        verdict={verdict}
-        onWait={waitMinutes => onChange(withWait(facts, waitMinutes))}
-      />
+      <CareCard facts={facts} verdict={verdict} onWait={waitMinutes => onAnswer({ waitMinutes })} />
     </>
   );
   return (
@@ -58,7 +60,7 @@ export function VerdictView({ facts, verdict, onChange }: Props) {
           {verdict.otherLaw && (
             <OtherLawCard
               other={verdict.otherLaw}
-              onSwitch={chosenLaw => onChange({ ...facts, chosenLaw })}
+              onSwitch={chosenLaw => onAnswer({ chosenLaw })}
             />
           )}
           {furtherLoss}
@@ -76,6 +78,7 @@ export function VerdictView({ facts, verdict, onChange }: Props) {
           <GuideLink />
         </>
       )}
+      <AnswersCard facts={facts} flightNumber={flightNumber} />
       <Notice tone="muted" text={t('bagCheck.onFlightResult')} />
       <Text variant="caption" color="muted" centred>
         {t('common.legalNotice')}

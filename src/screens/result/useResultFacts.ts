@@ -1,19 +1,25 @@
-import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import {
+  resultAnswersSchema,
+  withResultAnswers,
+  type ResultAnswers,
+} from '../../utils/flight/recheck';
 import type { FlightFacts } from '../../utils/flight/rules/facts';
-import type { StackNavigation } from '../navigation/routes';
+import { useKeptValues, useResumedValues } from '../hooks/useUnfinished';
 
-/** The facts on a result. The wizard beneath is told of a switch of law, so going back keeps it. */
-export function useResultFacts(initial: FlightFacts) {
-  const navigation = useNavigation<StackNavigation>();
-  const [facts, setFacts] = useState(initial);
+/**
+ * The facts on a result, with the answers that are given there. Those are kept with the unfinished
+ * check, so they outlast going back to the wizard and the app being stopped.
+ */
+export function useResultFacts(fromWizard: FlightFacts, claimId?: string) {
+  const keeping = {
+    id: { form: 'CHECK', claimId, part: 'RESULT' },
+    schema: resultAnswersSchema,
+  } as const;
+  const resumed = useResumedValues(keeping);
+  const [answers, setAnswers] = useState<ResultAnswers>(resumed ?? {});
+  useKeptValues(keeping, answers, Object.keys(answers).length > 0);
 
-  function change(changed: FlightFacts) {
-    setFacts(changed);
-    const wizard = navigation.getState().routes.at(-2);
-    const keepTheLaw = CommonActions.setParams({ chosenLaw: changed.chosenLaw });
-    navigation.dispatch({ ...keepTheLaw, source: wizard?.key });
-  }
-
-  return [facts, change] as const;
+  const answer = (given: ResultAnswers) => setAnswers({ ...answers, ...given });
+  return [withResultAnswers(fromWizard, answers), answer] as const;
 }

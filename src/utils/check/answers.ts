@@ -6,12 +6,17 @@ import { REASONS } from '../terms/grounds';
 import { movedByDays } from './gap';
 import { airportAnswerSchema, GAP_NAMES, NO_STORY, storySchema, type Story } from './story';
 
+export const STEPS = ['route', 'flight', 'trouble', 'details', 'reason'] as const;
+export type Step = (typeof STEPS)[number];
+
 export const MOST_CONNECTIONS = 3;
 
 export const TROUBLES = ['DELAY', 'CANCEL', 'DENIED', 'DIVERTED', 'DOWNGRADE'] as const;
 
 /** The wizard's form. Null is a question that the passenger has not answered. */
 export const answersSchema = v.object({
+  step: v.picklist(STEPS),
+
   from: v.nullable(airportAnswerSchema),
   to: v.nullable(airportAnswerSchema),
   via: v.array(airportAnswerSchema),
@@ -48,6 +53,7 @@ export const answersSchema = v.object({
 export type Answers = v.InferOutput<typeof answersSchema>;
 
 export const NO_ANSWERS: Answers = {
+  step: 'route',
   from: null,
   to: null,
   via: [],

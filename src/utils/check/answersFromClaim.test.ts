@@ -3,14 +3,14 @@ import * as v from 'valibot';
 import { carrier } from '../../../dev/samples/buildClaim';
 import { answersWith, clockGap, noticeOf, typedGap } from '../../../test/support/answers';
 import { AMENDED } from '../../../test/support/flights';
-import { verdictAfterEdit, withResultAnswers } from '../claims/editing';
+import { verdictAfterEdit, withSavedAnswers } from '../flight/recheck';
 import { flightFactsSchema, OFFERS } from '../flight/rules/facts';
 import { problemsIn } from '../forms/problems';
 import { REASONS } from '../terms/grounds';
-import { TROUBLES } from './answers';
+import { STEPS, TROUBLES } from './answers';
 import { answersFromClaim } from './answersFromClaim';
 import { factsFromAnswers } from './factsFromAnswers';
-import { STEPS, stepSchema } from './stepSchemas';
+import { stepSchema } from './stepSchemas';
 import { CHANGES, DENIALS, DIVERSIONS, SECOND_TROUBLES, WAYS_THERE, WAYS_TO_PAY } from './story';
 
 const RUNS = { seed: 261, numRuns: 400 };
@@ -74,7 +74,14 @@ const anyFinishedWizard = fc
     earlierFlightReason: oneOf(...REASONS),
     passengers: fc.integer({ min: 1, max: 9 }),
   })
-  .map(answersWith)
+  .map(answers =>
+    answersWith(answers.trouble === 'CANCEL' ? answers : { ...answers, change: 'CANCELLED' }),
+  )
+  // A moved flight is its own replacement, so the wizard asks only whether it was taken.
+  .filter(
+    ({ change, replacement }) =>
+      change === 'CANCELLED' || ['TAKEN', 'DECLINED'].includes(replacement),
+  )
   .filter(answers => isComplete(answers, 'en'));
 
 /** As much of a claim as editing reads, after a save and a restart. */
@@ -97,7 +104,7 @@ test('going through the wizard again without a change keeps the saved verdict', 
   fc.assert(
     fc.property(anySavedClaim, oneOf('en', 'de'), (claim, language) => {
       const facts = factsFromAnswers(answersFromClaim(claim, language, TODAY), language);
-      expect(verdictAfterEdit(claim, withResultAnswers(facts, claim))).toBe('as saved');
+      expect(verdictAfterEdit(claim, withSavedAnswers(facts, claim))).toBe('as saved');
     }),
     RUNS,
   );

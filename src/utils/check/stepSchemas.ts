@@ -6,16 +6,13 @@ import { MOST_PASSENGERS, type Trip } from '../flight/rules/facts';
 import { fieldRule, type Problem } from '../forms/problems';
 import { oneLine, textUpTo } from '../forms/text';
 import type { Language } from '../i18n/languages';
-import type { Answers } from './answers';
+import type { Answers, Step } from './answers';
 import { hasSeparateTickets, isConnecting, legMatters } from './connections';
 import { readFlightNumberParts } from './flightNumber';
 import { firstOpenQuestion } from './openQuestion';
 import { airlinesNamed, operatorOf, operatorQuestion } from './operator';
 import { mayWantARefund } from './questions';
 import { disruptionType, tripOf } from './trip';
-
-export const STEPS = ['route', 'flight', 'trouble', 'details', 'reason'] as const;
-export type Step = (typeof STEPS)[number];
 
 const rule = fieldRule<Answers>;
 

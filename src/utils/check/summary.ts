@@ -1,13 +1,16 @@
+import { plusDays } from '../calendar/days';
 import { airportOf } from '../directory/airports';
 import { stopsOf } from '../directory/route';
 import { causeMatters } from '../flight/rules/causes';
+import type { FlightFacts } from '../flight/rules/facts';
+import { isStillToCome } from '../flight/rules/replacement';
 import { answered } from '../forms/reading';
 import { readMiles } from '../forms/readMiles';
 import { readMoney } from '../forms/readMoney';
 import { Words } from '../i18n/words';
 import { present } from '../present';
-import type { Answers } from './answers';
-import { flightNumberOf } from './operator';
+import type { Answers, Step } from './answers';
+import { answersFromClaim } from './answersFromClaim';
 import {
   mayWantARefund,
   minutesLater,
@@ -16,8 +19,7 @@ import {
   type Question,
 } from './questions';
 import { fareOf, gapSetting, readNotice } from './readings';
-import type { Step } from './stepSchemas';
-import { disruptionType, tripOf } from './trip';
+import { disruptionType } from './trip';
 import { choicesOf, isChoice, wordingOf } from './wording';
 
 /** Where in the wizard an answer is given. */
@@ -25,19 +27,20 @@ export type Spot = { step: Step; question?: Question };
 
 export type Answered = Spot & { label: string; answer: string };
 
-/** Every answer that a result rests on, in the wizard's order. Every step must be complete. */
-export function summaryOf(answers: Answers, words: Words): Answered[] {
-  const { t } = words;
-  const trip = tripOf(answers);
-  const stops = stopsOf(trip).map(iata => words.airport(airportOf(iata)));
-  const airlines = (trip.legAirlines ?? [trip.airline]).map(({ name }) => name);
+/** Every answer that a result rests on, in the wizard's order. */
+export function summaryOf(facts: FlightFacts, flightNumber: string, words: Words): Answered[] {
+  const { t, language } = words;
+  const answeredBy = plusDays(facts.flightDate, isStillToCome(facts.disruption) ? -1 : 0);
+  const answers = answersFromClaim({ facts, flightNumber }, language, answeredBy);
+  const stops = stopsOf(facts).map(iata => words.airport(airportOf(iata)));
+  const airlines = (facts.legAirlines ?? [facts.airline]).map(({ name }) => name);
   return [
     { step: 'route', label: t('check.summary.route'), answer: stops.join(' – ') },
     { step: 'flight', label: t('check.summary.operator'), answer: words.list(airlines) },
     {
       step: 'flight',
       label: t('check.summary.flight'),
-      answer: `${flightNumberOf(answers)} · ${words.day(trip.flightDate)}`,
+      answer: `${flightNumber} · ${words.day(facts.flightDate)}`,
     },
     {
       step: 'trouble',

@@ -1,0 +1,82 @@
+import { useEffect, useEffectEvent } from 'react';
+import * as v from 'valibot';
+import { useActions, useToday, useWords } from '../../store/hooks';
+import { NO_ANSWERS, STEPS, type Answers, type Step } from '../../utils/check/answers';
+import { answersForBag, answersToEdit, bagFromAnswers } from '../../utils/check/bagCheck';
+import { factsFromAnswers } from '../../utils/check/factsFromAnswers';
+import { flightNumberOf } from '../../utils/check/operator';
+import {
+  currentStepSchema,
+  firstOpenStep,
+  keptAnswersSchema,
+  saySomethingElse,
+} from '../../utils/check/progress';
+import type { Claim } from '../../utils/claims/claim';
+import { useForm } from '../hooks/useForm';
+import type { ScreenProps } from '../navigation/routes';
+
+/** The wizard's form and its way from step to step. It is kept on the phone until the check ends. */
+export function useWizard({ navigation, route }: ScreenProps<'Check'>, claim: Claim | undefined) {
+  const { claimId, bagOn, change: cameToChange } = route.params;
+  const { language } = useWords();
+  const { dropForm } = useActions();
+  const today = useToday();
+  const setting = { today, language, claimedOn: claim?.createdOn };
+
+  const freshAnswers: Answers = bagOn
+    ? { ...answersForBag(bagOn.facts, bagOn.flightNumber), step: 'details' }
+    : NO_ANSWERS;
+  const initialValues = claim ? answersToEdit(claim, language, today) : freshAnswers;
+  const form = useForm<Answers>({
+    initialValues,
+    schema: currentStepSchema(setting),
+    // A bag on a known flight is a new check, whatever was left unfinished.
+    keeping: {
+      id: { form: 'CHECK', claimId },
+      schema: bagOn ? v.never() : keptAnswersSchema(setting),
+    },
+    onSubmit: showResult,
+  });
+
+  const index = STEPS.indexOf(form.values.step);
+  // After a change from the result, only the steps that it has reopened are gone through.
+  const next = cameToChange ? firstOpenStep(form.values, setting) : STEPS[index + 1];
+  const goTo = (step: Step) => form.change({ step });
+
+  const openChange = useEffectEvent(() => cameToChange && goTo(cameToChange.step));
+  useEffect(() => {
+    openChange();
+  }, [cameToChange]);
+
+  // Whichever screen ends the check, it does so by going back to Home or to the claim.
+  useEffect(
+    () =>
+      navigation.addListener('beforeRemove', ({ data }) => {
+        if (data.action.type === 'POP_TO') dropForm({ form: 'CHECK', claimId });
+      }),
+    [navigation, dropForm, claimId],
+  );
+
+  function showResult(answers: Answers) {
+    navigation.setParams({ change: undefined });
+    const flightNumber = flightNumberOf(answers);
+    if (answers.isAboutBag) {
+      const bag = { facts: bagFromAnswers(answers), flightNumber };
+      if (claimId) navigation.navigate('EditedBagResult', { ...bag, claimId });
+      else navigation.navigate('BagResult', bag);
+    } else {
+      const flight = { facts: factsFromAnswers(answers, language), flightNumber };
+      if (claimId) navigation.navigate('EditedResult', { ...flight, claimId });
+      else navigation.navigate('Result', flight);
+    }
+  }
+
+  return {
+    form,
+    index,
+    previous: STEPS[index - 1],
+    next,
+    goTo,
+    hasNewAnswers: () => saySomethingElse(form.values, initialValues),
+  };
+}
