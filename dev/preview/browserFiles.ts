@@ -1,5 +1,6 @@
 import type { PickedFile } from '../../src/api/files';
-import { fileHolding, fromBase64 } from '../standIns/bytes';
+import { fromBase64 } from '../../src/utils/documents/fileType';
+import { fileHolding } from '../standIns/bytes';
 import type { SharedFile } from '../standIns/outbox';
 
 export function chooseFile(): Promise<PickedFile | null> {

@@ -1,8 +1,8 @@
 import { strToU8, unzipSync, zipSync } from 'fflate';
 import type { Archives } from '../../src/api/archives';
 import type { AttachmentFiles } from '../../src/api/attachments';
-import { fileTypeOf } from '../../src/utils/documents/fileType';
-import { fileHolding, fromBase64, toBase64 } from './bytes';
+import { fileTypeOf, fromBase64 } from '../../src/utils/documents/fileType';
+import { fileHolding, toBase64 } from './bytes';
 import type { WriteToCache } from './outbox';
 
 /** Real zips, made in memory. Unlike the phone's library, it does not check their checksums. */

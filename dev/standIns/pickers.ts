@@ -1,7 +1,8 @@
+import sampleReceipt from './sampleReceipt.json';
 import type { PickedFile } from '../../src/api/files';
 import type { PhotoOutcome } from '../../src/api/photos';
-import { fileHolding, fromBase64 } from './bytes';
-import sampleReceipt from './sampleReceipt.json';
+import { fromBase64 } from '../../src/utils/documents/fileType';
+import { fileHolding } from './bytes';
 
 /** `bytes` lets a small file pose as a huge file. */
 type NextFile = ({ text: string } | { base64: string }) & { bytes?: number };

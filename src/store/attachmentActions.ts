@@ -1,7 +1,5 @@
-import type { PhotoSource } from '../api/photos';
 import {
   EXTENSIONS,
-  LARGEST_ATTACHMENT_BYTES,
   withAttachmentsReplaced,
   type Attachment,
   type Purpose,
@@ -14,28 +12,14 @@ import { titleOf } from '../utils/letters/exhibits';
 import type { Core } from './core';
 import { drawAttachment } from './drawings';
 import { keepFile, type FileProblem } from './keepFile';
+import { pickFile, type AttachmentSource, type SourceProblem } from './pickFile';
 import { revise } from './revise';
 
-export type AttachmentSource = PhotoSource | 'FILE';
-
-export type PickProblem = FileProblem | 'NOT_ALLOWED' | 'NO_CAMERA';
+export type PickProblem = FileProblem | SourceProblem;
 
 export function createAttachmentActions(core: Core) {
   const { services, claimOf } = core;
-  const { attachments, files, photos, sharing } = services;
-
-  /** Null when the passenger closes the picker. */
-  async function pick(source: AttachmentSource): Promise<Reading<string, PickProblem> | null> {
-    if (source === 'FILE') {
-      const file = await files.pick();
-      if (!file) return null;
-      if (file.bytes > LARGEST_ATTACHMENT_BYTES) return { problem: 'TOO_LARGE' };
-      return { value: await file.readBase64() };
-    }
-    const outcome = await photos.pick(source);
-    if (outcome.status === 'CANCELLED') return null;
-    return outcome.status === 'PICKED' ? { value: outcome.base64 } : { problem: outcome.status };
-  }
+  const { attachments, sharing } = services;
 
   /** Under a name that tells an airline's clerk what it is. */
   function copyOf(claimId: string, attachment: Attachment, language: Language): Promise<string> {
@@ -54,15 +38,12 @@ export function createAttachmentActions(core: Core) {
       source: AttachmentSource,
       purpose: Purpose,
     ): Promise<Reading<Attachment, PickProblem> | null> {
-      const picked = await pick(source);
+      const picked = await pickFile(services, source);
       if (!picked) return null;
       return picked.problem
         ? { problem: picked.problem }
         : keepFile(services, picked.value, purpose);
     },
-
-    /** The same, for a file that is in hand already. */
-    keepFile: (base64: string, purpose: Purpose) => keepFile(services, base64, purpose),
 
     saveAttachment: (claimId: string, attachment: Attachment) =>
       replace(claimId, [attachment], [attachment]),

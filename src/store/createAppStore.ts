@@ -6,6 +6,7 @@ import { createClaimActions } from './claimActions';
 import { createCore } from './core';
 import { followPhone } from './followPhone';
 import { createFormActions } from './formActions';
+import { createPassActions } from './passActions';
 import { askToRemind, syncReminders } from './reminderSync';
 import { decode } from './savedFormat';
 import { createSendingActions } from './sendingActions';
@@ -58,6 +59,7 @@ export function createAppStore(services: Services) {
     ...createStepActions(core),
     ...createSendingActions(core),
     ...createFormActions(core),
+    ...createPassActions(core),
     ...createAttachmentActions(core),
     ...createBackupActions(core),
     load,

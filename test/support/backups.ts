@@ -1,9 +1,10 @@
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { pngBase64 } from '../../dev/standIns/sampleReceipt.json';
-import { fromBase64, toBase64 } from '../../dev/standIns/bytes';
+import { toBase64 } from '../../dev/standIns/bytes';
 import { backupTexts } from '../../src/utils/backup/backupFile';
 import { fileNamesOf } from '../../src/utils/claims/attachments';
 import type { Claim } from '../../src/utils/claims/claim';
+import { fromBase64 } from '../../src/utils/documents/fileType';
 import { DEFAULT_SETTINGS } from '../../src/utils/settings/settings';
 
 /** By name: JSON as text, and anything else in base64. */

@@ -23,6 +23,7 @@ import home from './home.json';
 import law from './law.json';
 import letters from './letters.json';
 import montreal from './montreal.json';
+import passes from './passes.json';
 import paywall from './paywall.json';
 import problems from './problems.json';
 import refusal from './refusal.json';
@@ -61,6 +62,7 @@ export const it = {
   law,
   letters,
   montreal,
+  passes,
   paywall,
   problems,
   refusal,

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import type { AttachmentSource } from '../../store/attachmentActions';
 import { useActions, useWords } from '../../store/hooks';
+import type { AttachmentSource } from '../../store/pickFile';
 import {
   LARGEST_ATTACHMENT_BYTES,
   type Attachment,

@@ -24,7 +24,7 @@ export function Choices<Value>({ label, options, value, onChange }: Props<Value>
     <View role="radiogroup" aria-label={label} style={styles.cards}>
       {options.map(option => (
         <ChoiceCard
-          key={option.label}
+          key={`${option.label} ${option.detail}`}
           {...option}
           role="radio"
           checked={option.value === value}

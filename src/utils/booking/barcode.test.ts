@@ -1,4 +1,4 @@
-import { barcodeOf } from '../../../test/bookings/passes';
+import { barcodeOf } from '../../../dev/samples/passes';
 import { readBooking } from './readBooking';
 
 const TODAY = '2026-12-01';

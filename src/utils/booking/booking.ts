@@ -32,6 +32,10 @@ export const bookingSchema = v.object({
 });
 export type Booking = v.InferOutput<typeof bookingSchema>;
 
+export function isFromABarcode(leg: Leg): boolean {
+  return leg.dayOfYear !== undefined;
+}
+
 export function asReference(field = ''): string | undefined {
   return /^[A-Z\d]+$/.exec(field.trim().toUpperCase())?.[0];
 }

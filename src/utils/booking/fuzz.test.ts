@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import * as v from 'valibot';
-import { barcodeOf, walletFileOf } from '../../../test/bookings/passes';
+import { barcodeOf, walletFileOf } from '../../../dev/samples/passes';
 import { SAMPLE_TEXTS, SAMPLES_DAY } from '../../../test/bookings/samples';
 import { calendarDaySchema } from '../calendar/days';
 import { readBooking } from './readBooking';

@@ -1,4 +1,4 @@
-import { barcodeOf } from '../../../test/bookings/passes';
+import { barcodeOf } from '../../../dev/samples/passes';
 import { readScan } from './readScan';
 
 const legsWith = text => readScan({ barcodes: [barcodeOf()], text }, '2026-12-01').legs;

@@ -1,5 +1,5 @@
 import { strToU8, zipSync } from 'fflate';
-import { barcodeOf, walletFileOf } from '../../../test/bookings/passes';
+import { barcodeOf, walletFileOf } from '../../../dev/samples/passes';
 import { openWalletFile, readWalletPass } from './readWalletPass';
 
 const TODAY = '2026-12-01';

@@ -1,3 +1,5 @@
+import { strToU8 } from 'fflate';
+
 // Hermes has it, but React Native's types leave it out.
 declare function atob(base64: string): string;
 
@@ -5,6 +7,10 @@ export type FileType = 'PDF' | 'JPEG' | 'PNG' | 'ZIP';
 
 /** A PDF's header may come anywhere in its first 1,024 bytes. */
 const START_CHARACTERS = 1368;
+
+export function fromBase64(base64: string): Uint8Array {
+  return strToU8(atob(base64), true);
+}
 
 /** By its first bytes, since a file that came through mail has often lost its name and type. */
 export function fileTypeOf(base64: string): FileType | null {

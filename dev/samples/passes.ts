@@ -26,3 +26,18 @@ export function barcodeOf(changes: Partial<typeof NORA_TO_LISBON> = {}): string 
 export function walletFileOf(pass: object): Uint8Array {
   return zipSync({ 'pass.json': strToU8(JSON.stringify(pass)) });
 }
+
+/** A return trip for two, with a connection each way. */
+export const SAMPLE_EMAIL = `Booking reference: K7QX2M
+
+Passengers
+Ms Nora Hale
+Mr Tom Hale
+
+Outbound, Tuesday 20 October 2026
+TP1363  London Heathrow 07:15 - Lisbon 10:00
+TP1691  Lisbon 11:40 - Madeira 13:25
+
+Return, Tuesday 27 October 2026
+TP1688  Madeira 12:10 - Lisbon 13:50
+TP1366  Lisbon 16:05 - London Heathrow 18:50`;
