@@ -59,7 +59,7 @@ describe('a suitcase that did not come off a punctual flight from Montreal', () 
     expect(shown()).toContain('write to Air Canada by 2 Feb');
 
     await tap('Read the complaint');
-    expect(shown()).toContain('was not handed over until 12 January 2027');
+    expect(shown()).toContain('was handed over late, on 12 January 2027');
   });
 });
 

@@ -44,8 +44,16 @@ function TimeLimits({ matter: { facts, limits }, complaintsSent = [] }: BagCards
     complaintsSent.length === 0 && notices.some(({ givenOn, by }) => givenOn && today <= by);
   return (
     <Topic icon="calendar-clock" title={t('bag.dates.title')}>
-      {notices.map(({ of, by }) => (
-        <Fact key={of} label={t(`bag.dates.${of}`)} value={words.day(by)} />
+      {notices.map(({ of, by, givenOn }) => (
+        <Fact
+          key={of}
+          label={t(`bag.dates.${of}`)}
+          value={
+            givenOn && today > by
+              ? t('bag.dates.doneOn', { date: words.day(givenOn) })
+              : words.day(by)
+          }
+        />
       ))}
       <Fact label={t('bag.dates.sue')} value={words.day(limits.sueBy)} />
       {!facts.receivedOn && <Point tone="info" text={t('bag.dates.onceBack')} />}

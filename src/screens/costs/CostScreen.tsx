@@ -120,7 +120,7 @@ export function CostScreen({ claim, navigation, route }: ClaimScreenProps<'Cost'
       />
       <AttachmentsField
         label={t('costs.receipts.label')}
-        hint={t('costs.receipts.hint')}
+        hint={t(values.kind === 'CONTENTS' ? 'bag.noReceiptNeeded' : 'costs.receipts.hint')}
         kind="RECEIPT"
         value={values.attachments}
         room={roomForAttachments(claim) + receiptsOf(claim, costId).length}

@@ -64,7 +64,9 @@ export function Envelope({ claim, version, way }: Props) {
         <Stack fill>
           <Heading color={ink.main}>{t(`sending.ways.${way.kind}.title`)}</Heading>
           <Text variant="small" color={ink.muted}>
-            {t(`sending.ways.${way.kind}.body`, names)}
+            {way.kind === 'SEARCH' && claim.matter.kind !== 'FLIGHT'
+              ? t('bag.findPage')
+              : t(`sending.ways.${way.kind}.body`, names)}
           </Text>
         </Stack>
       </Inline>

@@ -13,6 +13,12 @@ test('the complaint is the one letter there is before any amount is known', () =
   expect(availableLetters(buildBagClaim())).toEqual(['BAG_MISSING']);
 });
 
+test('no sum can be chased after a complaint that asked for none', () => {
+  const complained = withHistory(buildBagClaim({}, { costs }), ['2026-12-01', 'BAG_MISSING']);
+
+  expect(availableLetters(complained)).not.toContain('FINAL_NOTICE');
+});
+
 test('the complaint names the last day on which the bag is only late', () => {
   expect(letterText(buildBagClaim(), 'BAG_MISSING', '2026-12-02')).toContain(
     'If it has not arrived by 22 December 2026',

@@ -1,3 +1,4 @@
+import { bagEvidence } from '../baggage/bagEvidence';
 import { flightEvidence } from '../flight/flightEvidence';
 import { present } from '../present';
 import type { AttachmentKind } from '../terms/attachmentKinds';
@@ -16,7 +17,7 @@ export function evidenceFor(matter: Matter): AttachmentKind[] {
     case 'FLIGHT':
       return flightEvidence(matter.facts);
     case 'BAGGAGE':
-      return ['BOOKING', 'BOARDING_PASS'];
+      return bagEvidence(matter.facts);
     case 'DELAY_LOSS':
       return ['BOOKING', 'BOARDING_PASS', 'NOTICE'];
   }

@@ -1,7 +1,7 @@
 import { plusMonths, type CalendarDay } from '../calendar/days';
 import { present } from '../present';
 import { lossesAmong } from '../terms/costs';
-import { earliestFirst, type Deadline } from '../terms/terms';
+import { earliestFirst, isBagNotice, type Deadline } from '../terms/terms';
 import { afterEarlyComplaints, isNoticeToGive } from './bagClaim';
 import { isFixedSumOpen, openCosts } from './balances';
 import type { Claim } from './claim';
@@ -42,7 +42,9 @@ export function pressingDeadlines(claim: Claim, today: CalendarDay): Deadline[] 
   const horizon = plusMonths(today, NEAR_MONTHS);
   const near = deadlines.filter(({ day }) => day >= today && day <= horizon);
   const passed = deadlines.filter(({ day, isPrecaution }) => day < today && !isPrecaution);
-  return [...near, ...passed.reverse()];
+  // One complaint meets both of a bag's periods, so only the nearer calls for a warning.
+  const [, laterNotice] = near.filter(isBagNotice);
+  return [...near.filter(deadline => deadline !== laterNotice), ...passed.reverse()];
 }
 
 function isStillToMeet(claim: Claim, deadline: Deadline): boolean {

@@ -91,7 +91,8 @@ export function forumName(words: Words, claim: Claim, forum: Forum): string {
 }
 
 export function describeSum(words: Words, claim: Claim): string {
-  return words.sums(headlineSums(claim)) || words.t('claim.noSumYet');
+  const noSumYet = claim.matter.kind === 'FLIGHT' ? 'claim.noSumYet' : 'bag.noSumYet';
+  return words.sums(headlineSums(claim)) || words.t(noSumYet);
 }
 
 /** "9 days left to go to court" */

@@ -1,7 +1,7 @@
 import type { CalendarDay } from '../calendar/days';
 import type { Claim } from './claim';
 import { inOrder, type ClaimEvent, type EventOf } from './events';
-import { goesToTheAirline, type LetterKind } from './letterKinds';
+import { goesToTheAirline, isBagComplaint, type LetterKind } from './letterKinds';
 import { progressOf, type Move } from './progress';
 
 /** With the airline that the claim is now against, in the order they happened. */
@@ -54,6 +54,12 @@ export function reachedAirlineOn(claim: Claim): CalendarDay | undefined {
 
 export function hasReachedAirline(claim: Claim): boolean {
   return progressOf(claim).stage !== 'DRAFT';
+}
+
+/** A complaint about a bag reaches the airline, but leaves no sum to chase. */
+export function hasAskedToBePaid(claim: Claim): boolean {
+  const isAboutMoney = (move: Move) => move.type !== 'LETTER_SENT' || !isBagComplaint(move.kind);
+  return hasReachedAirline(claim) && progressOf(claim).moves.some(isAboutMoney);
 }
 
 export function repliesOf(claim: Claim) {

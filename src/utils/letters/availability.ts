@@ -10,7 +10,7 @@ import {
   type LetterKind,
 } from '../claims/letterKinds';
 import { termsOf } from '../claims/matter';
-import { hasReachedAirline, lastMoveOf, movesOf, sentLetters } from '../claims/moves';
+import { hasAskedToBePaid, lastMoveOf, movesOf, sentLetters } from '../claims/moves';
 import { LETTER_FOR_STEP, nextStep } from '../claims/nextStep';
 import { progressOf } from '../claims/progress';
 import { isOpen } from '../claims/status';
@@ -35,12 +35,12 @@ export function canWrite(claim: Claim, kind: LetterKind): boolean {
     case 'CHASE_AGREED':
       return agreedAndUnpaid.length > 0;
     case 'BALANCE':
-      return payments.length > 0 || (hasReachedAirline(claim) && claim.costs.length > 0);
+      return payments.length > 0 || (hasAskedToBePaid(claim) && claim.costs.length > 0);
     case 'COMPLAINT':
-      return hasReachedAirline(claim) && hasBodyToComplainTo(claim);
+      return hasAskedToBePaid(claim) && hasBodyToComplainTo(claim);
     case 'FINAL_NOTICE':
     case 'BEFORE_ACTION':
-      return hasReachedAirline(claim);
+      return hasAskedToBePaid(claim);
     case 'AUTHORISATION':
       return claim.journey.passengers > 1;
   }

@@ -1,6 +1,6 @@
 import type { Claim } from '../claims/claim';
 import { forumFor } from '../claims/forum';
-import { goesToTheAirline, type LetterKind } from '../claims/letterKinds';
+import { goesToTheAirline, isBagComplaint, type LetterKind } from '../claims/letterKinds';
 import { termsOf } from '../claims/matter';
 import type { AirlineContact } from '../directory/airlineContact';
 import { regulatorOf } from '../directory/regulators';
@@ -21,7 +21,8 @@ export function bestWayToSend(claim: Claim, kind: LetterKind): WayToSend {
   if (link?.kind === 'CLAIM_FORM' || link?.kind === 'BAGGAGE_FORM') return { kind: 'FORM' };
   if (takesEmail(claim.contact)) return { kind: 'EMAIL' };
   if (link) return { kind: link.kind === 'CONTACT_PAGE' ? link.kind : 'HELP_PAGE' };
-  return { kind: address ? 'POST' : 'SEARCH' };
+  // A bag's complaint has days to go in, and its writer is often far from a printer.
+  return { kind: address && !isBagComplaint(kind) ? 'POST' : 'SEARCH' };
 }
 
 export function takesEmail({ email, emailRefused }: AirlineContact): boolean {

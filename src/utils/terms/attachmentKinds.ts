@@ -2,6 +2,10 @@
 export const ATTACHMENT_KINDS = [
   'BOOKING',
   'BOARDING_PASS',
+  'BAG_TAG',
+  'BAG_REPORT',
+  'BAG_DELIVERY',
+  'BAG_PHOTO',
   'NOTICE',
   'REPLY',
   'RECEIPT',
