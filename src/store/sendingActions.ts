@@ -2,7 +2,7 @@ import { ClaimFullError, outgrowsItsRoom } from '../utils/backup/storableClaim';
 import type { Claim } from '../utils/claims/claim';
 import { withCopies } from '../utils/claims/copies';
 import { goesToTheAirline, type Version } from '../utils/claims/letterKinds';
-import type { Printable } from '../utils/documents/document';
+import type { Letter, Printable } from '../utils/documents/document';
 import { fileName } from '../utils/documents/fileName';
 import { mailtoLink } from '../utils/documents/mailto';
 import { toHtml } from '../utils/documents/toHtml';
@@ -54,6 +54,9 @@ export function createSendingActions({ services, inTurn, save, claimOf }: Core) 
       await shareAsPdf(claim, withEnclosedPages(claim, version, drawings), title);
       return drawings;
     },
+
+    shareStatement: (id: string, statement: Letter) =>
+      shareAsPdf(claimOf(id), statement, wordsFor(statement.language).t('court.papers.STATEMENT')),
 
     async shareCaseFile(id: string, options: LetterOptions): Promise<Drawings> {
       const claim = claimOf(id);

@@ -9,6 +9,8 @@ import claim from './claim.json';
 import common from './common.json';
 import costs from './costs.json';
 import countries from './countries.json';
+import court from './court.json';
+import courtPapers from './courtPapers.json';
 import courts from './courts.json';
 import currencies from './currencies.json';
 import deadlines from './deadlines.json';
@@ -48,6 +50,8 @@ export const de = {
   common,
   costs,
   countries,
+  court,
+  courtPapers,
   courts,
   currencies,
   deadlines,

@@ -6,6 +6,7 @@ import type { typeScale } from '../theme/metrics';
 
 const VARIANTS: Partial<Record<TextBlock['type'], keyof typeof typeScale>> = {
   title: 'strong',
+  heading: 'smallStrong',
   footnote: 'caption',
 };
 

@@ -50,6 +50,10 @@ export function endOfYear(day: CalendarDay): CalendarDay {
   return `${day.slice(0, 4)}-12-31`;
 }
 
+export function laterOf(one: CalendarDay, other: CalendarDay): CalendarDay {
+  return one > other ? one : other;
+}
+
 export function earlierOf(one: CalendarDay, other: CalendarDay): CalendarDay {
   return one < other ? one : other;
 }

@@ -4,7 +4,10 @@ import type { Cost } from '../terms/costs';
 import type { Claim } from './claim';
 import { termsOf } from './matter';
 
-export const BALANCE_KINDS = ['COMPENSATION', 'COSTS'] as const;
+const COURT_BALANCES = ['INTEREST', 'JUDGMENT', 'COURT_FEES'] as const;
+export type CourtBalance = (typeof COURT_BALANCES)[number];
+
+export const BALANCE_KINDS = ['COMPENSATION', 'COSTS', ...COURT_BALANCES] as const;
 export type BalanceKind = (typeof BALANCE_KINDS)[number];
 
 /** The id of the fixed sum among a claim's items. A cost goes by its own id. */
@@ -30,6 +33,19 @@ export function itemsClaimed(claim: Claim): Item[] {
   ]);
 }
 
+/** Its id names its kind and currency, so that a further fee joins the earlier ones. */
+export function courtItem(balance: CourtBalance, amount: Money): Item {
+  return { id: `${balance} ${amount.currency}`, balance, claimed: amount, open: amount };
+}
+
+export function courtBalanceOf(id: string): CourtBalance | undefined {
+  return COURT_BALANCES.find(balance => id.startsWith(`${balance} `));
+}
+
+export function isCourtItem({ id }: Item): boolean {
+  return courtBalanceOf(id) !== undefined;
+}
+
 export function isItemOpen(item: Item): boolean {
   return item.open.minorUnits > 0;
 }
@@ -43,7 +59,8 @@ export function claimedOn(items: Item[]): Money[] {
   return totalByCurrency(items.map(item => item.claimed));
 }
 
-export function purposeOf({ covers }: { covers: string[] }): BalanceKind | 'SEVERAL' {
+export function purposeOf({ covers }: { covers: string[] }): 'COMPENSATION' | 'COSTS' | 'SEVERAL' {
+  if (covers.some(courtBalanceOf)) return 'SEVERAL';
   if (!covers.includes(FIXED_SUM)) return 'COSTS';
   return covers.length === 1 ? 'COMPENSATION' : 'SEVERAL';
 }

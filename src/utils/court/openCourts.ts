@@ -57,7 +57,7 @@ export function courtsOpenTo(dispute: Dispute, today: CalendarDay): OpenCourt[] 
       court.lastSafeDay < today,
       court.procedures.length === 0,
       court.venue !== dispute.home,
-      isBritish(court.venue) !== isBritish(dispute.home),
+      isBritish(dispute.home) && !isBritish(court.venue),
       !court.isSure,
       court.law !== dispute.laws[0],
       rulesAt(court.venue).language === null,
@@ -70,7 +70,10 @@ export function courtsOpenTo(dispute: Dispute, today: CalendarDay): OpenCourt[] 
     const grounds = links.filter(link => link.venue === venue).map(link => link.ground);
     return courtAt(venue, grounds, dispute);
   });
-  return present(courts).sort((one, other) => drawbacks(one).localeCompare(drawbacks(other)));
+  return present(courts).sort(
+    (one, other) =>
+      drawbacks(one).localeCompare(drawbacks(other)) || one.venue.localeCompare(other.venue),
+  );
 }
 
 /** Articles 4 and 7(1) of Regulation 1215/2012, and Article 33 of the Montreal Convention. */

@@ -1,5 +1,7 @@
 import courts from '../../../assets/data/courts.json';
 import type { Period } from '../calendar/periods';
+import type { Texts } from '../i18n/texts';
+import { Words } from '../i18n/words';
 import type { FeeScale } from './fees';
 
 export type ProcedureId = keyof typeof courts.procedures;
@@ -32,6 +34,8 @@ export type Procedure = {
   answerIfAcknowledged?: Period;
   /** The airline's silence decides the case without a request from the passenger. */
   decidesUnasked?: boolean;
+  /** The text that says how to ask for judgment on that silence. */
+  onSilence?: keyof Texts['court']['silence'];
   /** The case lapses unless the passenger asks in time. */
   askForJudgment?: { within: Period; from: 'SERVICE' | 'ANSWER_DAY' };
 };
@@ -42,4 +46,12 @@ export const PROCEDURE_IDS = Object.keys(PROCEDURES) as ProcedureId[];
 
 export function procedureOf(id: ProcedureId): Procedure {
   return PROCEDURES[id];
+}
+
+export function paperFor(id: ProcedureId | null): Procedure['paper'] {
+  return id ? procedureOf(id).paper : 'STATEMENT';
+}
+
+export function procedureName({ t }: Words, id: ProcedureId | null): string {
+  return t(id ? `courts.procedures.${id}.name` : 'court.noProcedure.name');
 }

@@ -31,6 +31,8 @@ type VenueRules = {
   usualFee?: FeeScale;
   /** Its own law opens the court at either end of the journey to an airline from outside the EU. */
   takesAnyAirline?: boolean;
+  /** Its regulator's binding decision is enforced like a judgment once this has passed. */
+  enforcesDecisionAfter?: Period;
   enforcement?: { url?: string; fee?: FeeScale; wait?: Period };
 };
 
@@ -69,4 +71,15 @@ export function venueName(words: Words, venue: Venue): string {
 /** The key of a venue's texts. */
 export function describedAs(venue: Venue) {
   return DESCRIBED_VENUES.find(described => described === venue) ?? 'ELSEWHERE';
+}
+
+export function countryOf(venue: Venue): string {
+  return isBritish(venue) ? 'GB' : venue;
+}
+
+/** For showing beside its name. */
+export function shortCodeOf(venue: Venue): string {
+  return isBritish(venue)
+    ? { [ENGLAND]: 'E&W', [SCOTLAND]: 'SCO', [NORTHERN_IRELAND]: 'NI' }[venue]
+    : venue;
 }

@@ -6,12 +6,21 @@ let codesByName: Map<string, string> | undefined;
 
 /** Translates an address's last line, if it names a country in any of our languages. */
 export function withCountryTranslated(address: string, words: Words): string {
+  const lines = address.split('\n');
+  const code = countryOnLastLine(lines);
+  return code ? [...lines.slice(0, -1), words.country(code)].join('\n') : address;
+}
+
+export function withoutCountry(address: string): string {
+  const lines = address.split('\n');
+  return countryOnLastLine(lines) ? lines.slice(0, -1).join('\n') : address;
+}
+
+function countryOnLastLine(lines: string[]): string | undefined {
   codesByName ??= new Map(
     LANGUAGES.flatMap(language => Object.entries(textsIn(language).countries)).map(
       ([code, name]) => [name, code],
     ),
   );
-  const lines = address.split('\n');
-  const code = codesByName.get(lines.at(-1) ?? '');
-  return code ? [...lines.slice(0, -1), words.country(code)].join('\n') : address;
+  return codesByName.get(lines.at(-1) ?? '');
 }

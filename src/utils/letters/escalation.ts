@@ -42,10 +42,21 @@ export function letterBeforeAction(brief: Brief): TextBlock[] {
 
 /** Written to the forum, or to the regulator as a report where no body takes the claim. */
 export function complaint(brief: Brief): TextBlock[] {
-  const { claim, pleading, underLaw, words, t } = brief;
+  const { claim, underLaw, words, t } = brief;
   const airline = claim.contact.legalName;
   return [
     ...paragraph(t('letters.complaint.opening', { airline, underLaw })),
+    ...theCaseInFull(brief),
+    ...paragraph(
+      t(`letters.complaint.request.${requestOf(brief)}`, { sum: words.sums(outstanding(claim)) }),
+    ),
+  ];
+}
+
+/** For whoever decides the claim, and has seen none of the letters. */
+export function theCaseInFull(brief: Brief): TextBlock[] {
+  const { claim, pleading, t } = brief;
+  return [
     ...pleading.whatHappened(),
     ...pleading.whyItIsOwed(),
     ...pleading.whyItIsNoExcuse(),
@@ -55,9 +66,6 @@ export function complaint(brief: Brief): TextBlock[] {
     ...chronology(brief),
     ...paragraph(repliesOf(claim).length === 0 && t('letters.history.noReply')),
     ...account(brief),
-    ...paragraph(
-      t(`letters.complaint.request.${requestOf(brief)}`, { sum: words.sums(outstanding(claim)) }),
-    ),
   ];
 }
 

@@ -26,7 +26,7 @@ export function shortDemand(brief: Brief, subject: string): Letter {
     language: brief.words.language,
     subject,
     blocks: [
-      ...lines(journey(brief)),
+      ...lines(journeyInShort(brief)),
       ...references(brief, names),
       ...paragraph(...story, ...brief.pleading.theSumInShort(), ...request),
       ...enclosures,
@@ -51,7 +51,7 @@ export function shortDemand(brief: Brief, subject: string): Letter {
   );
 }
 
-function journey(brief: Brief): string {
+export function journeyInShort(brief: Brief): string {
   const via = brief.journey.via.map(place => place.iata).join(', ');
   return via
     ? brief.t('letters.short.flightVia', { ...journeyNames(brief), via })

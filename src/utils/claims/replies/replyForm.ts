@@ -8,10 +8,11 @@ import { attachmentSchema, attachmentsOfReply } from '../attachments';
 import { outstanding } from '../balances';
 import type { Claim } from '../claim';
 import { OFFER_KINDS, type EventOf, type ReplyKind } from '../events';
-import { claimedOn, itemsClaimed } from '../items';
+import { claimedOn } from '../items';
 import { termsOf } from '../matter';
 import { progressOf } from '../progress';
 import { seenOnTheDayOf } from '../refusals';
+import { claimBefore } from '../steps';
 
 const NOT_SURE: SeenOnTheDay = { othersLeft: null, earlierSeat: null };
 
@@ -95,7 +96,11 @@ function settlementIn(
   const { covers, settledUpTo } = payment;
   if (!settledUpTo || progressOf(claim).paymentInDoubt?.id === payment.id) return {};
 
-  const claimed = claimedOn(itemsClaimed(claim).filter(({ id }) => covers.includes(id)));
+  const claimed = claimedOn(
+    progressOf(claimBefore(claim, payment.on, payment.id)).items.filter(({ id }) =>
+      covers.includes(id),
+    ),
+  );
   const left = remaining(claimed, settledUpTo);
   if (left.length === 0) return { settles: true };
 

@@ -31,7 +31,8 @@ export function checkFlight(facts: FlightFacts, today: CalendarDay): Verdict {
 
   const covered = verdicts.filter(isCovered);
   const inTimeForCosts = covered.find(verdict => today <= verdict.courtDeadline);
-  return inTimeForCosts ?? covered[0] ?? verdicts[0] ?? whyNotCovered(ends);
+  const chosen = covered.find(verdict => verdict.regime === facts.chosenLaw);
+  return chosen ?? inTimeForCosts ?? covered[0] ?? verdicts[0] ?? whyNotCovered(ends);
 }
 
 function checkUnder(cover: Cover, facts: FlightFacts, ends: Ends, today: CalendarDay): Verdict {
