@@ -4,7 +4,7 @@ import { createReader } from '../src/api/reader';
 import type { Services } from '../src/api/services';
 import { App } from '../src/App';
 import { openBrowserDisk } from './preview/browserDisk';
-import { chooseFile } from './preview/browserFiles';
+import { chooseFile, choosePhoto } from './preview/browserFiles';
 import { Controls } from './preview/Controls';
 import { loadFonts } from './preview/fonts';
 import { ReaderFrame } from './preview/ReaderFrame';
@@ -17,6 +17,9 @@ const phone = createFakePhone({ disk, languages });
 const services: Services = {
   ...phone.services,
   files: { ...phone.services.files, pick: chooseFile },
+  photos: {
+    pick: source => (source === 'LIBRARY' ? choosePhoto() : phone.services.photos.pick(source)),
+  },
   reader: createReader(ReaderFrame),
 };
 

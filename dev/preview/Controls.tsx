@@ -2,6 +2,7 @@ import type { FakePhone } from '../standIns/fakePhone';
 import { ClockSection } from './ClockSection';
 import { NotificationsSection } from './NotificationsSection';
 import { OutboxSection } from './OutboxSection';
+import { PassesSection } from './PassesSection';
 import { Section } from './Section';
 import { StoreSection } from './StoreSection';
 import { TroubleSection } from './TroubleSection';
@@ -29,6 +30,7 @@ export function Controls({ phone, onLoadSamples, onAddDamaged, onRestart, onRein
           <button onClick={onAddDamaged}>Add a damaged claim</button>
         </div>
       </Section>
+      <PassesSection phone={phone} />
       <ClockSection phone={phone} />
       <TroubleSection phone={phone} />
       <StoreSection phone={phone} />

@@ -1,4 +1,5 @@
 import type { PickedFile } from '../../src/api/files';
+import type { PhotoOutcome } from '../../src/api/photos';
 import { fromBase64 } from '../../src/utils/documents/fileType';
 import { fileHolding } from '../standIns/bytes';
 import type { SharedFile } from '../standIns/outbox';
@@ -14,6 +15,11 @@ export function chooseFile(): Promise<PickedFile | null> {
     };
     input.click();
   });
+}
+
+export async function choosePhoto(): Promise<PhotoOutcome> {
+  const file = await chooseFile();
+  return file ? { status: 'PICKED', base64: await file.readBase64() } : { status: 'CANCELLED' };
 }
 
 /** Shows the HTML that a phone would print as the PDF. */

@@ -2,6 +2,7 @@ import type { Language } from '../../src/utils/i18n/languages';
 import type { PreviewPage } from './preview';
 import { bagStops } from './tourOfBags';
 import { claimStops } from './tourOfClaims';
+import { passStops } from './tourOfPasses';
 import { settingsStops } from './tourOfSettings';
 import { recordStops } from './tourOfTheRecord';
 import { wizardStops } from './tourOfTheWizard';
@@ -19,6 +20,7 @@ export type Tour = Traveller & {
 export async function takeTour(preview: PreviewPage, language: Language, stop: Tour['stop']) {
   const tour = { ...travellerOn(preview, language), preview, language, stop };
   for (const visit of [
+    ...passStops,
     ...wizardStops,
     ...bagStops,
     ...claimStops,

@@ -11,6 +11,7 @@ import { Scroller } from '../components/Scroller';
 import { Text } from '../components/Text';
 import type { ScreenProps } from '../navigation/routes';
 import { useBackGuard } from '../navigation/useBackGuard';
+import { PassScreen } from '../passes/PassScreen';
 import { DetailsStep } from './DetailsStep';
 import { FlightStep } from './FlightStep';
 import { ReasonStep } from './ReasonStep';
@@ -30,7 +31,7 @@ const STEP_VIEWS: Record<Step, ComponentType<StepProps>> = {
 const BAG_STEP_VIEWS = { ...STEP_VIEWS, details: HarmStep, reason: ReportStep };
 
 export function CheckScreen({ navigation, route }: ScreenProps<'Check'>) {
-  const { claimId, change } = route.params;
+  const { claimId, change, readsPasses, opened } = route.params;
   const { t } = useWords();
   const claim = useAppState(state => (claimId ? state.claims.get(claimId) : undefined));
   const { form, index, previous, next, goTo, hasNewAnswers } = useWizard(
@@ -51,7 +52,20 @@ export function CheckScreen({ navigation, route }: ScreenProps<'Check'>) {
     else leave();
   }
 
-  useBackGuard(form.isChanged || index > 0, () => (previous ? goTo(previous) : close()));
+  useBackGuard(!readsPasses && (form.isChanged || index > 0), () =>
+    previous ? goTo(previous) : close(),
+  );
+
+  if (readsPasses) {
+    return (
+      <PassScreen
+        form={form}
+        opened={opened}
+        onOpenedTaken={() => navigation.setParams({ opened: undefined })}
+        onClose={() => navigation.setParams({ readsPasses: false, change: undefined })}
+      />
+    );
+  }
 
   const StepView = (form.values.isAboutBag ? BAG_STEP_VIEWS : STEP_VIEWS)[step];
   return (

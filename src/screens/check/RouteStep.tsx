@@ -1,24 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
 import { useWords } from '../../store/hooks';
 import { MOST_CONNECTIONS } from '../../utils/check/answers';
 import { hasSeparateTickets } from '../../utils/check/connections';
 import { airportOf } from '../../utils/directory/airports';
-import { IconButton, LinkButton } from '../components/Button';
+import { Button, IconButton, LinkButton } from '../components/Button';
 import { ChoiceField } from '../components/Choices';
 import { Inline, Stack } from '../components/Layout';
 import { RowGroup } from '../components/Row';
 import { Text } from '../components/Text';
+import type { ScreenProps } from '../navigation/routes';
 import { AirportField } from './AirportField';
 import { LegField } from './LegField';
 import { StepHeading, type StepProps } from './StepFrame';
 
-export function RouteStep({ form }: StepProps) {
+export function RouteStep({ form, editing }: StepProps) {
   const { t } = useWords();
+  const navigation = useNavigation<ScreenProps<'Check'>['navigation']>();
   const { values, problems, change } = form;
   const { from, to, via } = values;
 
   return (
     <>
       <StepHeading title={t('check.route.title')} subtitle={t('check.route.subtitle')} />
+      {!editing && (
+        <Button
+          look="secondary"
+          icon="barcode-scan"
+          label={t('passes.open')}
+          onPress={() => navigation.setParams({ readsPasses: true })}
+        />
+      )}
       <AirportField
         label={t('check.route.from')}
         value={from}

@@ -5,6 +5,7 @@ import { NO_ANSWERS, STEPS, type Answers, type Step } from '../../utils/check/an
 import { answersForBag, answersToEdit, bagFromAnswers } from '../../utils/check/bagCheck';
 import { factsFromAnswers } from '../../utils/check/factsFromAnswers';
 import { flightNumberOf } from '../../utils/check/operator';
+import { filesOf } from '../../utils/check/passes';
 import {
   currentStepSchema,
   firstOpenStep,
@@ -34,6 +35,7 @@ export function useWizard({ navigation, route }: ScreenProps<'Check'>, claim: Cl
     keeping: {
       id: { form: 'CHECK', claimId },
       schema: bagOn ? v.never() : keptAnswersSchema(setting),
+      fileNamesIn: ({ passes }) => filesOf(passes).map(file => file.fileName),
     },
     onSubmit: showResult,
   });

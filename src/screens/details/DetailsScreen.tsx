@@ -10,11 +10,13 @@ import {
 import { contactOf } from '../../utils/claims/matter';
 import { detailsKnownFor, type ClaimDraft } from '../../utils/claims/newClaim';
 import { FormScreen } from '../components/FormScreen';
+import { Notice } from '../components/Notice';
 import { Text } from '../components/Text';
 import { useDoubleCheck } from '../hooks/useDoubleCheck';
 import { useForm } from '../hooks/useForm';
 import { useTask } from '../hooks/useTask';
 import type { ScreenProps } from '../navigation/routes';
+import { usePassesOfCheck } from '../passes/usePassesOfCheck';
 import { AddresseeFields, PassengerFields } from './DetailsFields';
 
 export function DetailsScreen({ navigation, route }: ScreenProps<'Details'>) {
@@ -28,6 +30,8 @@ export function DetailsScreen({ navigation, route }: ScreenProps<'Details'>) {
   const task = useTask();
   const [claimId] = useState(() => ids.next());
   const contact = contactToEdit(contactOf(checked.matter), words);
+  const { attachments, ...onPasses } = usePassesOfCheck(checked);
+  const known = detailsKnownFor(checked, [...claims.values()]);
 
   const save = (draft: ClaimDraft) =>
     task.save(async () => {
@@ -39,7 +43,7 @@ export function DetailsScreen({ navigation, route }: ScreenProps<'Details'>) {
     });
 
   function submit(values: DetailsForm) {
-    const draft = { id: claimId, checked, ...readDetailsForm(values, contact) };
+    const draft = { id: claimId, checked, attachments, ...readDetailsForm(values, contact) };
     const doubt = isClaimedAlready(draft) && {
       title: t('doubts.sameClaim.title'),
       body: t('doubts.sameClaim.body'),
@@ -48,11 +52,7 @@ export function DetailsScreen({ navigation, route }: ScreenProps<'Details'>) {
   }
 
   const form = useForm({
-    initialValues: detailsForm(
-      checked.matter.facts.passengers,
-      contact,
-      detailsKnownFor(checked, [...claims.values()]),
-    ),
+    initialValues: detailsForm(checked.matter.facts.passengers, contact, known ?? onPasses),
     schema: detailsFormSchema,
     onSubmit: submit,
   });
@@ -60,6 +60,9 @@ export function DetailsScreen({ navigation, route }: ScreenProps<'Details'>) {
   return (
     <FormScreen title={t('details.title')} submitLabel={t('details.save')} form={form} task={task}>
       <Text color="muted">{t('details.intro')}</Text>
+      {!known && onPasses.passengerNames.length > 0 && (
+        <Notice tone="info" text={t('passes.checkNames')} />
+      )}
       <PassengerFields form={form} />
       <AddresseeFields form={form} contact={contact} />
       {doubleCheck.sheet}

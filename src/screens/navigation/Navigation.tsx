@@ -38,6 +38,7 @@ import { AboutScreen } from '../settings/AboutScreen';
 import { SettingsScreen } from '../settings/SettingsScreen';
 import { useColors, useIsDark } from '../theme/colors';
 import { StepScreen } from '../timeline/StepScreen';
+import { openFromAnotherApp } from './openFromAnotherApp';
 import { openFromReminder } from './openFromReminder';
 import type { Routes } from './routes';
 import { ScreenBoundary } from './ScreenBoundary';
@@ -67,7 +68,7 @@ const Forum = withClaim<'Forum'>(ForumScreen);
 const AirlinePage = withClaim<'AirlinePage'>(AirlinePageScreen);
 
 export function Navigation() {
-  const { reminders } = useServices();
+  const { openIn, reminders } = useServices();
   const { background } = useColors();
   const dark = useIsDark();
   const navigation = useNavigationContainerRef<Routes>();
@@ -77,6 +78,11 @@ export function Navigation() {
     if (!isReady) return;
     return reminders.onOpen(claimId => openFromReminder(navigation, claimId));
   }, [isReady, navigation, reminders]);
+
+  useEffect(() => {
+    if (!isReady) return;
+    return openIn.onOpen(opened => openFromAnotherApp(navigation, opened));
+  }, [isReady, navigation, openIn]);
 
   return (
     <NavigationContainer

@@ -2,6 +2,7 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
+import type { Opened } from '../../api/openIn';
 import type { SizedClaim } from '../../store/backupActions';
 import type { BaggageFacts } from '../../utils/baggage/rules/facts';
 import type { Spot } from '../../utils/check/summary';
@@ -46,6 +47,9 @@ export type Routes = ClaimRoutes & {
     bagOn?: AnsweredFlight;
     /** The answer that the passenger came back from the result to change. */
     change?: Spot;
+    readsPasses?: boolean;
+    /** What another app has handed over, until it is read. */
+    opened?: Opened;
   };
   Result: AnsweredFlight;
   BagResult: AnsweredBag;

@@ -4,6 +4,7 @@ import { calendarDaySchema, daysBetween, type CalendarDay } from '../calendar/da
 import { carrierSchema } from '../directory/carrier';
 import { REASONS } from '../terms/grounds';
 import { movedByDays } from './gap';
+import { passSchema } from './passes';
 import { airportAnswerSchema, GAP_NAMES, NO_STORY, storySchema, type Story } from './story';
 
 export const STEPS = ['route', 'flight', 'trouble', 'details', 'reason'] as const;
@@ -49,6 +50,7 @@ export const answersSchema = v.object({
   earlierFlightReason: v.picklist(REASONS),
   passengers: v.number(),
   packageHoliday: v.nullable(v.boolean()),
+  passes: v.array(passSchema),
 });
 export type Answers = v.InferOutput<typeof answersSchema>;
 
@@ -75,6 +77,7 @@ export const NO_ANSWERS: Answers = {
   earlierFlightReason: 'NONE',
   passengers: 1,
   packageHoliday: null,
+  passes: [],
 };
 
 /** Clock times belong to the flight, so their days move with it. */

@@ -27,6 +27,12 @@ export function firstOpenStep(
   });
 }
 
+/** A pass answers the first two steps, unless it has left a blank in one of them. */
+export function stepAfterPasses(answers: Answers, setting: Setting): Step {
+  const open = firstOpenStep(answers, setting);
+  return open === 'route' || open === 'flight' ? open : 'trouble';
+}
+
 /** Takes back a kept check, which the days since may have overtaken. It never resumes past an open step. */
 export function keptAnswersSchema(setting: Setting) {
   return v.pipe(

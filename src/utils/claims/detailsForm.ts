@@ -40,7 +40,7 @@ export function contactToEdit(contact: AirlineContact, words: Words): AirlineCon
 export function detailsForm(
   passengers: number,
   contact: AirlineContact,
-  details?: Details,
+  details?: Partial<Omit<Details, 'passengerNames'>> & { passengerNames: string[] },
 ): DetailsForm {
   const [claimant = '', ...companions] = details?.passengerNames ?? [];
   return {

@@ -1,5 +1,6 @@
 import { brandOf, type AirlineContact } from '../directory/airlineContact';
 import { journeyOf } from '../terms/journey';
+import type { Attachment } from './attachments';
 import type { Claim, Details } from './claim';
 import type { Stamp } from './events';
 import { respondentOf, type Checked } from './matter';
@@ -11,10 +12,11 @@ export type ClaimDraft = {
   checked: Checked;
   details: Details;
   contact: AirlineContact;
+  attachments?: Attachment[];
 };
 
 export function newClaim(draft: ClaimDraft, isFreeClaim: boolean, stamp: Stamp): Claim {
-  const { id, checked, details, contact } = draft;
+  const { id, checked, details, contact, attachments = [] } = draft;
   return {
     id,
     revisions: [stamp.id],
@@ -28,7 +30,7 @@ export function newClaim(draft: ClaimDraft, isFreeClaim: boolean, stamp: Stamp):
     details,
     letterLanguage: null,
     costs: [],
-    attachments: [],
+    attachments,
     events: [],
     copies: [],
   };
