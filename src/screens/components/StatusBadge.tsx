@@ -15,6 +15,7 @@ const TONES: Record<Badge, Tone> = {
   OFFERED: 'warning',
   AGREED: 'info',
   PART_PAID: 'warning',
+  IN_COURT: 'info',
   WON: 'good',
   LOST: 'danger',
   PAID: 'good',

@@ -13,6 +13,7 @@ import { Card } from '../components/Layout';
 import { Notice } from '../components/Notice';
 import { Fact, Row, RowGroup } from '../components/Row';
 import { Heading, Text } from '../components/Text';
+import { CourtStepFacts } from '../court/CourtStepFacts';
 import { useUnlockGate } from '../hooks/useUnlockGate';
 import { Paper } from '../letters/Paper';
 
@@ -52,6 +53,8 @@ export function StepParticulars({ claim, event }: { claim: Claim; event: ClaimEv
           />
         </RowGroup>
       );
+    case 'COURT':
+      return <CourtStepFacts step={event.step} />;
     case 'AIRLINE_CHANGED':
       return (
         <Notice tone="info" text={t('timeline.changeBack')}>

@@ -1,4 +1,5 @@
 import { plusMonths, type CalendarDay } from '../calendar/days';
+import { lastDayToAskForJudgment } from '../court/nextInCourt';
 import { present } from '../present';
 import { lossesAmong } from '../terms/costs';
 import { earliestFirst, isBagNotice, type Deadline } from '../terms/terms';
@@ -9,6 +10,7 @@ import { forumClosesOn, forumFor } from './forum';
 import { termsOf } from './matter';
 import { hasReachedAirline, wasReferred } from './moves';
 import { nextStep } from './nextStep';
+import { progressOf } from './progress';
 import { isOpen } from './status';
 
 const NEAR_MONTHS = 2;
@@ -16,6 +18,13 @@ const NEAR_MONTHS = 2;
 /** Those that the claim has still to meet, earliest first and passed ones included. */
 export function deadlinesOf(claim: Claim): Deadline[] {
   if (!isOpen(claim)) return [];
+
+  // Filing meets every time limit, and leaves only the court's own.
+  const { courtCase } = progressOf(claim);
+  if (courtCase) {
+    const day = lastDayToAskForJudgment(courtCase);
+    return day ? [{ kind: 'JUDGMENT', day }] : [];
+  }
 
   const forum = forumFor(claim);
   const closesOn = forum && forumClosesOn(claim, forum);
@@ -61,6 +70,7 @@ function isStillToMeet(claim: Claim, deadline: Deadline): boolean {
     case 'FORUM':
       return !wasReferred(claim);
     case 'COURT':
+    case 'JUDGMENT':
       return true;
   }
 }

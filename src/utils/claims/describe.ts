@@ -1,4 +1,5 @@
 import { daysBetween, type CalendarDay } from '../calendar/days';
+import { describeCourtStep } from '../court/courtSteps';
 import { Words } from '../i18n/words';
 import { present } from '../present';
 import type { Deadline, Forum } from '../terms/terms';
@@ -40,6 +41,8 @@ export function describeEvent(words: Words, event: TimelineEntry): string {
       return t('claim.events.AGREED', { sum: words.money(event.amount) });
     case 'PAYMENT':
       return t(`claim.events.PAYMENT.${purposeOf(event)}`, { sum: words.money(event.amount) });
+    case 'COURT':
+      return describeCourtStep(words, event.step);
     case 'DECIDED':
       return t(event.won ? 'claim.events.DECIDED.won' : 'claim.events.DECIDED.lost');
     case 'BAG_REPORTED':

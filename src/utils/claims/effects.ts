@@ -1,3 +1,4 @@
+import { caseAfter } from '../court/courtCase';
 import { remaining, type Money } from '../money/money';
 import type { ClaimEvent, EventOf } from './events';
 import { FIXED_SUM, isItemOpen, openOn } from './items';
@@ -25,6 +26,8 @@ export function effectOf(event: ClaimEvent, before: Course, ledger: Ledger): Eff
     case 'REFERRED':
     case 'DECIDED':
       return { ...REFERRAL, turn: event };
+    case 'COURT':
+      return effectInCourt(event, before);
     case 'CLOSED':
       return { isClosed: true };
     case 'REOPENED':
@@ -50,12 +53,23 @@ function effectOfLetter(turn: EventOf<'LETTER_SENT'>, before: Course): Effect {
       return { ...asked(before), offerToAnswer: undefined, turn };
     case 'FINAL_NOTICE':
     case 'BEFORE_ACTION':
+    case 'ENFORCEMENT_NOTICE':
       return { ...NOTHING_TO_ANSWER, stage: 'ESCALATED', turn };
     case 'COMPLAINT':
       return { ...REFERRAL, turn };
     case 'AUTHORISATION':
       return {};
   }
+}
+
+function effectInCourt(turn: EventOf<'COURT'>, before: Course): Effect {
+  return {
+    ...NOTHING_TO_ANSWER,
+    stage: 'ESCALATED',
+    turn,
+    courtCase: caseAfter(before.courtCase, turn),
+    agreement: turn.step.kind === 'WON' ? undefined : before.agreement,
+  };
 }
 
 /** Word of an agreement can come after its money, and then leaves nothing to wait for. */

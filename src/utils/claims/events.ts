@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { calendarDaySchema, compareDays, instantSchema, type CalendarDay } from '../calendar/days';
+import { courtStepSchema } from '../court/courtSteps';
 import { moneySchema } from '../money/money';
 import { GROUNDS, seenOnTheDaySchema } from '../terms/grounds';
 import { versionSchema } from './letterKinds';
@@ -44,11 +45,12 @@ const stepSchema = v.variant('type', [
   }),
   v.object({ type: v.literal('REFERRED') }),
   v.object({ type: v.literal('DECIDED'), won: v.boolean(), daysToPay, note }),
+  v.object({ type: v.literal('COURT'), step: courtStepSchema }),
   v.object({ type: v.literal('CLOSED') }),
   v.object({ type: v.literal('REOPENED') }),
   v.object({ type: v.literal('AIRLINE_CHANGED') }),
 ]);
-/** Something that the passenger, the airline or a forum did. */
+/** Something that the passenger, the airline, a forum or a court did. */
 export type ClaimStep = v.InferOutput<typeof stepSchema>;
 export type StepOf<Type extends ClaimStep['type']> = Extract<ClaimStep, { type: Type }>;
 

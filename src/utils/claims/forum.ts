@@ -49,7 +49,7 @@ export function forumClosesOn(claim: Claim, forum: Forum): CalendarDay | null {
 /** The forum, if it has not had the case yet and would still take it on this day or later. */
 export function forumStillOpen(claim: Claim, day: CalendarDay): Forum | null {
   const forum = forumFor(claim);
-  if (!forum || wasReferred(claim)) return null;
+  if (!forum || wasReferred(claim) || progressOf(claim).courtCase) return null;
   const opensOn = forumOpensOn(claim, forum) ?? day;
   const closesOn = forumClosesOn(claim, forum);
   return closesOn && (closesOn < day || closesOn < opensOn) ? null : forum;
@@ -72,7 +72,8 @@ export function canBeReferred(claim: Claim): boolean {
     hasBodyToComplainTo(claim) &&
     isOpen(claim) &&
     hasReachedAirline(claim) &&
-    progressOf(claim).stage !== 'REFERRED'
+    progressOf(claim).stage !== 'REFERRED' &&
+    !progressOf(claim).courtCase
   );
 }
 
@@ -90,7 +91,7 @@ function windowStart(claim: Claim, from: ComplaintWindow['from']): CalendarDay |
 }
 
 /** A reply older than any letter means a claim made outside the app, at worst on the day itself. */
-function firstAskedOn(claim: Claim): CalendarDay | undefined {
+export function firstAskedOn(claim: Claim): CalendarDay | undefined {
   const sentOn = firstLetterOn(claim);
   const [firstReply] = repliesOf(claim);
   const wasAskedElsewhere = firstReply && (!sentOn || firstReply.on < sentOn);

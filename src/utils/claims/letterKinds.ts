@@ -18,6 +18,7 @@ export const LETTER_KINDS = [
   'FINAL_NOTICE',
   'COMPLAINT',
   'BEFORE_ACTION',
+  'ENFORCEMENT_NOTICE',
   'AUTHORISATION',
 ] as const;
 export type LetterKind = (typeof LETTER_KINDS)[number];

@@ -87,7 +87,7 @@ export function isWaiting(step: NextStep): boolean {
 }
 
 function stepAfter(turn: Move, claim: Claim, today: CalendarDay): NextStep {
-  const until = timeRunsOutOn(turn);
+  const until = timeRunsOutOn(turn, claim);
   if (until && today < until) {
     return { kind: turn.type === 'LETTER_SENT' ? 'AWAIT_REPLY' : 'AWAIT_PAYMENT', until };
   }
@@ -100,6 +100,8 @@ function stepAfter(turn: Move, claim: Claim, today: CalendarDay): NextStep {
       };
     case 'PAYMENT':
       return { kind: awaitsDecision(claim) ? 'AWAIT_DECISION' : 'CLAIM_BALANCE' };
+    case 'COURT':
+      return { kind: 'COURT' };
     case 'DECIDED':
       return { kind: turn.won ? 'ENFORCE_DECISION' : 'WEIGH_LOSS' };
     case 'LETTER_SENT':

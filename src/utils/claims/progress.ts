@@ -1,12 +1,14 @@
+import type { CourtCase } from '../court/courtCase';
 import type { Money } from '../money/money';
 import type { Claim } from './claim';
+import { enterInLedger } from './court/courtMoney';
 import { effectOf, unpaidOfAgreement } from './effects';
 import { inOrder, isReply, type ClaimEvent, type EventOf, type ReplyKind } from './events';
 import { itemsClaimed, type Item } from './items';
 import { Ledger } from './ledger';
 
 /** A turn taken by the passenger, the airline or whoever decides between them. */
-export type Move = EventOf<'LETTER_SENT' | 'REFERRED' | ReplyKind>;
+export type Move = EventOf<'LETTER_SENT' | 'REFERRED' | 'COURT' | ReplyKind>;
 
 /** What the events say so far. */
 export type Course = {
@@ -24,6 +26,8 @@ export type Course = {
   offerToAnswer?: EventOf<'OFFERED'>;
   /** The latest, and what was open on its items when it was made. */
   agreement?: EventOf<'AGREED'> & { openThen: Money[] };
+  /** From filing until the case ends without a judgment. */
+  courtCase?: CourtCase;
 };
 
 export type Progress = Course & {
@@ -61,6 +65,7 @@ function readEvents(claim: Claim): Progress {
     }
     if (event.brand !== claim.brand) continue;
 
+    if (event.type === 'COURT') enterInLedger(event.step, ledger);
     Object.assign(course, effectOf(event, course, ledger));
     if (isMove(event)) {
       course.moves.push(event);
@@ -78,5 +83,5 @@ function readEvents(claim: Claim): Progress {
 
 export function isMove(event: ClaimEvent): event is Move {
   if (event.type === 'LETTER_SENT') return event.kind !== 'AUTHORISATION';
-  return event.type === 'REFERRED' || isReply(event);
+  return event.type === 'REFERRED' || event.type === 'COURT' || isReply(event);
 }

@@ -1,6 +1,7 @@
 import { lostFrom } from '../baggage/rules/notices';
 import { compareDays, plusDays, type CalendarDay } from '../calendar/days';
 import { dayIn, instantIn } from '../calendar/timeZones';
+import { courtDaysOf, type CourtDay } from '../court/nextInCourt';
 import { present } from '../present';
 import { isBagNotice, type Deadline } from '../terms/terms';
 import { bagOf } from './bagClaim';
@@ -8,16 +9,18 @@ import { openItems } from './balances';
 import type { Claim } from './claim';
 import { deadlinesOf } from './deadlines';
 import { forumOpensAfter } from './forum';
+import { progressOf } from './progress';
 import { chaseDay, isOpen } from './status';
 
 const WARNING_DAYS = [30, 7, 1];
 const BAG_WARNING_DAYS = [7, 3, 1, 0];
 /** The seven days for damage can run out unnoticed, so while a bag is missing we ask every six. */
 const DAYS_BEFORE_LOST_TO_ASK = [18, 12, 6];
+const SITTING_WARNING_DAYS = [7, 1];
 const REMINDER_TIME = '10:00';
 
 type Occasion = {
-  about: Deadline['kind'] | 'CHASE' | 'FORUM_OPENS' | 'BAG_BACK' | 'BAG_LOST';
+  about: Deadline['kind'] | 'CHASE' | 'FORUM_OPENS' | CourtDay['about'] | 'BAG_BACK' | 'BAG_LOST';
   /** The day that it is about, and how many days before that it comes. */
   day: CalendarDay;
   daysAhead: number;
@@ -40,11 +43,22 @@ export function remindersFor(claim: Claim, now: Date, timeZone: string): Reminde
     chaseOn !== null && reminder('CHASE', chaseOn),
     opensOn !== null && reminder('FORUM_OPENS', opensOn),
     ...whileTheBagIsMissing(claim),
+    ...courtReminders(claim),
     ...deadlinesOf(claim).flatMap(deadline => warningsOf(deadline, lastGone)),
   ])
     .filter(({ comesOn }) => comesOn > lastGone)
     .sort((one, other) => compareDays(one.comesOn, other.comesOn))
     .map(occasion => ({ ...occasion, at: timeOn(occasion.comesOn) }));
+}
+
+function courtReminders(claim: Claim): Occasion[] {
+  const { courtCase } = progressOf(claim);
+  return (courtCase ? courtDaysOf(courtCase) : []).flatMap(({ about, day }) => {
+    const isSitting = about === 'MEDIATION' || about === 'HEARING';
+    return (isSitting ? SITTING_WARNING_DAYS : [0]).map(daysAhead =>
+      reminder(about, day, daysAhead),
+    );
+  });
 }
 
 /** A deadline too near for any of the usual warnings gets one on its last morning. */

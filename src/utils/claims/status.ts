@@ -1,7 +1,9 @@
 import { isUnsettledBy } from '../baggage/rules/unsettled';
-import { daysBetween, plusDays, type CalendarDay } from '../calendar/days';
+import { daysBetween, laterOf, plusDays, type CalendarDay } from '../calendar/days';
+import { outcomeOf } from '../court/courtCase';
 import { openItems } from './balances';
 import type { Claim } from './claim';
+import { decisionToEnforce } from './court/decision';
 import type { EventOf } from './events';
 import { goesToTheAirline, isBagComplaint } from './letterKinds';
 import { progressOf, type Course, type Move } from './progress';
@@ -9,10 +11,10 @@ import { progressOf, type Course, type Move } from './progress';
 export type Status = Course['stage'] | 'CHASE_DUE' | 'REJECTED' | 'PAID' | 'CLOSED';
 
 export function statusOf(claim: Claim, today: CalendarDay): Status {
-  const { stage, isClosed, refusalToAnswer } = progressOf(claim);
+  const { stage, isClosed, refusalToAnswer, courtCase } = progressOf(claim);
   if (isPaid(claim)) return 'PAID';
   if (isClosed) return 'CLOSED';
-  if (refusalToAnswer && stage !== 'REFERRED') return 'REJECTED';
+  if (refusalToAnswer && stage !== 'REFERRED' && !courtCase) return 'REJECTED';
 
   const chaseOn = chaseDay(claim);
   return stage === 'SENT' && chaseOn && chaseOn <= today ? 'CHASE_DUE' : stage;
@@ -31,11 +33,20 @@ export function isPaid(claim: Claim): boolean {
 
 /** The day the airline's time runs out. Null when the next move is not the airline's. */
 export function chaseDay(claim: Claim): CalendarDay | null {
-  const { turn } = progressOf(claim);
-  return turn && isOpen(claim) && openItems(claim).length > 0 ? timeRunsOutOn(turn) : null;
+  const { turn, courtCase } = progressOf(claim);
+  // A court keeps the time itself, except for a promise to pay.
+  if (courtCase && turn?.type !== 'AGREED') return null;
+  return turn && isOpen(claim) && openItems(claim).length > 0 ? timeRunsOutOn(turn, claim) : null;
 }
 
-export function timeRunsOutOn(move: Move): CalendarDay | null {
+/** Nothing shortens the time that the law gives an airline to obey a decision. */
+export function timeRunsOutOn(move: Move, claim: Claim): CalendarDay | null {
+  const day = lastDayGivenBy(move);
+  const decision = decisionToEnforce(claim);
+  return day && decision && move.on >= decision.on ? laterOf(day, decision.payBy) : day;
+}
+
+function lastDayGivenBy(move: Move): CalendarDay | null {
   switch (move.type) {
     case 'LETTER_SENT':
       return goesToTheAirline(move.kind) && !isBagComplaint(move.kind) ? replyDayOf(move) : null;
@@ -47,6 +58,7 @@ export function timeRunsOutOn(move: Move): CalendarDay | null {
     case 'OFFERED':
     case 'PAYMENT':
     case 'REFERRED':
+    case 'COURT':
       return null;
   }
 }
@@ -55,22 +67,23 @@ export function timeRunsOutOn(move: Move): CalendarDay | null {
  * The day that the letter names. One that lay unsent for most of its time, or that went before
  * our text was written, gives the airline the same time from the day it went.
  */
-function replyDayOf({ on, writtenOn, replyBy }: EventOf<'LETTER_SENT'>): CalendarDay {
+export function replyDayOf({ on, writtenOn, replyBy }: EventOf<'LETTER_SENT'>): CalendarDay {
   const daysGiven = daysBetween(writtenOn, replyBy);
   const wentAsDated = on >= writtenOn && daysBetween(writtenOn, on) <= daysGiven / 2;
   return wentAsDated ? replyBy : plusDays(on, daysGiven);
 }
 
 /** The state, or where the latest reply says more than the state does, that reply. */
-export type Badge = Status | 'OFFERED' | 'AGREED' | 'PART_PAID' | 'WON' | 'LOST';
+export type Badge = Status | 'OFFERED' | 'AGREED' | 'PART_PAID' | 'IN_COURT' | 'WON' | 'LOST';
 
 export function badgeOf(claim: Claim, today: CalendarDay): Badge {
   const status = statusOf(claim, today);
-  const { turn, stage, offerToAnswer } = progressOf(claim);
+  const { turn, stage, offerToAnswer, courtCase } = progressOf(claim);
   if (status !== stage) return status;
 
   if (offerToAnswer) return 'OFFERED';
   if (turn?.type === 'AGREED') return 'AGREED';
+  if (courtCase) return outcomeOf(courtCase) ?? 'IN_COURT';
   if (turn?.type === 'DECIDED') return turn.won ? 'WON' : 'LOST';
   return turn?.type === 'PAYMENT' && stage !== 'REFERRED' ? 'PART_PAID' : status;
 }

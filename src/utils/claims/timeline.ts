@@ -38,7 +38,7 @@ function chasesDue(claim: Claim, today: CalendarDay): TimelineEntry[] {
     )?.on;
 
   return moves.flatMap((move, index) => {
-    const on = timeRunsOutOn(move);
+    const on = timeRunsOutOn(move, claim);
     const waitedUntil = moves[index + 1]?.on ?? (chaseDay(claim) ? today : closedOn(move));
     if (!on || !waitedUntil || waitedUntil < on) return [];
     return { type: 'CHASE_DUE', id: `chase-${move.id}`, on, after: move.id };

@@ -2,6 +2,7 @@ import type { CalendarDay } from '../calendar/days';
 import { bagOf, complaintFor } from '../claims/bagClaim';
 import { openItems } from '../claims/balances';
 import type { Claim } from '../claims/claim';
+import { decisionToEnforce } from '../claims/court/decision';
 import { hasBodyToComplainTo } from '../claims/forum';
 import {
   goesToTheAirline,
@@ -17,12 +18,16 @@ import { isOpen } from '../claims/status';
 import type { Language } from '../i18n/languages';
 import { present } from '../present';
 
+/** The others ask for what the court is now asked for, or threaten a step that has been taken. */
+const WHILE_IN_COURT: LetterKind[] = ['DECLINE_OFFER', 'CHASE_AGREED', 'AUTHORISATION'];
+
 /** Whether this letter would be true if written now. */
 export function canWrite(claim: Claim, kind: LetterKind): boolean {
-  const { payments, paymentInDoubt, agreedAndUnpaid } = progressOf(claim);
+  const { payments, paymentInDoubt, agreedAndUnpaid, courtCase } = progressOf(claim);
   const bag = bagOf(claim);
   if (isBagComplaint(kind)) return isOpen(claim) && bag !== null && kind === complaintFor(bag);
   if (!isOpen(claim) || openItems(claim).length === 0 || paymentInDoubt) return false;
+  if (courtCase && !WHILE_IN_COURT.includes(kind)) return false;
 
   switch (kind) {
     case 'DEMAND':
@@ -40,7 +45,9 @@ export function canWrite(claim: Claim, kind: LetterKind): boolean {
       return hasAskedToBePaid(claim) && hasBodyToComplainTo(claim);
     case 'FINAL_NOTICE':
     case 'BEFORE_ACTION':
-      return hasAskedToBePaid(claim);
+      return hasAskedToBePaid(claim) && !decisionToEnforce(claim);
+    case 'ENFORCEMENT_NOTICE':
+      return decisionToEnforce(claim) !== null;
     case 'AUTHORISATION':
       return claim.journey.passengers > 1;
   }

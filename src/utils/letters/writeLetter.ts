@@ -7,6 +7,7 @@ import { writingFor } from '../claims/pleadingOf';
 import { lines, paragraph, type Letter, type TextBlock } from '../documents/document';
 import { journeyNames } from '../terms/journey';
 import { briefFor, type Brief, type LetterOptions } from './brief';
+import { enforcementNotice } from './court/enforcementNotice';
 import { demand } from './demand';
 import { enclosureList } from './enclosures';
 import { authorisation, complaint, finalNotice, letterBeforeAction } from './escalation';
@@ -26,6 +27,7 @@ const BODIES = {
   FINAL_NOTICE: finalNotice,
   COMPLAINT: complaint,
   BEFORE_ACTION: letterBeforeAction,
+  ENFORCEMENT_NOTICE: enforcementNotice,
 };
 
 /** Any letter that `canWrite` allows. */

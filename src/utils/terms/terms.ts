@@ -9,10 +9,11 @@ import type { Ground } from './grounds';
 
 /**
  * A last day: to tell the airline, to ask it for the fixed sum, to complain of a bag, to refer the
- * claim, or to sue, for all of it or for a late passenger's further loss.
+ * claim, or to sue, for all of it or for a late passenger's further loss. In court, to ask for judgment.
  */
 export type Deadline = {
-  kind: 'NOTIFY' | 'ASK' | 'BAG_DAMAGE' | 'BAG_DELAY' | 'FORUM' | 'COURT' | 'FURTHER_LOSS';
+  kind:
+    'NOTIFY' | 'ASK' | 'BAG_DAMAGE' | 'BAG_DELAY' | 'FORUM' | 'COURT' | 'FURTHER_LOSS' | 'JUDGMENT';
   day: CalendarDay;
   /** It has probably been met already, so it is worth a letter but no alarm once it has passed. */
   isPrecaution?: boolean;

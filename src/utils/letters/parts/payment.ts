@@ -1,7 +1,8 @@
-import { openIn, outstanding } from '../../claims/balances';
+import { openIn, openItems, outstanding } from '../../claims/balances';
+import { decisionToEnforce } from '../../claims/court/decision';
 import { forumName } from '../../claims/describe';
 import { forumStillOpen } from '../../claims/forum';
-import { purposeOf } from '../../claims/items';
+import { isCourtItem, purposeOf } from '../../claims/items';
 import { progressOf } from '../../claims/progress';
 import { paragraph, type TextBlock } from '../../documents/document';
 import type { Brief } from '../brief';
@@ -21,6 +22,8 @@ export function account({ claim, words, t }: Brief): TextBlock[] {
     compensation && costs && t('letters.account.open.both', { compensation, costs }),
     compensation && !costs && t('letters.account.open.compensation', { compensation }),
     !compensation && costs && t('letters.account.open.costs', { costs }),
+    openItems(claim).some(isCourtItem) &&
+      t('courtPapers.withCourtItems', { sum: words.sums(outstanding(claim)) }),
   );
 }
 
@@ -42,6 +45,8 @@ export function requestToPay(brief: Brief, sums = outstanding(brief.claim)): str
 
 /** Names only a step that will still be open once the airline's time has run out. */
 export function whatComesNext({ claim, words, t, replyBy }: Brief): string {
+  if (progressOf(claim).courtCase) return t('courtPapers.next.inCourt');
+  if (decisionToEnforce(claim)) return t('courtPapers.next.enforce');
   const forum = forumStillOpen(claim, replyBy);
   if (!forum) return t('letters.next.COURT');
   return t(`letters.next.${forum.kind}`, { forum: forumName(words, claim, forum) });

@@ -1,0 +1,38 @@
+import type { CourtStep } from '../../court/courtSteps';
+import { procedureOf } from '../../court/procedures';
+import type { Money } from '../../money/money';
+import { courtItem, isCourtItem, type CourtBalance } from '../items';
+import { Ledger } from '../ledger';
+
+/** What a step in court does to the money. A judgment's sum takes the place of all that was open. */
+export function enterInLedger(step: CourtStep, ledger: Ledger): void {
+  const add = (balance: CourtBalance, amount: Money | null) => {
+    if (amount) ledger.add(courtItem(balance, amount));
+  };
+
+  switch (step.kind) {
+    case 'FILED':
+      add('INTEREST', step.interest);
+      return add(
+        'COURT_FEES',
+        step.procedure && procedureOf(step.procedure).feeIsLost ? null : step.fee,
+      );
+    case 'DEFENDED':
+    case 'MEDIATION':
+    case 'HEARING':
+    case 'ENFORCEMENT':
+      return add('COURT_FEES', step.fee);
+    case 'WON':
+      return ledger.mergeInto(courtItem('JUDGMENT', step.sum));
+    case 'SET_ASIDE':
+      return ledger.unmerge();
+    case 'LOST':
+    case 'ENDED':
+      ledger.unmerge();
+      return ledger.writeOff(ledger.items().filter(isCourtItem));
+    case 'SERVED':
+    case 'MORE_TIME':
+    case 'JUDGMENT_ASKED':
+      return;
+  }
+}

@@ -1,0 +1,16 @@
+import { decisionToEnforce } from '../../claims/court/decision';
+import { paragraph, type TextBlock } from '../../documents/document';
+import { answered } from '../../forms/reading';
+import type { Brief } from '../brief';
+import { account, requestToPay } from '../parts/payment';
+
+/** The dispute is decided, so this letter argues nothing and invites no reasons. */
+export function enforcementNotice(brief: Brief): TextBlock[] {
+  const { claim, words, t } = brief;
+  const date = words.longDay(answered(decisionToEnforce(claim)).on);
+  return [
+    ...paragraph(t('courtPapers.notice.decided', { date }), t('courtPapers.notice.binds')),
+    ...account(brief),
+    ...paragraph(requestToPay(brief), t('courtPapers.notice.enforce')),
+  ];
+}
