@@ -1,14 +1,16 @@
-import { complaintsSent } from '../../utils/claims/bagClaim';
 import { useAppState, useToday, useWords } from '../../store/hooks';
 import { canCreateClaim } from '../../store/state';
 import { baggageMatter } from '../../utils/baggage/matters';
 import { isTooLate, outlookFor } from '../../utils/baggage/outlook';
+import { bagSummaryOf } from '../../utils/check/bagSummary';
+import { complaintsSent } from '../../utils/claims/bagClaim';
 import { Button } from '../components/Button';
 import { Notice } from '../components/Notice';
 import { Screen } from '../components/Screen';
 import { Text } from '../components/Text';
 import { usePaywall } from '../hooks/usePaywall';
 import type { ClaimScreenProps, ScreenProps } from '../navigation/routes';
+import { AnswersCard } from '../result/AnswersCard';
 import { SaveEditScreen } from '../result/SaveEditScreen';
 import { BagCards, type BagCardsProps } from './BagCards';
 import { OutlookTicket } from './OutlookTicket';
@@ -36,7 +38,7 @@ export function BagResultScreen({ navigation, route }: ScreenProps<'BagResult'>)
         )
       }
     >
-      <BagResult matter={matter} />
+      <BagResult matter={matter} flightNumber={flightNumber} />
     </Screen>
   );
 }
@@ -46,14 +48,19 @@ export function EditedBagResultScreen({ claim, route }: ClaimScreenProps<'Edited
   const matter = baggageMatter(facts);
   return (
     <SaveEditScreen claim={claim} checked={{ flightNumber, matter }}>
-      <BagResult matter={matter} complaintsSent={complaintsSent({ ...claim, matter })} />
+      <BagResult
+        matter={matter}
+        flightNumber={flightNumber}
+        complaintsSent={complaintsSent({ ...claim, matter })}
+      />
     </SaveEditScreen>
   );
 }
 
-function BagResult(props: BagCardsProps) {
+function BagResult({ flightNumber, ...props }: BagCardsProps & { flightNumber: string }) {
   const { facts } = props.matter;
-  const { t } = useWords();
+  const words = useWords();
+  const { t } = words;
   const outlook = outlookFor(facts, useToday(), props.complaintsSent);
   return (
     <>
@@ -63,6 +70,7 @@ function BagResult(props: BagCardsProps) {
       ) : (
         <BagCards {...props} />
       )}
+      <AnswersCard answers={bagSummaryOf(facts, flightNumber, words)} />
       <Text variant="caption" color="muted" centred>
         {t('common.legalNotice')}
       </Text>

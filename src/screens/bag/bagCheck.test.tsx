@@ -1,3 +1,4 @@
+import { buildBagClaim } from '../../../dev/samples/bags';
 import { buildClaim } from '../../../dev/samples/buildClaim';
 import { control, openApp, openClaim, shown, tap } from '../../../test/support/app';
 import {
@@ -45,6 +46,20 @@ test('damage that was never reported in time can only be asked for as goodwill',
   await tap('Not yet', 'See my result');
 
   expect(shown()).toMatch(/had to be told by 27 Dec 2026.*Ask anyway/s);
+});
+
+test('a report remembered on the result brings the claim back in time', async () => {
+  await openApp();
+  await describeDamagedBag({ day: '2026-12-20' });
+  await tap(
+    'Not yet',
+    'See my result',
+    /^Did you report the damage/,
+    'Yes, at the airport',
+    'See my result',
+  );
+
+  expect(shown()).toContain('You complained in time');
 });
 
 test('a bag lost over two years ago gives no claim', async () => {
@@ -99,4 +114,12 @@ test('editing a flight claim cannot turn it into a bag’s', async () => {
 
   expect(shown()).toContain('What went wrong?');
   expect(shown()).not.toContain('My bag');
+});
+
+test('a baggage claim is edited through the same steps, and keeps what is not changed', async () => {
+  await openClaim(buildBagClaim({ bagTag: 'LH482913' }));
+  await tap('More actions', 'Edit the flight', 'Next', 'Next', 'Next', 'Next');
+  await tap('One more passenger', 'See my result', 'Save changes', 'Read the complaint');
+
+  expect(shown()).toMatch(/LH482913.*on behalf of the 2 passengers/s);
 });

@@ -1,4 +1,5 @@
-import { buildClaim, cost, euros } from '../../../dev/samples/buildClaim';
+import { buildDelayLossClaim } from '../../../dev/samples/bags';
+import { buildClaim, carrier, cost, euros, lateBy } from '../../../dev/samples/buildClaim';
 import { openApp, openClaim, shown, tap } from '../../../test/support/app';
 import { passenger } from '../../../test/support/passenger';
 import { addExpenses } from '../../../test/support/pursuing';
@@ -40,4 +41,28 @@ test('a domestic flight elsewhere shows no ceiling, and says to write today', as
 
   expect(shown()).toContain('Write today');
   expect(shown()).not.toContain('Up to about');
+});
+
+describe('correcting the delay on a claim for losses alone', () => {
+  async function changeDelayTo(minutes) {
+    const facts = { from: 'MAD', to: 'FRA', airline: carrier('IB'), disruption: lateBy(90) };
+    await openClaim(buildDelayLossClaim(facts, { costs: [cost('ONWARD_TICKET', euros(60))] }));
+    await tap('More actions', 'Edit the flight', 'Next', 'Next', 'Next');
+    await passenger.enterDelay(minutes);
+    await tap('Next', 'See my result');
+  }
+
+  test('changes its letter', async () => {
+    await changeDelayTo(110);
+    await tap('Save changes', 'Read the letter');
+
+    expect(shown()).toMatch(/a delay of 1\shour and 50\sminutes/);
+  });
+
+  test('adds the fixed sum once that is due', async () => {
+    await changeDelayTo(300);
+    await tap('Claim the fixed sum too', 'Change the sum');
+
+    expect(shown()).toContain('€310');
+  });
 });

@@ -1,6 +1,7 @@
 import { useToday, useWords } from '../../store/hooks';
 import { canClaimFurtherLoss } from '../../utils/baggage/rules/furtherLoss';
 import { furtherLossOn } from '../../utils/baggage/withFurtherLoss';
+import { summaryOf } from '../../utils/check/summary';
 import { whatIsStillDue } from '../../utils/flight/advice/explainFailure';
 import { explainCloseCall, explainReplacements } from '../../utils/flight/advice/explainTimes';
 import type { ResultAnswers } from '../../utils/flight/recheck';
@@ -78,7 +79,7 @@ export function VerdictView({ facts, flightNumber, verdict, onAnswer }: Props) {
           <GuideLink />
         </>
       )}
-      <AnswersCard facts={facts} flightNumber={flightNumber} />
+      <AnswersCard answers={summaryOf(facts, flightNumber, words)} />
       <Notice tone="muted" text={t('bagCheck.onFlightResult')} />
       <Text variant="caption" color="muted" centred>
         {t('common.legalNotice')}

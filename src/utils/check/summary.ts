@@ -2,7 +2,7 @@ import { plusDays } from '../calendar/days';
 import { airportOf } from '../directory/airports';
 import { stopsOf } from '../directory/route';
 import { causeMatters } from '../flight/rules/causes';
-import type { FlightFacts } from '../flight/rules/facts';
+import type { FlightFacts, Trip } from '../flight/rules/facts';
 import { isStillToCome } from '../flight/rules/replacement';
 import { answered } from '../forms/reading';
 import { readMiles } from '../forms/readMiles';
@@ -32,16 +32,8 @@ export function summaryOf(facts: FlightFacts, flightNumber: string, words: Words
   const { t, language } = words;
   const answeredBy = plusDays(facts.flightDate, isStillToCome(facts.disruption) ? -1 : 0);
   const answers = answersFromClaim({ facts, flightNumber }, language, answeredBy);
-  const stops = stopsOf(facts).map(iata => words.airport(airportOf(iata)));
-  const airlines = (facts.legAirlines ?? [facts.airline]).map(({ name }) => name);
   return [
-    { step: 'route', label: t('check.summary.route'), answer: stops.join(' – ') },
-    { step: 'flight', label: t('check.summary.operator'), answer: words.list(airlines) },
-    {
-      step: 'flight',
-      label: t('check.summary.flight'),
-      answer: `${flightNumber} · ${words.day(facts.flightDate)}`,
-    },
+    ...tripSummary(facts, flightNumber, words),
     {
       step: 'trouble',
       label: t('check.trouble.title'),
@@ -49,6 +41,22 @@ export function summaryOf(facts: FlightFacts, flightNumber: string, words: Words
     },
     ...questionsFor(answers).map(question => describeAnswer(question, answers, words)),
     ...lastStepAnswers(answers, words).map(one => ({ ...one, step: 'reason' as const })),
+  ];
+}
+
+/** The answers of the first two steps. */
+export function tripSummary(trip: Trip, flightNumber: string, words: Words): Answered[] {
+  const { t } = words;
+  const stops = stopsOf(trip).map(iata => words.airport(airportOf(iata)));
+  const airlines = (trip.legAirlines ?? [trip.airline]).map(({ name }) => name);
+  return [
+    { step: 'route', label: t('check.summary.route'), answer: stops.join(' – ') },
+    { step: 'flight', label: t('check.summary.operator'), answer: words.list(airlines) },
+    {
+      step: 'flight',
+      label: t('check.summary.flight'),
+      answer: `${flightNumber} · ${words.day(trip.flightDate)}`,
+    },
   ];
 }
 

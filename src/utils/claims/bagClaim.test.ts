@@ -1,3 +1,5 @@
+import fc from 'fast-check';
+import * as v from 'valibot';
 import { buildBagClaim } from '../../../dev/samples/bags';
 import {
   carrier,
@@ -8,10 +10,13 @@ import {
   withHistory,
 } from '../../../dev/samples/buildClaim';
 import { baggageMatter } from '../baggage/matters';
+import { plusDays } from '../calendar/days';
+import { canWrite } from '../letters/availability';
 import { costKindsOn } from './bagClaim';
+import { claimSchema } from './claim';
 import { pressingDeadlines } from './deadlines';
 import { withBag } from './editing';
-import { nextStep } from './nextStep';
+import { LETTER_FOR_STEP, nextStep } from './nextStep';
 import { remindersFor } from './reminders';
 import { statusOf } from './status';
 
@@ -164,4 +169,47 @@ test('contents can be listed only from the day the bag counts as lost', () => {
 
 test('a lost bag that comes back whole leaves the purchases to claim, not the contents', () => {
   expect(back(complained([clothes, contents]), '2027-01-03').costs).toEqual([clothes]);
+});
+
+test('a baggage claim is the same after it is saved and read back', () => {
+  const claim = back(complained([clothes]), '2026-12-04', ['LATE', 'DAMAGED']);
+
+  expect(v.parse(claimSchema, JSON.parse(JSON.stringify(claim)))).toEqual(claim);
+});
+
+test('whatever befalls a bag and its claim, the letter that the next step calls for can be written', () => {
+  const letterDue = (claim, day) => LETTER_FOR_STEP[nextStep(claim, day).kind];
+  const turns = fc.constantFrom(
+    (claim, day) =>
+      letterDue(claim, day) ? withHistory(claim, [day, letterDue(claim, day)]) : claim,
+    (claim, day) => ({
+      ...claim,
+      costs: [...claim.costs, cost(costKindsOn(claim, day)[0], euros(40))],
+    }),
+    (claim, day) => withHistory(claim, [day, refusal('TOO_LATE')]),
+    (claim, day) =>
+      withHistory(claim, [
+        day,
+        payment(
+          euros(40),
+          claim.costs.map(({ id }) => id),
+        ),
+      ]),
+    (claim, day) => back(claim, day),
+    (claim, day) => back(claim, day, ['LATE', 'DAMAGED']),
+  );
+
+  fc.assert(
+    fc.property(fc.array(fc.tuple(turns, fc.nat(20)), { maxLength: 10 }), history => {
+      let claim = buildBagClaim();
+      let day = claim.createdOn;
+      for (const [turn, daysLater] of history) {
+        claim = turn(claim, day);
+        day = plusDays(day, daysLater);
+        const letter = letterDue(claim, day);
+        expect(letter === null || canWrite(claim, letter)).toBe(true);
+      }
+    }),
+    { seed: 1999, numRuns: 300 },
+  );
 });
