@@ -1,4 +1,5 @@
 import type { Tour } from './tour';
+import { storyStops } from './tourOfStories';
 
 async function firstClaim({
   t,
@@ -139,4 +140,4 @@ async function shortDelay({ t, tap, type, enterRoute, enterFlight, next, stop }:
   await stop('guide');
 }
 
-export const wizardStops = [firstClaim, connection, otherTroubles, shortDelay];
+export const wizardStops = [firstClaim, connection, otherTroubles, shortDelay, ...storyStops];

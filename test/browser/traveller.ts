@@ -50,6 +50,13 @@ export function travellerOn({ app, controls, page }: PreviewPage, language: Lang
     await answerIfAsked(t('check.flight.whichSister'));
   }
 
+  /** A check outlasts a restart, and the next one would go on from it. */
+  async function dropUnfinishedCheck() {
+    await control(t('home.check')).waitFor();
+    if (!(await control(t('home.unfinished.CHECK')).isVisible())) return;
+    await tap(t('home.unfinished.CHECK'), t('check.close'), t('common.discard.confirm'));
+  }
+
   return {
     t,
     control,
@@ -59,6 +66,7 @@ export function travellerOn({ app, controls, page }: PreviewPage, language: Lang
     pickDay,
     enterRoute,
     enterFlight,
+    dropUnfinishedCheck,
     answerIfAsked,
     next: () => tap(t('check.next')),
     back: () => tap(t('common.back')),
