@@ -38,6 +38,10 @@ const family = buildClaim(
   },
   {
     details: { passengerNames: ['Sam Okafor', 'Jo Okafor'], caseNumber: '18822043' },
+    attachments: [
+      { id: 'booking', fileName: 'booking.pdf', mimeType: 'application/pdf', kind: 'BOOKING' },
+      { id: 'notice', fileName: 'notice.png', mimeType: 'image/png', kind: 'NOTICE' },
+    ],
     costs: [
       cost('HOTEL', euros(138.5), { description: 'Hotel Faro', paidOn: '2026-11-14' }),
       cost('REPLACEMENT', pounds(1412)),

@@ -32,12 +32,12 @@ test.each([
   expect(await photos.pick(source)).toEqual({ status: 'PICKED', base64 });
 });
 
-test('asks for a photo of at most 1600 pixels a side', async () => {
+test('asks for a photo at most 1600 pixels wide, and leaves a long screenshot its length', async () => {
   await photos.pick('CAMERA');
   expect(jest.mocked(launchCamera).mock.lastCall?.[0]).toMatchObject({
     mediaType: 'photo',
     maxWidth: 1600,
-    maxHeight: 1600,
+    maxHeight: 10_000,
     includeBase64: true,
   });
 });

@@ -20,7 +20,8 @@ export interface PhotoPicker {
 const OPTIONS: OptionsCommon = {
   mediaType: 'photo',
   maxWidth: 1600,
-  maxHeight: 1600,
+  // A scrolling screenshot of an email is many times as tall as it is wide.
+  maxHeight: 10_000,
   quality: 0.7,
   includeBase64: true,
   // Turns HEIC into JPEG.

@@ -13,8 +13,8 @@ export type FileProblem = 'TOO_LARGE' | 'UNKNOWN_FORMAT' | 'DAMAGED' | 'NO_ANSWE
 
 type Examined = { base64: string } & Pick<Attachment, 'mimeType' | 'pageCount' | 'fault'>;
 
-/** A larger picture comes straight from a camera, and a few would fill a case file. */
-const LARGEST_UNSCALED_BYTES = 700_000;
+/** Larger pictures would soon fill a case file. */
+const LARGEST_UNSCALED_BYTES = 400_000;
 
 /** The file is on the disk before anything names it, so no record names one that is not there. */
 export async function keepFile(

@@ -90,6 +90,18 @@ export const WRITING_ACTIONS = [
   ['deleting a claim', [sent(withMeal)], inMenu('Delete claim'), 'Delete'],
   ['adding an expense', [withMeal], newExpense, 'Save'],
   ['removing a receipt', [withMeal], onMeal('Remove this photo'), 'Save'],
+  [
+    'editing a document',
+    [withMeal],
+    onClaim('Documents', 'Receipt: Meals', 'Edit its details', 'No'),
+    'Save',
+  ],
+  [
+    'deleting a document',
+    [withMeal],
+    onClaim('Documents', 'Receipt: Meals', 'Delete this document'),
+    'Delete document',
+  ],
   ['deleting an expense', [withMeal], onMeal('Delete expense'), 'Delete'],
   ['changing the interval', [waiting], inSettings('Chase after'), '7 days'],
   ['changing the preferred law', [], inSettings('Preferred law'), 'UK law'],

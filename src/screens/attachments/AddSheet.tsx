@@ -33,8 +33,12 @@ export function AddSheet({ claim, purpose, onAdded, onClose }: Props) {
     onAdded(attachment);
   }
 
+  function closeUnlessBusy() {
+    if (!task.busy) onClose();
+  }
+
   return (
-    <Sheet onClose={onClose}>
+    <Sheet onClose={closeUnlessBusy}>
       <Heading variant="heading">
         {purpose.kind === 'OTHER' ? t('attachments.add') : titleOf(words, claim, purpose)}
       </Heading>

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useActions, useWords } from '../../store/hooks';
 import { titleOf } from '../../utils/letters/exhibits';
 import { Button, IconButton } from '../components/Button';
+import { Labels } from '../components/Labels';
 import { Row, RowGroup } from '../components/Row';
 import { Screen } from '../components/Screen';
 import { QuestionSheet } from '../components/Sheet';
@@ -9,7 +10,7 @@ import { useLetterOptions } from '../hooks/useLetterOptions';
 import { useTask } from '../hooks/useTask';
 import type { ClaimScreenProps } from '../navigation/routes';
 import { Gone } from '../navigation/withClaim';
-import { describeFile, iconOf } from './describeFile';
+import { describeFile } from './describeFile';
 import { Preview } from './Preview';
 
 const A4_SHAPE = 210 / 297;
@@ -21,7 +22,10 @@ export function AttachmentScreen({ claim, navigation, route }: ClaimScreenProps<
   const task = useTask();
   const { language } = useLetterOptions(claim);
   const [isAskingToDelete, setIsAskingToDelete] = useState(false);
-  const attachment = claim.attachments.find(({ id }) => id === route.params.attachmentId);
+  const saved = claim.attachments.find(({ id }) => id === route.params.attachmentId);
+  // Once deleted, it stays in view while the screen slides away.
+  const [opened] = useState(saved);
+  const attachment = saved ?? opened;
   if (!attachment) return <Gone />;
   const title = titleOf(words, claim, attachment);
 
@@ -40,7 +44,7 @@ export function AttachmentScreen({ claim, navigation, route }: ClaimScreenProps<
 
   return (
     <Screen
-      title={t(`attachments.kinds.${attachment.kind}`)}
+      title={t('attachments.one')}
       message={task.message}
       action={
         <IconButton
@@ -58,12 +62,11 @@ export function AttachmentScreen({ claim, navigation, route }: ClaimScreenProps<
         />
       }
     >
+      <Labels variant="strong" label={title} detail={describeFile(words, attachment)} />
       <RowGroup>
         <Row
-          icon={iconOf(attachment)}
-          label={title}
-          detail={describeFile(words, attachment)}
-          value={t('attachments.edit.open')}
+          icon="pencil-outline"
+          label={t('attachments.edit.open')}
           onPress={() => navigation.navigate('EditAttachment', route.params)}
         />
         <Row

@@ -10,6 +10,7 @@ import { Card, Spread, Stack } from '../components/Layout';
 import { Notice } from '../components/Notice';
 import { Row, RowGroup } from '../components/Row';
 import { Screen } from '../components/Screen';
+import { Section } from '../components/Section';
 import { Heading, Text } from '../components/Text';
 import type { ClaimScreenProps } from '../navigation/routes';
 import { AddSheet } from './AddSheet';
@@ -42,8 +43,7 @@ export function AttachmentsScreen({ claim, navigation }: ClaimScreenProps<'Attac
       <Text color="muted">{t('attachments.intro')}</Text>
       {isOpen(claim) && <Checklist claim={claim} onAdd={setAdding} />}
       {attachments.length > 0 && (
-        <>
-          <Heading>{t('attachments.added')}</Heading>
+        <Section title={t('attachments.added')}>
           <RowGroup>
             {attachments.map(attachment => (
               <Row
@@ -55,7 +55,7 @@ export function AttachmentsScreen({ claim, navigation }: ClaimScreenProps<'Attac
               />
             ))}
           </RowGroup>
-        </>
+        </Section>
       )}
       {adding && (
         <AddSheet

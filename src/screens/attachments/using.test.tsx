@@ -1,5 +1,5 @@
 import { buildClaim } from '../../../dev/samples/buildClaim';
-import { alert, savedPhotos } from '../../../test/faults/support';
+import { alert, savedPhotos, stopAt, tapInHaste } from '../../../test/faults/support';
 import { control, openClaim, shown, tap, type } from '../../../test/support/app';
 import { addDocument, captionsInPdf, pdfOn } from '../../../test/support/documents';
 
@@ -52,7 +52,7 @@ test.each([
   ['the case file', ['Case file']],
 ])('a private document stays out of %s', async (_, taps) => {
   const phone = await openWithBooking();
-  await tap(...TO_THE_BOOKING, 'Booking confirmation, Edit', 'No', 'Save', 'Back');
+  await tap(...TO_THE_BOOKING, 'Edit its details', 'No', 'Save', 'Back');
 
   await tap(...taps);
 
@@ -61,7 +61,7 @@ test.each([
 
 test('markup in a description stays text', async () => {
   const phone = await openWithBooking();
-  await tap(...TO_THE_BOOKING, 'Booking confirmation, Edit');
+  await tap(...TO_THE_BOOKING, 'Edit its details');
   await type('Description (optional)', '<b>{{label}} $t(common.no)');
 
   await tap('Save', 'Back', 'Case file');
@@ -69,6 +69,15 @@ test('markup in a description stays text', async () => {
   expect(captionsInPdf(phone)).toEqual([
     'Exhibit 1 – Booking confirmation: &lt;b&gt;{{label}} $t(common.no)',
   ]);
+});
+
+test('a case file that takes a while says that it is coming', async () => {
+  const phone = await openWithBooking();
+  stopAt(phone.services.reader, 'draw');
+
+  await tapInHaste('Case file');
+
+  expect(alert()).toHaveTextContent(/Making the PDF/);
 });
 
 test('a letter can be had without its enclosures', async () => {

@@ -22,9 +22,9 @@ type Props<Value> = {
 export function Choices<Value>({ label, options, value, onChange }: Props<Value>) {
   return (
     <View role="radiogroup" aria-label={label} style={styles.cards}>
-      {options.map(option => (
+      {options.map((option, index) => (
         <ChoiceCard
-          key={`${option.label} ${option.detail}`}
+          key={`${index} ${option.label}`}
           {...option}
           role="radio"
           checked={option.value === value}

@@ -60,20 +60,25 @@ export function useSending(claim: Claim, task: Task, { isSent, question }: Optio
       }),
 
     sharePdf: (version: Version, { isAlone = false } = {}) =>
-      task.run(async () => {
-        await keep(version);
-        const drawings = await actions.sharePdf(
-          claim.id,
-          isAlone ? { ...version, enclosures: [] } : version,
-        );
-        question?.ask(version.kind);
-        return gapsIn(drawings);
-      }, t('sending.pdfFailed')),
+      task.run(
+        async () => {
+          await keep(version);
+          const drawings = await actions.sharePdf(
+            claim.id,
+            isAlone ? { ...version, enclosures: [] } : version,
+          );
+          question?.ask(version.kind);
+          return gapsIn(drawings);
+        },
+        t('sending.pdfFailed'),
+        t('attachments.making'),
+      ),
 
     shareCaseFile: () =>
       task.run(
         async () => gapsIn(await actions.shareCaseFile(claim.id, options)),
         t('sending.pdfFailed'),
+        t('attachments.making'),
       ),
   };
 }

@@ -25,14 +25,16 @@ export function useTask() {
     return failure ?? t('common.failed');
   }
 
-  async function run(work: Work, failure?: string) {
+  /** `meanwhile` is shown while the work lasts. */
+  async function run(work: Work, failure?: string, meanwhile?: string) {
     if (isRunning.current) return;
     isRunning.current = true;
     setBusy(true);
-    setMessage(null);
+    setMessage(meanwhile ? { tone: 'info', text: meanwhile } : null);
     try {
       const outcome = await work();
       if (outcome) setMessage(outcome);
+      else setMessage(null);
     } catch (error) {
       setMessage({ tone: 'danger', text: explain(error, failure) });
     }

@@ -39,7 +39,12 @@ export function titleOf(
   const reply = claim.events.find(({ id }) => id === eventId);
   const name = reply ? replyName(words, reply) : t(`attachments.kinds.${kind}`);
   const ofCost = cost
-    ? [t(`costs.kinds.${cost.kind}`), cost.description, words.money(cost.amount)]
+    ? [
+        t(`costs.kinds.${cost.kind}`),
+        cost.description,
+        cost.paidOn && words.longDay(cost.paidOn),
+        words.money(cost.amount),
+      ]
     : [];
   const detail = present([...ofCost, description]).join(', ');
   return detail ? t('attachments.named', { name, detail }) : name;
