@@ -97,7 +97,10 @@ export function claimFor(matter: Matter, madeOn: CalendarDay, extras: Extras = {
     passengerNames: ['Ana Ruiz'],
     bookingRef: 'K7XQ2M',
     address: '',
+    email: '',
+    phone: '',
     caseNumber: '',
+    account: null,
     ...extras.details,
   };
   const draft: ClaimDraft = {

@@ -3,8 +3,10 @@ import type { Claim } from '../utils/claims/claim';
 import { withEnteredCost, withoutCost } from '../utils/claims/costChanges';
 import type { EnteredCost } from '../utils/claims/costForm';
 import { withBag, withCheck } from '../utils/claims/editing';
+import type { LetterKind } from '../utils/claims/letterKinds';
 import type { Checked } from '../utils/claims/matter';
 import { isClaimedAlready, newClaim, type ClaimDraft } from '../utils/claims/newClaim';
+import { withOwnWords } from '../utils/claims/ownWords';
 import type { Core } from './core';
 import { offerReminders, syncReminders } from './reminderSync';
 import { revise } from './revise';
@@ -42,6 +44,11 @@ export function createClaimActions(core: Core) {
 
     editClaim: (id: string, fields: Editable) =>
       revise(core, id, claim => ({ ...claim, ...fields })),
+
+    saveOwnWords: (claimId: string, kind: LetterKind, text: string) =>
+      revise(core, claimId, claim => withOwnWords(claim, kind, text), {
+        finishes: { form: 'OWN_WORDS', claimId, kind },
+      }),
 
     changeCheck: (claimId: string, checked: Checked) =>
       revise(core, claimId, (claim, now) => withCheck(claim, checked, now), {

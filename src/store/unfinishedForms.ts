@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { fileNameSchema } from '../utils/claims/attachments';
 import { REPLY_KINDS } from '../utils/claims/events';
+import { LETTER_KINDS } from '../utils/claims/letterKinds';
 
 const formIdSchema = v.variant('form', [
   v.object({
@@ -10,6 +11,7 @@ const formIdSchema = v.variant('form', [
     part: v.optional(v.picklist(['RESULT', 'DETAILS'])),
   }),
   v.object({ form: v.literal('COST'), claimId: v.string(), costId: v.optional(v.string()) }),
+  v.object({ form: v.literal('OWN_WORDS'), claimId: v.string(), kind: v.picklist(LETTER_KINDS) }),
   v.object({
     form: v.literal('REPLY'),
     claimId: v.string(),

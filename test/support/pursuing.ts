@@ -51,3 +51,9 @@ export async function changePassengers(change) {
   await tap('More actions', 'Edit the flight', 'Next', 'Next', 'Next', 'Next', change);
   await tap('See my result', 'Save changes', 'Change the sum');
 }
+
+/** Answers the question that comes before a complaint or a letter before action. */
+export async function giveAddress() {
+  await type('Your postal address', 'Calle Mayor 1, Madrid');
+  await tap('Save and read the letter');
+}

@@ -26,6 +26,7 @@ import law from './law.json';
 import letters from './letters.json';
 import montreal from './montreal.json';
 import passes from './passes.json';
+import own from './own.json';
 import paywall from './paywall.json';
 import problems from './problems.json';
 import refusal from './refusal.json';
@@ -67,6 +68,7 @@ export const de = {
   letters,
   montreal,
   passes,
+  own,
   paywall,
   problems,
   refusal,

@@ -1,5 +1,6 @@
 import { ScrollView, StyleSheet } from 'react-native';
 import { useServices, useWords } from '../../store/hooks';
+import { accountParts } from '../../utils/claims/bankAccount';
 import type { Claim } from '../../utils/claims/claim';
 import { namesOnClaim } from '../../utils/claims/detailsForm';
 import type { LetterKind } from '../../utils/claims/letterKinds';
@@ -33,7 +34,7 @@ export function CopyBar({ claim, kind, task }: Props) {
   const offersShort = main === 'DEMAND' && gate.allowsLetter('SHORT_DEMAND');
   const letters = present<LetterKind>([main, offersShort && 'SHORT_DEMAND']);
 
-  const { bookingRef, caseNumber, address } = claim.details;
+  const { bookingRef, caseNumber, address, email, phone, account } = claim.details;
   const flightDay = words.day(claim.journey.flightDate);
   const items = present([
     fact(t('details.bookingRef'), bookingRef),
@@ -50,6 +51,9 @@ export function CopyBar({ claim, kind, task }: Props) {
     fact(flightDay, flightDay),
     caseNumber !== '' && fact(t('claim.facts.caseNumber'), caseNumber),
     address !== '' && fact(t('airlinePage.address'), address),
+    email !== '' && fact(email, email),
+    phone !== '' && fact(phone, phone),
+    ...(account ? accountParts(words, account) : []).map(({ label, text }) => fact(label, text)),
   ]);
 
   function fact(label: string, text: string) {

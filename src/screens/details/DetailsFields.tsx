@@ -8,6 +8,7 @@ import { TextField } from '../components/Input';
 import { Text } from '../components/Text';
 import { Topic } from '../components/Topic';
 import type { Form } from '../hooks/useForm';
+import { ReachFields } from './ReachFields';
 
 type Props = { form: Form<DetailsForm> };
 
@@ -44,6 +45,7 @@ export function PassengerFields({ form }: Props) {
         autoCapitalize="words"
         autoComplete="street-address"
       />
+      <ReachFields form={form} />
     </>
   );
 }

@@ -4,11 +4,13 @@ import {
   contactToEdit,
   detailsForm,
   detailsFormSchema,
+  NOBODY,
   readDetailsForm,
   type DetailsForm,
 } from '../../utils/claims/detailsForm';
 import { contactOf } from '../../utils/claims/matter';
-import { detailsKnownFor, type ClaimDraft } from '../../utils/claims/newClaim';
+import { detailsKnownFor, rememberedDetails, type ClaimDraft } from '../../utils/claims/newClaim';
+import { LinkButton } from '../components/Button';
 import { FormScreen } from '../components/FormScreen';
 import { Notice } from '../components/Notice';
 import { Text } from '../components/Text';
@@ -32,6 +34,10 @@ export function DetailsScreen({ navigation, route }: ScreenProps<'Details'>) {
   const contact = contactToEdit(contactOf(checked.matter), words);
   const { attachments, ...onPasses } = usePassesOfCheck(checked);
   const known = detailsKnownFor(checked, [...claims.values()]);
+  const remembered = rememberedDetails([...claims.values()]);
+  const hasPassNames = onPasses.passengerNames.length > 0;
+  const suggested = hasPassNames ? { ...remembered, ...onPasses } : { ...onPasses, ...remembered };
+  const [isRemembered, setIsRemembered] = useState(remembered && !known);
 
   const save = (draft: ClaimDraft) =>
     task.save(async () => {
@@ -52,16 +58,24 @@ export function DetailsScreen({ navigation, route }: ScreenProps<'Details'>) {
   }
 
   const form = useForm({
-    initialValues: detailsForm(checked.matter.facts.passengers, contact, known ?? onPasses),
+    initialValues: detailsForm(checked.matter.facts.passengers, contact, known ?? suggested),
     schema: detailsFormSchema,
     onSubmit: submit,
   });
 
+  function forget() {
+    form.change({ ...NOBODY, claimant: onPasses.passengerNames[0] ?? '' });
+    setIsRemembered(false);
+  }
+
   return (
     <FormScreen title={t('details.title')} submitLabel={t('details.save')} form={form} task={task}>
       <Text color="muted">{t('details.intro')}</Text>
-      {!known && onPasses.passengerNames.length > 0 && (
-        <Notice tone="info" text={t('passes.checkNames')} />
+      {!known && hasPassNames && <Notice tone="info" text={t('passes.checkNames')} />}
+      {isRemembered && (
+        <Notice tone="info" text={t('own.remembered')}>
+          <LinkButton label={t('own.forget')} onPress={forget} />
+        </Notice>
       )}
       <PassengerFields form={form} />
       <AddresseeFields form={form} contact={contact} />

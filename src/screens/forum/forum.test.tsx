@@ -1,6 +1,7 @@
 import { buildClaim, carrier } from '../../../dev/samples/buildClaim';
 import { onPhone, openApp, shown, tap } from '../../../test/support/app';
 import { FROM_LONDON, sentClaim, UNDER_2027_LAW } from '../../../test/support/correspondence';
+import { giveAddress } from '../../../test/support/pursuing';
 
 async function openForum(claim = sentClaim(), today = '2027-01-08') {
   const phone = await openApp({ claims: [claim], today });
@@ -74,7 +75,9 @@ test('a draft cannot be marked referred', async () => {
 test('sending the complaint refers the claim', async () => {
   await openForum();
 
-  await tap('Complaint', 'Mark as sent', 'Save');
+  await tap('Complaint');
+  await giveAddress();
+  await tap('Mark as sent', 'Save');
 
   expect(shown()).toMatch(/Referred.*Wait for the outcome/s);
 });

@@ -34,6 +34,9 @@ function FormRow({ id }: { id: FormId }) {
       case 'COST':
         navigation.navigate('Costs', { claimId: id.claimId });
         return navigation.navigate('Cost', id);
+      case 'OWN_WORDS':
+        navigation.navigate('Letter', id);
+        return navigation.navigate('OwnWords', id);
       case 'REPLY':
         return navigation.navigate('Reply', id);
     }

@@ -1,5 +1,6 @@
 import { useActions, useWords } from '../../store/hooks';
 import { goesToTheAirline } from '../../utils/claims/letterKinds';
+import { lacksDetailsFor } from '../../utils/claims/missingDetails';
 import { lengthInAForm } from '../../utils/documents/toText';
 import { LANGUAGE_OPTIONS } from '../../utils/i18n/languages';
 import { canWrite } from '../../utils/letters/availability';
@@ -13,6 +14,7 @@ import { Notice, Point } from '../components/Notice';
 import { RowGroup } from '../components/Row';
 import { Screen } from '../components/Screen';
 import { Section } from '../components/Section';
+import { MissingDetails } from '../details/MissingDetails';
 import { useLetterOptions } from '../hooks/useLetterOptions';
 import { useSending } from '../hooks/useSending';
 import { useTask } from '../hooks/useTask';
@@ -21,6 +23,7 @@ import { Gone } from '../navigation/withClaim';
 import { Envelope } from './Envelope';
 import { MarkSent } from './MarkSent';
 import { Paper } from './Paper';
+import { PersonalRows } from './PersonalRows';
 import { SendBar } from './SendBar';
 import { SendButton } from './SendButton';
 import { useSentQuestion } from './useSentQuestion';
@@ -36,12 +39,15 @@ export function LetterScreen({ claim, route }: ClaimScreenProps<'Letter'>) {
   const options = useLetterOptions(claim);
   if (!canWrite(claim, kind)) return <Gone />;
 
+  const title = t(`letters.kinds.${kind}.name`);
+  if (lacksDetailsFor(claim, kind)) return <MissingDetails claim={claim} title={title} />;
+
   const version = writeVersion(claim, kind, options);
   const { letter } = version;
   const toSend = { claim, version, way: bestWayToSend(claim, kind) };
   return (
     <Screen
-      title={t(`letters.kinds.${kind}.name`)}
+      title={title}
       message={task.message}
       footer={
         <Stack>
@@ -60,6 +66,7 @@ export function LetterScreen({ claim, route }: ClaimScreenProps<'Letter'>) {
       </Section>
       <Section title={t('sending.yourLetter')}>
         <RowGroup>
+          <PersonalRows claim={claim} kind={kind} onEdit={question.forget} />
           <ChoiceRow
             icon="translate"
             label={t('sending.language')}

@@ -1,6 +1,7 @@
 import { buildClaim, carrier, withHistory } from '../../../dev/samples/buildClaim';
 import { SimulatedFault } from '../../../dev/standIns/faults';
 import { badge, openClaim, shown, tap } from '../../../test/support/app';
+import { giveAddress } from '../../../test/support/pursuing';
 
 const draft = buildClaim();
 const withEmail = { ...draft, contact: { ...draft.contact, email: 'claims@airline.example' } };
@@ -116,7 +117,9 @@ describe('email', () => {
   test('never addresses a complaint to the airline', async () => {
     const phone = await openClaim(withHistory(withEmail, ['2026-12-01', 'DEMAND']));
 
-    await tap('Letters', 'Complaint', 'Email');
+    await tap('Letters', 'Complaint');
+    await giveAddress();
+    await tap('Email');
 
     expect(phone.mailLinks()[0]).toMatch(/^mailto:\?subject=/);
   });

@@ -34,10 +34,15 @@ export function useSentQuestion(claim: Claim) {
     setAsked(kind);
   }
 
+  /** Someone who goes on to change the letter has not sent it. */
+  function forget() {
+    toAskOnReturn.current = null;
+  }
+
   const sheet = asked && unsentCopies(claim, asked).length > 0 && (
     <MarkSentSheet isAQuestion claim={claim} kind={asked} onClose={() => setAsked(null)} />
   );
-  return { ask, askOnReturn, sheet };
+  return { ask, askOnReturn, forget, sheet };
 }
 
 export type SentQuestion = ReturnType<typeof useSentQuestion>;

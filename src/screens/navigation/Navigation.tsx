@@ -19,6 +19,7 @@ import { ClaimScreen } from '../claim/ClaimScreen';
 import { FactsScreen } from '../claim/FactsScreen';
 import { CostScreen } from '../costs/CostScreen';
 import { CostsScreen } from '../costs/CostsScreen';
+import { AccountScreen } from '../details/AccountScreen';
 import { DetailsScreen } from '../details/DetailsScreen';
 import { EditDetailsScreen } from '../details/EditDetailsScreen';
 import { ForumScreen } from '../forum/ForumScreen';
@@ -27,6 +28,7 @@ import { GuideScreen } from '../guide/GuideScreen';
 import { HomeScreen } from '../home/HomeScreen';
 import { LetterScreen } from '../letters/LetterScreen';
 import { LettersScreen } from '../letters/LettersScreen';
+import { OwnWordsScreen } from '../letters/OwnWordsScreen';
 import { SentLetterScreen } from '../letters/SentLetterScreen';
 import { PaywallScreen } from '../paywall/PaywallScreen';
 import { RefusalScreen } from '../reply/RefusalScreen';
@@ -52,6 +54,8 @@ const EditedResult = withClaim<'EditedResult'>(EditedResultScreen);
 const EditDetails = withClaim<'EditDetails'>(EditDetailsScreen);
 const Letters = withClaim<'Letters'>(LettersScreen);
 const Letter = withClaim<'Letter'>(LetterScreen);
+const OwnWords = withClaim<'OwnWords'>(OwnWordsScreen);
+const Account = withClaim<'Account'>(AccountScreen);
 const SentLetter = withClaim<'SentLetter'>(SentLetterScreen);
 const Step = withClaim<'Step'>(StepScreen);
 const Replies = withClaim<'Replies'>(RepliesScreen);
@@ -107,6 +111,8 @@ export function Navigation() {
         <Stack.Screen name="EditDetails" component={EditDetails} />
         <Stack.Screen name="Letters" component={Letters} />
         <Stack.Screen name="Letter" component={Letter} />
+        <Stack.Screen name="OwnWords" component={OwnWords} />
+        <Stack.Screen name="Account" component={Account} />
         <Stack.Screen name="SentLetter" component={SentLetter} />
         <Stack.Screen name="Step" component={Step} />
         <Stack.Screen name="Replies" component={Replies} />

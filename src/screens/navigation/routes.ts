@@ -24,6 +24,9 @@ export type ClaimRoutes = {
   EditDetails: OfClaim;
   Letters: OfClaim;
   Letter: OfClaim & { kind: LetterKind };
+  OwnWords: OfClaim & { kind: LetterKind };
+  /** `kind` is the letter to go back to. */
+  Account: OfClaim & { kind: LetterKind };
   SentLetter: OfClaim & { eventId: string };
   Step: OfClaim & { eventId: string };
   Replies: OfClaim;

@@ -6,6 +6,7 @@ import type { Holds } from '../../utils/terms/pleading';
 import { Button, LinkButton } from '../components/Button';
 import { Stack } from '../components/Layout';
 import { Notice } from '../components/Notice';
+import { Row, RowGroup } from '../components/Row';
 import { Screen } from '../components/Screen';
 import { Heading, Text } from '../components/Text';
 import { Topic } from '../components/Topic';
@@ -56,6 +57,15 @@ export function RefusalScreen({ claim, navigation }: ClaimScreenProps<'Refusal'>
             onPress={() => navigation.navigate('Forum', { claimId: claim.id })}
           />
         </Notice>
+      )}
+      {ground === 'OTHER' && (
+        <RowGroup>
+          <Row
+            icon="pencil-outline"
+            label={t('refusal.yourReply')}
+            onPress={() => navigation.navigate('OwnWords', { claimId: claim.id, kind: 'REBUTTAL' })}
+          />
+        </RowGroup>
       )}
       {before && (
         <Topic icon="swap-horizontal" title={t('refusal.changedStory.title')}>

@@ -6,17 +6,22 @@ import { LANGUAGES } from '../i18n/languages';
 import { costSchema } from '../terms/costs';
 import { journeySchema } from '../terms/journey';
 import { attachmentSchema } from './attachments';
+import { bankAccountSchema } from './bankAccount';
 import { copySchema } from './copies';
 import { eventSchema } from './events';
 import { matterSchema } from './matter';
+import { ownWordsSchema } from './ownWords';
 
 const detailsSchema = v.object({
   /** The claimant first. There may be fewer names than passengers. */
   passengerNames: v.tupleWithRest([v.string()], v.string()),
   bookingRef: v.string(),
-  /** Empty when not given, as is `caseNumber`. */
+  /** Empty when not given, as are the next three. */
   address: v.string(),
+  email: v.string(),
+  phone: v.string(),
   caseNumber: v.string(),
+  account: v.nullable(bankAccountSchema),
 });
 export type Details = v.InferOutput<typeof detailsSchema>;
 
@@ -43,6 +48,7 @@ export const claimSchema = v.object({
   details: detailsSchema,
   /** Null until the passenger chooses one for this claim. */
   letterLanguage: v.nullable(v.picklist(LANGUAGES)),
+  ownWords: v.array(ownWordsSchema),
   costs: v.array(costSchema),
   attachments: v.array(attachmentSchema),
   /** In the order they were entered, removed ones included. */

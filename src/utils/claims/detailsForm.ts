@@ -1,35 +1,47 @@
 import { array, object, string } from 'yup';
 import type { AirlineContact } from '../directory/airlineContact';
 import type { Problem } from '../forms/problems';
-import { oneLine, textUpTo, tidyLines } from '../forms/text';
+import { isFilledIn, oneLine, requiredText, textUpTo, tidyLines } from '../forms/text';
 import { withCountryTranslated } from '../i18n/addresses';
 import type { Words } from '../i18n/words';
+import { ACCOUNT_RULES, accountForm, readAccountForm, type AccountForm } from './bankAccount';
 import type { Claim, Details } from './claim';
 
-export type DetailsForm = {
+export type DetailsForm = AccountForm & {
   claimant: string;
   companions: string[];
   bookingRef: string;
   address: string;
+  email: string;
+  phone: string;
   caseNumber: string;
   airlineAddress: string;
   airlineEmail: string;
 };
 
-const isFilledIn = (text: string) => oneLine(text) !== '';
-const isEmail = (text: string) => string().email().isValidSync(oneLine(text));
+const emailRule = textUpTo(80).test({
+  message: 'emailUnreadable' satisfies Problem,
+  test: text => string().email().isValidSync(oneLine(text)),
+});
+
+/** A person dials it, so any usual way of writing a number will do. */
+const phoneRule = textUpTo(30).test({
+  message: 'phoneUnreadable' satisfies Problem,
+  test: text =>
+    !isFilledIn(text) || /^\+?\d{6,17}$/.test(oneLine(text).replace(/[ ()./\u2010-\u2015-]/g, '')),
+});
 
 export const detailsFormSchema = object({
-  claimant: textUpTo(80).test({ message: 'nameMissing' satisfies Problem, test: isFilledIn }),
+  claimant: requiredText(80, 'nameMissing'),
   companions: array(textUpTo(80)),
-  bookingRef: textUpTo(30).test({
-    message: 'bookingRefMissing' satisfies Problem,
-    test: isFilledIn,
-  }),
+  bookingRef: requiredText(30, 'bookingRefMissing'),
   address: textUpTo(300),
+  email: emailRule,
+  phone: phoneRule,
+  ...ACCOUNT_RULES,
   caseNumber: textUpTo(30),
   airlineAddress: textUpTo(300),
-  airlineEmail: textUpTo(80).test({ message: 'emailUnreadable' satisfies Problem, test: isEmail }),
+  airlineEmail: emailRule,
 });
 
 /** The contact as its form shows it, with the country in the reader's language. */
@@ -48,11 +60,17 @@ export function detailsForm(
     companions: Array.from({ length: passengers - 1 }, (_, index) => companions[index] ?? ''),
     bookingRef: details?.bookingRef ?? '',
     address: details?.address ?? '',
+    email: details?.email ?? '',
+    phone: details?.phone ?? '',
+    ...accountForm(details?.account),
     caseNumber: details?.caseNumber ?? '',
     airlineAddress: contact.address,
     airlineEmail: contact.email,
   };
 }
+
+/** The ways to reach and pay the claimant, emptied. */
+export const NOBODY: Partial<DetailsForm> = { address: '', email: '', phone: '', ...accountForm() };
 
 export function readDetailsForm(
   form: DetailsForm,
@@ -64,6 +82,9 @@ export function readDetailsForm(
       passengerNames: [oneLine(form.claimant), ...form.companions.filter(isFilledIn).map(oneLine)],
       bookingRef: oneLine(form.bookingRef).replace(/ /g, '').toUpperCase(),
       address: tidyLines(form.address),
+      email: oneLine(form.email),
+      phone: oneLine(form.phone),
+      account: readAccountForm(form, oneLine(form.claimant)),
       caseNumber: oneLine(form.caseNumber),
     },
     contact: {

@@ -1,3 +1,4 @@
+import { compareDays } from '../calendar/days';
 import { brandOf, type AirlineContact } from '../directory/airlineContact';
 import { journeyOf } from '../terms/journey';
 import type { Attachment } from './attachments';
@@ -29,6 +30,7 @@ export function newClaim(draft: ClaimDraft, isFreeClaim: boolean, stamp: Stamp):
     formerAirlines: [],
     details,
     letterLanguage: null,
+    ownWords: [],
     costs: [],
     attachments,
     events: [],
@@ -72,4 +74,12 @@ export function detailsKnownFor(
       journey.flightDate === matter.facts.flightDate,
   );
   return sibling && { ...sibling.details, caseNumber: '' };
+}
+
+/** Who the passenger is, from their latest claim. Nothing of it outlives their claims. */
+export function rememberedDetails(claims: Claim[]) {
+  const [latest] = [...claims].sort((one, other) => compareDays(other.createdAt, one.createdAt));
+  if (!latest) return undefined;
+  const { passengerNames, address, email, phone, account } = latest.details;
+  return { passengerNames: passengerNames.slice(0, 1), address, email, phone, account };
 }

@@ -16,13 +16,23 @@ export function tidyLines(text: string): string {
     .join('\n');
 }
 
-export function textUpTo(characters: 30 | 80 | 300 | 4000) {
+export function isFilledIn(text: string): boolean {
+  return oneLine(text) !== '';
+}
+
+type Limit = 30 | 80 | 300 | 4000;
+
+export function textUpTo(characters: Limit) {
   return string()
     .defined()
     .test({
       message: `over${characters}Characters` satisfies Problem,
       test: text => text.trim().length <= characters,
     });
+}
+
+export function requiredText(characters: Limit, ifMissing: Problem) {
+  return textUpTo(characters).test({ message: ifMissing, test: isFilledIn });
 }
 
 /** Undefined unless the text is digits alone. */

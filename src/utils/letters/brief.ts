@@ -15,6 +15,7 @@ export type LetterOptions = { language: Language; date: CalendarDay; intervalDay
 /** What every letter is written from. */
 export type Brief = {
   claim: Claim;
+  kind: LetterKind;
   journey: Journey;
   pleading: Pleading;
   /** "Under" and the full name of the law. */
@@ -32,6 +33,7 @@ export function briefFor(claim: Claim, kind: LetterKind, options: LetterOptions)
   const pleading = pleadingOf(claim, words, options.date);
   return {
     claim,
+    kind,
     journey: claim.journey,
     pleading,
     underLaw: pleading.underLaw,

@@ -3,6 +3,7 @@ import { paragraph, type TextBlock } from '../documents/document';
 import type { Brief } from './brief';
 import { unpaidCosts } from './parts/costs';
 import { account, requestToPay, whatComesNext } from './parts/payment';
+import { ownWords } from './parts/personal';
 
 export function demand(brief: Brief): TextBlock[] {
   const { claim, pleading, underLaw, t, count } = brief;
@@ -10,6 +11,7 @@ export function demand(brief: Brief): TextBlock[] {
   return [
     ...paragraph(t('letters.demand.opening', { underLaw, count })),
     ...pleading.whatHappened(),
+    ...ownWords(brief),
     ...pleading.whyItIsOwed(),
     ...pleading.answerToTheExcuse(),
     ...unpaidCosts(brief),
@@ -18,7 +20,7 @@ export function demand(brief: Brief): TextBlock[] {
       requestToPay(brief),
       pleading.timeToAnswer(),
       pleading.moneyNotVouchers(),
-      t('letters.payment.bankDetails'),
+      !claim.details.account && t('letters.payment.bankDetails'),
       whatComesNext(brief),
     ),
   ];

@@ -10,6 +10,7 @@ import type { Brief } from './brief';
 import { chronology } from './parts/chronology';
 import { unpaidCosts } from './parts/costs';
 import { account, brokenPromise, requestToPay, whatComesNext } from './parts/payment';
+import { ownWords } from './parts/personal';
 
 export function finalNotice(brief: Brief): TextBlock[] {
   const { pleading, t, underLaw } = brief;
@@ -58,6 +59,7 @@ export function theCaseInFull(brief: Brief): TextBlock[] {
   const { claim, pleading, t } = brief;
   return [
     ...pleading.whatHappened(),
+    ...ownWords(brief),
     ...pleading.whyItIsOwed(),
     ...pleading.whyItIsNoExcuse(),
     ...whyTheRefusalFails(brief),
@@ -91,6 +93,7 @@ export function authorisation(brief: Brief): TextBlock[] {
       t('letters.authorisation.scope'),
     ),
     ...paragraph(t('letters.authorisation.children')),
+    ...ownWords(brief),
     ...signatures,
   ];
 }
@@ -100,6 +103,7 @@ function theClaim(brief: Brief): TextBlock[] {
   const { pleading } = brief;
   return [
     ...pleading.whatHappened(),
+    ...ownWords(brief),
     ...pleading.whyItIsOwed(),
     ...unpaidCosts(brief),
     ...account(brief),

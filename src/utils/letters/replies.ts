@@ -9,6 +9,7 @@ import { remaining } from '../money/money';
 import type { Brief } from './brief';
 import { unpaidCosts } from './parts/costs';
 import { account, brokenPromise, requestToPay, whatComesNext } from './parts/payment';
+import { ownWords } from './parts/personal';
 
 export function rebuttal(brief: Brief): TextBlock[] {
   const { claim, pleading, t } = brief;
@@ -25,6 +26,7 @@ export function rebuttal(brief: Brief): TextBlock[] {
       t(holds === 'NO' ? 'letters.rebuttal.disagree' : 'letters.rebuttal.reconsider'),
       pleading.asComplaint(),
     ),
+    ...ownWords(brief),
     ...pleading.answerToRefusal(ground),
     ...pleading.theSum(),
     ...unpaidCosts(brief, ground),
@@ -78,6 +80,7 @@ export function chaseAgreed(brief: Brief): TextBlock[] {
   const coversEverything = remaining(outstanding(claim), unpaid).length === 0;
   return [
     ...paragraph(...brokenPromise(brief)),
+    ...ownWords(brief),
     ...paragraph(
       requestToPay(brief, unpaid),
       pleading.moneyNotVouchers(),
@@ -89,6 +92,7 @@ export function chaseAgreed(brief: Brief): TextBlock[] {
 
 function closingAccount(brief: Brief): TextBlock[] {
   return [
+    ...ownWords(brief),
     ...brief.pleading.theSum(),
     ...unpaidCosts(brief),
     ...account(brief),

@@ -8,20 +8,22 @@ import { journeyNames } from '../terms/journey';
 import type { Brief } from './brief';
 import { enclosuresInShort } from './enclosures';
 import { references } from './parts/heading';
+import { ownWords, whereToPay } from './parts/personal';
 
 /** Many airlines' web forms stop here. The short version of the demand stays under it. */
 export const FORM_LIMIT = 1000;
 
 /**
  * The fullest version that fits a web form. The list of enclosures goes first, then detail, then the
- * other passengers' names, and last the totals, which grow with every currency.
+ * other passengers' names, then the bank account, and last the totals, which grow with every currency.
+ * The passenger's own words always stay.
  */
 export function shortDemand(brief: Brief, subject: string): Letter {
   const write = (
     names: string[],
     story: string[],
     request: string[],
-    enclosures: TextBlock[] = [],
+    extras: TextBlock[] = [],
   ): Letter => ({
     language: brief.words.language,
     subject,
@@ -29,7 +31,8 @@ export function shortDemand(brief: Brief, subject: string): Letter {
       ...lines(journeyInShort(brief)),
       ...references(brief, names),
       ...paragraph(...story, ...brief.pleading.theSumInShort(), ...request),
-      ...enclosures,
+      ...ownWords(brief),
+      ...extras,
       { type: 'footnote', text: brief.t('letters.short.notice') },
     ],
   });
@@ -39,16 +42,19 @@ export function shortDemand(brief: Brief, subject: string): Letter {
   const fullStory = brief.pleading.whatWentWrong();
   const outline = fullStory.slice(0, 2);
   const totals = requestWithTotals(brief);
+  const account = whereToPay(brief);
   const fuller = [
-    write(everyone, fullStory, totals, enclosuresInShort(brief)),
-    write(everyone, fullStory, totals),
-    write(everyone, outline, totals),
+    write(everyone, fullStory, totals, [...account, ...enclosuresInShort(brief)]),
+    write(everyone, fullStory, totals, account),
+    write(everyone, outline, totals, account),
+    write(claimant, outline, totals, account),
     write(claimant, outline, totals),
   ];
-  return (
-    fuller.find(letter => lengthInAForm(letter) < FORM_LIMIT) ??
-    write(claimant, fullStory.slice(0, 1), bareRequest(brief))
-  );
+  return fuller.find(fitsAForm) ?? write(claimant, fullStory.slice(0, 1), bareRequest(brief));
+}
+
+export function fitsAForm(letter: Letter): boolean {
+  return lengthInAForm(letter) < FORM_LIMIT;
 }
 
 export function journeyInShort(brief: Brief): string {

@@ -1,14 +1,12 @@
 import { daysBetween, type CalendarDay } from '../calendar/days';
-import { outstanding } from '../claims/balances';
 import type { Claim } from '../claims/claim';
 import { isSameText, unsentCopies } from '../claims/copies';
-import { isBagComplaint, type LetterKind, type Version } from '../claims/letterKinds';
-import { progressOf } from '../claims/progress';
+import type { LetterKind, Version } from '../claims/letterKinds';
 import { claimBefore } from '../claims/steps';
-import type { Money } from '../money/money';
 import { canWrite } from './availability';
 import { replyDayFor, type LetterOptions } from './brief';
 import { enclosuresFor } from './enclosures';
+import { sumAskedFor } from './sumAskedFor';
 import { writeLetter } from './writeLetter';
 
 export function writeVersion(claim: Claim, kind: LetterKind, options: LetterOptions): Version {
@@ -56,9 +54,4 @@ function isOutdated(version: Version, claim: Claim): boolean {
   };
   const again = versionOn(writtenOn, claim, kind, options);
   return !again || !isSameText(again, version);
-}
-
-function sumAskedFor(claim: Claim, kind: LetterKind): Money[] {
-  if (kind === 'AUTHORISATION' || isBagComplaint(kind)) return [];
-  return kind === 'CHASE_AGREED' ? progressOf(claim).agreedAndUnpaid : outstanding(claim);
 }

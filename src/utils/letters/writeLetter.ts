@@ -12,6 +12,7 @@ import { demand } from './demand';
 import { enclosureList } from './enclosures';
 import { authorisation, complaint, finalNotice, letterBeforeAction } from './escalation';
 import { airlineAddress, references, sender } from './parts/heading';
+import { ownWords, whereToPay } from './parts/personal';
 import { chaseAgreed, claimBalance, declineOffer, rebuttal } from './replies';
 import { shortDemand } from './shortDemand';
 
@@ -48,6 +49,7 @@ export function writeLetter(claim: Claim, kind: LetterKind, options: LetterOptio
           ...head,
           ...paragraph(t('letters.salutation')),
           ...BODIES[kind](brief),
+          ...whereToPay(brief),
           ...paragraph(t('letters.closing')),
           { type: 'signature', lines: [claim.details.passengerNames[0]] },
           ...enclosureList(brief, kind),
@@ -60,10 +62,14 @@ export function writeLetter(claim: Claim, kind: LetterKind, options: LetterOptio
   };
 }
 
-function complaintAboutBag({ claim, words, date }: Brief): TextBlock[] {
+function complaintAboutBag(brief: Brief): TextBlock[] {
+  const { claim, words, date } = brief;
   if (claim.matter.kind !== 'BAGGAGE')
     throw new Error('This letter is about a bag, and the claim has none');
-  return bagComplaint({ ...claim.matter, ...writingFor(claim, words, date) });
+  return [
+    ...bagComplaint({ ...claim.matter, ...writingFor(claim, words, date) }),
+    ...ownWords(brief),
+  ];
 }
 
 function forumAddress({ claim, words }: Brief): TextBlock[] {

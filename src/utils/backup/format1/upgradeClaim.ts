@@ -31,6 +31,8 @@ export function upgradeClaim(data: unknown, intervalDays = DEFAULT_INTERVAL_DAYS
     airline: verdict.airline,
     brand,
     formerAirlines: [],
+    details: { ...old.details, email: '', phone: '', account: null },
+    ownWords: [],
     attachments: old.costs.flatMap(({ id: costId, receipts }) =>
       receipts.map(fileName => ({
         id: fileName,

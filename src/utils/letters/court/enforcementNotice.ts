@@ -3,6 +3,7 @@ import { paragraph, type TextBlock } from '../../documents/document';
 import { answered } from '../../forms/reading';
 import type { Brief } from '../brief';
 import { account, requestToPay } from '../parts/payment';
+import { ownWords } from '../parts/personal';
 
 /** The dispute is decided, so this letter argues nothing and invites no reasons. */
 export function enforcementNotice(brief: Brief): TextBlock[] {
@@ -11,6 +12,7 @@ export function enforcementNotice(brief: Brief): TextBlock[] {
   return [
     ...paragraph(t('courtPapers.notice.decided', { date }), t('courtPapers.notice.binds')),
     ...account(brief),
+    ...ownWords(brief),
     ...paragraph(requestToPay(brief), t('courtPapers.notice.enforce')),
   ];
 }

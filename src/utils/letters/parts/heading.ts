@@ -4,7 +4,7 @@ import { withCountryTranslated } from '../../i18n/addresses';
 import type { Brief } from '../brief';
 
 export function sender({ claim: { details } }: Brief): TextBlock[] {
-  return lines(details.passengerNames[0], details.address);
+  return lines(details.passengerNames[0], details.address, details.email, details.phone);
 }
 
 export function airlineAddress({ claim: { contact }, words, t }: Brief): TextBlock[] {

@@ -1,0 +1,56 @@
+import { useActions, useWords } from '../../store/hooks';
+import type { Claim } from '../../utils/claims/claim';
+import { namesOnClaim } from '../../utils/claims/detailsForm';
+import {
+  missingDetailsForm,
+  missingDetailsRules,
+  withMissingDetails,
+} from '../../utils/claims/missingDetails';
+import { FormScreen } from '../components/FormScreen';
+import { TextField } from '../components/Input';
+import { Stack } from '../components/Layout';
+import { Heading, Text } from '../components/Text';
+import { useForm } from '../hooks/useForm';
+import { useTask } from '../hooks/useTask';
+
+/** Stands in for a formal letter until the claim has what that letter needs. */
+export function MissingDetails({ claim, title }: { claim: Claim; title: string }) {
+  const { t } = useWords();
+  const { editClaim } = useActions();
+  const task = useTask();
+  const { details } = claim;
+  const form = useForm({
+    initialValues: missingDetailsForm(claim),
+    schema: missingDetailsRules,
+    onSubmit: values =>
+      task.save(() => editClaim(claim.id, { details: withMissingDetails(details, values) })),
+  });
+
+  return (
+    <FormScreen title={title} submitLabel={t('own.missing.action')} form={form} task={task}>
+      <Stack gap="xs">
+        <Heading variant="title">{t('own.missing.title')}</Heading>
+        <Text color="muted">{t('own.missing.body')}</Text>
+      </Stack>
+      {form.values.names.map((_, index) => (
+        <TextField
+          key={index}
+          {...form.textField(`names[${index}]`)}
+          label={t('own.missing.passenger', { number: namesOnClaim(claim).length + index + 1 })}
+          hint={t('details.claimantHint')}
+          autoCapitalize="words"
+          autoComplete="off"
+        />
+      ))}
+      {details.address === '' && (
+        <TextField
+          {...form.textField('address')}
+          multiline
+          label={t('own.missing.address')}
+          autoCapitalize="words"
+          autoComplete="street-address"
+        />
+      )}
+    </FormScreen>
+  );
+}

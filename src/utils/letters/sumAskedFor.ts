@@ -1,0 +1,14 @@
+import { outstanding } from '../claims/balances';
+import type { Claim } from '../claims/claim';
+import { goesToTheAirline, isBagComplaint, type LetterKind } from '../claims/letterKinds';
+import { progressOf } from '../claims/progress';
+import type { Money } from '../money/money';
+
+export function sumAskedFor(claim: Claim, kind: LetterKind): Money[] {
+  if (kind === 'AUTHORISATION' || isBagComplaint(kind)) return [];
+  return kind === 'CHASE_AGREED' ? progressOf(claim).agreedAndUnpaid : outstanding(claim);
+}
+
+export function asksTheAirlineToPay(claim: Claim, kind: LetterKind): boolean {
+  return goesToTheAirline(kind) && sumAskedFor(claim, kind).length > 0;
+}
