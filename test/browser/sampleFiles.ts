@@ -2,8 +2,8 @@ import { readFileSync } from 'node:fs';
 import type { Browser } from 'playwright-core';
 import { prepareZXingModule, writeBarcode, type WriterOptions } from 'zxing-wasm/writer';
 
-const wasmBinary = readFileSync(require.resolve('zxing-wasm/writer/zxing_writer.wasm'));
-prepareZXingModule({ overrides: { wasmBinary } });
+const writer = readFileSync(require.resolve('zxing-wasm/writer/zxing_writer.wasm'));
+prepareZXingModule({ overrides: { wasmBinary: new Uint8Array(writer).buffer } });
 
 /** A barcode made of shapes, as HTML. */
 export async function barcodeHtml(text: string, format: WriterOptions['format'], degrees = 0) {

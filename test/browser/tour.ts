@@ -3,6 +3,7 @@ import type { PreviewPage } from './preview';
 import { bagStops } from './tourOfBags';
 import { claimStops } from './tourOfClaims';
 import { passStops } from './tourOfPasses';
+import { documentStops } from './tourOfDocuments';
 import { settingsStops } from './tourOfSettings';
 import { recordStops } from './tourOfTheRecord';
 import { wizardStops } from './tourOfTheWizard';
@@ -24,6 +25,7 @@ export async function takeTour(preview: PreviewPage, language: Language, stop: T
     ...wizardStops,
     ...bagStops,
     ...claimStops,
+    ...documentStops,
     ...recordStops,
     ...settingsStops,
   ]) {

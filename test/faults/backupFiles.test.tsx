@@ -50,6 +50,7 @@ test.each([
   ['a claim of an unzipped backup', { text: files[CLAIM_FILE] }, /only one part/],
   ['a cut-off backup', { base64: zipOf(files).base64.slice(0, -200) }, /cut off/],
   ['a newer backup', withIndex({ format: 3, claimIds: 'unknown' }), /newer version/],
+  ['a backup with no format', withIndex({ format: null }), DAMAGED],
   ['a backup that has lost a claim', withIndex({ claimIds: [claim.id, 'x'] }), DAMAGED],
   ['a damaged claim', withClaim('"journey"', '"trip"'), DAMAGED],
   ['the same claim twice', withIndex({ claimIds: [claim.id, claim.id] }), DAMAGED],
@@ -133,6 +134,14 @@ test('a backup that a Mac unzipped and zipped again still imports', async () => 
 
   expect(await savedClaims(phone)).toEqual([claim]);
   expect(await phone.services.attachments.read('meal.jpg')).toBe(PHOTO);
+});
+
+test('an instant saved again with an offset is the same instant', async () => {
+  const phone = await openWith([]);
+
+  await importFile(phone, withClaim(claim.createdAt, '2026-11-15T04:30:00+05:30'));
+
+  expect(await savedClaims(phone)).toMatchObject([{ createdAt: '2026-11-14T23:00:00.000Z' }]);
 });
 
 test('a file in the zip that no claim names is not kept', async () => {

@@ -85,13 +85,14 @@ export function problemWithEntries(
 
 /** `trim` also drops a byte order mark. */
 export function readOurJson(text: string): Reading<{ format: number }, BackupProblem> {
+  const looksLikeOurs = text.slice(0, 100).includes(`"${APP}"`);
   let json: unknown;
   try {
     json = JSON.parse(text.trim());
   } catch {
-    return { problem: text.slice(0, 100).includes(`"${APP}"`) ? 'CUT_OFF' : 'NOT_A_BACKUP' };
+    return { problem: looksLikeOurs ? 'CUT_OFF' : 'NOT_A_BACKUP' };
   }
-  if (!v.is(headerSchema, json)) return { problem: 'NOT_A_BACKUP' };
+  if (!v.is(headerSchema, json)) return { problem: looksLikeOurs ? 'DAMAGED' : 'NOT_A_BACKUP' };
   return json.format > BACKUP_FORMAT ? { problem: 'NEWER' } : { value: json };
 }
 

@@ -16,11 +16,15 @@ export const calendarDaySchema = v.pipe(
   v.check(day => isValid(parseISO(day)) && day > '1900' && day < '2200'),
 );
 
-/** A moment in UTC, as `toISOString` writes it. */
+/** A moment in UTC, as `toISOString` writes it. A tool that saves a backup again may add an offset. */
 export const instantSchema = v.pipe(
   v.string(),
   v.isoTimestamp(),
-  v.check(instant => instant.endsWith('Z') && v.is(calendarDaySchema, instant.slice(0, 10))),
+  v.check(
+    instant =>
+      /Z$|T\S+[+-]\d\d:\d\d$/.test(instant) && v.is(calendarDaySchema, instant.slice(0, 10)),
+  ),
+  v.transform(instant => (instant.endsWith('Z') ? instant : new Date(instant).toISOString())),
 );
 
 /** The way back from `noonOn`. For the day that it is now, use `dayIn` with the phone's zone. */
