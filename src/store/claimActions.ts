@@ -13,7 +13,7 @@ import { revise } from './revise';
 import { canCreateClaim, withFreeClaim } from './state';
 import type { FormId } from './unfinishedForms';
 
-type Editable = Partial<Pick<Claim, 'details' | 'contact' | 'letterLanguage'>>;
+type Editable = Partial<Pick<Claim, 'details' | 'contact' | 'letterLanguage' | 'courtAnswers'>>;
 
 export function createClaimActions(core: Core) {
   const { store, inTurn, save, stamp } = core;

@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import { fileNameSchema } from '../utils/claims/attachments';
 import { REPLY_KINDS } from '../utils/claims/events';
 import { LETTER_KINDS } from '../utils/claims/letterKinds';
+import { whichStepSchema } from '../utils/court/courtSteps';
 
 const formIdSchema = v.variant('form', [
   v.object({
@@ -18,6 +19,7 @@ const formIdSchema = v.variant('form', [
     kind: v.picklist(REPLY_KINDS),
     eventId: v.optional(v.string()),
   }),
+  v.object({ form: v.literal('COURT_STEP'), claimId: v.string(), ...whichStepSchema.entries }),
 ]);
 /** Which form, and what it is open on. */
 export type FormId = v.InferOutput<typeof formIdSchema>;

@@ -1,7 +1,7 @@
 import { useWords } from '../../store/hooks';
 import { claimedIn, outstanding, received } from '../../utils/claims/balances';
 import type { Claim } from '../../utils/claims/claim';
-import { BALANCE_KINDS } from '../../utils/claims/items';
+import { BALANCE_KINDS, isCourtItem } from '../../utils/claims/items';
 import { progressOf } from '../../utils/claims/progress';
 import { isOpen } from '../../utils/claims/status';
 import { Card } from '../components/Layout';
@@ -11,10 +11,17 @@ import { Fact } from '../components/Row';
 export function Balances({ claim }: { claim: Claim }) {
   const words = useWords();
   const { t } = words;
-  const { payments, offerToAnswer, agreedAndUnpaid } = progressOf(claim);
+  const { items, payments, offerToAnswer, agreedAndUnpaid } = progressOf(claim);
   const isPartPaid = isOpen(claim) && payments.length > 0;
   const agreed = isOpen(claim) && words.sums(agreedAndUnpaid);
-  if (!agreed && !offerToAnswer && !isPartPaid && claim.costs.length === 0) return null;
+  if (
+    !agreed &&
+    !offerToAnswer &&
+    !isPartPaid &&
+    claim.costs.length === 0 &&
+    !items.some(isCourtItem)
+  )
+    return null;
 
   return (
     <Card gap="xs">

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useWords } from '../../store/hooks';
 import type { Claim } from '../../utils/claims/claim';
+import { progressOf } from '../../utils/claims/progress';
 import { isOpen } from '../../utils/claims/status';
 import { writeVersion } from '../../utils/letters/versions';
 import { takesEmail } from '../../utils/letters/wayToSend';
@@ -41,7 +42,7 @@ export function ClaimActions({ claim, task }: { claim: Claim; task: Task }) {
           onPress={() => sending.email(writeVersion(claim, kind, options))}
         />
       )}
-      {isOpen(claim) && (
+      {isOpen(claim) && !progressOf(claim).courtCase && (
         <Row
           icon="scale-balance"
           label={t('forum.title')}

@@ -2,9 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useWords } from '../../store/hooks';
 import { bagOf } from '../../utils/claims/bagClaim';
 import type { Claim } from '../../utils/claims/claim';
+import { progressOf } from '../../utils/claims/progress';
 import { isPaid } from '../../utils/claims/status';
 import { BagRow } from '../bag/BagRow';
 import { Row, RowGroup } from '../components/Row';
+import { CourtRow } from '../court/BeforeCourt';
 
 /** The ways to tell the app what has happened since. */
 export function ClaimNews({ claim }: { claim: Claim }) {
@@ -14,6 +16,7 @@ export function ClaimNews({ claim }: { claim: Claim }) {
 
   return (
     <RowGroup>
+      {progressOf(claim).courtCase && <CourtRow claim={claim} />}
       {!isPaid(claim) && (
         <Row
           icon="message-reply-text-outline"

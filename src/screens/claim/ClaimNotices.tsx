@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useAppState, useToday, useWords } from '../../store/hooks';
 import { remindersOn } from '../../store/state';
 import type { Claim } from '../../utils/claims/claim';
+import { needsFrenchRules } from '../../utils/claims/court/attempts';
 import { nextDayToAct, pressingDeadlines } from '../../utils/claims/deadlines';
 import { explainDeadline } from '../../utils/claims/describe';
 import { BackupOffer } from '../backup/BackupOffer';
@@ -9,15 +10,21 @@ import { LinkButton } from '../components/Button';
 import { Notice } from '../components/Notice';
 import { NotificationsOffNotice } from '../components/NotificationsOffNotice';
 import { RemindersUnsetNotice } from '../components/RemindersUnsetNotice';
+import { FrenchRulesNotice } from '../court/BeforeCourt';
 
 type Props = { claim: Claim };
 
 export function ClaimNotices({ claim }: Props) {
   const words = useWords();
   const today = useToday();
+  const isAboutFrance = needsFrenchRules(claim, today);
+  const deadlines = pressingDeadlines(claim, today).filter(
+    ({ kind }) => !(isAboutFrance && kind === 'FORUM'),
+  );
   return (
     <>
-      {pressingDeadlines(claim, today).map(deadline => (
+      {isAboutFrance && <FrenchRulesNotice claim={claim} />}
+      {deadlines.map(deadline => (
         <Notice key={deadline.kind} tone="warning" text={explainDeadline(words, deadline, today)} />
       ))}
       <ReminderNotice claim={claim} />

@@ -43,6 +43,7 @@ export function CostsScreen({ claim, navigation }: ClaimScreenProps<'Costs'>) {
   const canAdd = termsOf(claim).costKinds.length > 0;
   const { openLetter } = useUnlockGate(claim);
   const unpaid = new Map(openItems(claim).map(item => [item.id, item.open]));
+  const isJudgmentOpen = openIn(claim, 'JUDGMENT').length > 0;
   const offersALetter =
     hasReachedAirline(claim) && canWrite(claim, 'BALANCE') && openIn(claim, 'COSTS').length > 0;
 
@@ -53,7 +54,7 @@ export function CostsScreen({ claim, navigation }: ClaimScreenProps<'Costs'>) {
       description,
       paidOn && words.day(paidOn),
       count > 0 ? t('costs.receiptCount', { count }) : t('costs.noReceipt'),
-      !open && t('reply.covers.paid'),
+      !open && !isJudgmentOpen && t('reply.covers.paid'),
       open &&
         open.minorUnits < amount.minorUnits &&
         t('reply.covers.open', { sum: words.money(open) }),

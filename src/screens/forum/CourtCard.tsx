@@ -4,6 +4,7 @@ import { termsOf } from '../../utils/claims/matter';
 import { Fact } from '../components/Row';
 import { Text } from '../components/Text';
 import { Topic } from '../components/Topic';
+import { CourtRow, FrenchRulesNotice } from '../court/BeforeCourt';
 
 export function CourtCard({ claim }: { claim: Claim }) {
   const words = useWords();
@@ -21,6 +22,8 @@ export function CourtCard({ claim }: { claim: Claim }) {
       )}
       <Text variant="small">{limit}</Text>
       <Text variant="small">{t('forum.clockKeepsRunning')}</Text>
+      <FrenchRulesNotice claim={claim} />
+      <CourtRow claim={claim} />
     </Topic>
   );
 }

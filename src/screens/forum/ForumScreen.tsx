@@ -1,4 +1,5 @@
 import { useToday, useWords } from '../../store/hooks';
+import { frenchMediationOf } from '../../utils/claims/court/attempts';
 import { canBeReferred, forumFor, forumStillOpen } from '../../utils/claims/forum';
 import { termsOf } from '../../utils/claims/matter';
 import { wasReferred } from '../../utils/claims/moves';
@@ -8,6 +9,7 @@ import { Notice } from '../components/Notice';
 import { RowGroup } from '../components/Row';
 import { Screen } from '../components/Screen';
 import { Section } from '../components/Section';
+import { CardIssuerNotice } from '../court/BeforeCourt';
 import { useTask } from '../hooks/useTask';
 import { useUnlockGate } from '../hooks/useUnlockGate';
 import type { ClaimScreenProps } from '../navigation/routes';
@@ -48,15 +50,17 @@ export function ForumScreen({ claim }: ClaimScreenProps<'Forum'>) {
       ) : (
         <Notice tone="info" text={t(matter.kind === 'FLIGHT' ? 'forum.none' : 'bag.forum.none')} />
       )}
-      {forum && !wasReferred(claim) && !forumStillOpen(claim, today) && (
-        <Notice tone="warning" text={t('forum.closed')} />
-      )}
+      {forum &&
+        !wasReferred(claim) &&
+        !forumStillOpen(claim, today) &&
+        !frenchMediationOf(claim, today) && <Notice tone="warning" text={t('forum.closed')} />}
       {(forum || canBeReferred(claim)) && (
         <RowGroup>
           {forum && <ForumLinks claim={claim} forum={forum} task={task} />}
           {canBeReferred(claim) && <MarkReferred claim={claim} />}
         </RowGroup>
       )}
+      <CardIssuerNotice claim={claim} />
       <Section title={t('forum.papers')}>
         <PapersCard claim={claim} task={task} />
       </Section>

@@ -39,6 +39,8 @@ function FormRow({ id }: { id: FormId }) {
         return navigation.navigate('OwnWords', id);
       case 'REPLY':
         return navigation.navigate('Reply', id);
+      case 'COURT_STEP':
+        return navigation.navigate('CourtStep', id);
     }
   }
 

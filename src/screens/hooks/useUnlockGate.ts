@@ -18,7 +18,7 @@ export function useUnlockGate(claim: Claim) {
     else ifAllowed(open);
   }
 
-  function openScreen(screen: 'Refusal' | 'Forum') {
+  function openScreen(screen: 'Refusal' | 'Forum' | 'Courts' | 'Enforce') {
     ifAllowed(() => navigation.navigate(screen, { claimId: claim.id }));
   }
 

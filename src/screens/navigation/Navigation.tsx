@@ -19,6 +19,13 @@ import { ClaimScreen } from '../claim/ClaimScreen';
 import { FactsScreen } from '../claim/FactsScreen';
 import { CostScreen } from '../costs/CostScreen';
 import { CostsScreen } from '../costs/CostsScreen';
+import { ChargesScreen } from '../court/ChargesScreen';
+import { CourtCaseScreen } from '../court/CourtCaseScreen';
+import { CourtPapersScreen } from '../court/CourtPapersScreen';
+import { CourtScreen } from '../court/CourtScreen';
+import { CourtsScreen } from '../court/CourtsScreen';
+import { CourtStepScreen } from '../court/CourtStepScreen';
+import { EnforceScreen } from '../court/EnforceScreen';
 import { AccountScreen } from '../details/AccountScreen';
 import { DetailsScreen } from '../details/DetailsScreen';
 import { EditDetailsScreen } from '../details/EditDetailsScreen';
@@ -69,6 +76,13 @@ const EditAttachment = withClaim<'EditAttachment'>(EditAttachmentScreen);
 const EditedBagResult = withClaim<'EditedBagResult'>(EditedBagResultScreen);
 const Bag = withClaim<'Bag'>(BagScreen);
 const Forum = withClaim<'Forum'>(ForumScreen);
+const Courts = withClaim<'Courts'>(CourtsScreen);
+const Court = withClaim<'Court'>(CourtScreen);
+const Charges = withClaim<'Charges'>(ChargesScreen);
+const CourtPapers = withClaim<'CourtPapers'>(CourtPapersScreen);
+const CourtCase = withClaim<'CourtCase'>(CourtCaseScreen);
+const CourtStep = withClaim<'CourtStep'>(CourtStepScreen);
+const Enforce = withClaim<'Enforce'>(EnforceScreen);
 const AirlinePage = withClaim<'AirlinePage'>(AirlinePageScreen);
 
 export function Navigation() {
@@ -126,6 +140,13 @@ export function Navigation() {
         <Stack.Screen name="EditedBagResult" component={EditedBagResult} />
         <Stack.Screen name="Bag" component={Bag} />
         <Stack.Screen name="Forum" component={Forum} />
+        <Stack.Screen name="Courts" component={Courts} />
+        <Stack.Screen name="Court" component={Court} />
+        <Stack.Screen name="Charges" component={Charges} />
+        <Stack.Screen name="CourtPapers" component={CourtPapers} />
+        <Stack.Screen name="CourtCase" component={CourtCase} />
+        <Stack.Screen name="CourtStep" component={CourtStep} />
+        <Stack.Screen name="Enforce" component={Enforce} />
         <Stack.Screen name="AirlinePage" component={AirlinePage} />
         <Stack.Screen name="Guide" component={GuideScreen} />
         <Stack.Screen name="Paywall" component={PaywallScreen} />

@@ -7,9 +7,12 @@ import type { SizedClaim } from '../../store/backupActions';
 import type { BaggageFacts } from '../../utils/baggage/rules/facts';
 import type { Spot } from '../../utils/check/summary';
 import type { Claim } from '../../utils/claims/claim';
+import type { CourtChoice } from '../../utils/claims/court/plan';
 import type { ReplyKind } from '../../utils/claims/events';
 import type { LetterKind } from '../../utils/claims/letterKinds';
 import type { Checked } from '../../utils/claims/matter';
+import type { WhichStep } from '../../utils/court/courtSteps';
+import type { Venue } from '../../utils/court/venues';
 import type { FlightFacts } from '../../utils/flight/rules/facts';
 
 type OfClaim = { claimId: string };
@@ -38,6 +41,13 @@ export type ClaimRoutes = {
   Attachment: OfClaim & { attachmentId: string };
   EditAttachment: OfClaim & { attachmentId: string };
   Forum: OfClaim;
+  Courts: OfClaim;
+  Court: OfClaim & { venue: Venue };
+  Charges: OfClaim & { venue: Venue };
+  CourtPapers: OfClaim & CourtChoice;
+  CourtCase: OfClaim;
+  CourtStep: OfClaim & WhichStep;
+  Enforce: OfClaim;
   Bag: OfClaim & { isBack?: boolean };
   /** `kind` is the letter that the passenger came to paste. */
   AirlinePage: OfClaim & { kind?: LetterKind };

@@ -31,10 +31,13 @@ export function StepScreen({ claim, navigation, route }: ClaimScreenProps<'Step'
     navigation.popTo('Claim', { claimId });
   }
 
-  const correct = () =>
-    isReply(event)
-      ? navigation.navigate('Reply', { claimId, kind: event.type, eventId })
-      : setDay(event.on);
+  const hasAForm = isReply(event) || event.type === 'COURT';
+  const correct = () => {
+    if (isReply(event)) navigation.navigate('Reply', { claimId, kind: event.type, eventId });
+    else if (event.type === 'COURT')
+      navigation.navigate('CourtStep', { claimId, kind: event.step.kind, eventId });
+    else setDay(event.on);
+  };
 
   const footer = event.removed ? (
     <Button
@@ -44,10 +47,7 @@ export function StepScreen({ claim, navigation, route }: ClaimScreenProps<'Step'
     />
   ) : (
     <>
-      <Button
-        label={t(isReply(event) ? 'timeline.correct' : 'timeline.correctDay')}
-        onPress={correct}
-      />
+      <Button label={t(hasAForm ? 'timeline.correct' : 'timeline.correctDay')} onPress={correct} />
       <Button
         label={t('timeline.remove')}
         look="secondary"

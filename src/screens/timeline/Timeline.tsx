@@ -78,7 +78,10 @@ function Entry({ claim, entry }: { claim: Claim; entry: TimelineEntry }) {
 
 function markOf(event: ClaimEvent): Mark {
   if (event.type === 'CLOSED') return 'ended';
-  const isSetback = event.type === 'REFUSED' || (event.type === 'DECIDED' && !event.won);
+  const isSetback =
+    event.type === 'REFUSED' ||
+    (event.type === 'DECIDED' && !event.won) ||
+    (event.type === 'COURT' && ['LOST', 'SET_ASIDE'].includes(event.step.kind));
   return isSetback ? 'setback' : 'done';
 }
 

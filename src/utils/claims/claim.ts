@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { calendarDaySchema, instantSchema } from '../calendar/days';
+import { courtAnswersSchema } from '../court/courtAnswers';
 import { airlineContactSchema } from '../directory/airlineContact';
 import { carrierSchema } from '../directory/carrier';
 import { LANGUAGES } from '../i18n/languages';
@@ -49,6 +50,7 @@ export const claimSchema = v.object({
   /** Null until the passenger chooses one for this claim. */
   letterLanguage: v.nullable(v.picklist(LANGUAGES)),
   ownWords: v.array(ownWordsSchema),
+  courtAnswers: courtAnswersSchema,
   costs: v.array(costSchema),
   attachments: v.array(attachmentSchema),
   /** In the order they were entered, removed ones included. */

@@ -1,4 +1,5 @@
 import { compareDays } from '../calendar/days';
+import { NO_COURT_ANSWERS } from '../court/courtAnswers';
 import { brandOf, type AirlineContact } from '../directory/airlineContact';
 import { journeyOf } from '../terms/journey';
 import type { Attachment } from './attachments';
@@ -31,6 +32,7 @@ export function newClaim(draft: ClaimDraft, isFreeClaim: boolean, stamp: Stamp):
     details,
     letterLanguage: null,
     ownWords: [],
+    courtAnswers: NO_COURT_ANSWERS,
     costs: [],
     attachments,
     events: [],

@@ -1,4 +1,5 @@
 import { daysBetween, earlierOf } from '../calendar/days';
+import { outcomeOf } from '../court/courtCase';
 import type { Strength } from '../law/strength';
 import { isFixedSumOpen, received } from './balances';
 import type { Claim } from './claim';
@@ -21,6 +22,10 @@ export function prospectOf(claim: Claim): Prospect {
 
 /** The airline has agreed to pay, or was told to. Agreeing to a meal concedes no fixed sum. */
 export function isConceded(claim: Claim): boolean {
+  const { courtCase } = progressOf(claim);
+  const outcome = courtCase && outcomeOf(courtCase);
+  if (outcome) return outcome === 'WON';
+
   const answer = lastMoveOf(claim, 'AGREED', 'REFUSED', 'DECIDED');
   if (answer?.type === 'DECIDED') return answer.won;
   return answer?.type === 'AGREED' && (answer.covers.includes(FIXED_SUM) || !isFixedSumOpen(claim));

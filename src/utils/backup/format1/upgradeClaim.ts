@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { earlierOf } from '../../calendar/days';
+import { NO_COURT_ANSWERS } from '../../court/courtAnswers';
 import { brandOf } from '../../directory/airlineContact';
 import { claim1Schema, type Claim1 } from './schema';
 import { upgradeEvents } from './upgradeEvents';
@@ -43,6 +44,7 @@ export function upgradeClaim(data: unknown, intervalDays = DEFAULT_INTERVAL_DAYS
       })),
     ),
     events: upgradeEvents(old, intervalDays),
+    courtAnswers: NO_COURT_ANSWERS,
     copies: handedOut.map(copy => ({
       version: upgradeLetter(copy, intervalDays),
       brand,

@@ -1,0 +1,104 @@
+import type { CalendarDay } from '../../calendar/days';
+import type { Claim } from '../../claims/claim';
+import { airportBehind } from '../../claims/court/dispute';
+import type { Plan } from '../../claims/court/plan';
+import { namesOnClaim } from '../../claims/detailsForm';
+import type { LetterKind } from '../../claims/letterKinds';
+import { hasAskedToBePaid } from '../../claims/moves';
+import type { FirstStep } from '../../court/firstStep';
+import { ENGLAND } from '../../court/venues';
+import { paragraph, type TextBlock } from '../../documents/document';
+import { oneLine } from '../../forms/text';
+import { MILES } from '../../money/money';
+import { present } from '../../present';
+import { canWrite } from '../availability';
+import { briefFor, type Brief, type LetterOptions } from '../brief';
+import { theCaseInFull } from '../escalation';
+import { references } from '../parts/heading';
+
+/** What every court paper is written from. `courtName` is empty when the passenger adds it by hand. */
+export type CourtBrief = Brief & { plan: Plan; date: CalendarDay; courtName: string };
+
+export function courtBriefFor(
+  claim: Claim,
+  plan: Plan,
+  courtName: string,
+  options: LetterOptions,
+): CourtBrief {
+  return {
+    // Own words were written for another reader, and cannot be changed here.
+    ...briefFor({ ...claim, ownWords: [] }, 'COMPLAINT', options),
+    plan,
+    date: options.date,
+    courtName: oneLine(courtName),
+  };
+}
+
+/** The case as a forum would read it, brought to the one sum that is sued for. */
+export function reasons(brief: CourtBrief): TextBlock[] {
+  const { plan, words, t } = brief;
+  return [
+    ...references(brief),
+    ...theCaseInFull(brief),
+    ...paragraph(
+      ...valuations(brief, plan.foreign),
+      t('courtPapers.inAll', { sum: words.sums(plan.sums) }),
+    ),
+  ];
+}
+
+export function valuations({ words, t }: CourtBrief, foreign: Plan['foreign']): string[] {
+  return present(
+    foreign.map(({ item: { open }, worth }) => {
+      const key = open.currency === MILES ? 'courtPapers.milesValued' : 'courtPapers.converted';
+      return worth && t(key, { price: words.money(open), sum: words.money(worth) });
+    }),
+  );
+}
+
+/** A figure only where every rate for the time is known. */
+export function interestAskedFor(brief: CourtBrief): string {
+  const { plan, date, words, t } = brief;
+  const interest = plan.quote?.interest;
+  const values = { sum: words.sums(plan.sums), from: words.longDay(plan.interestFrom) };
+  if (!interest || plan.interestFrom > date) return t('courtPapers.interest.statutory', values);
+  return t(
+    plan.court.venue === ENGLAND ? 'courtPapers.interest.english' : 'courtPapers.interest.figure',
+    {
+      ...values,
+      to: words.longDay(date),
+      percent: words.number(interest.percent),
+      amount: words.money(interest.amount),
+      daily: words.money(interest.daily),
+    },
+  );
+}
+
+export function whyThisCourt({ claim, plan: { court }, words, t }: CourtBrief): string[] {
+  return present([
+    ...court.grounds.map(ground =>
+      t(`courtPapers.grounds.${ground}`, { airport: words.airport(airportBehind(claim, ground)) }),
+    ),
+    court.law === 'MONTREAL' && t('courtPapers.montreal'),
+  ]);
+}
+
+export type Gap = 'ADDRESS' | 'AIRLINE_ADDRESS' | 'NAMES';
+
+/** What a court needs that letters can do without. */
+export function gapsInDetails(claim: Claim): Gap[] {
+  return present<Gap>([
+    claim.details.address === '' && 'ADDRESS',
+    claim.contact.address === '' && 'AIRLINE_ADDRESS',
+    namesOnClaim(claim).length < claim.journey.passengers && 'NAMES',
+  ]);
+}
+
+/** The letter that starts what a court wants tried first. */
+export function letterForFirstStep(claim: Claim, step: FirstStep): LetterKind | undefined {
+  const goesToAMediator = step === 'MEDIATION' || step === 'CONCILIATION';
+  const kinds: LetterKind[] = hasAskedToBePaid(claim)
+    ? present([!goesToAMediator && 'BEFORE_ACTION'])
+    : ['DEMAND'];
+  return kinds.find(kind => canWrite(claim, kind));
+}
