@@ -20,7 +20,6 @@ async function listenAfterStartingWith(url) {
 beforeEach(async () => {
   jest.clearAllMocks();
   FileSystem.mkdir = jest.fn();
-  FileSystem.mkdir = jest.fn();
   await FileSystem.writeFile(uri, '%PDF-');
 });
 
@@ -30,6 +29,11 @@ test('reports the file that the app was started with', async () => {
 
 test('reports nothing after an ordinary start', async () => {
   expect(await listenAfterStartingWith(null)).not.toHaveBeenCalled();
+});
+
+test('a letter or document that the app itself is sharing is not taken for a boarding pass', async () => {
+  const ownLetter = 'content://app.landedlate.rnshare.fileprovider/rnshare2/shared/letter.pdf';
+  expect(await listenAfterStartingWith(ownLetter)).not.toHaveBeenCalled();
 });
 
 test('reports text that is shared while the app runs', async () => {

@@ -16,10 +16,13 @@ export interface OpenIn {
 /** MainActivity.kt wraps shared text in a link, because Linking passes on nothing else. */
 const TEXT_SCHEME = 'text:';
 
+/** Android lists this app among those that can take a file that it shares or shows. */
+const OWN_FILES = 'content://app.landedlate.';
+
 export const openIn: OpenIn = {
   onOpen(listener) {
     function deliver(url?: string | null) {
-      if (!url) return;
+      if (!url || url.startsWith(OWN_FILES)) return;
       const isText = url.startsWith(TEXT_SCHEME);
       listener(isText ? { text: decodeURIComponent(url.slice(TEXT_SCHEME.length)) } : { uri: url });
     }
