@@ -95,7 +95,7 @@ test('5. a downgrade from Nashville is worth £630, and an offer of £100 is dec
 
   await passenger.createClaim();
   await passenger.markSent();
-  await tap('They have answered', 'They made an offer', 'A lower sum');
+  await tap('They have answered', 'They made an offer', 'A sum of money');
   await type('Amount', '100');
   await tap('Save', 'Decline the offer');
 

@@ -182,7 +182,7 @@ describe('recording things later', () => {
   test('an offer of the whole sum counts as an agreement', async () => {
     await openClaim(sentClaim());
 
-    await tap('Record a reply', 'They made an offer', 'A lower sum');
+    await tap('Record a reply', 'They made an offer', 'A sum of money');
     await type('Amount', '250');
     await tap('Save');
 

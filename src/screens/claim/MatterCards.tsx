@@ -33,7 +33,7 @@ function FlightCards({
     <>
       <StrengthCard facts={facts} verdict={verdict} />
       <BandCard facts={facts} verdict={verdict} />
-      {!hasReachedAirline(claim) && <FlightDeadlineCard verdict={verdict} />}
+      {!hasReachedAirline(claim) && <FlightDeadlineCard facts={facts} verdict={verdict} />}
     </>
   );
 }

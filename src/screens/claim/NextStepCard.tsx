@@ -103,6 +103,7 @@ function useStepAction({ claim, task }: Props) {
       case 'LIST_CONTENTS':
         return navigation.navigate('Costs', { claimId });
       case 'AWAIT_REPLY':
+      case 'SIT_OUT_HOLD':
         return navigation.navigate('Replies', { claimId });
       case 'AWAIT_PAYMENT':
         return navigation.navigate('Reply', { claimId, kind: 'PAYMENT' });

@@ -13,6 +13,8 @@ const TONES: Record<Badge, Tone> = {
   REFERRED: 'info',
   REJECTED: 'danger',
   OFFERED: 'warning',
+  DOCUMENTS_ASKED: 'warning',
+  ON_HOLD: 'warning',
   AGREED: 'info',
   PART_PAID: 'warning',
   IN_COURT: 'info',

@@ -12,6 +12,8 @@ const KINDS: { kind: ReplyKind; icon: IconName }[] = [
   { kind: 'AGREED', icon: 'handshake-outline' },
   { kind: 'OFFERED', icon: 'ticket-percent-outline' },
   { kind: 'REFUSED', icon: 'close-circle-outline' },
+  { kind: 'DOCUMENTS_ASKED', icon: 'file-question-outline' },
+  { kind: 'ON_HOLD', icon: 'pause-circle-outline' },
   { kind: 'DECIDED', icon: 'gavel' },
 ];
 

@@ -1,8 +1,9 @@
 import type { ComponentType } from 'react';
 import { useWords } from '../../store/hooks';
-import { OFFER_KINDS, type ReplyKind } from '../../utils/claims/events';
+import { OFFER_KINDS, WANTED, type ReplyKind, type Wanted } from '../../utils/claims/events';
 import { asksForAmount } from '../../utils/claims/replies/replyForm';
-import { ChipField } from '../components/Choices';
+import { ChipField, ChoiceCard } from '../components/Choices';
+import { Field } from '../components/Field';
 import { TextField } from '../components/Input';
 import { AgreementFields, AmountField, PaymentFields, type ReplyFieldsProps } from './MoneyFields';
 import { RefusalFields } from './RefusalFields';
@@ -12,6 +13,8 @@ export const REPLY_FIELDS: Record<ReplyKind, ComponentType<ReplyFieldsProps>> = 
   OFFERED: OfferFields,
   AGREED: AgreementFields,
   PAYMENT: PaymentFields,
+  DOCUMENTS_ASKED: WantedField,
+  ON_HOLD: () => null,
   DECIDED: DecisionFields,
 };
 
@@ -31,6 +34,29 @@ function OfferFields({ setting, form }: ReplyFieldsProps) {
       )}
       {asksForAmount('OFFERED', form.values) && <AmountField setting={setting} form={form} />}
     </>
+  );
+}
+
+function WantedField({ form }: ReplyFieldsProps) {
+  const { t } = useWords();
+  const { wanted } = form.values;
+  const toggle = (item: Wanted) =>
+    form.change({
+      wanted: wanted.includes(item) ? wanted.filter(one => one !== item) : [...wanted, item],
+    });
+
+  return (
+    <Field label={t('reply.wanted.label')} problem={form.field('wanted').problem}>
+      {WANTED.map(item => (
+        <ChoiceCard
+          key={item}
+          role="checkbox"
+          label={t(`reply.wanted.${item}`)}
+          checked={wanted.includes(item)}
+          onPress={() => toggle(item)}
+        />
+      ))}
+    </Field>
   );
 }
 

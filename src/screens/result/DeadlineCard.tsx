@@ -3,12 +3,12 @@ import { useToday, useWords } from '../../store/hooks';
 import { leadingDeadline } from '../../utils/claims/deadlines';
 import { explainDeadline } from '../../utils/claims/describe';
 import { amendmentToBeat, flightDeadlines } from '../../utils/flight/flightDeadlines';
-import type { EligibleVerdict } from '../../utils/flight/rules/verdict';
 import type { Deadline } from '../../utils/terms/terms';
 import { Icon } from '../components/Icon';
 import { Card, Inline, Spread } from '../components/Layout';
 import { Point } from '../components/Notice';
 import { Text } from '../components/Text';
+import type { EligibleProps } from './SumTicket';
 
 /** Leads with the earliest day that can still be met, and explains each where there are several. */
 export function DeadlineCard({
@@ -41,16 +41,21 @@ export function DeadlineCard({
             text={explainDeadline(words, deadline, today)}
           />
         ))}
+      {deadlines.length === 1 && lead.isCautious && (
+        <Text variant="small" color="muted">
+          {t('deadlines.cautious')}
+        </Text>
+      )}
       {children}
     </Card>
   );
 }
 
-export function FlightDeadlineCard({ verdict }: { verdict: EligibleVerdict }) {
+export function FlightDeadlineCard({ facts, verdict }: EligibleProps) {
   const words = useWords();
   const amendedOn = amendmentToBeat(verdict, useToday());
   return (
-    <DeadlineCard deadlines={flightDeadlines(verdict)}>
+    <DeadlineCard deadlines={flightDeadlines(facts, verdict)}>
       {amendedOn && (
         <Point
           tone="warning"

@@ -2,6 +2,8 @@ import { useWords } from '../../store/hooks';
 import { placesOf } from '../../utils/directory/places';
 import type { FlightFacts } from '../../utils/flight/rules/facts';
 import { sumsOwed, type EligibleVerdict } from '../../utils/flight/rules/verdict';
+import { TICKET_INKS } from '../components/Slip';
+import { SUM_LOOKS } from '../components/Sum';
 import { Text } from '../components/Text';
 import { Ticket } from '../components/Ticket';
 import { useAnnouncement } from '../hooks/useAnnouncement';
@@ -17,20 +19,22 @@ export function SumTicket({ facts, verdict }: EligibleProps) {
     sum: words.sums(sum.each),
     count: facts.passengers,
   });
+  const look = SUM_LOOKS[verdict.strength].ticket;
+  const ink = TICKET_INKS[look];
   useAnnouncement(
     `${lead} ${words.sums(sum.total)}. ${each}. ${t(`result.strength.${verdict.strength}`)}`,
   );
 
   return (
-    <Ticket look="hero" places={placesOf(facts)}>
-      <Text color="onHeroMuted">{lead}</Text>
+    <Ticket look={look} places={placesOf(facts)}>
+      <Text color={ink.muted}>{lead}</Text>
       {sum.total.map(part => (
         <Text key={part.currency} variant={verdict.miles ? 'title' : 'display'} color="accent">
           {words.money(part)}
         </Text>
       ))}
-      <Text color="onHero">{each}</Text>
-      <Text color="onHero">{t('result.claimFrom', { airline: verdict.airline.name })}</Text>
+      <Text color={ink.main}>{each}</Text>
+      <Text color={ink.main}>{t('result.claimFrom', { airline: verdict.airline.name })}</Text>
     </Ticket>
   );
 }

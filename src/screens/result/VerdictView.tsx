@@ -57,7 +57,7 @@ export function VerdictView({ facts, flightNumber, verdict, onAnswer }: Props) {
           <StrengthCard facts={facts} verdict={verdict} />
           {whateverTheSum}
           <BandCard facts={facts} verdict={verdict} />
-          <FlightDeadlineCard verdict={verdict} />
+          <FlightDeadlineCard facts={facts} verdict={verdict} />
           {verdict.otherLaw && (
             <OtherLawCard
               other={verdict.otherLaw}

@@ -55,6 +55,14 @@ export function StepParticulars({ claim, event }: { claim: Claim; event: ClaimEv
       );
     case 'COURT':
       return <CourtStepFacts step={event.step} />;
+    case 'DOCUMENTS_ASKED':
+      return (
+        <Card gap="xs">
+          {event.wanted.map(item => (
+            <Text key={item}>{t(`reply.wanted.${item}`)}</Text>
+          ))}
+        </Card>
+      );
     case 'AIRLINE_CHANGED':
       return (
         <Notice tone="info" text={t('timeline.changeBack')}>
@@ -65,6 +73,7 @@ export function StepParticulars({ claim, event }: { claim: Claim; event: ClaimEv
         </Notice>
       );
     case 'OFFERED':
+    case 'ON_HOLD':
     case 'REFERRED':
     case 'DECIDED':
     case 'CLOSED':

@@ -1,8 +1,8 @@
-import { totalByCurrency, type Money } from '../money/money';
+import { remaining, totalByCurrency, type Money } from '../money/money';
 import { present } from '../present';
 import type { Cost } from '../terms/costs';
 import type { Claim } from './claim';
-import type { EventOf } from './events';
+import type { EventOf, Offer } from './events';
 import {
   claimedOn,
   isItemOpen,
@@ -48,4 +48,13 @@ export function paymentsForUnlistedCosts(claim: Claim): EventOf<'PAYMENT'>[] {
 
 function itemsIn(claim: Claim, kind: BalanceKind): Item[] {
   return progressOf(claim).items.filter(item => item.balance === kind);
+}
+
+export function coversTheFixedSum(claim: Claim, offer: Offer): boolean {
+  const fixedSum = openIn(claim, 'COMPENSATION');
+  return (
+    offer.kind === 'LOWER_SUM' &&
+    fixedSum.length > 0 &&
+    remaining(fixedSum, [offer.value]).length === 0
+  );
 }

@@ -6,7 +6,7 @@ import { isSamePurpose, standingAttachments, type Purpose } from './attachments'
 import { openItems } from './balances';
 import type { Claim } from './claim';
 import type { Matter } from './matter';
-import { movesOf } from './moves';
+import { lastMoveOf, movesOf } from './moves';
 import { isOpen } from './status';
 
 export type Need = { purpose: Purpose; isMet: boolean };
@@ -27,7 +27,9 @@ export function evidenceFor(matter: Matter): AttachmentKind[] {
 export function checklistOf(claim: Claim): Need[] {
   const attachments = standingAttachments(claim);
   const purposes: Purpose[] = [
-    ...evidenceFor(claim.matter).map(kind => ({ kind })),
+    ...[...new Set([...evidenceFor(claim.matter), ...kindsAskedFor(claim)])].map(kind => ({
+      kind,
+    })),
     ...movesOf(claim, 'REFUSED').map(({ id }): Purpose => ({ kind: 'REPLY', eventId: id })),
     ...unpaidCostIds(claim).map((costId): Purpose => ({ kind: 'RECEIPT', costId })),
   ];
@@ -45,4 +47,10 @@ export function documentsLacking(claim: Claim): Purpose[] {
 
 export function unpaidCostIds(claim: Claim): string[] {
   return present(openItems(claim).map(({ cost }) => cost?.id));
+}
+
+/** Receipts are listed by their expense, and "other" names nothing to look for. */
+export function kindsAskedFor(claim: Claim): AttachmentKind[] {
+  const wanted = lastMoveOf(claim, 'DOCUMENTS_ASKED')?.wanted ?? [];
+  return wanted.filter(one => one !== 'BANK_DETAILS' && one !== 'RECEIPT' && one !== 'OTHER');
 }

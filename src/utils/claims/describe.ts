@@ -110,6 +110,10 @@ export function describeTimeLeft(
 }
 
 /** A sentence or two on what the deadline means, or on what follows now that it has passed. */
-export function explainDeadline(words: Words, { kind, day }: Deadline, today: CalendarDay): string {
-  return words.t(`deadlines.${kind}.${day < today ? 'passed' : 'ahead'}`, { date: words.day(day) });
+export function explainDeadline(words: Words, deadline: Deadline, today: CalendarDay): string {
+  const { kind, day, isCautious } = deadline;
+  return words.t(`deadlines.${kind}.${day < today ? 'passed' : 'ahead'}`, {
+    date: words.day(day),
+    context: isCautious ? 'cautious' : undefined,
+  });
 }

@@ -3,11 +3,15 @@ import { remaining, type Money } from '../money/money';
 import type { ClaimEvent, EventOf } from './events';
 import { FIXED_SUM, isItemOpen, openOn } from './items';
 import { Ledger } from './ledger';
-import type { Course } from './progress';
+import type { Course, Move } from './progress';
 
 type Effect = Partial<Course>;
 
-const NOTHING_TO_ANSWER: Effect = { refusalToAnswer: undefined, offerToAnswer: undefined };
+const NOTHING_TO_ANSWER: Effect = {
+  refusalToAnswer: undefined,
+  offerToAnswer: undefined,
+  requestToAnswer: undefined,
+};
 const REFERRAL: Effect = { ...NOTHING_TO_ANSWER, stage: 'REFERRED', wasReferred: true };
 
 /** What one event changes. The ledger has taken a payment off already. */
@@ -16,9 +20,13 @@ export function effectOf(event: ClaimEvent, before: Course, ledger: Ledger): Eff
     case 'LETTER_SENT':
       return effectOfLetter(event, before);
     case 'REFUSED':
-      return { ...asked(before), turn: event, refusalToAnswer: event };
+      return { ...asked(before), turn: event, refusalToAnswer: event, requestToAnswer: undefined };
     case 'OFFERED':
       return { turn: event, offerToAnswer: event };
+    case 'DOCUMENTS_ASKED':
+      return { ...asked(before), ...turnOnDocuments(event, before), requestToAnswer: event };
+    case 'ON_HOLD':
+      return asked(before);
     case 'AGREED':
       return effectOfAgreement(event, before, ledger);
     case 'PAYMENT':
@@ -51,6 +59,8 @@ function effectOfLetter(turn: EventOf<'LETTER_SENT'>, before: Course): Effect {
       return { ...asked(before), refusalToAnswer: undefined, turn };
     case 'DECLINE_OFFER':
       return { ...asked(before), offerToAnswer: undefined, turn };
+    case 'DOCUMENTS':
+      return { ...asked(before), ...turnOnDocuments(turn, before), requestToAnswer: undefined };
     case 'FINAL_NOTICE':
     case 'BEFORE_ACTION':
     case 'ENFORCEMENT_NOTICE':
@@ -70,6 +80,12 @@ function effectInCourt(turn: EventOf<'COURT'>, before: Course): Effect {
     courtCase: caseAfter(before.courtCase, turn),
     agreement: turn.step.kind === 'WON' ? undefined : before.agreement,
   };
+}
+
+/** Papers going to and fro restart the airline's time, but replace no demand, promise or escalation. */
+function turnOnDocuments(move: Move, { turn, stage }: Course): Effect {
+  const isFurtherOn = turn?.type === 'AGREED' || (stage !== 'DRAFT' && stage !== 'SENT');
+  return { turn: !turn || isFurtherOn ? turn : move };
 }
 
 /** Word of an agreement can come after its money, and then leaves nothing to wait for. */

@@ -7,8 +7,28 @@ import { versionSchema } from './letterKinds';
 
 export const OFFER_KINDS = ['VOUCHER', 'MILES', 'LOWER_SUM'] as const;
 
-export const REPLY_KINDS = ['PAYMENT', 'AGREED', 'OFFERED', 'REFUSED', 'DECIDED'] as const;
+export const REPLY_KINDS = [
+  'PAYMENT',
+  'AGREED',
+  'OFFERED',
+  'REFUSED',
+  'DOCUMENTS_ASKED',
+  'ON_HOLD',
+  'DECIDED',
+] as const;
 export type ReplyKind = (typeof REPLY_KINDS)[number];
+
+/** What an airline asks for before it goes on. */
+export const WANTED = [
+  'BOOKING',
+  'BOARDING_PASS',
+  'RECEIPT',
+  'IDENTITY',
+  'AUTHORISATION',
+  'BANK_DETAILS',
+  'OTHER',
+] as const;
+export type Wanted = (typeof WANTED)[number];
 
 const offerSchema = v.variant('kind', [
   v.object({ kind: v.picklist(['VOUCHER', 'LOWER_SUM']), value: moneySchema }),
@@ -31,6 +51,8 @@ const stepSchema = v.variant('type', [
     note,
   }),
   v.object({ type: v.literal('OFFERED'), offer: offerSchema, note }),
+  v.object({ type: v.literal('DOCUMENTS_ASKED'), wanted: v.array(v.picklist(WANTED)), note }),
+  v.object({ type: v.literal('ON_HOLD'), note }),
   v.object({ type: v.literal('AGREED'), amount: moneySchema, covers, daysToPay, note }),
   v.object({
     type: v.literal('PAYMENT'),

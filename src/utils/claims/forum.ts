@@ -6,15 +6,9 @@ import { lossesAmong } from '../terms/costs';
 import type { Forum } from '../terms/terms';
 import { openCosts, openItems, outstanding } from './balances';
 import type { Claim } from './claim';
+import { REPLY_KINDS } from './events';
 import { termsOf } from './matter';
-import {
-  firstLetterOn,
-  hasReachedAirline,
-  movesOf,
-  reachedAirlineOn,
-  repliesOf,
-  wasReferred,
-} from './moves';
+import { firstLetterOn, hasReachedAirline, movesOf, reachedAirlineOn, wasReferred } from './moves';
 import { progressOf } from './progress';
 import { isOpen } from './status';
 
@@ -93,7 +87,7 @@ function windowStart(claim: Claim, from: ComplaintWindow['from']): CalendarDay |
 /** A reply older than any letter means a claim made outside the app, at worst on the day itself. */
 export function firstAskedOn(claim: Claim): CalendarDay | undefined {
   const sentOn = firstLetterOn(claim);
-  const [firstReply] = repliesOf(claim);
+  const [firstReply] = movesOf(claim, ...REPLY_KINDS);
   const wasAskedElsewhere = firstReply && (!sentOn || firstReply.on < sentOn);
   return wasAskedElsewhere ? claim.journey.flightDate : sentOn;
 }

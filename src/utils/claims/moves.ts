@@ -1,6 +1,6 @@
 import type { CalendarDay } from '../calendar/days';
 import type { Claim } from './claim';
-import { inOrder, type ClaimEvent, type EventOf } from './events';
+import { inOrder, REPLY_KINDS, type ClaimEvent, type EventOf } from './events';
 import { goesToTheAirline, isBagComplaint, type LetterKind } from './letterKinds';
 import { progressOf, type Move } from './progress';
 
@@ -45,11 +45,11 @@ export function firstLetterOn(claim: Claim): CalendarDay | undefined {
 }
 
 /**
- * A refusal or an agreement shows that the airline has the claim, even if it was made outside the
+ * Most replies show that the airline has the claim, even if it was made outside the
  * app. An offer or a payment does not, since either can come unasked.
  */
 export function reachedAirlineOn(claim: Claim): CalendarDay | undefined {
-  return movesOf(claim, 'LETTER_SENT', 'REFUSED', 'AGREED')[0]?.on;
+  return movesOf(claim, 'LETTER_SENT', 'REFUSED', 'AGREED', 'DOCUMENTS_ASKED', 'ON_HOLD')[0]?.on;
 }
 
 export function hasReachedAirline(claim: Claim): boolean {
@@ -64,6 +64,12 @@ export function hasAskedToBePaid(claim: Claim): boolean {
 
 export function repliesOf(claim: Claim) {
   return movesOf(claim, 'REFUSED', 'OFFERED', 'AGREED', 'PAYMENT');
+}
+
+/** A hold lasts until the airline says something else. */
+export function holdInForce(claim: Claim): EventOf<'ON_HOLD'> | undefined {
+  const reply = lastMoveOf(claim, ...REPLY_KINDS);
+  return reply?.type === 'ON_HOLD' ? reply : undefined;
 }
 
 export function wasReferred(claim: Claim): boolean {

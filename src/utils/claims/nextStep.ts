@@ -1,18 +1,18 @@
 import type { CalendarDay } from '../calendar/days';
 import { bagStep, type BagStep } from './bagClaim';
-import { openItems } from './balances';
+import { coversTheFixedSum, openItems } from './balances';
 import type { Claim } from './claim';
 import type { EventOf } from './events';
 import { forumFor, forumOpensAfter, forumStillOpen } from './forum';
 import type { LetterKind } from './letterKinds';
-import { lastMoveOf, sentLetters, wasReferred } from './moves';
+import { holdInForce, lastMoveOf, sentLetters, wasReferred } from './moves';
 import { progressOf, type Move } from './progress';
 import { isSameReason } from './refusals';
 import { isPaid, timeRunsOutOn } from './status';
 
 export type NextStep =
   | BagStep
-  | { kind: 'AWAIT_REPLY' | 'AWAIT_PAYMENT' | 'AWAIT_FORUM'; until: CalendarDay }
+  | { kind: 'AWAIT_REPLY' | 'SIT_OUT_HOLD' | 'AWAIT_PAYMENT' | 'AWAIT_FORUM'; until: CalendarDay }
   | { kind: 'FINAL_NOTICE'; since: CalendarDay }
   | { kind: 'EXPLAIN_PAYMENT'; eventId: string }
   | {
@@ -22,6 +22,9 @@ export type NextStep =
         | 'SEND_DEMAND'
         | 'ANSWER_REFUSAL'
         | 'ANSWER_OFFER'
+        | 'ACCEPT_FIXED_SUM'
+        | 'SEND_DOCUMENTS'
+        | 'END_HOLD'
         | 'CHASE_AGREED'
         | 'CLAIM_BALANCE'
         | 'GO_TO_FORUM'
@@ -43,6 +46,9 @@ export const LETTER_FOR_STEP = {
   FINAL_NOTICE: 'FINAL_NOTICE',
   ANSWER_REFUSAL: 'REBUTTAL',
   ANSWER_OFFER: 'DECLINE_OFFER',
+  ACCEPT_FIXED_SUM: 'DECLINE_OFFER',
+  SEND_DOCUMENTS: 'DOCUMENTS',
+  END_HOLD: 'FINAL_NOTICE',
   CHASE_AGREED: 'CHASE_AGREED',
   CLAIM_BALANCE: 'BALANCE',
   ENFORCE_DECISION: 'BEFORE_ACTION',
@@ -54,6 +60,7 @@ export const LETTER_FOR_STEP = {
   AWAIT_BAG: null,
   EXPLAIN_PAYMENT: null,
   AWAIT_REPLY: null,
+  SIT_OUT_HOLD: null,
   AWAIT_PAYMENT: null,
   AWAIT_FORUM: null,
   GO_TO_FORUM: null,
@@ -65,7 +72,8 @@ export const LETTER_FOR_STEP = {
 
 /** The one thing to do now. */
 export function nextStep(claim: Claim, today: CalendarDay): NextStep {
-  const { turn, isClosed, paymentInDoubt, refusalToAnswer, offerToAnswer } = progressOf(claim);
+  const { turn, isClosed, paymentInDoubt, refusalToAnswer, requestToAnswer, offerToAnswer } =
+    progressOf(claim);
   if (isPaid(claim)) return { kind: 'PAID' };
   if (isClosed) return { kind: 'CLOSED' };
 
@@ -75,9 +83,13 @@ export function nextStep(claim: Claim, today: CalendarDay): NextStep {
     return { kind: claim.matter.kind === 'FLIGHT' ? 'ADD_COSTS' : 'LIST_LOSSES' };
   }
   if (paymentInDoubt) return { kind: 'EXPLAIN_PAYMENT', eventId: paymentInDoubt.id };
+  if (requestToAnswer) return { kind: 'SEND_DOCUMENTS' };
   if (refusalToAnswer && isWorthAnswering(claim, refusalToAnswer))
     return { kind: 'ANSWER_REFUSAL' };
-  if (offerToAnswer) return { kind: 'ANSWER_OFFER' };
+  if (offerToAnswer)
+    return {
+      kind: coversTheFixedSum(claim, offerToAnswer.offer) ? 'ACCEPT_FIXED_SUM' : 'ANSWER_OFFER',
+    };
   return turn ? stepAfter(turn, claim, today) : { kind: 'SEND_DEMAND' };
 }
 
@@ -89,11 +101,14 @@ export function isWaiting(step: NextStep): boolean {
 function stepAfter(turn: Move, claim: Claim, today: CalendarDay): NextStep {
   const until = timeRunsOutOn(turn, claim);
   if (until && today < until) {
-    return { kind: turn.type === 'LETTER_SENT' ? 'AWAIT_REPLY' : 'AWAIT_PAYMENT', until };
+    if (turn.type !== 'LETTER_SENT') return { kind: 'AWAIT_PAYMENT', until };
+    return { kind: holdInForce(claim) ? 'SIT_OUT_HOLD' : 'AWAIT_REPLY', until };
   }
   switch (turn.type) {
     case 'OFFERED':
       return { kind: 'ANSWER_OFFER' };
+    case 'DOCUMENTS_ASKED':
+      return { kind: 'SEND_DOCUMENTS' };
     case 'AGREED':
       return {
         kind: progressOf(claim).agreedAndUnpaid.length > 0 ? 'CHASE_AGREED' : 'CLAIM_BALANCE',
@@ -106,6 +121,7 @@ function stepAfter(turn: Move, claim: Claim, today: CalendarDay): NextStep {
       return { kind: turn.won ? 'ENFORCE_DECISION' : 'WEIGH_LOSS' };
     case 'LETTER_SENT':
     case 'REFUSED':
+    case 'ON_HOLD':
     case 'REFERRED':
       return escalation(turn, claim, today);
   }
@@ -138,7 +154,7 @@ function escalation(turn: Move, claim: Claim, today: CalendarDay): NextStep {
 
   // A rebuttal already names the forum, so it does the work of a final notice.
   if (sentLetters(claim, 'FINAL_NOTICE', 'REBUTTAL').length === 0) {
-    return { kind: 'FINAL_NOTICE', since: turn.on };
+    return holdInForce(claim) ? { kind: 'END_HOLD' } : { kind: 'FINAL_NOTICE', since: turn.on };
   }
 
   if (!forumStillOpen(claim, today)) return { kind: 'BEFORE_ACTION' };

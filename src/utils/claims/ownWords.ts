@@ -17,6 +17,7 @@ export type OwnWords = v.InferOutput<typeof ownWordsSchema>;
 const REPLY_ANSWERED_BY: Partial<Record<LetterKind, ReplyKind>> = {
   REBUTTAL: 'REFUSED',
   DECLINE_OFFER: 'OFFERED',
+  DOCUMENTS: 'DOCUMENTS_ASKED',
 };
 
 /** Empty where there are none. */

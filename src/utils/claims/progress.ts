@@ -24,6 +24,7 @@ export type Course = {
   turn?: Move;
   refusalToAnswer?: EventOf<'REFUSED'>;
   offerToAnswer?: EventOf<'OFFERED'>;
+  requestToAnswer?: EventOf<'DOCUMENTS_ASKED'>;
   /** The latest, and what was open on its items when it was made. */
   agreement?: EventOf<'AGREED'> & { openThen: Money[] };
   /** From filing until the case ends without a judgment. */

@@ -6,6 +6,7 @@ import type { Claim } from './claim';
 import { decisionToEnforce } from './court/decision';
 import type { EventOf } from './events';
 import { goesToTheAirline, isBagComplaint } from './letterKinds';
+import { holdInForce } from './moves';
 import { progressOf, type Course, type Move } from './progress';
 
 export type Status = Course['stage'] | 'CHASE_DUE' | 'REJECTED' | 'PAID' | 'CLOSED';
@@ -56,6 +57,8 @@ function lastDayGivenBy(move: Move): CalendarDay | null {
       return move.won ? plusDays(move.on, move.daysToPay) : null;
     case 'REFUSED':
     case 'OFFERED':
+    case 'DOCUMENTS_ASKED':
+    case 'ON_HOLD':
     case 'PAYMENT':
     case 'REFERRED':
     case 'COURT':
@@ -74,14 +77,25 @@ export function replyDayOf({ on, writtenOn, replyBy }: EventOf<'LETTER_SENT'>): 
 }
 
 /** The state, or where the latest reply says more than the state does, that reply. */
-export type Badge = Status | 'OFFERED' | 'AGREED' | 'PART_PAID' | 'IN_COURT' | 'WON' | 'LOST';
+export type Badge =
+  | Status
+  | 'OFFERED'
+  | 'DOCUMENTS_ASKED'
+  | 'ON_HOLD'
+  | 'AGREED'
+  | 'PART_PAID'
+  | 'IN_COURT'
+  | 'WON'
+  | 'LOST';
 
 export function badgeOf(claim: Claim, today: CalendarDay): Badge {
   const status = statusOf(claim, today);
-  const { turn, stage, offerToAnswer, courtCase } = progressOf(claim);
+  const { turn, stage, requestToAnswer, offerToAnswer, courtCase } = progressOf(claim);
   if (status !== stage) return status;
 
   if (offerToAnswer) return 'OFFERED';
+  if (requestToAnswer) return 'DOCUMENTS_ASKED';
+  if (stage === 'SENT' && holdInForce(claim)) return 'ON_HOLD';
   if (turn?.type === 'AGREED') return 'AGREED';
   if (courtCase) return outcomeOf(courtCase) ?? 'IN_COURT';
   if (turn?.type === 'DECIDED') return turn.won ? 'WON' : 'LOST';

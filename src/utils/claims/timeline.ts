@@ -29,9 +29,9 @@ export function isBagEvent(entry: TimelineEntry): entry is BagEvent {
   );
 }
 
-/** A chase falls due when the airline's time runs out before anything else has happened. */
+/** A chase falls due when the airline's time runs out before anything but a hold has happened. */
 function chasesDue(claim: Claim, today: CalendarDay): TimelineEntry[] {
-  const { moves } = progressOf(claim);
+  const moves = progressOf(claim).moves.filter(move => move.type !== 'ON_HOLD');
   const closedOn = (move: Move) =>
     inOrder(claim.events).find(
       ({ type, removed, on }) => type === 'CLOSED' && !removed && on >= move.on,

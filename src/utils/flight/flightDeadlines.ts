@@ -1,12 +1,18 @@
 import { daysBetween, type CalendarDay } from '../calendar/days';
 import { earliestFirst, type Deadline } from '../terms/terms';
+import type { FlightFacts } from './rules/facts';
 import { RULE_SETS } from './rules/ruleSets';
+import { isCautious } from './rules/timeLimits';
 import type { CoveredVerdict, EligibleVerdict } from './rules/verdict';
 
 const AMENDMENT_WARNING_DAYS = 180;
 
-export function flightDeadlines(verdict: CoveredVerdict): Deadline[] {
-  const court: Deadline = { kind: 'COURT', day: verdict.courtDeadline };
+export function flightDeadlines({ flightDate }: FlightFacts, verdict: CoveredVerdict): Deadline[] {
+  const court: Deadline = {
+    kind: 'COURT',
+    day: verdict.courtDeadline,
+    isCautious: isCautious(verdict, flightDate),
+  };
   if (!verdict.eligible) return [court];
 
   const { notifyAirlineBy, askBy } = verdict;

@@ -17,7 +17,7 @@ export function flightTerms(matter: FlightMatter): Terms {
     currency: RULE_SETS[verdict.ruleSet].sums.currency,
     language: verdict.regime === 'UK' ? 'en' : null,
     courtDeadline: verdict.courtDeadline,
-    deadlines: flightDeadlines(verdict),
+    deadlines: flightDeadlines(facts, verdict),
     daysToReply: daysAllowedByLaw(matter),
     costKinds: claimableKinds(facts, verdict),
     isPartySplit: Boolean(facts.stayedBehind),

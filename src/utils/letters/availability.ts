@@ -37,6 +37,8 @@ export function canWrite(claim: Claim, kind: LetterKind): boolean {
       return lastMoveOf(claim, 'REFUSED') !== undefined;
     case 'DECLINE_OFFER':
       return lastMoveOf(claim, 'OFFERED') !== undefined;
+    case 'DOCUMENTS':
+      return lastMoveOf(claim, 'DOCUMENTS_ASKED') !== undefined;
     case 'CHASE_AGREED':
       return agreedAndUnpaid.length > 0;
     case 'BALANCE':

@@ -1,5 +1,5 @@
-import type { Attachment, Purpose } from '../claims/attachments';
-import { unpaidCostIds } from '../claims/checklist';
+import { standingAttachments, type Attachment, type Purpose } from '../claims/attachments';
+import { kindsAskedFor, unpaidCostIds } from '../claims/checklist';
 import type { Claim } from '../claims/claim';
 import { goesToTheAirline, type LetterKind, type Version } from '../claims/letterKinds';
 import { list, onNewPage, paragraph, type Printable, type TextBlock } from '../documents/document';
@@ -9,15 +9,22 @@ import { contentsList, exhibitsOf, pagesOf, titleOf, type Drawings } from './exh
 
 /** Whoever decides sees everything. The airline has its own replies already. */
 export function goesWith(kind: LetterKind, purpose: Purpose): boolean {
+  if (purpose.kind === 'IDENTITY') return kind === 'DOCUMENTS';
   return kind === 'COMPLAINT' || (goesToTheAirline(kind) && purpose.kind !== 'REPLY');
 }
 
 /** The receipt for a cost that has been repaid stays behind. */
 export function enclosuresFor(claim: Claim, kind: LetterKind): Attachment[] {
   const unpaid = unpaidCostIds(claim);
-  return exhibitsOf(claim).filter(
+  return [...exhibitsOf(claim), ...proofOfIdentity(claim)].filter(
     one => goesWith(kind, one) && (!one.costId || unpaid.includes(one.costId)),
   );
+}
+
+/** It goes only where it was asked for. */
+function proofOfIdentity(claim: Claim): Attachment[] {
+  if (!kindsAskedFor(claim).includes('IDENTITY')) return [];
+  return standingAttachments(claim).filter(one => one.kind === 'IDENTITY' && !one.isPrivate);
 }
 
 /** Of the documents that a letter lists, those that the claim still has. */

@@ -1,7 +1,7 @@
 import { outstanding } from '../claims/balances';
 import { namesOnClaim } from '../claims/detailsForm';
 import { forumFor } from '../claims/forum';
-import { firstLetterOn, lastMoveOf, repliesOf } from '../claims/moves';
+import { firstLetterOn, holdInForce, lastMoveOf, repliesOf } from '../claims/moves';
 import { quoteOf, refusalInForce } from '../claims/refusals';
 import { paragraph, type TextBlock } from '../documents/document';
 import { present } from '../present';
@@ -121,6 +121,10 @@ function storySoFar(brief: Brief): string[] {
 
 function whereItStands(brief: Brief): string[] {
   const { claim, words, t } = brief;
+  const hold = holdInForce(claim);
+  if (hold)
+    return [t('letters.history.onHold', { date: words.longDay(hold.on) }), ...brokenPromise(brief)];
+
   const answer = lastMoveOf(claim, 'REFUSED', 'AGREED');
   if (answer?.type === 'REFUSED') {
     return [t('letters.history.refused', { date: words.longDay(answer.on) })];

@@ -57,7 +57,9 @@ function replyName(words: Words, { type, on }: ClaimEvent): string {
 
 /** In the order they were added, so that a new one leaves the others their numbers. */
 export function exhibitsOf(claim: Claim): Attachment[] {
-  return standingAttachments(claim).filter(attachment => !attachment.isPrivate);
+  return standingAttachments(claim).filter(
+    ({ isPrivate, kind }) => !isPrivate && kind !== 'IDENTITY',
+  );
 }
 
 /** A document as the reader of a PDF meets it. */

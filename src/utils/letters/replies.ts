@@ -1,4 +1,4 @@
-import { isFixedSumOpen, outstanding } from '../claims/balances';
+import { coversTheFixedSum, isFixedSumOpen, outstanding } from '../claims/balances';
 import { offerValue } from '../claims/describe';
 import type { EventOf, ReplyKind } from '../claims/events';
 import { lastMoveOf } from '../claims/moves';
@@ -46,23 +46,29 @@ function howItWasRefused({ words, t }: Brief, refusal: EventOf<'REFUSED'>): stri
     : t('letters.rebuttal.refused.named', { date, reason: t(`grounds.${ground}.phrase`) });
 }
 
-export function declineOffer(brief: Brief): TextBlock[] {
+export function answerOffer(brief: Brief): TextBlock[] {
+  return [...brief.pleading.whatHappened(), ...onTheOffer(brief), ...closingAccount(brief)];
+}
+
+function onTheOffer(brief: Brief): TextBlock[] {
   const { claim, pleading, words, t } = brief;
   const { offer, on } = replyToAnswer(brief, 'OFFERED');
+  const offered = { date: words.longDay(on), value: offerValue(words, offer) };
   const isMoney = offer.kind === 'LOWER_SUM';
-  return [
-    ...pleading.whatHappened(),
-    ...paragraph(
-      t(`letters.offer.declined.${offer.kind}`, {
-        date: words.longDay(on),
-        value: offerValue(words, offer),
-      }),
-      !isMoney && pleading.moneyNotVouchers(),
-      !isMoney && pleading.whyNoVoucher(),
-      isFixedSumOpen(claim) && t('letters.offer.sumIsFixed'),
-    ),
-    ...closingAccount(brief),
-  ];
+
+  if (isMoney && coversTheFixedSum(claim, offer)) {
+    const leavesCosts = remaining(outstanding(claim), [offer.value]).length > 0;
+    return paragraph(
+      t('letters.offer.accepted', offered),
+      leavesCosts && t('letters.offer.costsRemain'),
+    );
+  }
+  return paragraph(
+    t(`letters.offer.declined.${offer.kind}`, offered),
+    !isMoney && pleading.moneyNotVouchers(),
+    !isMoney && pleading.whyNoVoucher(),
+    isFixedSumOpen(claim) && t('letters.offer.sumIsFixed'),
+  );
 }
 
 export function claimBalance(brief: Brief): TextBlock[] {
@@ -100,7 +106,7 @@ function closingAccount(brief: Brief): TextBlock[] {
   ];
 }
 
-function replyToAnswer<Type extends ReplyKind>(brief: Brief, type: Type): EventOf<Type> {
+export function replyToAnswer<Type extends ReplyKind>(brief: Brief, type: Type): EventOf<Type> {
   const reply = lastMoveOf(brief.claim, type);
   if (!reply) throw new Error(`This letter answers a ${type} event, and the claim has none`);
   return reply;

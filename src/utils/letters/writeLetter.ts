@@ -8,12 +8,13 @@ import { lines, paragraph, type Letter, type TextBlock } from '../documents/docu
 import { journeyNames } from '../terms/journey';
 import { briefFor, type Brief, type LetterOptions } from './brief';
 import { enforcementNotice } from './court/enforcementNotice';
+import { coverLetter } from './coverLetter';
 import { demand } from './demand';
 import { enclosureList } from './enclosures';
 import { authorisation, complaint, finalNotice, letterBeforeAction } from './escalation';
 import { airlineAddress, references, sender } from './parts/heading';
 import { ownWords, whereToPay } from './parts/personal';
-import { chaseAgreed, claimBalance, declineOffer, rebuttal } from './replies';
+import { answerOffer, chaseAgreed, claimBalance, rebuttal } from './replies';
 import { shortDemand } from './shortDemand';
 
 const BODIES = {
@@ -22,7 +23,8 @@ const BODIES = {
   BAG_DAMAGED: complaintAboutBag,
   DEMAND: demand,
   REBUTTAL: rebuttal,
-  DECLINE_OFFER: declineOffer,
+  DECLINE_OFFER: answerOffer,
+  DOCUMENTS: coverLetter,
   CHASE_AGREED: chaseAgreed,
   BALANCE: claimBalance,
   FINAL_NOTICE: finalNotice,

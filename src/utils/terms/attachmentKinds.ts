@@ -10,6 +10,7 @@ export const ATTACHMENT_KINDS = [
   'REPLY',
   'RECEIPT',
   'AUTHORISATION',
+  'IDENTITY',
   'OTHER',
 ] as const;
 export type AttachmentKind = (typeof ATTACHMENT_KINDS)[number];

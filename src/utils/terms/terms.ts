@@ -17,6 +17,8 @@ export type Deadline = {
   day: CalendarDay;
   /** It has probably been met already, so it is worth a letter but no alarm once it has passed. */
   isPrecaution?: boolean;
+  /** The law can be read to give longer, and this is the shortest reading. */
+  isCautious?: boolean;
 };
 
 /** The body that takes a claim. UNKNOWN_SCHEME leads to the CAA's list of members. */

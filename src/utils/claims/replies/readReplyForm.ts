@@ -5,7 +5,7 @@ import { readMoney } from '../../forms/readMoney';
 import { oneLine, textUpTo, tidyLines, wholeNumber } from '../../forms/text';
 import type { Language } from '../../i18n/languages';
 import { remaining, type Money } from '../../money/money';
-import type { ReplyKind, StepOf } from '../events';
+import { WANTED, type ReplyKind, type StepOf } from '../events';
 import { openOn } from '../items';
 import { asksWhatWasSeen } from '../refusals';
 import { coverageOf, readLeft, type Coverage } from './coverage';
@@ -24,6 +24,7 @@ export function replyFormRules(setting: ReplySetting) {
       form => namesItems && coverageOf(form, setting).covers.length === 0 && 'coversMissing',
     ),
     left: rule(form => kind === 'PAYMENT' && leftProblem(form, setting)),
+    wanted: rule(form => kind === 'DOCUMENTS_ASKED' && form.wanted.length === 0 && 'wantedMissing'),
     won: rule(form => kind === 'DECIDED' && form.won === null && 'decisionMissing'),
     note: textUpTo(4000).test({
       message: 'quoteMissing' satisfies Problem,
@@ -73,6 +74,10 @@ export function readReplyForm(
       const settledUpTo = settledByPassengersWord(form, coverage, language);
       return { type: kind, amount: amount(), covers: coverage.covers, settledUpTo, note };
     }
+    case 'DOCUMENTS_ASKED':
+      return { type: kind, wanted: WANTED.filter(one => form.wanted.includes(one)), note };
+    case 'ON_HOLD':
+      return { type: kind, note };
     case 'DECIDED':
       return { type: kind, won: answered(form.won), daysToPay, note };
   }

@@ -7,7 +7,7 @@ import { GROUNDS, seenOnTheDaySchema, type SeenOnTheDay } from '../../terms/grou
 import { attachmentSchema, attachmentsOfReply } from '../attachments';
 import { outstanding } from '../balances';
 import type { Claim } from '../claim';
-import { OFFER_KINDS, type EventOf, type ReplyKind } from '../events';
+import { OFFER_KINDS, WANTED, type EventOf, type ReplyKind } from '../events';
 import { claimedOn } from '../items';
 import { termsOf } from '../matter';
 import { progressOf } from '../progress';
@@ -28,6 +28,7 @@ export const replyFormSchema = v.object({
   settles: v.boolean(),
   /** What is still owed after a payment in another currency, as typed, by currency. */
   left: v.record(v.string(), v.string()),
+  wanted: v.array(v.picklist(WANTED)),
   won: v.nullable(v.boolean()),
   on: calendarDaySchema,
   note: v.string(),
@@ -54,6 +55,7 @@ export function replyForm(setting: ReplySetting, today: CalendarDay): ReplyForm 
     covers: null,
     settles: false,
     left: {},
+    wanted: [],
     won: null,
     on: today,
     note: '',
@@ -84,6 +86,10 @@ function answersIn(saved: EventOf<ReplyKind>, setting: ReplySetting): Partial<Re
         covers: saved.covers,
         ...settlementIn(saved, setting),
       };
+    case 'DOCUMENTS_ASKED':
+      return { wanted: saved.wanted };
+    case 'ON_HOLD':
+      return {};
     case 'DECIDED':
       return { won: saved.won };
   }

@@ -1,4 +1,4 @@
-import { endOfYear, plusMonths, type CalendarDay } from '../../calendar/days';
+import { endOfYear, plusDays, plusMonths, type CalendarDay } from '../../calendar/days';
 import { airportOf } from '../../directory/airports';
 import {
   regulatorOf,
@@ -58,6 +58,14 @@ export function lastSafeDayInUk(
   { inScotland }: { inScotland: boolean },
 ): CalendarDay {
   return plusMonths(flightDate, inScotland ? UK_LIMIT_MONTHS.scotland : UK_LIMIT_MONTHS.elsewhere);
+}
+
+/** True where the country's limit can also be read to run past the day that we give. */
+export function isCautious(
+  { regulatorId, courtDeadline }: Pick<TimeLimits, 'regulatorId' | 'courtDeadline'>,
+  flightDate: CalendarDay,
+): boolean {
+  return mayBeOpen(regulatorOf(regulatorId).limit, flightDate, plusDays(courtDeadline, 1));
 }
 
 function regulatorFor({ from, to }: Ends, { rules, coveredBy }: Cover): Regulator {
