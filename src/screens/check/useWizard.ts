@@ -60,7 +60,7 @@ export function useWizard({ navigation, route }: ScreenProps<'Check'>, claim: Cl
   );
 
   function showResult(answers: Answers) {
-    navigation.setParams({ change: undefined });
+    if (cameToChange) navigation.setParams({ change: undefined });
     const flightNumber = flightNumberOf(answers);
     if (answers.isAboutBag) {
       const bag = { facts: bagFromAnswers(answers), flightNumber };
