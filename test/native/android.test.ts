@@ -39,16 +39,16 @@ test("merged with the libraries' manifests, asks only for permissions that the a
   );
 });
 
-test('no two libraries are left with the same provider authority', () => {
+test('each authority that a library uses is left with exactly one provider', () => {
   const removed = captures(
     manifest,
-    /<provider\s+android:name="[\w.]+\.(\w+)"\s+tools:node="remove"/g,
+    /<provider\s+android:name="[\w.]+\.(\w+)"[^>]*tools:node="remove"/g,
   );
-  const authorities = captures(libraryManifests.join(), /<provider([^>]*)>/g)
-    .filter(provider => !removed.some(name => provider.includes(name)))
-    .flatMap(provider => captures(provider, /authorities="(.+?)"/g));
+  const declared = captures(libraryManifests.join(), /<provider([^>]*)>/g);
+  const kept = declared.filter(provider => !removed.some(name => provider.includes(name)));
+  const authoritiesOf = providers => captures(providers.join(), /authorities="(.+?)"/g).sort();
 
-  expect(authorities).toEqual([...new Set(authorities)]);
+  expect(authoritiesOf(kept)).toEqual([...new Set(authoritiesOf(declared))]);
 });
 
 test('may look for a mail app, and dial a number on an airline’s page', () => {

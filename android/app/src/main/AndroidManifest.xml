@@ -74,17 +74,5 @@
             android:authorities="${applicationId}.fileprovider"
             tools:node="remove" />
 
-        <!-- These two declare the same authority, and Android would ignore one. So one serves both. -->
-        <provider
-            android:name="com.reactnativecommunity.webview.RNCWebViewFileProvider"
-            tools:node="remove" />
-        <provider
-            android:name="com.reactnativedocumentviewer.DocumentViewerFileProvider"
-            android:authorities="${applicationId}.fileprovider">
-            <meta-data
-                android:name="android.support.FILE_PROVIDER_PATHS"
-                android:resource="@xml/shared_files"
-                tools:replace="android:resource" />
-        </provider>
     </application>
 </manifest>

@@ -1,7 +1,0 @@
-<?xml version="1.0" encoding="utf-8"?>
-<paths>
-    <!-- A document on its way to the viewer. See src/api/shareablePath.ts. -->
-    <cache-path name="shared" path="shared/" />
-    <!-- A photo taken for an upload field on an airline's page. -->
-    <external-files-path name="captured" path="." />
-</paths>
