@@ -24,6 +24,7 @@ import { bestLanguage } from '../src/utils/i18n/languages';
 import { writeLetter } from '../src/utils/letters/writeLetter';
 import { OBJECTIONS, type Ground } from '../src/utils/terms/grounds';
 import { bagSpecimens } from './bagSpecimens';
+import { courtSpecimens } from './courtSpecimens';
 
 const plain = buildClaim({}, { details: { address: 'Calle Mayor 1\n28013 Madrid' } });
 
@@ -112,6 +113,7 @@ const specimens: [LetterKind, Claim[]][] = [
   ],
   ['COMPLAINT', [refused(plain, 'CREW')]],
   ['BEFORE_ACTION', [withHistory(refused(family, 'ATC'), ['2026-12-20', decision(true)])]],
+  ['ENFORCEMENT_NOTICE', [withHistory(sent(plain), ['2026-12-01', decision(true)])]],
   ...bagSpecimens,
 ];
 
@@ -123,3 +125,4 @@ for (const [kind, claims] of specimens) {
     console.log(toText(writeLetter(claim, kind, { language, date, intervalDays: 14 })));
   }
 }
+for (const [paper, text] of courtSpecimens(language)) console.log(`\n======== ${paper}\n\n${text}`);

@@ -2,8 +2,9 @@ import type { Language } from '../../src/utils/i18n/languages';
 import type { PreviewPage } from './preview';
 import { bagStops } from './tourOfBags';
 import { claimStops } from './tourOfClaims';
-import { passStops } from './tourOfPasses';
+import { courtStops } from './tourOfCourt';
 import { documentStops } from './tourOfDocuments';
+import { passStops } from './tourOfPasses';
 import { settingsStops } from './tourOfSettings';
 import { recordStops } from './tourOfTheRecord';
 import { wizardStops } from './tourOfTheWizard';
@@ -28,6 +29,7 @@ export async function takeTour(preview: PreviewPage, language: Language, stop: T
     ...documentStops,
     ...recordStops,
     ...settingsStops,
+    ...courtStops,
   ]) {
     await visit(tour);
     await tour.pressControl('Restart');

@@ -1,14 +1,19 @@
 import fc from 'fast-check';
 import { buildClaim, cancelled, carrier, cost, rechecked } from '../../dev/samples/buildClaim';
+import { livingIn } from '../../dev/samples/courtSteps';
 import { createFakePhone } from '../../dev/standIns/fakePhone';
 import { createAppStore } from '../../src/store/createAppStore';
 import { defaultLetterLanguage } from '../../src/store/state';
 import { plusDays } from '../../src/utils/calendar/days';
+import { courtsFor } from '../../src/utils/claims/court/dispute';
+import { courtStepForm, readCourtStep } from '../../src/utils/claims/court/stepForm';
 import { isReply, REPLY_KINDS } from '../../src/utils/claims/events';
-import { itemsClaimed } from '../../src/utils/claims/items';
 import { LETTER_KINDS } from '../../src/utils/claims/letterKinds';
+import { progressOf } from '../../src/utils/claims/progress';
 import { readReplyForm, replyFormRules } from '../../src/utils/claims/replies/readReplyForm';
 import { replyForm } from '../../src/utils/claims/replies/replyForm';
+import { claimBefore } from '../../src/utils/claims/steps';
+import { stepsThatCanFollow } from '../../src/utils/court/courtCase';
 import { problemsIn } from '../../src/utils/forms/problems';
 import { asTyped } from '../../src/utils/forms/readMoney';
 import { letterLanguageOf } from '../../src/utils/letters/availability';
@@ -76,6 +81,10 @@ export const anyWalk = fc.array(
   oneof(
     { weight: 5, arbitrary: reply },
     { weight: 5, arbitrary: letter },
+    {
+      weight: 4,
+      arbitrary: record({ act: constant('goToCourt'), pick: nat(), on: day, amount: money }),
+    },
     { weight: 2, arbitrary: record({ act: constant('addCost'), amount: money }) },
     record({
       act: constant('mark'),
@@ -117,8 +126,8 @@ function readReply(app, { kind, on, amount, ground, yes, ticks }, saved?) {
     ground,
     offer: 'VOUCHER',
     amount: asTyped(amount, 'en'),
-    covers: itemsClaimed(claim)
-      .filter((_, index) => one(ticks, index))
+    covers: progressOf(claimBefore(claim, on, saved?.id))
+      .items.filter((_, index) => one(ticks, index))
       .map(({ id }) => id),
     settles: yes,
     left: { EUR: '0.01', GBP: '0', CHF: '0' },
@@ -128,7 +137,30 @@ function readReply(app, { kind, on, amount, ground, yes, ticks }, saved?) {
   return isComplete ? readReplyForm(form, setting, app.state().settings.intervalDays) : null;
 }
 
+/** Likewise for a step in court. */
+function readStepInCourt(app, { on, amount }, { kind, choice, saved }) {
+  const setting = { claim: app.claim(), kind, choice, saved, language: 'en' };
+  const typed = asTyped(amount, 'en');
+  const form = { ...courtStepForm(setting, on), on, fee: typed, sum: typed, day: plusDays(on, 14) };
+  return { type: 'COURT', step: readCourtStep(form, setting) };
+}
+
+function corrected(app, saved, answers) {
+  if (saved.type === 'COURT')
+    return readStepInCourt(app, answers, { kind: saved.step.kind, saved });
+  return isReply(saved) ? readReply(app, answers, saved) : saved;
+}
+
 const ACTS = {
+  async goToCourt(app, { pick, ...answers }) {
+    await app.actions.editClaim(CLAIM_ID, livingIn('DE'));
+    const { courtCase } = progressOf(app.claim());
+    const { venue, procedures } = one(courtsFor(app.claim(), answers.on), pick);
+    const which = courtCase
+      ? { kind: one(['WON', ...stepsThatCanFollow(courtCase)], pick) }
+      : { kind: 'FILED', choice: { venue, procedure: procedures[0] ?? null, courtName: '' } };
+    await app.actions.recordStep(CLAIM_ID, readStepInCourt(app, answers, which), answers.on);
+  },
   reply(app, answers) {
     const step = readReply(app, answers);
     return step && app.actions.recordStep(CLAIM_ID, step, answers.on);
@@ -140,7 +172,7 @@ const ACTS = {
   mark: (app, { type, on }) => app.actions.recordStep(CLAIM_ID, { type }, on),
   correct(app, { pick, answers }) {
     const event = one(app.claim().events, pick);
-    const step = event && isReply(event) ? readReply(app, answers, event) : event;
+    const step = event && corrected(app, event, answers);
     return step && app.actions.correctStep(CLAIM_ID, event.id, step, answers.on);
   },
   removeOrRestore({ claim, actions }, { pick }) {
@@ -177,7 +209,7 @@ export async function takeWalk(app, walk, afterEachStep = async () => {}) {
 /** Exports from one phone and imports on the other, where the backup wins any conflict. */
 export async function handOver(from, to) {
   await from.actions.exportClaims(await from.actions.measureClaims());
-  to.phone.setNextFile({ text: from.phone.sharedFiles().at(-1).content });
+  to.phone.setNextFile({ base64: from.phone.sharedFiles().at(-1).content });
   const backup = (await to.actions.pickBackup()).value;
   const { diverged } = to.actions.previewImport(backup).plan;
   const keep = Object.fromEntries(diverged.map(({ id }) => [id, 'BACKUP']));

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
+import { payment, withHistory } from '../../dev/samples/buildClaim';
 import { compareDays, dayOf, noonOn } from '../../src/utils/calendar/days';
-import { openIn, outstanding, received } from '../../src/utils/claims/balances';
+import { openIn, openItems, outstanding, received } from '../../src/utils/claims/balances';
 import { deadlinesOf, nextDeadline } from '../../src/utils/claims/deadlines';
 import { claimedOn } from '../../src/utils/claims/items';
 import { LETTER_FOR_STEP, nextStep } from '../../src/utils/claims/nextStep';
@@ -86,6 +87,17 @@ test('plain payments take off no more than they brought, in each currency', asyn
     const takenOff = remaining(claimedOn(progressOf(plain).items), outstanding(plain));
 
     expect(remaining(takenOff, received(plain))).toEqual([]);
+  });
+});
+
+test('paying each open item in full ends the claim, in court or out of it', async () => {
+  await forAnyWalk(async (app, walk) => {
+    const claim = (await takeWalk(app, walk)).claim();
+    const { today } = app.state();
+
+    const payments = openItems(claim).map(({ id, open }) => [today, payment(open, [id])]);
+
+    expect(outstanding(withHistory(claim, ...payments))).toEqual([]);
   });
 });
 

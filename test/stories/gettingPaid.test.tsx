@@ -212,7 +212,8 @@ test('an airline that loses and does not pay gets 14 days, and then there is the
 
   await passenger.markSent();
   await onPhone(() => phone.advanceDays(14));
-  await tap('Share the case file');
+  expect(shown()).toContain('Next step\nGo to court');
+  await tap('Case file');
   expect(phone.sharedFiles()).toMatchObject([
     {
       name: 'Case-file-BY-2514-2026-11-14.pdf',

@@ -14,7 +14,6 @@ import { Card, Stack } from '../components/Layout';
 import { Notice } from '../components/Notice';
 import { Heading, Text } from '../components/Text';
 import { useAnnouncement } from '../hooks/useAnnouncement';
-import { useSending } from '../hooks/useSending';
 import type { Task } from '../hooks/useTask';
 import { useUnlockGate } from '../hooks/useUnlockGate';
 import { MarkSent } from '../letters/MarkSent';
@@ -45,7 +44,7 @@ export function NextStepCard({ claim, task }: Props) {
   });
   useAnnouncement(title);
   // These ask for patience or thought, so their button does not call for a tap.
-  const isQuiet = isWaiting(step) || step.kind === 'WEIGH_LOSS' || step.kind === 'CLOSED';
+  const isQuiet = isWaiting(step) || ['WEIGH_LOSS', 'LOST_IN_COURT', 'CLOSED'].includes(step.kind);
   const copy = letter && unsentCopies(claim, letter).at(-1);
 
   return (
@@ -91,7 +90,7 @@ function useStepAction({ claim, task }: Props) {
   const navigation = useNavigation();
   const actions = useActions();
   const gate = useUnlockGate(claim);
-  const { shareCaseFile } = useSending(claim, task);
+
   const claimId = claim.id;
 
   return (step: NextStep) => {
@@ -106,6 +105,8 @@ function useStepAction({ claim, task }: Props) {
       case 'SIT_OUT_HOLD':
         return navigation.navigate('Replies', { claimId });
       case 'AWAIT_PAYMENT':
+      case 'AWAIT_JUDGMENT_SUM':
+      case 'AWAIT_ENFORCEMENT':
         return navigation.navigate('Reply', { claimId, kind: 'PAYMENT' });
       case 'AWAIT_DECISION':
         return navigation.navigate('Reply', { claimId, kind: 'DECIDED' });
@@ -115,7 +116,21 @@ function useStepAction({ claim, task }: Props) {
       case 'GO_TO_FORUM':
         return gate.openScreen('Forum');
       case 'COURT':
-        return gate.ifAllowed(shareCaseFile);
+        return gate.openScreen('Courts');
+      case 'AWAIT_SERVICE':
+        return navigation.navigate('CourtStep', { claimId, kind: 'SERVED' });
+      case 'AWAIT_DEFENCE':
+      case 'ASK_FOR_JUDGMENT':
+      case 'AWAIT_COURT':
+      case 'MEDIATION':
+      case 'HEARING':
+      case 'AWAIT_JUDGMENT':
+        return navigation.navigate('CourtCase', { claimId });
+      case 'ENFORCE_JUDGMENT':
+      case 'ENFORCE_AWARD':
+        return gate.openScreen('Enforce');
+      case 'LOST_IN_COURT':
+        return task.save(() => actions.recordStep(claimId, { type: 'CLOSED' }));
       case 'EXPLAIN_PAYMENT':
         return navigation.navigate('Reply', { claimId, kind: 'PAYMENT', eventId: step.eventId });
       case 'CLOSED':

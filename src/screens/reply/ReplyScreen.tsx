@@ -15,7 +15,8 @@ import { AttachmentsField } from '../attachments/AttachmentsField';
 import { DayField } from '../components/DayField';
 import { FormScreen } from '../components/FormScreen';
 import { TextField } from '../components/Input';
-import { useDoubleCheck, type Doubt } from '../hooks/useDoubleCheck';
+import { doubtAboutAmount } from '../hooks/doubtAboutAmount';
+import { useDoubleCheck } from '../hooks/useDoubleCheck';
 import { useForm } from '../hooks/useForm';
 import { useTask } from '../hooks/useTask';
 import type { ClaimScreenProps } from '../navigation/routes';
@@ -45,21 +46,14 @@ export function ReplyScreen({ claim, navigation, route }: ClaimScreenProps<'Repl
       navigation.popTo('Claim', { claimId });
     });
 
-  function doubtAbout(values: ReplyForm): Doubt | null {
-    const suspect = suspectAmount(values, setting);
-    if (!suspect) return null;
-    const owed = words.sums(suspect.owed);
-    return {
-      title: t('doubts.amount.title', { sum: words.money(suspect.amount) }),
-      body: owed ? t('doubts.amount.moreThanOwed', { owed }) : t('doubts.amount.nothingOwed'),
-    };
-  }
-
   const form = useForm<ReplyForm>({
     initialValues: replyForm(setting, today),
     keeping: { id: formId, schema: replyFormSchema, fileNamesIn: fileNamesOf },
     schema: replyFormRules(setting),
-    onSubmit: values => doubleCheck.unlessDoubted(doubtAbout(values), () => save(values)),
+    onSubmit: values =>
+      doubleCheck.unlessDoubted(doubtAboutAmount(words, suspectAmount(values, setting)), () =>
+        save(values),
+      ),
   });
 
   const isQuoted = form.values.ground === 'OTHER';

@@ -64,12 +64,26 @@ test.each([
     'CHASE_AGREED',
     ['DEMAND', agreement(euros(250)), payment(euros(50))],
   ],
-  ['a part of the award', 'ENFORCE_DECISION', ['DEMAND', REFERRED, decision(true), HOTEL_REPAID]],
+  ['a part of the award', 'ENFORCE_AWARD', ['DEMAND', REFERRED, decision(true), HOTEL_REPAID]],
   ['a complaint', 'AWAIT_DECISION', ['DEMAND', 'COMPLAINT']],
-  ['an award', 'ENFORCE_DECISION', ['DEMAND', REFERRED, decision(true)]],
-  ['a letter before action', 'COURT', ['DEMAND', REFERRED, decision(true), 'BEFORE_ACTION']],
+  ['an award', 'ENFORCE_AWARD', ['DEMAND', REFERRED, decision(true)]],
+  [
+    'a notice of enforcement',
+    'ENFORCE_AWARD',
+    ['DEMAND', REFERRED, decision(true), 'ENFORCEMENT_NOTICE'],
+  ],
 ])('after %s and months of silence, the next step is %s', (_, kind, steps) => {
   expect(stepOn('2027-03-01', steps)).toBe(kind);
+});
+
+test.each([
+  ['nothing more', 'ENFORCE_DECISION', []],
+  ['a part payment', 'ENFORCE_DECISION', [HOTEL_REPAID]],
+  ['a letter before action', 'COURT', ['BEFORE_ACTION']],
+])('after a British scheme’s award and %s, the next step is %s', (_, kind, steps) => {
+  expect(stepOn('2027-03-01', ['DEMAND', REFERRED, decision(true), ...steps], FROM_LONDON)).toBe(
+    kind,
+  );
 });
 
 test('the airline has until the fourteenth day', () => {

@@ -1,16 +1,20 @@
 import type { CalendarDay } from '../calendar/days';
+import type { CourtCase } from '../court/courtCase';
+import { nextInCourt, type NextInCourt } from '../court/nextInCourt';
 import { bagStep, type BagStep } from './bagClaim';
 import { coversTheFixedSum, openItems } from './balances';
 import type { Claim } from './claim';
+import { decisionToEnforce } from './court/decision';
 import type { EventOf } from './events';
 import { forumFor, forumOpensAfter, forumStillOpen } from './forum';
 import type { LetterKind } from './letterKinds';
 import { holdInForce, lastMoveOf, sentLetters, wasReferred } from './moves';
 import { progressOf, type Move } from './progress';
 import { isSameReason } from './refusals';
-import { isPaid, timeRunsOutOn } from './status';
+import { chaseDay, isPaid, timeRunsOutOn } from './status';
 
 export type NextStep =
+  | NextInCourt
   | BagStep
   | { kind: 'AWAIT_REPLY' | 'SIT_OUT_HOLD' | 'AWAIT_PAYMENT' | 'AWAIT_FORUM'; until: CalendarDay }
   | { kind: 'FINAL_NOTICE'; since: CalendarDay }
@@ -30,6 +34,7 @@ export type NextStep =
         | 'GO_TO_FORUM'
         | 'AWAIT_DECISION'
         | 'ENFORCE_DECISION'
+        | 'ENFORCE_AWARD'
         | 'WEIGH_LOSS'
         | 'BEFORE_ACTION'
         | 'COURT'
@@ -66,14 +71,33 @@ export const LETTER_FOR_STEP = {
   GO_TO_FORUM: null,
   AWAIT_DECISION: null,
   COURT: null,
+  ENFORCE_AWARD: null,
+  AWAIT_SERVICE: null,
+  AWAIT_DEFENCE: null,
+  ASK_FOR_JUDGMENT: null,
+  AWAIT_COURT: null,
+  MEDIATION: null,
+  HEARING: null,
+  AWAIT_JUDGMENT: null,
+  AWAIT_JUDGMENT_SUM: null,
+  ENFORCE_JUDGMENT: null,
+  AWAIT_ENFORCEMENT: null,
+  LOST_IN_COURT: null,
   PAID: null,
   CLOSED: null,
 } as const satisfies Record<NextStep['kind'], LetterKind | null>;
 
 /** The one thing to do now. */
 export function nextStep(claim: Claim, today: CalendarDay): NextStep {
-  const { turn, isClosed, paymentInDoubt, refusalToAnswer, requestToAnswer, offerToAnswer } =
-    progressOf(claim);
+  const {
+    turn,
+    isClosed,
+    paymentInDoubt,
+    refusalToAnswer,
+    requestToAnswer,
+    offerToAnswer,
+    courtCase,
+  } = progressOf(claim);
   if (isPaid(claim)) return { kind: 'PAID' };
   if (isClosed) return { kind: 'CLOSED' };
 
@@ -83,19 +107,38 @@ export function nextStep(claim: Claim, today: CalendarDay): NextStep {
     return { kind: claim.matter.kind === 'FLIGHT' ? 'ADD_COSTS' : 'LIST_LOSSES' };
   }
   if (paymentInDoubt) return { kind: 'EXPLAIN_PAYMENT', eventId: paymentInDoubt.id };
+  if (courtCase) return stepInCourt(courtCase, claim, today);
   if (requestToAnswer) return { kind: 'SEND_DOCUMENTS' };
   if (refusalToAnswer && isWorthAnswering(claim, refusalToAnswer))
     return { kind: 'ANSWER_REFUSAL' };
-  if (offerToAnswer)
-    return {
-      kind: coversTheFixedSum(claim, offerToAnswer.offer) ? 'ACCEPT_FIXED_SUM' : 'ANSWER_OFFER',
-    };
+  if (offerToAnswer) return stepForOffer(claim, offerToAnswer);
+
+  const decision = decisionToEnforce(claim);
+  if (decision) {
+    const until = chaseDay(claim) ?? decision.payBy;
+    return today < until ? { kind: 'AWAIT_PAYMENT', until } : { kind: 'ENFORCE_AWARD' };
+  }
   return turn ? stepAfter(turn, claim, today) : { kind: 'SEND_DEMAND' };
 }
 
 /** True while the passenger can only wait. */
 export function isWaiting(step: NextStep): boolean {
-  return 'until' in step || step.kind === 'AWAIT_DECISION';
+  return 'until' in step || step.kind.startsWith('AWAIT_');
+}
+
+/** An offer or a promise to pay is dealt with only while the court needs nothing. */
+function stepInCourt(courtCase: CourtCase, claim: Claim, today: CalendarDay): NextStep {
+  const { turn, offerToAnswer, agreedAndUnpaid } = progressOf(claim);
+  const step = nextInCourt(courtCase, today);
+  if (!step.kind.startsWith('AWAIT_')) return step;
+  if (offerToAnswer) return stepForOffer(claim, offerToAnswer);
+  return turn?.type === 'AGREED' && agreedAndUnpaid.length > 0
+    ? stepAfter(turn, claim, today)
+    : step;
+}
+
+function stepForOffer(claim: Claim, { offer }: EventOf<'OFFERED'>): NextStep {
+  return { kind: coversTheFixedSum(claim, offer) ? 'ACCEPT_FIXED_SUM' : 'ANSWER_OFFER' };
 }
 
 function stepAfter(turn: Move, claim: Claim, today: CalendarDay): NextStep {

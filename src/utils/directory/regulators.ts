@@ -1,6 +1,7 @@
 import regulators from '../../../assets/data/regulators.json';
 import ukSchemes from '../../../assets/data/ukSchemes.json';
 import type regulatorTexts from '../../../assets/locales/en/regulators.json';
+import type { Period } from '../calendar/periods';
 
 /** A country code. Each regulator's name and notes are in the locale files. */
 export type RegulatorId = keyof typeof regulatorTexts;
@@ -8,8 +9,6 @@ export type RegulatorId = keyof typeof regulatorTexts;
 /** What a body can do about one passenger's claim, from the most to the least. */
 export type Power =
   'BINDING' | 'DECISION' | 'OPINION' | 'CONCILIATION' | 'INVESTIGATION' | 'SANCTIONS';
-
-export type Period = { count: number; unit: 'DAYS' | 'WEEKS' | 'MONTHS' };
 
 /** A body refuses cases after this. Negative months count backwards. */
 export type ComplaintWindow = {

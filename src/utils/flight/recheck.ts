@@ -23,7 +23,8 @@ export function withResultAnswers(
 
 /** The wizard's facts, plus what the saved claim was given outside the wizard. */
 export function withSavedAnswers(facts: FlightFacts, { facts: saved }: FlightMatter): FlightFacts {
-  const { preferredLaw, chosenLaw, disruption } = saved;
+  const { preferredLaw, disruption } = saved;
+  const chosenLaw = facts.chosenLaw ?? saved.chosenLaw;
   const waitMinutes = disruption.type === 'DELAY' ? disruption.waitMinutes : undefined;
   return withResultAnswers({ ...facts, preferredLaw }, { chosenLaw, waitMinutes });
 }

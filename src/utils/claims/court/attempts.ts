@@ -20,7 +20,7 @@ export function readinessOf(claim: Claim, step: FirstStep, today: CalendarDay): 
   const warning = lettersAskingForAll(claim).find(({ kind }) => kind === 'BEFORE_ACTION');
   const attempts: Attempts = {
     flightDate: claim.journey.flightDate,
-    askedOn: present([firstAskedOn(claim), ...lettersToTheAirline(claim).map(({ on }) => on)]),
+    askedOn: present([firstAskedOn(claim), ...lettersAskingToBePaid(claim).map(({ on }) => on)]),
     warnedUntil: warning ? replyDayOf(warning) : null,
     mediation: mediationOf(claim),
   };
@@ -60,7 +60,7 @@ export function interestRunsFrom(claim: Claim, venue: Venue, today: CalendarDay)
   }
 }
 
-function lettersToTheAirline(claim: Claim) {
+export function lettersAskingToBePaid(claim: Claim) {
   return movesOf(claim, 'LETTER_SENT').filter(
     ({ kind }) => goesToTheAirline(kind) && !isBagComplaint(kind),
   );
@@ -68,7 +68,7 @@ function lettersToTheAirline(claim: Claim) {
 
 /** Leaves out those from before an expense was added or the law was changed. */
 function lettersAskingForAll(claim: Claim) {
-  return lettersToTheAirline(claim).filter(
+  return lettersAskingToBePaid(claim).filter(
     ({ asksFor }) => asksFor.length === 0 || remaining(outstanding(claim), asksFor).length === 0,
   );
 }

@@ -1,52 +1,65 @@
-import { isFixedSumOpen, openItems, received } from '../../claims/balances';
+import { claimedIn, isFixedSumOpen, openIn, openItems } from '../../claims/balances';
 import { describeItem } from '../../claims/describe';
+import type { TextBlock } from '../../documents/document';
 import { blockText } from '../../documents/toText';
 import { oneLine } from '../../forms/text';
-import { totalByCurrency } from '../../money/money';
+import { remaining, totalByCurrency } from '../../money/money';
 import { present } from '../../present';
 import { references } from '../parts/heading';
 import { journeyInShort } from '../shortDemand';
-import { interestAskedFor, valuations, type CourtBrief } from './parts';
+import { askedInVain, interestAskedFor, valuations, type CourtBrief } from './parts';
 
 /** Money Claim Online cuts off whatever is longer, spaces included. */
 export const PARTICULARS_LIMIT = 1080;
 
-/** The fullest version that fits. The list of costs goes first, then detail, then the names. */
+/** The fullest version that fits. The rulings go first, then the list of costs, detail and names. */
 export function particularsOfClaim(brief: CourtBrief): string {
-  const { claim, pleading, plan, words, t, count } = brief;
-  const paid = words.sums(received(claim));
-  const write = (story: string[], who: string[], costs: string[]) =>
-    present([
-      t('courtPapers.carrier'),
-      ...story,
-      ...who.map(line => `${line}.`),
-      ...(isFixedSumOpen(claim) ? pleading.theSumInShort() : []),
-      ...valuations(
-        brief,
-        plan.foreign.filter(({ item }) => !item.cost),
-      ),
-      ...costs,
-      paid && t('letters.short.received', { sum: paid }),
-      t('courtPapers.unpaid', { sum: words.sums(plan.sums) }),
-      interestAskedFor(brief),
-    ]).join(' ');
+  const { claim, pleading, t, count } = brief;
+  const asSentences = (blocks: TextBlock[]) => blocks.map(block => oneLine(blockText(block)));
 
-  const fullStory = pleading.whatHappened().map(block => oneLine(blockText(block)));
+  const story = asSentences(pleading.whatHappened());
   const outline = [`${journeyInShort(brief)}.`, ...pleading.whatWentWrong().slice(0, 2)];
-  const named = references(brief).flatMap(block => blockText(block).split('\n'));
-  const counted = [...named.slice(0, 1), t('courtPapers.passengers', { count })];
+  const named = references(brief)
+    .flatMap(block => blockText(block).split('\n'))
+    .map(line => `${line}.`);
+  const counted = [...named.slice(0, 1), `${t('courtPapers.passengers', { count })}.`];
+  const law = asSentences(pleading.whyItIsOwed());
+  const article = isFixedSumOpen(claim) ? pleading.theSumInShort() : [];
   const listed = costsInShort(brief);
   const total = listed.slice(0, 1);
+
+  const ending = whatIsOwed(brief);
+  const write = (...parts: string[][]) =>
+    [t('courtPapers.carrier'), ...parts.flat(), ...ending].join(' ');
   const fuller = [
-    write(fullStory, named, listed),
-    write(fullStory, named, total),
-    write(outline, named, total),
-    write(outline, counted, total),
+    write(story, named, law, listed),
+    write(story, named, article, listed),
+    write(story, named, article, total),
+    write(outline, named, article, total),
+    write(outline, counted, article, total),
   ];
   return (
     fuller.find(text => text.length <= PARTICULARS_LIMIT) ??
-    write(outline.slice(0, 2), counted, total)
+    write(outline.slice(0, 2), counted, article, total)
   );
+}
+
+function whatIsOwed(brief: CourtBrief): string[] {
+  const { claim, plan, words, t } = brief;
+  // Costs are given as what is left of them, and the fixed sum in full.
+  const [paid] = isFixedSumOpen(claim)
+    ? remaining(claimedIn(claim, 'COMPENSATION'), openIn(claim, 'COMPENSATION'))
+    : [];
+  return present([
+    paid && t('courtPapers.partPaid', { sum: words.money(paid) }),
+    ...valuations(
+      brief,
+      plan.foreign.filter(({ item }) => !item.cost),
+    ),
+    askedInVain(brief),
+    t('courtPapers.unpaid', { sum: words.sums(plan.sums) }),
+    interestAskedFor(brief),
+  ]);
 }
 
 /** A sentence with their total in the court's currency, and one that lists them. */

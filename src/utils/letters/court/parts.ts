@@ -1,5 +1,6 @@
 import type { CalendarDay } from '../../calendar/days';
 import type { Claim } from '../../claims/claim';
+import { lettersAskingToBePaid } from '../../claims/court/attempts';
 import { airportBehind } from '../../claims/court/dispute';
 import type { Plan } from '../../claims/court/plan';
 import { namesOnClaim } from '../../claims/detailsForm';
@@ -10,7 +11,7 @@ import { ENGLAND } from '../../court/venues';
 import { paragraph, type TextBlock } from '../../documents/document';
 import { oneLine } from '../../forms/text';
 import { MILES } from '../../money/money';
-import { present } from '../../present';
+import { present, type Optional } from '../../present';
 import { canWrite } from '../availability';
 import { briefFor, type Brief, type LetterOptions } from '../brief';
 import { theCaseInFull } from '../escalation';
@@ -41,10 +42,16 @@ export function reasons(brief: CourtBrief): TextBlock[] {
     ...references(brief),
     ...theCaseInFull(brief),
     ...paragraph(
+      askedInVain(brief),
       ...valuations(brief, plan.foreign),
       t('courtPapers.inAll', { sum: words.sums(plan.sums) }),
     ),
   ];
+}
+
+export function askedInVain({ claim, words, t }: CourtBrief): Optional<string> {
+  const [demand] = lettersAskingToBePaid(claim);
+  return demand && t('courtPapers.asked', { date: words.longDay(demand.on) });
 }
 
 export function valuations({ words, t }: CourtBrief, foreign: Plan['foreign']): string[] {

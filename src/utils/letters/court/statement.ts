@@ -36,14 +36,20 @@ export function statementOfClaim(brief: CourtBrief): Letter {
         interestAskedFor(brief),
         t('courtPapers.statement.costs'),
       ),
-      ...paragraph(t('courtPapers.statement.ifSilent')),
+      ...paragraph(
+        count > 1 && t('courtPapers.statement.together'),
+        t('courtPapers.statement.ifSilent'),
+      ),
       heading(t('courtPapers.statement.reasons')),
       ...reasons(brief),
       heading(t('courtPapers.statement.jurisdiction')),
       ...paragraph(...whyThisCourt(brief)),
       heading(t('courtPapers.statement.evidence')),
       ...paragraph(t('courtPapers.evidence')),
-      { type: 'signature', lines: claimants },
+      ...claimants.map((name): TextBlock => ({
+        type: 'signature',
+        lines: [t('letters.authorisation.signHere'), name],
+      })),
       { type: 'footnote', text: t('letters.notice') },
     ],
   };
