@@ -18,7 +18,9 @@ import {
 } from '../dev/samples/buildClaim';
 import { plusDays } from '../src/utils/calendar/days';
 import type { Claim } from '../src/utils/claims/claim';
+import type { ClaimStep } from '../src/utils/claims/events';
 import type { LetterKind } from '../src/utils/claims/letterKinds';
+import { withOwnWords } from '../src/utils/claims/ownWords';
 import { toText } from '../src/utils/documents/toText';
 import { bestLanguage } from '../src/utils/i18n/languages';
 import { writeLetter } from '../src/utils/letters/writeLetter';
@@ -88,6 +90,18 @@ const sent = (claim: Claim) => withHistory(claim, ['2026-11-16', 'DEMAND']);
 const refused = (claim: Claim, ground: Ground) =>
   withHistory(sent(claim), ['2026-12-01', refusal(ground)]);
 
+const ownDetails = buildClaim(
+  { reason: 'WEATHER' },
+  {
+    details: {
+      email: 'ana@example.org',
+      account: { kind: 'IBAN', holder: 'Ana Ruiz', iban: 'ES91 2100 0418 4502 0005 1332', bic: '' },
+    },
+    costs: [cost('MEALS', euros(18))],
+  },
+);
+const answered = (reply: ClaimStep) => withHistory(sent(ownDetails), ['2026-12-01', reply]);
+
 const specimens: [LetterKind, Claim[]][] = [
   ['DEMAND', [plain, family, ...otherTroubles]],
   ['SHORT_DEMAND', [family]],
@@ -98,6 +112,28 @@ const specimens: [LetterKind, Claim[]][] = [
     (['OPERATIONAL', 'LIGHTNING', ...OBJECTIONS] as const).map(ground => refused(plain, ground)),
   ],
   ['DECLINE_OFFER', [withHistory(sent(plain), ['2026-12-01', offer('VOUCHER', euros(100))])]],
+  [
+    'REBUTTAL',
+    [
+      answered({
+        type: 'REFUSED',
+        ground: 'WEATHER',
+        seen: { othersLeft: true, earlierSeat: true },
+        note: '',
+      }),
+      withOwnWords(
+        answered(refusal('OTHER', 'Basic fares are not eligible.')),
+        'REBUTTAL',
+        'I bought this fare on your public website.',
+      ),
+    ],
+  ],
+  ['DECLINE_OFFER', [answered(offer('LOWER_SUM', euros(250)))]],
+  [
+    'DOCUMENTS',
+    [answered({ type: 'DOCUMENTS_ASKED', wanted: ['BOARDING_PASS', 'BANK_DETAILS'], note: '' })],
+  ],
+  ['FINAL_NOTICE', [answered({ type: 'ON_HOLD', note: '' })]],
   ['CHASE_AGREED', [withHistory(sent(plain), ['2026-12-01', agreement(euros(250))])]],
   [
     'BALANCE',

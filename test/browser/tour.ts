@@ -4,6 +4,7 @@ import { bagStops } from './tourOfBags';
 import { claimStops } from './tourOfClaims';
 import { courtStops } from './tourOfCourt';
 import { documentStops } from './tourOfDocuments';
+import { letterStops } from './tourOfLetters';
 import { passStops } from './tourOfPasses';
 import { settingsStops } from './tourOfSettings';
 import { recordStops } from './tourOfTheRecord';
@@ -29,6 +30,7 @@ export async function takeTour(preview: PreviewPage, language: Language, stop: T
     ...documentStops,
     ...recordStops,
     ...settingsStops,
+    ...letterStops,
     ...courtStops,
   ]) {
     await visit(tour);

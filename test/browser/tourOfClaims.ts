@@ -1,6 +1,6 @@
 import type { Tour } from './tour';
 
-function openClaim({ preview }: Tour, departure: string) {
+export function openClaim({ preview }: Tour, departure: string) {
   return preview.app.getByText(departure, { exact: true }).first().click();
 }
 

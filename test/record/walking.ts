@@ -71,7 +71,7 @@ const reply = record({
   kind: constantFrom('PAYMENT', 'PAYMENT', 'AGREED', ...REPLY_KINDS),
   on: day,
   amount: money,
-  ground: constantFrom('CREW', 'WEATHER', 'NONE'),
+  ground: constantFrom('CREW', 'WEATHER', 'NONE', 'UNCHANGED'),
   yes: boolean(),
   ticks: fc.array(boolean(), { minLength: 4, maxLength: 4 }),
 });
@@ -124,13 +124,14 @@ function readReply(app, { kind, on, amount, ground, yes, ticks }, saved?) {
     ...replyForm(setting, on),
     on,
     ground,
-    offer: 'VOUCHER',
+    offer: yes ? 'LOWER_SUM' : 'VOUCHER',
     amount: asTyped(amount, 'en'),
     covers: progressOf(claimBefore(claim, on, saved?.id))
       .items.filter((_, index) => one(ticks, index))
       .map(({ id }) => id),
     settles: yes,
     left: { EUR: '0.01', GBP: '0', CHF: '0' },
+    wanted: ['BOARDING_PASS'],
     won: yes,
   };
   const isComplete = Object.keys(problemsIn(replyFormRules(setting), form)).length === 0;

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildClaim, cancelled, cost, euros } from '../../dev/samples/buildClaim';
 import { alert, exportFile, importFile, ROUTE, sent } from '../faults/support';
-import { control, openApp, openClaim, restart, shown, tap } from '../support/app';
+import { control, openApp, openClaim, restart, shown, tap, type } from '../support/app';
 import { addDocument, captionsInPdf, pdfOn, pickFile } from '../support/documents';
 
 describe('a passenger who proves a contested claim', () => {
@@ -109,4 +109,74 @@ describe('a passenger whose booking is a PDF with a password', () => {
     );
     expect(alert()).toHaveTextContent(/Booking confirmation This PDF is locked/);
   });
+});
+
+describe('a passenger with something of their own to say', () => {
+  const STORY = 'The captain told us that a pump had failed.';
+  const IBAN = 'ES91 2100 0418 4502 0005 1332';
+
+  test('pastes it into the airline’s form with their IBAN, and that text is kept as sent', async () => {
+    const phone = await openClaim(buildClaim());
+    await tap('Read the letter', 'Add your own words');
+    await type('Your own words', STORY);
+    await tap('Save', 'Add your bank account');
+    await type('IBAN', IBAN);
+
+    await tap('Save', 'Copy and open the form', 'Back', 'Yes, I sent it', 'Letter sent');
+
+    expect(phone.copiedTexts()[0]).toMatch(new RegExp(`${STORY}.*${IBAN}`, 's'));
+    expect(shown()).toContain(phone.copiedTexts()[0].replaceAll('\n\n', '\n'));
+  });
+
+  test('answers an unheard-of reason by quoting it', async () => {
+    await openClaim(sent(buildClaim()));
+    await tap('Record a reply', 'They refused', 'More reasons', 'Another reason');
+    await type('Their reason, in their words', 'Basic fares are not eligible.');
+    await tap('Save', 'See if it holds', 'Write your reply to it');
+    await type('Your own words', 'It was a public fare.');
+
+    await tap('Save');
+
+    expect(shown()).toMatch(
+      /“Basic fares are not eligible.”.*\nIt was a public fare.\nPlease name/,
+    );
+  });
+
+  test('turns the weather against the airline with what they saw', async () => {
+    await openClaim(sent(buildClaim({ reason: 'WEATHER' })));
+    await tap('Record a reply', 'They refused', 'Weather', 'Yes', 'Save', 'See if it holds');
+    expect(shown()).toContain('It could go either way');
+
+    await tap('Read your answer');
+
+    expect(shown()).toMatch(/arrived sooner was on sale.*METAR/s);
+  });
+});
+
+describe('a passenger who is asked for a passport', () => {
+  async function addPassport() {
+    const phone = await openClaim(sent(buildClaim()));
+    await tap('Record a reply', 'They want more documents', 'Proof of identity', 'Save');
+    await addDocument(phone, 'Proof of identity', pdfOn(phone));
+    return phone;
+  }
+
+  test('sends it with the answer to that request', async () => {
+    const phone = await addPassport();
+
+    await tap('Read the letter', 'PDF with enclosures');
+
+    expect(captionsInPdf(phone)).toEqual(['Enclosure – Proof of identity']);
+  });
+
+  test.each([[['Case file']], [['Letters', 'Final notice', 'PDF']]])(
+    'does not send it with %s',
+    async taps => {
+      const phone = await addPassport();
+
+      await tap(...taps);
+
+      expect(captionsInPdf(phone)).toEqual([]);
+    },
+  );
 });
