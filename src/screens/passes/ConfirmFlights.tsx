@@ -10,7 +10,7 @@ import { Row, RowGroup } from '../components/Row';
 import { Screen } from '../components/Screen';
 import { Text } from '../components/Text';
 import type { Task } from '../hooks/useTask';
-import { FlightsTicket } from './FlightsTicket';
+import { FlightsTicket, MissingPartsNotice } from './FlightsTicket';
 
 type Props = {
   passes: Pass[];
@@ -90,17 +90,25 @@ export function ConfirmFlights({ passes, task, onAdd, onStartAgain, onConfirm, o
             onChange={leg => setChosen({ ...chosen, leg })}
           />
         )}
-        <RowGroup>
-          <Row icon="plus" label={t('passes.add')} detail={t('passes.addDetail')} onPress={onAdd} />
-          {isComplete && (
+        <Stack gap="m">
+          {flights && <MissingPartsNotice flights={flights} />}
+          <RowGroup>
             <Row
-              icon="pencil-outline"
-              label={t('passes.correct')}
-              onPress={() => onCorrect(flights, troubled)}
+              icon="plus"
+              label={t('passes.add')}
+              detail={t('passes.addDetail')}
+              onPress={onAdd}
             />
-          )}
-          <Row icon="restart" label={t('passes.startAgain')} onPress={onStartAgain} />
-        </RowGroup>
+            {isComplete && (
+              <Row
+                icon="pencil-outline"
+                label={t('passes.correct')}
+                onPress={() => onCorrect(flights, troubled)}
+              />
+            )}
+            <Row icon="restart" label={t('passes.startAgain')} onPress={onStartAgain} />
+          </RowGroup>
+        </Stack>
       </Stack>
     </Screen>
   );

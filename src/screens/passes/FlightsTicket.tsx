@@ -1,5 +1,5 @@
 import { useWords } from '../../store/hooks';
-import { describeFlight, endsOf } from '../../utils/booking/describe';
+import { describeFlight, placesOn } from '../../utils/booking/describe';
 import { hasBlanks, type Direction } from '../../utils/booking/directions';
 import { passengersOn, referenceFor, type Pass } from '../../utils/check/passes';
 import { Stack } from '../components/Layout';
@@ -11,36 +11,34 @@ import { Ticket } from '../components/Ticket';
 export function FlightsTicket({ flights, passes }: { flights: Direction; passes: Pass[] }) {
   const words = useWords();
   const { t } = words;
-  const ends = endsOf(flights);
+  const places = placesOn(flights);
+  const connections = words.list(places.via.map(place => words.airport(place)));
   const names = passengersOn(flights, passes);
   const reference = referenceFor(flights, passes);
 
   return (
-    <Stack gap="m">
-      <Ticket places={ends}>
-        <Stack gap="s">
-          {flights.map((leg, index) => (
-            <Text key={index} variant="strong">
-              {describeFlight(leg, words)}
-            </Text>
-          ))}
-          {names.length > 0 && (
-            <Fact
-              label={t('passes.passengers', { count: names.length })}
-              value={words.list(names)}
-            />
-          )}
-          {reference && <Fact label={t('details.bookingRef')} value={reference} />}
-        </Stack>
-      </Ticket>
-      <Notice
-        tone="info"
-        text={
-          hasBlanks(flights)
-            ? t('passes.blanks')
-            : t('passes.wholeJourney', { from: words.city(ends.from), to: words.city(ends.to) })
-        }
-      />
-    </Stack>
+    <Ticket places={places}>
+      <Stack gap="s">
+        <Text variant="strong">
+          {connections
+            ? t('check.route.via', { airport: connections })
+            : describeFlight(flights[0], words)}
+        </Text>
+        {names.length > 0 && (
+          <Fact label={t('passes.passengers', { count: names.length })} value={words.list(names)} />
+        )}
+        {reference && <Fact label={t('details.bookingRef')} value={reference} />}
+      </Stack>
+    </Ticket>
   );
+}
+
+/** A pass may show only part of a journey, and the sum goes by the whole of it. */
+export function MissingPartsNotice({ flights }: { flights: Direction }) {
+  const words = useWords();
+  const { from, to } = placesOn(flights);
+  const text = hasBlanks(flights)
+    ? words.t('passes.blanks')
+    : words.t('passes.wholeJourney', { from: words.city(from), to: words.city(to) });
+  return <Notice tone="info" text={text} />;
 }

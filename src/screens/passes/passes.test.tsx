@@ -20,7 +20,7 @@ async function confirmPicture(changes = {}) {
 
 test('what was read is shown before it is used', async () => {
   await choosePicture(await startWithPasses(), barcodeOf());
-  expect(shown()).toContain('TAP Air Portugal · TP 1363 · 20 Oct 2026');
+  expect(screen.getByText('TAP Air Portugal · TP 1363 · 20 Oct 2026')).toBeOnTheScreen();
 });
 
 test('a confirmed pass leads straight to what went wrong', async () => {

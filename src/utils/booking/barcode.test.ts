@@ -62,6 +62,11 @@ test('a connection is found although the size before it is wrong', () => {
   expect(readBooking(withConnection(first, '293'), TODAY).legs[1].to).toBe('FNC');
 });
 
+test('a connection is found after a line break in the airline’s own data', () => {
+  const first = barcodeOf().replace(/100$/, '103a\nb');
+  expect(readBooking(withConnection(first, '293'), TODAY).legs[1].to).toBe('FNC');
+});
+
 test.each([
   ['a scanner’s prefix', `]Q3${barcodeOf()}`],
   ['its spaces closed up', barcodeOf().replace(/ +/g, ' ')],

@@ -15,7 +15,7 @@ import { dayOfTheYear, firstFrom, latestUpTo } from './years';
 const NAME_AT = 2;
 const FIRST_LEG_AT = 23;
 const LEG_LENGTH = 37;
-const LEG = /(.{7})([A-Z]{3})([A-Z]{3})([A-Z\d]{2}[A-Z ])([\d ]{4}[A-Z\d ])([\d ]{3})/;
+const LEG = /(.{7})([A-Z]{3})([A-Z]{3})([A-Z\d]{2}[A-Z ]| [A-Z\d]{2})([\d ]{4}[A-Z\d ])([\d ]{3})/;
 const LEG_IN_PLACE = new RegExp(`^${LEG.source}`);
 const LEG_ADRIFT = new RegExp(`(?=.{6} )${LEG.source}`);
 

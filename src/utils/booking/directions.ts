@@ -8,8 +8,8 @@ import { dateIn, yearOf } from './years';
 /** The flights of one direction, in the order flown. */
 export type Direction = [Leg, ...Leg[]];
 
-/** Six years, the limit in England, reach into a seventh calendar year. */
-const YEARS_TO_OFFER = 7;
+/** As far back as a claim reaches in England. An older day can be typed. */
+const YEARS_TO_OFFER = 6;
 
 /** Splits a booking into its directions: a stay of more than a night, or turning back, starts a new one. */
 export function directionsOf(legs: Leg[]): Direction[] {

@@ -8,5 +8,6 @@ import { readItinerary } from './text/readItinerary';
 export function readBooking(text: string, today: CalendarDay): Booking | null {
   const passes = present(text.split(/[\r\n]/).map(line => readBarcode(line, today)));
   if (passes.length > 0) return mergeBookings(passes);
-  return startsLikeBarcode(text) ? null : readItinerary(text, today);
+  // An airline's own part of a barcode may hold a line break.
+  return startsLikeBarcode(text) ? readBarcode(text, today) : readItinerary(text, today);
 }

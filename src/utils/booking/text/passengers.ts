@@ -14,6 +14,8 @@ const LABEL = new RegExp(
     `(?:^|\\t)(?:\\S{1,14} ){0,3}${PASSENGER}[\\n\\t]+`,
     `(?:^|\\t)(?:names?|nom|nombre|nome)(?: ?:\\s*|[\\n\\t]+)`,
     `^${PASSENGER} (?=.{1,30}$)`,
+    '\\b(?:in the name of|auf den namen|au nom de|a nombre de|intestat[ao] a|a nome di) ',
+    '\\b(?:ticket|pass) for (?=[a-z-]{4,30}/)',
   ].join('|'),
   'gm',
 );
@@ -33,7 +35,7 @@ const PARTICLE = /^(?:de|del|della|di|da|dos|du|la|le|van|von|der|den|y|d'.+)$/;
 /** A word before a colon is the next label. */
 const NAME_ENDS = /[\t(;|!\d~@]|\S+ ?:| - |(?<=[^\s.]{5})\.|\.$/;
 /** The comma of "Nora Hale, adult" ends the name. That of "Hale, Nora" does not. */
-const AFTER_A_FULL_NAME = /^(\S+ [^,]+),.*/;
+const AFTER_A_FULL_NAME = /^([^,]+[ /][^,]+),.*/;
 /** A travel agent's "Hale Nora Ms". */
 const TITLE_LAST = /^([^ /,]+) ([^/,]+) (?:mr|mrs|ms|miss)$/i;
 const LIST_MARK = /^(?:\d{1,2}[.)]?|[-•·])\s*/;

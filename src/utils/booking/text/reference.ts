@@ -52,9 +52,9 @@ function codeAfter(page: Page, label: Span, isVague: boolean): (Span & { code: s
     const isCutOff = /\w/.test(page.plain.charAt(label.end + candidate.end));
     if (isCutOff || WORDS.has(code.toLowerCase())) return false;
 
-    const isMixed = /^(?=.*\d)(?=.*[A-Z]).{6,7}$/.test(code) && !looksLikeFlight(code);
+    const isMixed = /^(?=.*\d)(?=.*[A-Z]).{5,7}$/.test(code) && !looksLikeFlight(code);
     // Under a row of column heads, other words come between the label and its code.
-    if (!LEAD_IN.test(leadIn)) return isMixed;
+    if (!LEAD_IN.test(leadIn)) return isMixed && code.length > 5;
     if (!isVague || isMixed) return true;
     const standsOut = /[a-z]/.test(within(page.printed, label)) || leadIn.includes(':');
     return /^[A-Z]{6}$/.test(code) && standsOut && !leadIn.includes('\n');
