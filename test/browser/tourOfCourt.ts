@@ -10,6 +10,12 @@ async function openCourts(tour: Tour, departure: string) {
   await tap(t('forum.title'), t('court.title'));
 }
 
+async function preparePapers({ t, tap, type }: Tour) {
+  await tap(t('court.papers.prepare'));
+  await type(t('own.missing.address'), '1 Sample Street');
+  await tap(t('own.missing.action'));
+}
+
 async function suingInEngland(tour: Tour) {
   const { t, tap, type, search, pickDay, stop } = tour;
   const save = () => tap(t('common.save'));
@@ -18,7 +24,7 @@ async function suingInEngland(tour: Tour) {
   await search(t('court.home'), t('courts.parts.GB-EAW'));
   await tap(t('common.no'), t('courts.parts.GB-EAW'));
   await stop('court-england');
-  await tap(t('court.papers.prepare'));
+  await preparePapers(tour);
   await stop('court-particulars');
   await tap(t('court.papers.filed'));
   await pickDay(t('court.form.on'), '2026-12-22');
@@ -58,7 +64,7 @@ async function suingInGermany(tour: Tour) {
   await search(t('court.home'), germany);
   await tap(germany);
   await stop('court-germany');
-  await tap(t('court.papers.prepare'));
+  await preparePapers(tour);
   await stop('court-statement');
   await back();
   await back();

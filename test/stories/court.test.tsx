@@ -114,7 +114,9 @@ describe('someone in Germany whose letters Iberia ignored', () => {
   ])('copies Form A’s reasons for %s in its language', async (country, words) => {
     const phone = await reachTheCourts();
 
-    await tap(`${country}, European Small Claims Procedure`, 'Prepare the papers', 'Copy 8.1');
+    await tap(`${country}, European Small Claims Procedure`, 'Prepare the papers');
+    await giveAddress();
+    await tap('Copy 8.1');
 
     expect(lastCopied(phone)).toContain(words);
   });

@@ -1,7 +1,13 @@
 /** Real situations, retold without personal details. The expected outcomes are model-labelled. */
 import { onPhone, openApp, shown, tap, type } from '../support/app';
 import { passenger } from '../support/passenger';
-import { addExpenses, claimAndSend, recordPayment, recordRefusal } from '../support/pursuing';
+import {
+  addExpenses,
+  claimAndSend,
+  giveAddress,
+  recordPayment,
+  recordRefusal,
+} from '../support/pursuing';
 
 const BRITISH_AIRWAYS = { airline: 'British Airways', number: 'BA268' };
 const EASYJET_UK = { airline: 'U2', number: 'EZY3412' };
@@ -206,6 +212,7 @@ test('an airline that loses and does not pay gets 14 days, and then there is the
 
   await onPhone(() => phone.advanceDays(30));
   await tap('Read the letter');
+  await giveAddress();
   expect(shown()).toMatch(
     /found in my favour.*Please pay £350 by 21 February 2027\. That gives you 14 days\./s,
   );

@@ -6,7 +6,7 @@ import { progressOf } from '../../utils/claims/progress';
 import { isPaid } from '../../utils/claims/status';
 import { BagRow } from '../bag/BagRow';
 import { Row, RowGroup } from '../components/Row';
-import { CourtRow } from '../court/BeforeCourt';
+import { CourtRow } from '../court/CourtRow';
 
 /** The ways to tell the app what has happened since. */
 export function ClaimNews({ claim }: { claim: Claim }) {

@@ -10,7 +10,7 @@ import { LinkButton } from '../components/Button';
 import { Notice } from '../components/Notice';
 import { NotificationsOffNotice } from '../components/NotificationsOffNotice';
 import { RemindersUnsetNotice } from '../components/RemindersUnsetNotice';
-import { FrenchRulesNotice } from '../court/BeforeCourt';
+import { FrenchRulesNotice, TellTheCourtNotice } from '../court/CourtNotices';
 
 type Props = { claim: Claim };
 
@@ -27,6 +27,7 @@ export function ClaimNotices({ claim }: Props) {
       {deadlines.map(deadline => (
         <Notice key={deadline.kind} tone="warning" text={explainDeadline(words, deadline, today)} />
       ))}
+      <TellTheCourtNotice claim={claim} />
       <ReminderNotice claim={claim} />
       <BackupOffer claimId={claim.id} />
     </>

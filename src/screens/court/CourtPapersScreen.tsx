@@ -4,6 +4,7 @@ import { useWords } from '../../store/hooks';
 import type { Claim } from '../../utils/claims/claim';
 import { airportBehind, canSue } from '../../utils/claims/court/dispute';
 import { lacksCharges, planAt } from '../../utils/claims/court/plan';
+import { lacksDetailsFor } from '../../utils/claims/missingDetails';
 import { progressOf } from '../../utils/claims/progress';
 import { claimBefore } from '../../utils/claims/steps';
 import type { OpenCourt } from '../../utils/court/openCourts';
@@ -11,7 +12,7 @@ import { paperFor, procedureOf } from '../../utils/court/procedures';
 import { rulesAt } from '../../utils/court/venues';
 import { LANGUAGE_OPTIONS } from '../../utils/i18n/languages';
 import { Words } from '../../utils/i18n/words';
-import { courtBriefFor, gapsInDetails } from '../../utils/letters/court/parts';
+import { courtBriefFor } from '../../utils/letters/court/parts';
 import { present } from '../../utils/present';
 import { Button, LinkButton } from '../components/Button';
 import { ChoiceRow } from '../components/ChoiceRow';
@@ -19,6 +20,7 @@ import { TextField } from '../components/Input';
 import { Notice } from '../components/Notice';
 import { Row, RowGroup } from '../components/Row';
 import { Screen } from '../components/Screen';
+import { MissingDetails } from '../details/MissingDetails';
 import { useLetterOptions } from '../hooks/useLetterOptions';
 import { useSending } from '../hooks/useSending';
 import { useTask } from '../hooks/useTask';
@@ -45,15 +47,19 @@ export function CourtPapersScreen({ claim, navigation, route }: ClaimScreenProps
   const plan = canSue(asFiled) && planAt(asFiled, choice, date);
   if (!plan || lacksCharges(plan)) return <NotInCourt />;
 
-  const brief = courtBriefFor(asFiled, plan, courtName, { ...options, language, date });
   const paper = paperFor(plan.procedure);
+  const title = t(`court.papers.${paper}`);
+  if (lacksDetailsFor(claim, 'BEFORE_ACTION'))
+    return <MissingDetails claim={claim} title={title} />;
+
+  const brief = courtBriefFor(asFiled, plan, courtName, { ...options, language, date });
   const Papers = PAPERS[paper];
   const markFiled = () =>
     navigation.navigate('CourtStep', { claimId, kind: 'FILED', choice: { ...choice, courtName } });
 
   return (
     <Screen
-      title={t(`court.papers.${paper}`)}
+      title={title}
       message={task.message}
       footer={!filing && <Button label={t('court.papers.filed')} onPress={markFiled} />}
     >
@@ -98,14 +104,13 @@ export function CourtPapersScreen({ claim, navigation, route }: ClaimScreenProps
 function DetailsToCheck({ claim }: { claim: Claim }) {
   const { t } = useWords();
   const navigation = useNavigation();
-  const gaps = gapsInDetails(claim);
+  const lacksAddress = claim.contact.address === '' || claim.contact.careOf !== null;
   const sentences = present([
-    ...gaps.map(gap => t(`court.papers.gaps.${gap}`)),
-    t('court.papers.checkAddress'),
+    t(lacksAddress ? 'court.papers.noAddress' : 'court.papers.checkAddress'),
     claim.journey.passengers > 1 && t('court.papers.everyone'),
   ]);
   return (
-    <Notice tone={gaps.length > 0 ? 'warning' : 'info'} text={sentences.join(' ')}>
+    <Notice tone={lacksAddress ? 'warning' : 'info'} text={sentences.join(' ')}>
       <LinkButton
         label={t('claim.menu.editDetails')}
         onPress={() => navigation.navigate('EditDetails', { claimId: claim.id })}

@@ -22,7 +22,7 @@ import { Topic } from '../components/Topic';
 import { useTask, type Task } from '../hooks/useTask';
 import { useUnlockGate } from '../hooks/useUnlockGate';
 import type { ClaimScreenProps } from '../navigation/routes';
-import { FirstStepNotice } from './BeforeCourt';
+import { FirstStepNotice } from './CourtNotices';
 import { LastSafeDay, OfficialLink } from './CourtFacts';
 import { NotInCourt } from './NotInCourt';
 import { SumCard } from './SumCard';

@@ -22,7 +22,7 @@ import { SearchField } from '../components/SearchField';
 import { Heading } from '../components/Text';
 import { useTask } from '../hooks/useTask';
 import type { ClaimScreenProps } from '../navigation/routes';
-import { CardIssuerNotice } from './BeforeCourt';
+import { CardIssuerNotice } from './CourtNotices';
 import { FeeFact, LastSafeDay, SmallPrint } from './CourtFacts';
 import { NotInCourt } from './NotInCourt';
 export function CourtsScreen({ claim }: ClaimScreenProps<'Courts'>) {

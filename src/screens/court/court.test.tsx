@@ -9,7 +9,8 @@ import {
   withHistory,
 } from '../../../dev/samples/buildClaim';
 import { filed, inCourt, livingIn } from '../../../dev/samples/courtSteps';
-import { badge, openClaim, restart, shown, tap, type } from '../../../test/support/app';
+import { badge, control, openClaim, restart, shown, tap, type } from '../../../test/support/app';
+import { giveAddress, recordPayment } from '../../../test/support/pursuing';
 import { listCourts } from '../../../test/support/suing';
 import { ENGLAND } from '../../utils/court/venues';
 
@@ -20,7 +21,7 @@ const demanded = (facts, extras) =>
   withHistory(buildClaim(facts, extras), ['2026-11-16', 'DEMAND']);
 const sued = (...steps) =>
   withHistory(
-    demanded(TO_NEW_YORK, livingIn(ENGLAND)),
+    demanded(TO_NEW_YORK, { details: { address: '1 Sample Street' }, ...livingIn(ENGLAND) }),
     ['2026-12-20', filed({ fee: pounds(70), interest: pounds(4.1) })],
     ...steps,
   );
@@ -68,6 +69,16 @@ describe('choosing a court', () => {
     await tap('Take it further', 'Go to court', 'England and Wales');
 
     expect(shown()).toContain('Your claim\n£220');
+  });
+
+  test('it takes the unlock, on any claim but the free one', async () => {
+    await openClaim(
+      withHistory(demanded({}, { isFreeClaim: false }), ['2026-12-01', 'BEFORE_ACTION']),
+    );
+
+    await tap('See your courts');
+
+    expect(control(/^Restore/)).toBeOnTheScreen();
   });
 
   test('an unpaid refund points to the card issuer', async () => {
@@ -130,6 +141,7 @@ test('a statement of claim goes out as a PDF in the court’s language, with the
   const phone = await openClaim(demanded());
   await listCourts('Spain');
   await tap('Spain', 'Prepare the papers');
+  await giveAddress();
 
   await type('Name of the court (optional)', '<b>Madrid</b>');
   await tap('Print or share the PDF');
@@ -180,6 +192,43 @@ describe('a case in court', () => {
     await tap('Your court case', 'Hearing day fixed', 'Save');
 
     expect(shown()).toContain('Choose the day that the court has fixed.');
+  });
+
+  test('a judgment for ten times the claim is queried before it is saved', async () => {
+    await openClaim(sued());
+    await tap('Your court case', 'Judgment for the passenger');
+
+    await type('Total that the airline must pay', '5941');
+    await tap('Save');
+
+    expect(shown()).toMatch(/£5,941.*\?/);
+  });
+
+  test('a half-entered step outlasts a restart', async () => {
+    const phone = await openClaim(sued());
+    await tap('Your court case', 'Judgment for the passenger');
+    await type('Total that the airline must pay', '601.50');
+
+    await restart(phone);
+    await tap('Finish recording the court step', 'Save');
+
+    expect(shown()).toContain('to pay £601.50');
+  });
+
+  test('once it is paid, the passenger is asked to tell the court', async () => {
+    await openClaim(sued());
+
+    await recordPayment('594.10');
+
+    expect(shown()).toMatch(/You were paid.*Tell the court/s);
+  });
+
+  test('its steps can be recorded without the unlock', async () => {
+    await openClaim({ ...sued(), isFreeClaim: false });
+
+    await tap('Your court case', 'Airline defended the claim', 'Save');
+
+    expect(shown()).toContain('Wait to hear from the court');
   });
 
   test('it is still there after a restart', async () => {

@@ -4,7 +4,8 @@ import { termsOf } from '../../utils/claims/matter';
 import { Fact } from '../components/Row';
 import { Text } from '../components/Text';
 import { Topic } from '../components/Topic';
-import { CourtRow, FrenchRulesNotice } from '../court/BeforeCourt';
+import { FrenchRulesNotice } from '../court/CourtNotices';
+import { CourtRow } from '../court/CourtRow';
 
 export function CourtCard({ claim }: { claim: Claim }) {
   const words = useWords();

@@ -9,7 +9,7 @@ import { Notice } from '../components/Notice';
 import { RowGroup } from '../components/Row';
 import { Screen } from '../components/Screen';
 import { Section } from '../components/Section';
-import { CardIssuerNotice } from '../court/BeforeCourt';
+import { CardIssuerNotice } from '../court/CourtNotices';
 import { useTask } from '../hooks/useTask';
 import { useUnlockGate } from '../hooks/useUnlockGate';
 import type { ClaimScreenProps } from '../navigation/routes';

@@ -3,7 +3,6 @@ import type { Claim } from '../../claims/claim';
 import { lettersAskingToBePaid } from '../../claims/court/attempts';
 import { airportBehind } from '../../claims/court/dispute';
 import type { Plan } from '../../claims/court/plan';
-import { namesOnClaim } from '../../claims/detailsForm';
 import type { LetterKind } from '../../claims/letterKinds';
 import { hasAskedToBePaid } from '../../claims/moves';
 import type { FirstStep } from '../../court/firstStep';
@@ -87,17 +86,6 @@ export function whyThisCourt({ claim, plan: { court }, words, t }: CourtBrief): 
       t(`courtPapers.grounds.${ground}`, { airport: words.airport(airportBehind(claim, ground)) }),
     ),
     court.law === 'MONTREAL' && t('courtPapers.montreal'),
-  ]);
-}
-
-export type Gap = 'ADDRESS' | 'AIRLINE_ADDRESS' | 'NAMES';
-
-/** What a court needs that letters can do without. */
-export function gapsInDetails(claim: Claim): Gap[] {
-  return present<Gap>([
-    claim.details.address === '' && 'ADDRESS',
-    claim.contact.address === '' && 'AIRLINE_ADDRESS',
-    namesOnClaim(claim).length < claim.journey.passengers && 'NAMES',
   ]);
 }
 

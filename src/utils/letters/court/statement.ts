@@ -24,12 +24,10 @@ export function statementOfClaim(brief: CourtBrief): Letter {
       ),
       { type: 'title', text: subject },
       heading(t('courtPapers.statement.claimant', { count })),
-      ...lines(
-        words.list(claimants),
-        withCountryTranslated(claim.details.address, words) || TO_FILL_IN,
-      ),
+      ...lines(words.list(claimants), withCountryTranslated(claim.details.address, words)),
       heading(t('courtPapers.statement.defendant')),
       ...airlineAddress(brief),
+      ...paragraph(claim.contact.address === '' && TO_FILL_IN),
       heading(t('courtPapers.statement.request')),
       ...paragraph(
         t('courtPapers.statement.order', { sum }),

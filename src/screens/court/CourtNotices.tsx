@@ -1,17 +1,14 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useToday, useWords } from '../../store/hooks';
 import type { Claim } from '../../utils/claims/claim';
 import { frenchMediationOf } from '../../utils/claims/court/attempts';
-import { decisionToEnforce } from '../../utils/claims/court/decision';
-import { canSue, hasUnpaidRefund } from '../../utils/claims/court/dispute';
+import { hasUnpaidRefund } from '../../utils/claims/court/dispute';
 import { progressOf } from '../../utils/claims/progress';
 import { isOpen } from '../../utils/claims/status';
+import { outcomeOf } from '../../utils/court/courtCase';
 import type { FirstStep, Readiness } from '../../utils/court/firstStep';
 import { Notice } from '../components/Notice';
-import { Row } from '../components/Row';
 import { Text } from '../components/Text';
-import { useUnlockGate } from '../hooks/useUnlockGate';
 import type { Tone } from '../theme/colors';
 
 type Props = { claim: Claim };
@@ -64,36 +61,9 @@ export function CardIssuerNotice({ claim }: Props) {
   return hasUnpaidRefund(claim) ? <Notice tone="info" text={t('court.cardIssuer')} /> : null;
 }
 
-/** The way in to whichever of the court screens fits the claim. */
-export function CourtRow({ claim }: Props) {
+export function TellTheCourtNotice({ claim }: Props) {
   const { t } = useWords();
-  const navigation = useNavigation();
-  const gate = useUnlockGate(claim);
-  if (progressOf(claim).courtCase) {
-    return (
-      <Row
-        icon="gavel"
-        label={t('court.case.title')}
-        onPress={() => navigation.navigate('CourtCase', { claimId: claim.id })}
-      />
-    );
-  }
-  if (isOpen(claim) && decisionToEnforce(claim)) {
-    return (
-      <Row
-        icon="gavel"
-        label={t('court.enforce.title')}
-        onPress={() => gate.openScreen('Enforce')}
-      />
-    );
-  }
-  if (!canSue(claim)) return null;
-  return (
-    <Row
-      icon="gavel"
-      label={t('court.title')}
-      detail={t('court.entry')}
-      onPress={() => gate.openScreen('Courts')}
-    />
-  );
+  const { courtCase } = progressOf(claim);
+  const isLeftRunning = courtCase && !isOpen(claim) && outcomeOf(courtCase) !== 'LOST';
+  return isLeftRunning ? <Notice tone="info" text={t('court.tellTheCourt')} /> : null;
 }
