@@ -6,6 +6,7 @@ import { placesOf } from '../../utils/directory/places';
 import { Words } from '../../utils/i18n/words';
 import { present } from '../../utils/present';
 import { Stack } from '../components/Layout';
+import { Sum } from '../components/Sum';
 import { Heading, Text } from '../components/Text';
 import { Ticket } from '../components/Ticket';
 import { useAnnouncement } from '../hooks/useAnnouncement';
@@ -26,9 +27,7 @@ export function OutlookTicket({ facts, outlook }: { facts: BaggageFacts; outlook
         {when ? (
           <Stack>
             <Text color="onHeroMuted">{lead}</Text>
-            <Text variant="display" color="accent">
-              {when}
-            </Text>
+            <Sum prospect="STRONG">{when}</Sum>
           </Stack>
         ) : (
           <Heading variant="code" color="onHero">
