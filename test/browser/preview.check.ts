@@ -27,7 +27,7 @@ describe('the preview', () => {
     await tap('Create claim');
     await type('Your full name', 'Ana Ruiz');
     await type('Booking reference', 'k7xq2m');
-    await tap('Save claim');
+    await tap('No', 'Save claim');
     await see('Send your letter');
 
     await phone.reload();

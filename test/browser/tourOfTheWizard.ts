@@ -41,6 +41,7 @@ async function firstClaim({
   await stop('result');
   await tap(t('result.create'), t('details.save'));
   await stop('details-problems');
+  await tap(t('common.no'));
   await type(t('details.claimant'), 'Niamh Byrne');
   await type(t('details.bookingRef'), 'k7xq2m');
   await back();

@@ -30,6 +30,18 @@ describe('after the app is stopped', () => {
     expect(shown()).toContain('£220 for 1 passenger, under UK law');
   });
 
+  test('the passenger’s details are still filled in', async () => {
+    const phone = await openApp();
+    await passenger.checkDelay();
+    await tap('Create claim');
+    await passenger.enterDetails({ name: 'Jo Okafor' });
+
+    await restart(phone);
+    await tap('Finish your check', 'See my result', 'Create claim');
+
+    expect(screen.getByLabelText('Your full name')).toHaveDisplayValue('Jo Okafor');
+  });
+
   test('an edit goes on, and saves to its claim', async () => {
     const phone = await openClaim(buildClaim());
     await tap(

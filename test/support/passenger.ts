@@ -113,7 +113,10 @@ export function passengerIn(language) {
     await finishCheck({ reason, passengers });
   }
 
-  async function enterDetails({ name = 'Ana Ruiz', bookingRef = 'K7XQ2M' } = {}) {
+  /** `spent: null` leaves the question about costs open. */
+  async function enterDetails({ name = 'Ana Ruiz', bookingRef = 'K7XQ2M', spent = false } = {}) {
+    if (spent !== null)
+      await answerIfAsked(t('details.hasCosts'), t(spent ? 'common.yes' : 'common.no'));
     await type(t('details.claimant'), name);
     await type(t('details.bookingRef'), bookingRef);
   }

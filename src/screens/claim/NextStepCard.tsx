@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useActions, useToday, useWords } from '../../store/hooks';
 import { daysBetween, type CalendarDay } from '../../utils/calendar/days';
+import type { Spot } from '../../utils/check/summary';
 import type { Claim } from '../../utils/claims/claim';
 import { unsentCopies } from '../../utils/claims/copies';
 import { describeSum, forumName } from '../../utils/claims/describe';
@@ -92,9 +93,16 @@ function useStepAction({ claim, task }: Props) {
   const gate = useUnlockGate(claim);
 
   const claimId = claim.id;
+  const changeAnswer = (question: Spot['question']) =>
+    navigation.navigate('Check', { claimId, change: { step: 'details', question } });
 
   return (step: NextStep) => {
     switch (step.kind) {
+      case 'AWAIT_REBOOKING':
+      case 'SAY_WHAT_HAPPENED':
+        return changeAnswer('replacement');
+      case 'BOOK_YOUR_OWN':
+        return changeAnswer('wish');
       case 'AWAIT_BAG':
         return navigation.navigate('Bag', { claimId, isBack: true });
       case 'ADD_COSTS':

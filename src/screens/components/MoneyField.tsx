@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { useWords } from '../../store/hooks';
-import { COMMON_CURRENCIES, currencyName, searchCurrencies } from '../../utils/i18n/currencies';
 import { readMoney, type TypedMoney } from '../../utils/forms/readMoney';
+import { COMMON_CURRENCIES, currencyName, searchCurrencies } from '../../utils/i18n/currencies';
+import { MILES } from '../../utils/money/money';
 import { Field, type FieldProps } from './Field';
 import { Input, PickerBox } from './Input';
 import { Inline, Stack } from './Layout';
@@ -12,6 +13,8 @@ type Props = FieldProps & { value: TypedMoney; onChange(value: TypedMoney): void
 export function MoneyField({ value, onChange, onBlur, ...field }: Props) {
   const { t, language } = useWords();
   const [isChoosing, setIsChoosing] = useState(false);
+  // Miles are offered only in a field that started in them.
+  const [offersMiles] = useState(value.currency === MILES);
   const currency = readMoney(value, language).value?.currency ?? value.currency;
 
   return (
@@ -30,7 +33,7 @@ export function MoneyField({ value, onChange, onBlur, ...field }: Props) {
           </Stack>
           <PickerBox
             label={t('common.currency')}
-            value={currency}
+            value={currency === MILES ? t('common.milesUnit') : currency}
             icon={isChoosing ? 'chevron-up' : 'chevron-down'}
             onPress={() => setIsChoosing(!isChoosing)}
           />
@@ -42,8 +45,12 @@ export function MoneyField({ value, onChange, onBlur, ...field }: Props) {
           placeholder={t('common.currencyPlaceholder')}
           value={null}
           search={query => searchCurrencies(query, language)}
-          suggestions={COMMON_CURRENCIES}
-          describe={code => ({ code, title: currencyName(code, language) })}
+          suggestions={offersMiles ? [MILES, ...COMMON_CURRENCIES] : COMMON_CURRENCIES}
+          describe={code =>
+            code === MILES
+              ? { code: '–', title: t('common.milesUnit') }
+              : { code, title: currencyName(code, language) }
+          }
           onChange={code => {
             setIsChoosing(false);
             if (code) onChange({ ...value, currency: code });

@@ -66,6 +66,7 @@ export function CostScreen({ claim, navigation, route }: ClaimScreenProps<'Cost'
     onSubmit: entered => save(readCostForm(costId, entered, language)),
   });
   const { values, change } = form;
+  const kindHints: Partial<Record<string, string>> = words.texts.costs.kindHints;
 
   return (
     <FormScreen
@@ -85,6 +86,7 @@ export function CostScreen({ claim, navigation, route }: ClaimScreenProps<'Cost'
     >
       <ChipField
         label={t('costs.kind')}
+        hint={kindHints[values.kind ?? '']}
         problem={values.kind ? form.problems.kind : form.field('kind').problem}
         value={values.kind}
         options={[...kinds].map(value => ({ value, label: t(`costs.kinds.${value}`) }))}

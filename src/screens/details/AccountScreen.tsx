@@ -1,6 +1,7 @@
 import { object } from 'yup';
 import { useActions, useWords } from '../../store/hooks';
 import { ACCOUNT_RULES, accountForm, readAccountForm } from '../../utils/claims/bankAccount';
+import { claimantOf } from '../../utils/claims/detailsForm';
 import { FormScreen } from '../components/FormScreen';
 import { useForm } from '../hooks/useForm';
 import { useTask } from '../hooks/useTask';
@@ -18,7 +19,7 @@ export function AccountScreen({ claim, navigation, route }: ClaimScreenProps<'Ac
     schema: object(ACCOUNT_RULES),
     onSubmit: values =>
       task.save(async () => {
-        const account = readAccountForm(values, details.passengerNames[0]);
+        const account = readAccountForm(values, claimantOf(claim));
         await editClaim(claim.id, { details: { ...details, account } });
         navigation.popTo('Letter', route.params);
       }),

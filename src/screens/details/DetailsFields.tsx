@@ -1,9 +1,12 @@
 import { useState } from 'react';
 import { useWords } from '../../store/hooks';
 import type { DetailsForm } from '../../utils/claims/detailsForm';
+import { purposeOfTripMatters } from '../../utils/claims/forum';
+import type { Matter } from '../../utils/claims/matter';
 import type { AirlineContact } from '../../utils/directory/airlineContact';
 import { present } from '../../utils/present';
 import { LinkButton } from '../components/Button';
+import { ChoiceCard } from '../components/Choices';
 import { TextField } from '../components/Input';
 import { Text } from '../components/Text';
 import { Topic } from '../components/Topic';
@@ -12,17 +15,33 @@ import { ReachFields } from './ReachFields';
 
 type Props = { form: Form<DetailsForm> };
 
-export function PassengerFields({ form }: Props) {
+export function PassengerFields({ form, matter }: Props & { matter: Matter }) {
   const { t } = useWords();
+  const { isForChild, isBusinessTrip } = form.values;
   return (
     <>
       <TextField
         {...form.textField('claimant')}
         label={t('details.claimant')}
-        hint={t('details.claimantHint')}
+        hint={isForChild ? undefined : t('details.claimantHint')}
         autoCapitalize="words"
         autoComplete="name"
       />
+      <ChoiceCard
+        role="checkbox"
+        label={t('details.forChild')}
+        checked={isForChild}
+        onPress={() => form.change({ isForChild: !isForChild })}
+      />
+      {isForChild && (
+        <TextField
+          {...form.textField('child')}
+          label={t('details.child')}
+          hint={t('details.claimantHint')}
+          autoCapitalize="words"
+          autoComplete="off"
+        />
+      )}
       {form.values.companions.map((_, index) => (
         <TextField
           key={index}
@@ -38,6 +57,14 @@ export function PassengerFields({ form }: Props) {
         hint={t('details.bookingRefHint')}
         autoCapitalize="characters"
       />
+      {purposeOfTripMatters({ matter }) && (
+        <ChoiceCard
+          role="checkbox"
+          label={t('details.businessTrip')}
+          checked={isBusinessTrip}
+          onPress={() => form.change({ isBusinessTrip: !isBusinessTrip })}
+        />
+      )}
       <TextField
         {...form.textField('address')}
         multiline

@@ -2,22 +2,30 @@ import { useState } from 'react';
 import { useActions, useAppState, useServices, useWords } from '../../store/hooks';
 import {
   contactToEdit,
+  detailsAndCostsSchema,
   detailsForm,
   detailsFormSchema,
+  keptDetailsSchema,
   NOBODY,
   readDetailsForm,
   type DetailsForm,
 } from '../../utils/claims/detailsForm';
 import { contactOf } from '../../utils/claims/matter';
-import { detailsKnownFor, rememberedDetails, type ClaimDraft } from '../../utils/claims/newClaim';
+import {
+  detailsKnownFor,
+  mayHaveCostsOnTop,
+  rememberedDetails,
+  type ClaimDraft,
+} from '../../utils/claims/newClaim';
 import { LinkButton } from '../components/Button';
+import { YesNoField } from '../components/Choices';
 import { FormScreen } from '../components/FormScreen';
 import { Notice } from '../components/Notice';
 import { Text } from '../components/Text';
 import { useDoubleCheck } from '../hooks/useDoubleCheck';
 import { useForm } from '../hooks/useForm';
 import { useTask } from '../hooks/useTask';
-import type { ScreenProps } from '../navigation/routes';
+import type { ClaimRoutes, ScreenProps } from '../navigation/routes';
 import { usePassesOfCheck } from '../passes/usePassesOfCheck';
 import { AddresseeFields, PassengerFields } from './DetailsFields';
 
@@ -39,12 +47,16 @@ export function DetailsScreen({ navigation, route }: ScreenProps<'Details'>) {
   const suggested = hasPassNames ? { ...remembered, ...onPasses } : { ...onPasses, ...remembered };
   const [isRemembered, setIsRemembered] = useState(remembered && !known);
 
-  const save = (draft: ClaimDraft) =>
+  const asksForCosts = mayHaveCostsOnTop(checked);
+
+  const save = (draft: ClaimDraft, { hasCosts }: DetailsForm) =>
     task.save(async () => {
       await createClaim(draft);
+      const screens: (keyof ClaimRoutes)[] =
+        asksForCosts && hasCosts ? ['Claim', 'Costs', 'Cost'] : ['Claim'];
       navigation.reset({
-        index: 1,
-        routes: [{ name: 'Home' }, { name: 'Claim', params: { claimId } }],
+        index: screens.length,
+        routes: [{ name: 'Home' }, ...screens.map(name => ({ name, params: { claimId } }))],
       });
     });
 
@@ -54,12 +66,14 @@ export function DetailsScreen({ navigation, route }: ScreenProps<'Details'>) {
       title: t('doubts.sameClaim.title'),
       body: t('doubts.sameClaim.body'),
     };
-    return doubleCheck.unlessDoubted(doubt, () => save(draft));
+    return doubleCheck.unlessDoubted(doubt, () => save(draft, values));
   }
 
+  const initialValues = detailsForm(checked.matter.facts.passengers, contact, known ?? suggested);
   const form = useForm({
-    initialValues: detailsForm(checked.matter.facts.passengers, contact, known ?? suggested),
-    schema: detailsFormSchema,
+    initialValues,
+    schema: asksForCosts ? detailsAndCostsSchema : detailsFormSchema,
+    keeping: { id: { form: 'CHECK', part: 'DETAILS' }, schema: keptDetailsSchema(initialValues) },
     onSubmit: submit,
   });
 
@@ -70,6 +84,15 @@ export function DetailsScreen({ navigation, route }: ScreenProps<'Details'>) {
 
   return (
     <FormScreen title={t('details.title')} submitLabel={t('details.save')} form={form} task={task}>
+      {asksForCosts && (
+        <YesNoField
+          label={t('details.hasCosts')}
+          hint={t('details.hasCostsHint')}
+          problem={form.field('hasCosts').problem}
+          value={form.values.hasCosts}
+          onChange={hasCosts => form.change({ hasCosts })}
+        />
+      )}
       <Text color="muted">{t('details.intro')}</Text>
       {!known && hasPassNames && <Notice tone="info" text={t('passes.checkNames')} />}
       {isRemembered && (
@@ -77,7 +100,7 @@ export function DetailsScreen({ navigation, route }: ScreenProps<'Details'>) {
           <LinkButton label={t('own.forget')} onPress={forget} />
         </Notice>
       )}
-      <PassengerFields form={form} />
+      <PassengerFields form={form} matter={checked.matter} />
       <AddresseeFields form={form} contact={contact} />
       {doubleCheck.sheet}
     </FormScreen>

@@ -41,7 +41,7 @@ export function EditDetailsScreen({ claim, navigation }: ClaimScreenProps<'EditD
         hint={t('details.caseNumberHint')}
         autoCapitalize="characters"
       />
-      <PassengerFields form={form} />
+      <PassengerFields form={form} matter={claim.matter} />
       <AddresseeFields form={form} contact={contact} />
     </FormScreen>
   );

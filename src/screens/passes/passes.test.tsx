@@ -111,7 +111,7 @@ test('the letter has the name as the passenger corrected it', async () => {
   await finishAsDelay();
   await tap('Create claim');
   await type('Your full name', 'Nóra Hale');
-  await tap('Save claim', 'Read the letter');
+  await tap('No', 'Save claim', 'Read the letter');
   expect(shown()).toContain('Nóra Hale');
 });
 
@@ -124,7 +124,7 @@ describe('the file', () => {
     await restart(phone);
     await tap('Check a flight');
     await finishAsDelay();
-    await tap('Create claim', 'Save claim');
+    await tap('Create claim', 'No', 'Save claim');
     await restart(phone);
     expect(await savedClaimOn(phone)).toContain('"BOARDING_PASS"');
     expect((await phone.services.attachments.sizes()).size).toBe(1);

@@ -4,6 +4,7 @@ import { canClaimFurtherLoss } from '../../utils/baggage/rules/furtherLoss';
 import type { FlightMatter } from '../../utils/flight/flightMatter';
 import { canClaimCostsOnly } from '../../utils/flight/rules/care';
 import { checkFlight } from '../../utils/flight/rules/checkFlight';
+import { wishOf } from '../../utils/flight/rules/replacement';
 import { isCovered } from '../../utils/flight/rules/verdict';
 import { Button } from '../components/Button';
 import { Screen } from '../components/Screen';
@@ -27,6 +28,7 @@ export function ResultScreen({ navigation, route }: ScreenProps<'Result'>) {
     ifAllowed(() => navigation.navigate('Details', { checked }));
   }
 
+  const wish = wishOf(facts);
   const offersCosts = canClaimCostsOnly(facts, verdict);
   const offersLossAlone = !verdict.eligible && !offersCosts && canClaimFurtherLoss(facts, today);
   return (
@@ -39,7 +41,11 @@ export function ResultScreen({ navigation, route }: ScreenProps<'Result'>) {
           )}
           {offersCosts && (
             <Button
-              label={t('result.costsOnly')}
+              label={t(
+                wish === 'REBOOKING' || wish === 'REFUND'
+                  ? `result.demand.${wish}`
+                  : 'result.costsOnly',
+              )}
               look={verdict.eligible ? 'secondary' : 'primary'}
               onPress={() => createClaim({ costsOnly: true })}
             />

@@ -53,8 +53,8 @@ export function useSaveEdit(claim: Claim, task: Task) {
 
 function questionAbout(words: Words, claim: Claim, checked: Checked) {
   const { t } = words;
-  const sumIn = ({ fixedSum }: Terms) =>
-    fixedSum ? words.money(fixedSum) : t('result.edit.noSum');
+  const sumIn = ({ fixedSum, miles }: Terms) =>
+    words.sums(present([miles, fixedSum])) || t('result.edit.noSum');
   const sums = { before: sumIn(termsOf(claim)), after: sumIn(termsOf(checked)) };
   const aboutTheSum = sums.before !== sums.after && t('result.edit.body', sums);
 

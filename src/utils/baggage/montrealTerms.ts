@@ -46,7 +46,8 @@ function montrealTerms(matter: MontrealMatter): Omit<Terms, 'costKinds' | 'groun
     troubleBeganOn: facts.flightDate,
     regulatorId: forumState,
     regulatorTakesReports: false,
-    forumFor: open => forumState && montrealForum(forumState, airlineLiable(matter), open),
+    forumFor: open =>
+      forumState && montrealForum(forumState, airlineLiable(matter), open, matter.facts.passengers),
   };
 }
 

@@ -17,14 +17,11 @@ export const bankAccountSchema = v.variant('kind', [
 ]);
 export type BankAccount = v.InferOutput<typeof bankAccountSchema>;
 
-export type AccountForm = {
-  accountKind: BankAccount['kind'];
-  holder: string;
-  iban: string;
-  bic: string;
-  sortCode: string;
-  accountNumber: string;
-};
+export const accountFormSchema = v.object({
+  accountKind: v.picklist(['IBAN', 'UK']),
+  ...v.entriesFromList(['holder', 'iban', 'bic', 'sortCode', 'accountNumber'], v.string()),
+});
+export type AccountForm = v.InferOutput<typeof accountFormSchema>;
 
 export function accountForm(account?: BankAccount | null): AccountForm {
   const empty = { holder: '', iban: '', bic: '', sortCode: '', accountNumber: '' };

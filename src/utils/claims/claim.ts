@@ -14,7 +14,9 @@ import { matterSchema } from './matter';
 import { ownWordsSchema } from './ownWords';
 
 const detailsSchema = v.object({
-  /** The claimant first. There may be fewer names than passengers. */
+  /** The claimant, where that is a parent who did not fly. The passengers are then their children. */
+  parent: v.optional(v.string()),
+  /** The claimant first, if they flew. There may be fewer names than passengers. */
   passengerNames: v.tupleWithRest([v.string()], v.string()),
   bookingRef: v.string(),
   /** Empty when not given, as are the next three. */
@@ -22,6 +24,7 @@ const detailsSchema = v.object({
   email: v.string(),
   phone: v.string(),
   caseNumber: v.string(),
+  isBusinessTrip: v.optional(v.boolean()),
   account: v.nullable(bankAccountSchema),
 });
 export type Details = v.InferOutput<typeof detailsSchema>;

@@ -5,7 +5,7 @@ import { present } from '../present';
 import type { Deadline, Forum } from '../terms/terms';
 import type { Claim } from './claim';
 import type { ClaimEvent, Offer } from './events';
-import { purposeOf, type Item } from './items';
+import { FIXED_MILES, purposeOf, type Item } from './items';
 import { termsOf, type Matter } from './matter';
 import { headlineSums } from './overview';
 import type { TimelineEntry } from './timeline';
@@ -67,7 +67,8 @@ export function formerAirlineOf({ t }: Words, claim: Claim, { brand }: ClaimEven
 }
 
 /** "Compensation", or "Hotel, one night in Faro". */
-export function describeItem({ t }: Words, { balance, cost }: Item): string {
+export function describeItem({ t }: Words, { id, balance, cost }: Item): string {
+  if (id === FIXED_MILES) return t('common.milesUnit');
   if (!cost) return t(`claim.balances.${balance}`);
   return present([t(`costs.kinds.${cost.kind}`), cost.description]).join(', ');
 }

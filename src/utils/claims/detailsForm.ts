@@ -1,23 +1,40 @@
+import * as v from 'valibot';
 import { array, object, string } from 'yup';
 import type { AirlineContact } from '../directory/airlineContact';
-import type { Problem } from '../forms/problems';
+import { fieldRule, type Problem } from '../forms/problems';
 import { isFilledIn, oneLine, requiredText, textUpTo, tidyLines } from '../forms/text';
 import { withCountryTranslated } from '../i18n/addresses';
 import type { Words } from '../i18n/words';
-import { ACCOUNT_RULES, accountForm, readAccountForm, type AccountForm } from './bankAccount';
+import { ACCOUNT_RULES, accountForm, accountFormSchema, readAccountForm } from './bankAccount';
 import type { Claim, Details } from './claim';
 
-export type DetailsForm = AccountForm & {
-  claimant: string;
-  companions: string[];
-  bookingRef: string;
-  address: string;
-  email: string;
-  phone: string;
-  caseNumber: string;
-  airlineAddress: string;
-  airlineEmail: string;
-};
+const valuesSchema = v.object({
+  claimant: v.string(),
+  /** The claimant did not fly, and `child` is the first passenger. */
+  isForChild: v.boolean(),
+  child: v.string(),
+  companions: v.array(v.string()),
+  ...v.entriesFromList(['bookingRef', 'address', 'email', 'phone', 'caseNumber'], v.string()),
+  ...accountFormSchema.entries,
+  isBusinessTrip: v.boolean(),
+  /** Asked only when a claim is made. */
+  hasCosts: v.nullable(v.boolean()),
+  ...v.entriesFromList(['airline', 'airlineAddress', 'airlineEmail'], v.string()),
+});
+export type DetailsForm = v.InferOutput<typeof valuesSchema>;
+
+/** Takes back a kept form. The check may since have named another airline or number of passengers. */
+export function keptDetailsSchema(fresh: DetailsForm) {
+  const { airline, airlineAddress, airlineEmail } = fresh;
+  return v.pipe(
+    valuesSchema,
+    v.transform(kept => ({
+      ...kept,
+      companions: fresh.companions.map((_, index) => kept.companions[index] ?? ''),
+      ...(kept.airline !== airline && { airline, airlineAddress, airlineEmail }),
+    })),
+  );
+}
 
 const emailRule = textUpTo(80).test({
   message: 'emailUnreadable' satisfies Problem,
@@ -33,6 +50,7 @@ const phoneRule = textUpTo(30).test({
 
 export const detailsFormSchema = object({
   claimant: requiredText(80, 'nameMissing'),
+  child: string().when('isForChild', { is: true, then: () => requiredText(80, 'childMissing') }),
   companions: array(textUpTo(80)),
   bookingRef: requiredText(30, 'bookingRefMissing'),
   address: textUpTo(300),
@@ -42,6 +60,10 @@ export const detailsFormSchema = object({
   caseNumber: textUpTo(30),
   airlineAddress: textUpTo(300),
   airlineEmail: emailRule,
+});
+
+export const detailsAndCostsSchema = detailsFormSchema.shape({
+  hasCosts: fieldRule<DetailsForm>(({ hasCosts }) => hasCosts === null && 'hasCostsMissing'),
 });
 
 /** The contact as its form shows it, with the country in the reader's language. */
@@ -54,9 +76,11 @@ export function detailsForm(
   contact: AirlineContact,
   details?: Partial<Omit<Details, 'passengerNames'>> & { passengerNames: string[] },
 ): DetailsForm {
-  const [claimant = '', ...companions] = details?.passengerNames ?? [];
+  const [first = '', ...companions] = details?.passengerNames ?? [];
   return {
-    claimant,
+    claimant: details?.parent ?? first,
+    isForChild: details?.parent !== undefined,
+    child: details?.parent ? first : '',
     companions: Array.from({ length: passengers - 1 }, (_, index) => companions[index] ?? ''),
     bookingRef: details?.bookingRef ?? '',
     address: details?.address ?? '',
@@ -64,6 +88,9 @@ export function detailsForm(
     phone: details?.phone ?? '',
     ...accountForm(details?.account),
     caseNumber: details?.caseNumber ?? '',
+    isBusinessTrip: details?.isBusinessTrip ?? false,
+    hasCosts: null,
+    airline: contact.legalName,
     airlineAddress: contact.address,
     airlineEmail: contact.email,
   };
@@ -79,13 +106,18 @@ export function readDetailsForm(
   const airlineAddress = tidyLines(form.airlineAddress);
   return {
     details: {
-      passengerNames: [oneLine(form.claimant), ...form.companions.filter(isFilledIn).map(oneLine)],
+      parent: form.isForChild ? oneLine(form.claimant) : undefined,
+      passengerNames: [
+        oneLine(form.isForChild ? form.child : form.claimant),
+        ...form.companions.filter(isFilledIn).map(oneLine),
+      ],
       bookingRef: oneLine(form.bookingRef).replace(/ /g, '').toUpperCase(),
       address: tidyLines(form.address),
       email: oneLine(form.email),
       phone: oneLine(form.phone),
       account: readAccountForm(form, oneLine(form.claimant)),
       caseNumber: oneLine(form.caseNumber),
+      isBusinessTrip: form.isBusinessTrip || undefined,
     },
     contact: {
       ...contact,
@@ -99,4 +131,9 @@ export function readDetailsForm(
 /** Lowering the passenger count keeps the extra names saved, but out of the letters. */
 export function namesOnClaim({ details, journey }: Claim): string[] {
   return details.passengerNames.slice(0, journey.passengers);
+}
+
+/** Who writes and signs the letters. */
+export function claimantOf({ details }: Claim): string {
+  return details.parent ?? details.passengerNames[0];
 }

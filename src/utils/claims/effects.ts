@@ -1,7 +1,7 @@
 import { caseAfter } from '../court/courtCase';
 import { remaining, type Money } from '../money/money';
 import type { ClaimEvent, EventOf } from './events';
-import { FIXED_SUM, isItemOpen, openOn } from './items';
+import { FIXED_MILES, FIXED_SUM, isCompensation, isItemOpen, openOn } from './items';
 import { Ledger } from './ledger';
 import type { Course, Move } from './progress';
 
@@ -49,6 +49,7 @@ function effectOfLetter(turn: EventOf<'LETTER_SENT'>, before: Course): Effect {
     case 'BAG_MISSING':
     case 'BAG_LATE':
     case 'BAG_DAMAGED':
+    case 'REBOOKING':
       return asked(before);
     case 'DEMAND':
     case 'SHORT_DEMAND':
@@ -107,13 +108,13 @@ function effectOfPayment(event: EventOf<'PAYMENT'>, before: Course, ledger: Ledg
   const isStillPromised = turn?.type === 'AGREED' && unpaidOfAgreement(before, ledger).length > 0;
   const keepsTheTurn = isStillToDemand || isStillPromised || turn?.type === 'DECIDED';
   return {
-    ...(event.covers.includes(FIXED_SUM) && NOTHING_TO_ANSWER),
+    ...(event.covers.some(isCompensation) && NOTHING_TO_ANSWER),
     turn: keepsTheTurn ? turn : event,
   };
 }
 
 function leavesOutTheFixedSum({ covers }: { covers: string[] }, ledger: Ledger): boolean {
-  return !covers.includes(FIXED_SUM) && ledger.itemsIn([FIXED_SUM]).some(isItemOpen);
+  return !covers.some(isCompensation) && ledger.itemsIn([FIXED_SUM, FIXED_MILES]).some(isItemOpen);
 }
 
 function asked({ stage }: Course): Effect {

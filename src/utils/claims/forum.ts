@@ -16,7 +16,8 @@ import { isOpen } from './status';
 export function forumFor(claim: Claim): Forum | null {
   const terms = termsOf(claim);
   const isBeyondItsPowers = isOnlyFurtherLossOpen(claim) && !hasMontrealForum(terms.regulatorId);
-  return isBeyondItsPowers ? null : terms.forumFor(outstanding(claim));
+  const forum = isBeyondItsPowers ? null : terms.forumFor(outstanding(claim));
+  return forum?.takesOnlyPrivateTrips && claim.details.isBusinessTrip ? null : forum;
 }
 
 function isOnlyFurtherLossOpen(claim: Claim): boolean {
@@ -100,4 +101,8 @@ function refusedOn(claim: Claim): CalendarDay | undefined {
 function earliest(days: (CalendarDay | undefined)[]): CalendarDay | null {
   const known = days.filter(day => day !== undefined);
   return known.length > 0 ? known.reduce(earlierOf) : null;
+}
+
+export function purposeOfTripMatters(claim: Pick<Claim, 'matter'>): boolean {
+  return termsOf(claim).forumFor([])?.takesOnlyPrivateTrips === true;
 }

@@ -12,6 +12,8 @@ export type BalanceKind = (typeof BALANCE_KINDS)[number];
 
 /** The id of the fixed sum among a claim's items. A cost goes by its own id. */
 export const FIXED_SUM = 'FIXED_SUM';
+/** The part of it that is owed in miles. */
+export const FIXED_MILES = 'FIXED_MILES';
 /** What a payment covers when it repays costs that are not on the claim. */
 export const UNLISTED_COSTS = 'UNLISTED_COSTS';
 
@@ -20,7 +22,7 @@ export type Item = { id: string; balance: BalanceKind; claimed: Money; open: Mon
 
 /** Each is wholly open, as before any payment. */
 export function itemsClaimed(claim: Claim): Item[] {
-  const { fixedSum } = termsOf(claim);
+  const { fixedSum, miles } = termsOf(claim);
   const item = (id: string, balance: BalanceKind, claimed: Money) => ({
     id,
     balance,
@@ -28,6 +30,7 @@ export function itemsClaimed(claim: Claim): Item[] {
     open: claimed,
   });
   return present<Item>([
+    miles && item(FIXED_MILES, 'COMPENSATION', miles),
     fixedSum && item(FIXED_SUM, 'COMPENSATION', fixedSum),
     ...claim.costs.map(cost => ({ ...item(cost.id, 'COSTS', cost.amount), cost })),
   ]);
@@ -59,8 +62,12 @@ export function claimedOn(items: Item[]): Money[] {
   return totalByCurrency(items.map(item => item.claimed));
 }
 
+export function isCompensation(id: string): boolean {
+  return id === FIXED_SUM || id === FIXED_MILES;
+}
+
 export function purposeOf({ covers }: { covers: string[] }): 'COMPENSATION' | 'COSTS' | 'SEVERAL' {
   if (covers.some(courtBalanceOf)) return 'SEVERAL';
-  if (!covers.includes(FIXED_SUM)) return 'COSTS';
-  return covers.length === 1 ? 'COMPENSATION' : 'SEVERAL';
+  if (!covers.some(isCompensation)) return 'COSTS';
+  return covers.every(isCompensation) ? 'COMPENSATION' : 'SEVERAL';
 }

@@ -9,6 +9,7 @@ export type BagComplaint = (typeof BAG_COMPLAINTS)[number];
 
 export const LETTER_KINDS = [
   ...BAG_COMPLAINTS,
+  'REBOOKING',
   'DEMAND',
   'SHORT_DEMAND',
   'REBUTTAL',
@@ -48,7 +49,7 @@ export function isBagComplaint(kind: LetterKind): kind is BagComplaint {
 
 /** A letter with which a claim starts. */
 export function isOpeningLetter(kind: LetterKind): boolean {
-  return kind === 'DEMAND' || isBagComplaint(kind);
+  return kind === 'DEMAND' || kind === 'REBOOKING' || isBagComplaint(kind);
 }
 
 export function isDemand(kind: LetterKind): boolean {

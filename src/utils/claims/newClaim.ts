@@ -4,8 +4,9 @@ import { brandOf, type AirlineContact } from '../directory/airlineContact';
 import { journeyOf } from '../terms/journey';
 import type { Attachment } from './attachments';
 import type { Claim, Details } from './claim';
+import { claimantOf } from './detailsForm';
 import type { Stamp } from './events';
-import { respondentOf, type Checked } from './matter';
+import { respondentOf, termsOf, type Checked } from './matter';
 
 /** What the passenger has told us by the time they create a claim. */
 export type ClaimDraft = {
@@ -82,6 +83,12 @@ export function detailsKnownFor(
 export function rememberedDetails(claims: Claim[]) {
   const [latest] = [...claims].sort((one, other) => compareDays(other.createdAt, one.createdAt));
   if (!latest) return undefined;
-  const { passengerNames, address, email, phone, account } = latest.details;
-  return { passengerNames: passengerNames.slice(0, 1), address, email, phone, account };
+  const { address, email, phone, account } = latest.details;
+  return { passengerNames: [claimantOf(latest)], address, email, phone, account };
+}
+
+/** Where a letter would be ready with the fixed sum alone, and costs could be forgotten. */
+export function mayHaveCostsOnTop(checked: Checked): boolean {
+  const { fixedSum, costKinds } = termsOf(checked);
+  return fixedSum !== null && costKinds.length > 0;
 }

@@ -3,6 +3,7 @@ import type { CourtCase } from '../court/courtCase';
 import { nextInCourt, type NextInCourt } from '../court/nextInCourt';
 import { bagStep, type BagStep } from './bagClaim';
 import { coversTheFixedSum, openItems } from './balances';
+import { stepBeforeTheDay, type StepBeforeTheDay } from './beforeTheDay';
 import type { Claim } from './claim';
 import { decisionToEnforce } from './court/decision';
 import type { EventOf } from './events';
@@ -16,6 +17,7 @@ import { chaseDay, isPaid, timeRunsOutOn } from './status';
 export type NextStep =
   | NextInCourt
   | BagStep
+  | StepBeforeTheDay
   | { kind: 'AWAIT_REPLY' | 'SIT_OUT_HOLD' | 'AWAIT_PAYMENT' | 'AWAIT_FORUM'; until: CalendarDay }
   | { kind: 'FINAL_NOTICE'; since: CalendarDay }
   | { kind: 'EXPLAIN_PAYMENT'; eventId: string }
@@ -47,6 +49,7 @@ export const LETTER_FOR_STEP = {
   REPORT_MISSING_BAG: 'BAG_MISSING',
   COMPLAIN_OF_DELAY: 'BAG_LATE',
   COMPLAIN_OF_DAMAGE: 'BAG_DAMAGED',
+  DEMAND_REBOOKING: 'REBOOKING',
   SEND_DEMAND: 'DEMAND',
   FINAL_NOTICE: 'FINAL_NOTICE',
   ANSWER_REFUSAL: 'REBUTTAL',
@@ -63,6 +66,9 @@ export const LETTER_FOR_STEP = {
   LIST_LOSSES: null,
   LIST_CONTENTS: null,
   AWAIT_BAG: null,
+  AWAIT_REBOOKING: null,
+  BOOK_YOUR_OWN: null,
+  SAY_WHAT_HAPPENED: null,
   EXPLAIN_PAYMENT: null,
   AWAIT_REPLY: null,
   SIT_OUT_HOLD: null,
@@ -101,8 +107,8 @@ export function nextStep(claim: Claim, today: CalendarDay): NextStep {
   if (isPaid(claim)) return { kind: 'PAID' };
   if (isClosed) return { kind: 'CLOSED' };
 
-  const forTheBag = bagStep(claim, today);
-  if (forTheBag) return forTheBag;
+  const opening = bagStep(claim, today) ?? stepBeforeTheDay(claim, today);
+  if (opening) return opening;
   if (openItems(claim).length === 0) {
     return { kind: claim.matter.kind === 'FLIGHT' ? 'ADD_COSTS' : 'LIST_LOSSES' };
   }

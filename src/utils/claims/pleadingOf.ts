@@ -18,6 +18,7 @@ export function writingFor(claim: Claim, words: Words, today: CalendarDay): Writ
     words,
     today,
     journey: claim.journey,
+    context: contextOf(claim),
     isFixedSumOpen: isFixedSumOpen(claim),
     openCosts: openCosts(claim),
     askedOn: reachedAirlineOn(claim),
@@ -25,4 +26,8 @@ export function writingFor(claim: Claim, words: Words, today: CalendarDay): Writ
     seenOnTheDay: seenOnTheDayOf(claim),
     complaintsSent: complaintsSent(claim),
   };
+}
+
+export function contextOf({ details }: Claim): Writing['context'] {
+  return details.parent ? 'child' : undefined;
 }

@@ -3,7 +3,7 @@ import { outcomeOf } from '../court/courtCase';
 import type { Strength } from '../law/strength';
 import { isFixedSumOpen, received } from './balances';
 import type { Claim } from './claim';
-import { FIXED_SUM } from './items';
+import { isCompensation } from './items';
 import { strengthOf } from './matter';
 import { lastMoveOf } from './moves';
 import { progressOf } from './progress';
@@ -28,7 +28,9 @@ export function isConceded(claim: Claim): boolean {
 
   const answer = lastMoveOf(claim, 'AGREED', 'REFUSED', 'DECIDED');
   if (answer?.type === 'DECIDED') return answer.won;
-  return answer?.type === 'AGREED' && (answer.covers.includes(FIXED_SUM) || !isFixedSumOpen(claim));
+  return (
+    answer?.type === 'AGREED' && (answer.covers.some(isCompensation) || !isFixedSumOpen(claim))
+  );
 }
 
 /** From the first step to the last payment. */

@@ -6,6 +6,7 @@ import { present } from '../present';
 import { isBagNotice, type Deadline } from '../terms/terms';
 import { bagOf } from './bagClaim';
 import { openItems } from './balances';
+import { awaitsOutcome, rebookingDueOn } from './beforeTheDay';
 import type { Claim } from './claim';
 import { deadlinesOf } from './deadlines';
 import { forumOpensAfter } from './forum';
@@ -20,7 +21,15 @@ const SITTING_WARNING_DAYS = [7, 1];
 const REMINDER_TIME = '10:00';
 
 type Occasion = {
-  about: Deadline['kind'] | 'CHASE' | 'FORUM_OPENS' | CourtDay['about'] | 'BAG_BACK' | 'BAG_LOST';
+  about:
+    | Deadline['kind']
+    | 'CHASE'
+    | 'FORUM_OPENS'
+    | CourtDay['about']
+    | 'BAG_BACK'
+    | 'BAG_LOST'
+    | 'REBOOKING'
+    | 'OUTCOME';
   /** The day that it is about, and how many days before that it comes. */
   day: CalendarDay;
   daysAhead: number;
@@ -43,6 +52,7 @@ export function remindersFor(claim: Claim, now: Date, timeZone: string): Reminde
     chaseOn !== null && reminder('CHASE', chaseOn),
     opensOn !== null && reminder('FORUM_OPENS', opensOn),
     ...whileTheBagIsMissing(claim),
+    ...aroundTheFlight(claim),
     ...courtReminders(claim),
     ...deadlinesOf(claim).flatMap(deadline => warningsOf(deadline, lastGone)),
   ])
@@ -67,6 +77,14 @@ function warningsOf(deadline: Deadline, lastGone: CalendarDay): Occasion[] {
   const days = isBagNotice(deadline) ? BAG_WARNING_DAYS : WARNING_DAYS;
   const usual = days.map(daysAhead => reminder(kind, day, daysAhead));
   return usual.some(({ comesOn }) => comesOn > lastGone) ? usual : [reminder(kind, day)];
+}
+
+function aroundTheFlight(claim: Claim): Occasion[] {
+  const dueOn = rebookingDueOn(claim);
+  return present([
+    dueOn !== null && reminder('REBOOKING', dueOn),
+    awaitsOutcome(claim) && reminder('OUTCOME', plusDays(claim.journey.flightDate, 1)),
+  ]);
 }
 
 function whileTheBagIsMissing(claim: Claim): Occasion[] {

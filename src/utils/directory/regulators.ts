@@ -36,7 +36,12 @@ export type Regulator = Intake & {
   bindingForFlightsFrom?: string;
   investigatesDeniedBoarding?: boolean;
   /** Takes the claim where the regulator only fines. */
-  conciliator?: Intake & { name: string; euros?: { over: number; upTo: number } };
+  conciliator?: Intake & {
+    name: string;
+    euros?: { over: number; upTo: number };
+    /** It takes no business trip, and no airline that has not joined it. */
+    forConsumersOfMembers?: boolean;
+  };
   /** A further body for some passengers. The regulator's note says which. */
   otherBody?: { name: string; url: string };
 };

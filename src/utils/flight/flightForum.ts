@@ -13,7 +13,7 @@ export function flightForum({ facts, verdict }: FlightMatter, open: Money[]): Fo
   const power = regulatorPower(facts, regulator);
   if (power !== 'SANCTIONS') return nationalBody(regulator, power, RULE_SETS[verdict.ruleSet]);
 
-  return conciliatorForum(regulator, open);
+  return conciliatorForum(regulator, open, facts.passengers);
 }
 
 function regulatorPower(facts: FlightFacts, regulator: Regulator): Power {

@@ -1,7 +1,8 @@
 import * as v from 'valibot';
-import type { Money } from '../money/money';
+import { MILES, type Money } from '../money/money';
 import type { Standing } from '../terms/standing';
 import { flightFactsSchema } from './rules/facts';
+import { wishOf } from './rules/replacement';
 import { coveredVerdictSchema, sumsOwed } from './rules/verdict';
 
 /** A claim under EU261 or UK261. */
@@ -16,10 +17,12 @@ export type FlightMatter = v.InferOutput<typeof flightMatterSchema>;
 
 export type FlightClaim = FlightMatter & Standing;
 
-export function fixedSumOf({ verdict, costsOnly }: FlightMatter): Money | null {
-  return verdict.eligible && !costsOnly ? verdict.total : null;
+export function fixedSumOf(matter: FlightMatter): Money | null {
+  return fixedSumsOf(matter).find(({ currency }) => currency !== MILES) ?? null;
 }
 
-export function fixedSumsOf({ verdict, costsOnly }: FlightMatter): Money[] {
-  return verdict.eligible && !costsOnly ? sumsOwed(verdict).total : [];
+/** The fixed sum, and any miles beside it. While a rebooking is open, so is the sum that turns on it. */
+export function fixedSumsOf({ facts, verdict, costsOnly }: FlightMatter): Money[] {
+  const isClaimed = !costsOnly && wishOf(facts) !== 'REBOOKING';
+  return verdict.eligible && isClaimed ? sumsOwed(verdict).total : [];
 }

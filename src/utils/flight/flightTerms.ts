@@ -1,11 +1,12 @@
 import { plusDays } from '../calendar/days';
 import { findAirport } from '../directory/airports';
 import { stopsOf } from '../directory/route';
+import { MILES } from '../money/money';
 import { OBJECTIONS, REASONS, VAGUE_GROUNDS, type Ground } from '../terms/grounds';
 import type { Terms } from '../terms/terms';
 import { flightDeadlines } from './flightDeadlines';
 import { flightForum } from './flightForum';
-import { fixedSumOf, type FlightMatter } from './flightMatter';
+import { fixedSumOf, fixedSumsOf, type FlightMatter } from './flightMatter';
 import { claimableKinds } from './rules/costKinds';
 import { RULE_SETS } from './rules/ruleSets';
 
@@ -14,6 +15,7 @@ export function flightTerms(matter: FlightMatter): Terms {
   const noticeDays = facts.disruption.type === 'CANCEL' ? facts.disruption.noticeDays : 0;
   return {
     fixedSum: fixedSumOf(matter),
+    miles: fixedSumsOf(matter).find(({ currency }) => currency === MILES),
     currency: RULE_SETS[verdict.ruleSet].sums.currency,
     language: verdict.regime === 'UK' ? 'en' : null,
     courtDeadline: verdict.courtDeadline,

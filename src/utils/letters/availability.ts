@@ -1,6 +1,7 @@
 import type { CalendarDay } from '../calendar/days';
 import { bagOf, complaintFor } from '../claims/bagClaim';
 import { openItems } from '../claims/balances';
+import { wantsRebooking } from '../claims/beforeTheDay';
 import type { Claim } from '../claims/claim';
 import { decisionToEnforce } from '../claims/court/decision';
 import { hasBodyToComplainTo } from '../claims/forum';
@@ -25,6 +26,7 @@ const WHILE_IN_COURT: LetterKind[] = ['DECLINE_OFFER', 'CHASE_AGREED', 'AUTHORIS
 export function canWrite(claim: Claim, kind: LetterKind): boolean {
   const { payments, paymentInDoubt, agreedAndUnpaid, courtCase } = progressOf(claim);
   const bag = bagOf(claim);
+  if (kind === 'REBOOKING') return isOpen(claim) && wantsRebooking(claim);
   if (isBagComplaint(kind)) return isOpen(claim) && bag !== null && kind === complaintFor(bag);
   if (!isOpen(claim) || openItems(claim).length === 0 || paymentInDoubt) return false;
   if (courtCase && !WHILE_IN_COURT.includes(kind)) return false;
@@ -51,7 +53,7 @@ export function canWrite(claim: Claim, kind: LetterKind): boolean {
     case 'ENFORCEMENT_NOTICE':
       return decisionToEnforce(claim) !== null;
     case 'AUTHORISATION':
-      return claim.journey.passengers > 1;
+      return claim.journey.passengers > 1 && !claim.details.parent;
   }
 }
 

@@ -2,11 +2,12 @@ import { plusDays, type CalendarDay } from '../calendar/days';
 import type { Claim } from '../claims/claim';
 import { isDemand, type LetterKind } from '../claims/letterKinds';
 import { termsOf } from '../claims/matter';
-import { pleadingOf } from '../claims/pleadingOf';
+import { contextOf, pleadingOf } from '../claims/pleadingOf';
+import { daysToRebook } from '../flight/paragraphs/rebooking';
 import type { Language } from '../i18n/languages';
 import { Words, wordsFor } from '../i18n/words';
 import type { Journey } from '../terms/journey';
-import type { Pleading } from '../terms/pleading';
+import type { Pleading, Writing } from '../terms/pleading';
 
 const BEFORE_ACTION_DAYS = 14;
 
@@ -26,6 +27,7 @@ export type Brief = {
   t: Words['t'];
   /** The number of passengers, which chooses between "I" and "we". */
   count: number;
+  context: Writing['context'];
 };
 
 export function briefFor(claim: Claim, kind: LetterKind, options: LetterOptions): Brief {
@@ -42,6 +44,7 @@ export function briefFor(claim: Claim, kind: LetterKind, options: LetterOptions)
     words,
     t: words.t,
     count: claim.journey.passengers,
+    context: contextOf(claim),
   };
 }
 
@@ -51,6 +54,7 @@ export function replyDayFor(
   kind: LetterKind,
   { date, intervalDays }: LetterOptions,
 ): CalendarDay {
+  if (kind === 'REBOOKING') return plusDays(date, daysToRebook(date, claim.journey.flightDate));
   if (kind === 'BEFORE_ACTION') return plusDays(date, BEFORE_ACTION_DAYS);
   return plusDays(date, Math.max(intervalDays, isDemand(kind) ? termsOf(claim).daysToReply : 0));
 }

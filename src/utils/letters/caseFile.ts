@@ -1,5 +1,6 @@
 import type { Claim } from '../claims/claim';
 import { describeEvent, noteOf } from '../claims/describe';
+import { claimantOf } from '../claims/detailsForm';
 import { movesOf, wasWrittenElsewhere } from '../claims/moves';
 import { lines, onNewPage, paragraph, type Block, type Printable } from '../documents/document';
 import { journeyNames } from '../terms/journey';
@@ -15,8 +16,8 @@ export function caseFile(claim: Claim, drawings: Drawings, options: LetterOption
   const brief = briefFor(claim, 'COMPLAINT', options);
   const { pleading, words, t } = brief;
   const subject = t('letters.caseFile.subject', journeyNames(brief));
-  const { passengerNames, address } = claim.details;
-  const claimant = [passengerNames[0], ...address.split('\n')].filter(Boolean).join(', ');
+  const { address } = claim.details;
+  const claimant = [claimantOf(claim), ...address.split('\n')].filter(Boolean).join(', ');
   const exhibits = numberedExhibits(words, claim, drawings);
 
   const blocks: Block[] = [

@@ -6,6 +6,7 @@ import { quoteOf, refusalInForce } from '../claims/refusals';
 import { paragraph, type TextBlock } from '../documents/document';
 import { present } from '../present';
 import { journeyNames } from '../terms/journey';
+import { isConciliator } from '../terms/terms';
 import type { Brief } from './brief';
 import { chronology } from './parts/chronology';
 import { unpaidCosts } from './parts/costs';
@@ -45,8 +46,17 @@ export function letterBeforeAction(brief: Brief): TextBlock[] {
 export function complaint(brief: Brief): TextBlock[] {
   const { claim, underLaw, words, t } = brief;
   const airline = claim.contact.legalName;
+  const forum = forumFor(claim);
   return [
-    ...paragraph(t('letters.complaint.opening', { airline, underLaw })),
+    ...paragraph(
+      t(
+        isConciliator(forum)
+          ? 'letters.complaint.conciliation.opening'
+          : 'letters.complaint.opening',
+        { airline, underLaw },
+      ),
+      forum?.membersOnly && t('letters.complaint.ifNotAMember'),
+    ),
     ...theCaseInFull(brief),
     ...paragraph(
       t(`letters.complaint.request.${requestOf(brief)}`, { sum: words.sums(outstanding(claim)) }),

@@ -5,7 +5,7 @@ import { progressOf } from '../claims/progress';
 import type { Money } from '../money/money';
 
 export function sumAskedFor(claim: Claim, kind: LetterKind): Money[] {
-  if (kind === 'AUTHORISATION' || isBagComplaint(kind)) return [];
+  if (kind === 'AUTHORISATION' || kind === 'REBOOKING' || isBagComplaint(kind)) return [];
   return kind === 'CHASE_AGREED' ? progressOf(claim).agreedAndUnpaid : outstanding(claim);
 }
 

@@ -1,15 +1,17 @@
 import { bagComplaint } from '../baggage/paragraphs/bagComplaint';
 import type { Claim } from '../claims/claim';
 import { forumName, regulatorName } from '../claims/describe';
+import { claimantOf } from '../claims/detailsForm';
 import { forumFor } from '../claims/forum';
 import type { LetterKind } from '../claims/letterKinds';
 import { writingFor } from '../claims/pleadingOf';
 import { lines, paragraph, type Letter, type TextBlock } from '../documents/document';
 import { journeyNames } from '../terms/journey';
+import { isConciliator } from '../terms/terms';
 import { briefFor, type Brief, type LetterOptions } from './brief';
 import { enforcementNotice } from './court/enforcementNotice';
 import { coverLetter } from './coverLetter';
-import { demand } from './demand';
+import { demand, rebooking } from './demand';
 import { enclosureList } from './enclosures';
 import { authorisation, complaint, finalNotice, letterBeforeAction } from './escalation';
 import { airlineAddress, references, sender } from './parts/heading';
@@ -21,6 +23,7 @@ const BODIES = {
   BAG_MISSING: complaintAboutBag,
   BAG_LATE: complaintAboutBag,
   BAG_DAMAGED: complaintAboutBag,
+  REBOOKING: rebooking,
   DEMAND: demand,
   REBUTTAL: rebuttal,
   DECLINE_OFFER: answerOffer,
@@ -37,7 +40,7 @@ const BODIES = {
 export function writeLetter(claim: Claim, kind: LetterKind, options: LetterOptions): Letter {
   const brief = briefFor(claim, kind, options);
   const { words, t } = brief;
-  const subject = t(`letters.kinds.${kind}.subject`, journeyNames(brief));
+  const subject = subjectOf(brief, kind);
   if (kind === 'SHORT_DEMAND') return shortDemand(brief, subject);
 
   const head: TextBlock[] = [{ type: 'title', text: subject }, ...references(brief)];
@@ -53,7 +56,7 @@ export function writeLetter(claim: Claim, kind: LetterKind, options: LetterOptio
           ...BODIES[kind](brief),
           ...whereToPay(brief),
           ...paragraph(t('letters.closing')),
-          { type: 'signature', lines: [claim.details.passengerNames[0]] },
+          { type: 'signature', lines: [claimantOf(claim)] },
           ...enclosureList(brief, kind),
         ];
 
@@ -62,6 +65,13 @@ export function writeLetter(claim: Claim, kind: LetterKind, options: LetterOptio
     subject,
     blocks: [...blocks, { type: 'footnote', text: t('letters.notice') }],
   };
+}
+
+function subjectOf(brief: Brief, kind: LetterKind): string {
+  const { claim, t } = brief;
+  return kind === 'COMPLAINT' && isConciliator(forumFor(claim))
+    ? t('letters.complaint.conciliation.subject', journeyNames(brief))
+    : t(`letters.kinds.${kind}.subject`, journeyNames(brief));
 }
 
 function complaintAboutBag(brief: Brief): TextBlock[] {

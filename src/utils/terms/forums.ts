@@ -19,14 +19,22 @@ export function regulatorForum(regulator: Regulator, power: Power): Forum {
   return { ...intakeOf(regulator), kind: 'REGULATOR', power };
 }
 
-export function conciliatorForum(regulator: Regulator, open: Money[]): Forum | null {
+export function conciliatorForum(
+  regulator: Regulator,
+  open: Money[],
+  passengers: number,
+): Forum | null {
   const { conciliator } = regulator;
-  if (!conciliator || !isWithin(conciliator.euros, open)) return null;
+  if (!conciliator || !isWithin(conciliator.euros, open, passengers)) return null;
   return {
     ...intakeOf(conciliator),
     kind: 'SCHEME',
     name: conciliator.name,
     power: 'CONCILIATION',
+    takesOnlyPrivateTrips: conciliator.forConsumersOfMembers,
+    membersOnly: conciliator.forConsumersOfMembers
+      ? { otherwise: regulator.otherBody?.name }
+      : undefined,
   };
 }
 
@@ -46,8 +54,13 @@ function intakeOf({ url, wait, window }: Pick<Regulator, 'url' | 'wait' | 'windo
   return { url, wait: wait ?? USUAL_WAIT, windows: present([window]) };
 }
 
-function isWithin(euros: { over: number; upTo: number } | undefined, sums: Money[]): boolean {
+/** Each passenger has a claim of their own, so the ceiling applies to each. */
+function isWithin(
+  euros: { over: number; upTo: number } | undefined,
+  sums: Money[],
+  passengers: number,
+): boolean {
   const open = sums.find(({ currency }) => currency === 'EUR');
   if (!euros || !open) return true;
-  return majorUnitsOf(open) > euros.over && majorUnitsOf(open) <= euros.upTo;
+  return majorUnitsOf(open) > euros.over && majorUnitsOf(open) <= euros.upTo * passengers;
 }

@@ -33,8 +33,16 @@ export function journeyNames({ journey, words }: { journey: Journey; words: Word
   };
 }
 
-export function describeBooking({ journey, words }: { journey: Journey; words: Words }): string {
-  const names = { ...journeyNames({ journey, words }), count: journey.passengers };
+export function describeBooking({
+  journey,
+  words,
+  context,
+}: {
+  journey: Journey;
+  words: Words;
+  context?: 'child';
+}): string {
+  const names = { ...journeyNames({ journey, words }), count: journey.passengers, context };
   const via = words.list(journey.via.map(place => words.airport(place)));
   return via
     ? words.t('letters.facts.bookedVia', { ...names, via })

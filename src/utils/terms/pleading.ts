@@ -20,7 +20,12 @@ export type Advice = {
 };
 
 /** What a matter's paragraphs are written from, besides its own facts. */
-export type Writing = Standing & { journey: Journey; words: Words };
+export type Writing = Standing & {
+  journey: Journey;
+  words: Words;
+  /** Chooses the sentences in which a parent speaks of the passenger, and not as one. */
+  context?: 'child';
+};
 
 /** All that letters know of the law behind a claim: its paragraphs and sentences, in one language. */
 export type Pleading = {

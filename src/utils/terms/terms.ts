@@ -27,6 +27,9 @@ export type Forum = {
   /** How long the airline may stay silent before the forum steps in. */
   wait: Period;
   windows: ComplaintWindow[];
+  takesOnlyPrivateTrips?: boolean;
+  /** Set where it takes only its member airlines, with the body for the others if we know it. */
+  membersOnly?: { otherwise: string | undefined };
 } & (
   | { kind: 'REGULATOR'; power: Power }
   | { kind: 'SCHEME'; power: Power; name: string; ukSchemeId?: UkScheme['id'] }
@@ -37,6 +40,8 @@ export type Forum = {
 export type Terms = {
   /** For all passengers together. Null when only costs are claimed. */
   fixedSum: Money | null;
+  /** What is owed in miles beside it, or in its place. */
+  miles?: Money;
   /** The law's own currency, in which an amount field starts. */
   currency: string;
   /** The language that the law calls for, if any. */
@@ -67,4 +72,8 @@ export function earliestFirst(deadlines: Optional<Deadline>[]): Deadline[] {
 
 export function isBagNotice({ kind }: Deadline): boolean {
   return kind === 'BAG_DAMAGE' || kind === 'BAG_DELAY';
+}
+
+export function isConciliator(forum: Forum | null): boolean {
+  return forum?.kind === 'SCHEME' && forum.power === 'CONCILIATION';
 }

@@ -10,7 +10,7 @@ export function bagComplaint(brief: BagBrief): TextBlock[] {
   const { facts, limits, words } = brief;
   const { t } = words;
   return [
-    ...paragraph(t('montreal.notice.opening', { count: facts.passengers })),
+    ...paragraph(t('montreal.notice.opening', { context: brief.context, count: facts.passengers })),
     ...paragraph(describeBooking(brief), ...whatHappenedToTheBag(brief)),
     ...paragraph(
       limits.cover === 'MONTREAL' ? t('montreal.notice.article31') : whyTheConventionApplies(brief),

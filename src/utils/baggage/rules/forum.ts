@@ -28,14 +28,19 @@ export function hasMontrealForum(state: string | null): state is ForumState {
   return FORUM_STATES.some(one => one === state);
 }
 
-export function montrealForum(state: ForumState, airline: Carrier, open: Money[]): Forum | null {
+export function montrealForum(
+  state: ForumState,
+  airline: Carrier,
+  open: Money[],
+  passengers: number,
+): Forum | null {
   const regulator = regulatorOf(state);
   switch (state) {
     case 'GB':
       return ukForum(airline, regulator);
     case 'DE':
     case 'FR':
-      return conciliatorForum(regulator, open);
+      return conciliatorForum(regulator, open, passengers);
     case 'NO':
     case 'SE':
       return regulatorForum(regulator, regulator.power);

@@ -6,11 +6,11 @@ import type { FlightBrief } from './flightBrief';
 
 /** What the airline offered in place of the flight, and what came of it. */
 export function theReplacement(brief: FlightBrief, disruption: Replaceable): string[] {
-  const { facts, verdict, t, count } = brief;
+  const { facts, verdict, t, count, context } = brief;
   const offer = offerOf(disruption);
   return present([
     offer === 'REFUSED' &&
-      t('letters.facts.refusedToReroute', { airline: airlineAtFault(facts).name, count }),
+      t('letters.facts.refusedToReroute', { airline: airlineAtFault(facts).name, count, context }),
     offer === 'NONE' && t('letters.facts.noReplacement'),
     ...(disruption.reroute ? itsTimes(brief, disruption, disruption.reroute) : []),
     itsAirports(brief, disruption),

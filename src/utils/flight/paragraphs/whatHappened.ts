@@ -53,17 +53,17 @@ function whoFlew(brief: FlightBrief): string[] {
 }
 
 function delay(brief: FlightBrief, facts: Delay): string[] {
-  const { journey, rules, words, t, count } = brief;
+  const { journey, rules, words, t, count, context } = brief;
   const city = words.city(journey.to);
   const length = describeDelay(words, facts.delayMinutes, 'long');
   const end = facts.madeOwnWay ? 'OWN_WAY' : (facts.endedWhen ?? rules.delay.endsWhen);
   const waitMinutes = facts.waitMinutes ?? 0;
   return present([
     facts.divertedNearby && t('letters.facts.divertedNearby'),
-    facts.madeOwnWay && t('letters.facts.ownWay', { count }),
+    facts.madeOwnWay && t('letters.facts.ownWay', { count, context }),
     gotThere(facts)
-      ? t('letters.facts.arrivedLate', { city, delay: length, count })
-      : t('letters.facts.gaveUp', { count }),
+      ? t('letters.facts.arrivedLate', { city, delay: length, count, context })
+      : t('letters.facts.gaveUp', { count, context }),
     facts.arrivalTimes &&
       t(`letters.facts.arrivalTimes.${end}`, clockTimes(brief, facts.arrivalTimes)),
     facts.retimed &&
@@ -85,19 +85,20 @@ function cancellation({ words, t }: FlightBrief, facts: Cancellation): string[] 
   ];
 }
 
-function deniedBoarding({ t, count }: FlightBrief, facts: DeniedBoarding): string {
-  if (facts.volunteered) return t('letters.facts.volunteered', { count });
+function deniedBoarding({ t, count, context }: FlightBrief, facts: DeniedBoarding): string {
+  if (facts.volunteered) return t('letters.facts.volunteered', { count, context });
   return facts.documentsWereValid
-    ? t('letters.facts.deniedOverDocuments', { count })
-    : t('letters.facts.denied', { count });
+    ? t('letters.facts.deniedOverDocuments', { count, context })
+    : t('letters.facts.denied', { count, context });
 }
 
 function downgrade(brief: FlightBrief, facts: Downgrade): string {
-  const { words, t, count } = brief;
+  const { words, t, count, context } = brief;
   return t('letters.facts.downgraded', {
     ...legNames(brief, facts.leg ?? brief.facts),
     fare: words.sums(pricePaid(facts)),
     count,
+    context,
   });
 }
 

@@ -97,9 +97,11 @@ function afterCancellation(brief: FlightBrief, cancellation: Cancellation): stri
 }
 
 function afterDeniedBoarding(brief: FlightBrief, denied: DeniedBoarding): string[] {
-  const { rules, t, count, article, point } = brief;
+  const { rules, t, count, context, article, point } = brief;
   if (denied.volunteered) {
-    return [t('letters.law.volunteer', { article: article(rules.volunteers.article), count })];
+    return [
+      t('letters.law.volunteer', { article: article(rules.volunteers.article), count, context }),
+    ];
   }
   return [
     t(

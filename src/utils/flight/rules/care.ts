@@ -1,4 +1,5 @@
 import { MOST_MINUTES_MADE_UP, wasMovedTooLittle, type Delay, type FlightFacts } from './facts';
+import { wishOf } from './replacement';
 import { RULE_SETS } from './ruleSets';
 import { isCovered, type Basis, type CoveredVerdict, type Verdict } from './verdict';
 
@@ -40,6 +41,8 @@ export function suitsCostsOnly(verdict: CoveredVerdict): boolean {
 }
 
 export function canClaimCostsOnly(facts: FlightFacts, verdict: Verdict): boolean {
+  // A demand for a rebooking leaves the fixed sum open, so there is nothing to give up yet.
+  if (verdict.eligible && wishOf(facts) === 'REBOOKING') return false;
   return isCovered(verdict) && suitsCostsOnly(verdict) && careOwed(facts, verdict) === 'YES';
 }
 

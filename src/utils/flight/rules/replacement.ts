@@ -1,5 +1,12 @@
 import { stopsOf, type Leg, type Route } from '../../directory/route';
-import type { Cancellation, DeniedBoarding, Disruption, ReplacementOffer, Trip } from './facts';
+import type {
+  Cancellation,
+  DeniedBoarding,
+  Disruption,
+  FlightFacts,
+  ReplacementOffer,
+  Trip,
+} from './facts';
 import { ENOUGH_NOTICE_DAYS } from './ruleSets';
 
 /** After these, the airline owes another way to travel. */
@@ -29,6 +36,10 @@ export function stretchToReplace(trip: Route & Pick<Trip, 'disruptedLeg'>): Leg 
 /** True while we know only how things stood before the day of the flight. */
 export function isStillToCome(disruption: Disruption): boolean {
   return disruption.type === 'CANCEL' && disruption.wish !== undefined;
+}
+
+export function wishOf({ disruption }: FlightFacts): Cancellation['wish'] {
+  return disruption.type === 'CANCEL' ? disruption.wish : undefined;
 }
 
 export function wasFlown(disruption: Replaceable): boolean {

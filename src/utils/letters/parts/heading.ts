@@ -1,10 +1,11 @@
-import { namesOnClaim } from '../../claims/detailsForm';
+import { claimantOf, namesOnClaim } from '../../claims/detailsForm';
 import { lines, type TextBlock } from '../../documents/document';
 import { withCountryTranslated } from '../../i18n/addresses';
 import type { Brief } from '../brief';
 
-export function sender({ claim: { details } }: Brief): TextBlock[] {
-  return lines(details.passengerNames[0], details.address, details.email, details.phone);
+export function sender({ claim }: Brief): TextBlock[] {
+  const { details } = claim;
+  return lines(claimantOf(claim), details.address, details.email, details.phone);
 }
 
 export function airlineAddress({ claim: { contact }, words, t }: Brief): TextBlock[] {
@@ -17,7 +18,7 @@ export function airlineAddress({ claim: { contact }, words, t }: Brief): TextBlo
 
 export function references(brief: Brief, names = namesOnClaim(brief.claim)): TextBlock[] {
   const { claim, words, t, count } = brief;
-  const { bookingRef, caseNumber } = claim.details;
+  const { bookingRef, caseNumber, parent } = claim.details;
   const unnamed = count - names.length;
   return lines(
     t('letters.heading.bookingRef', { reference: bookingRef }),
@@ -26,5 +27,6 @@ export function references(brief: Brief, names = namesOnClaim(brief.claim)): Tex
     unnamed > 0
       ? t('letters.heading.passengersAndOthers', { names: names.join(', '), count: unnamed })
       : t('letters.heading.passengers', { names: words.list(names), count }),
+    parent && t('letters.heading.parent', { parent }),
   );
 }

@@ -49,5 +49,10 @@ export function whatComesNext({ claim, words, t, replyBy }: Brief): string {
   if (decisionToEnforce(claim)) return t('courtPapers.next.enforce');
   const forum = forumStillOpen(claim, replyBy);
   if (!forum) return t('letters.next.COURT');
-  return t(`letters.next.${forum.kind}`, { forum: forumName(words, claim, forum) });
+  const name = forumName(words, claim, forum);
+  if (!forum.membersOnly) return t(`letters.next.${forum.kind}`, { forum: name });
+  const { otherwise } = forum.membersOnly;
+  return otherwise
+    ? t('letters.next.schemeOrOther', { forum: name, otherwise })
+    : t('letters.next.yourMediator', { forum: name });
 }
