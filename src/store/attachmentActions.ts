@@ -17,6 +17,9 @@ import { revise } from './revise';
 
 export type PickProblem = FileProblem | SourceProblem;
 
+/** A phone's file names end at 255 characters. */
+const LONGEST_TITLE_IN_A_NAME = 100;
+
 export function createAttachmentActions(core: Core) {
   const { services, claimOf } = core;
   const { attachments, sharing } = services;
@@ -24,7 +27,7 @@ export function createAttachmentActions(core: Core) {
   /** Under a name that tells an airline's clerk what it is. */
   function copyOf(claimId: string, attachment: Attachment, language: Language): Promise<string> {
     const claim = claimOf(claimId);
-    const title = titleOf(wordsFor(language), claim, attachment);
+    const title = titleOf(wordsFor(language), claim, attachment).slice(0, LONGEST_TITLE_IN_A_NAME);
     const name = fileName([title, claim.journey.flightNumber], EXTENSIONS[attachment.mimeType]);
     return attachments.copyForSharing(attachment.fileName, name);
   }

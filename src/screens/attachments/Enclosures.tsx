@@ -28,7 +28,7 @@ export function EnclosuresCard({
   const count = version.enclosures.length;
   if (count === 0) return null;
   const enclosed = enclosedIn(claim, version);
-  const deleted = count - enclosed.length;
+  const withdrawn = count - enclosed.length;
   const warning = warningOfGaps(words, claim, one =>
     enclosed.includes(one) ? knownGapOf(one) : undefined,
   );
@@ -37,8 +37,8 @@ export function EnclosuresCard({
     <Topic icon="paperclip" title={t('attachments.enclosed.title', { count })}>
       <Text variant="small">{t('attachments.enclosed.body')}</Text>
       {warning && <Point {...warning} />}
-      {deleted > 0 && (
-        <Point tone="warning" text={t('attachments.enclosed.deleted', { count: deleted })} />
+      {withdrawn > 0 && (
+        <Point tone="warning" text={t('attachments.enclosed.withdrawn', { count: withdrawn })} />
       )}
       <Stack>
         <Button

@@ -121,12 +121,21 @@ describe('a letter that was sent', () => {
     expect(captionsInPdf(phone)).toEqual(['Enclosure – Booking confirmation']);
   });
 
+  test('is shared again without a document that has been made private', async () => {
+    const phone = await openWithBooking();
+    await tap(...SEND, ...TO_THE_BOOKING, 'Edit its details', 'No', 'Save', 'Back');
+
+    await tap(...OPEN_AS_SENT, 'PDF');
+
+    expect(captionsInPdf(phone)).toEqual([]);
+  });
+
   test('says that one of its documents has been deleted', async () => {
     await openWithBooking();
     await tap(...SEND, ...TO_THE_BOOKING, ...DELETE, 'Back');
 
     await tap(...OPEN_AS_SENT);
 
-    expect(shown()).toContain('You have since deleted 1 document');
+    expect(shown()).toContain('1 document that this letter lists has since been deleted');
   });
 });

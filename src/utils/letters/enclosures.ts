@@ -27,9 +27,9 @@ function proofOfIdentity(claim: Claim): Attachment[] {
   return standingAttachments(claim).filter(one => one.kind === 'IDENTITY' && !one.isPrivate);
 }
 
-/** Of the documents that a letter lists, those that the claim still has. */
+/** Of the documents that a letter lists, those that have not been deleted or made private since. */
 export function enclosedIn(claim: Claim, { enclosures }: Version): Attachment[] {
-  return claim.attachments.filter(({ id }) => enclosures.includes(id));
+  return exhibitsOf(claim).filter(({ id }) => enclosures.includes(id));
 }
 
 /** Files with one title, such as a family's boarding passes, share a line. */
