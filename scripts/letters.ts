@@ -27,6 +27,7 @@ import { writeLetter } from '../src/utils/letters/writeLetter';
 import { OBJECTIONS, type Ground } from '../src/utils/terms/grounds';
 import { bagSpecimens } from './bagSpecimens';
 import { courtSpecimens } from './courtSpecimens';
+import { storySpecimens } from './storySpecimens';
 
 const plain = buildClaim({}, { details: { address: 'Calle Mayor 1\n28013 Madrid' } });
 
@@ -150,13 +151,14 @@ const specimens: [LetterKind, Claim[]][] = [
   ['COMPLAINT', [refused(plain, 'CREW')]],
   ['BEFORE_ACTION', [withHistory(refused(family, 'ATC'), ['2026-12-20', decision(true)])]],
   ['ENFORCEMENT_NOTICE', [withHistory(sent(plain), ['2026-12-01', decision(true)])]],
+  ...storySpecimens,
   ...bagSpecimens,
 ];
 
 const language = bestLanguage(process.argv.slice(2));
 for (const [kind, claims] of specimens) {
   for (const claim of claims) {
-    const date = plusDays(claim.journey.flightDate, 55);
+    const date = plusDays(claim.journey.flightDate, kind === 'REBOOKING' ? -12 : 55);
     console.log(`\n======== ${kind}\n`);
     console.log(toText(writeLetter(claim, kind, { language, date, intervalDays: 14 })));
   }

@@ -35,5 +35,6 @@ export async function takeTour(preview: PreviewPage, language: Language, stop: T
   ]) {
     await visit(tour);
     await tour.pressControl('Restart');
+    await tour.dropUnfinishedCheck();
   }
 }

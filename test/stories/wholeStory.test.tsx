@@ -85,7 +85,7 @@ describe('18. 196 minutes late on TUI, 35 of them from a timetable changed three
     );
     expect(shown()).toContain('The airline is probably right');
 
-    await tap(/Ask for proof|Read your answer/);
+    await tap('Read your answer');
 
     expect(shown()).toContain('a timetable that you changed after the booking was made');
     expect(shown()).not.toContain('door');
