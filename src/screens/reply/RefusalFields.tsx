@@ -45,7 +45,7 @@ export function RefusalFields(props: ReplyFieldsProps) {
 function GroundField({ setting, form }: ReplyFieldsProps) {
   const { t } = useWords();
   const [showsAll, setShowsAll] = useState(false);
-  const { causes, objections } = termsOf(setting.claim).grounds;
+  const { causes, objections } = termsOf(setting.claim).grounds();
   const all = [...causes, ...objections];
   const first = all.length > SHORT_LIST ? COMMON_GROUNDS : all;
   const groups = inGroups(all.filter(ground => !first.includes(ground)));

@@ -21,7 +21,7 @@ export function baggageTerms(matter: BaggageMatter): Terms {
     ...shared,
     deadlines: earliestFirst([...notices.map(asDeadline), ...shared.deadlines]),
     costKinds: bagCostKinds(facts),
-    grounds: bagGrounds(facts),
+    grounds: () => bagGrounds(facts),
   };
 }
 
@@ -29,7 +29,7 @@ export function delayLossTerms(matter: DelayLossMatter): Terms {
   return {
     ...montrealTerms(matter),
     costKinds: [...LOSS_KINDS, ...CARE_KINDS],
-    grounds: DELAY_GROUNDS,
+    grounds: () => DELAY_GROUNDS,
   };
 }
 

@@ -3,7 +3,7 @@ import { present } from '../present';
 import { REASONS, VAGUE_GROUNDS, type Ground } from '../terms/grounds';
 import type { Holds } from '../terms/pleading';
 import type { Standing } from '../terms/standing';
-import type { Terms } from '../terms/terms';
+import type { Grounds } from '../terms/terms';
 import type { MontrealMatter } from './matters';
 import { wasDamaged, type BaggageFacts } from './rules/facts';
 import { isLost, missedEvery, missedOnlyDamage, noticesOf, type Notice } from './rules/notices';
@@ -42,7 +42,7 @@ export function holdsAgainst(answers: Answer[]): Holds {
   return (['PROBABLY', 'MAYBE'] as const).find(holds => each.includes(holds)) ?? 'NO';
 }
 
-export function bagGrounds(facts: BaggageFacts): Terms['grounds'] {
+export function bagGrounds(facts: BaggageFacts): Grounds {
   return {
     causes: ['HANDLER', 'EXTRAORDINARY', 'NONE', 'UNCHANGED', 'OTHER'],
     objections: present<Ground>([
@@ -58,7 +58,7 @@ export function bagGrounds(facts: BaggageFacts): Terms['grounds'] {
   };
 }
 
-export const DELAY_GROUNDS: Terms['grounds'] = {
+export const DELAY_GROUNDS: Grounds = {
   causes: [...VAGUE_GROUNDS, ...REASONS],
   objections: [
     'LOSS_EXCLUDED',

@@ -15,7 +15,6 @@ import { lastDayToSue } from './rules/limits';
 export function termsWithFurtherLoss(terms: Terms, { facts }: FlightMatter): Terms {
   if (minutesLate(facts) === null) return terms;
 
-  const { causes, objections } = terms.grounds;
   return {
     ...terms,
     costKinds: [...terms.costKinds, ...LOSS_KINDS],
@@ -23,7 +22,10 @@ export function termsWithFurtherLoss(terms: Terms, { facts }: FlightMatter): Ter
       ...terms.deadlines,
       { kind: 'FURTHER_LOSS', day: lastDayToSue(facts.flightDate) },
     ]),
-    grounds: { causes, objections: [...objections, 'LOSS_EXCLUDED'] },
+    grounds() {
+      const { causes, objections } = terms.grounds();
+      return { causes, objections: [...objections, 'LOSS_EXCLUDED'] };
+    },
   };
 }
 

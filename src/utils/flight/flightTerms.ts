@@ -24,7 +24,7 @@ export function flightTerms(matter: FlightMatter): Terms {
     costKinds: claimableKinds(facts, verdict),
     isPartySplit: Boolean(facts.stayedBehind),
     troubleBeganOn: plusDays(facts.flightDate, -noticeDays),
-    grounds: { causes: [...VAGUE_GROUNDS, ...REASONS], objections: objectionsTo(matter) },
+    grounds: () => ({ causes: [...VAGUE_GROUNDS, ...REASONS], objections: objectionsTo(matter) }),
     regulatorId: verdict.regulatorId,
     regulatorTakesReports: true,
     forumFor: open => flightForum(matter, open),

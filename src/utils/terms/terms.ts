@@ -36,6 +36,9 @@ export type Forum = {
   | { kind: 'UNKNOWN_SCHEME' }
 );
 
+/** What the airline may say in refusing. */
+export type Grounds = { causes: Ground[]; objections: Ground[] };
+
 /** All that the pursuit of a claim knows of the law behind it. */
 export type Terms = {
   /** For all passengers together. Null when only costs are claimed. */
@@ -57,7 +60,8 @@ export type Terms = {
   isPartySplit?: boolean;
   /** No cost or step belongs before this day. */
   troubleBeganOn: CalendarDay;
-  grounds: { causes: Ground[]; objections: Ground[] };
+  /** Worked out on request, since it may load the airport table, which Home never does. */
+  grounds(): Grounds;
   /** The country whose bodies serve the claim. Null where none does. */
   regulatorId: RegulatorId | null;
   /** Whether that country's regulator polices this law, even where another body takes the claim. */
