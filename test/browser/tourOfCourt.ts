@@ -13,7 +13,7 @@ async function openCourts(tour: Tour, departure: string) {
 async function preparePapers({ t, tap, type }: Tour) {
   await tap(t('court.papers.prepare'));
   await type(t('own.missing.address'), '1 Sample Street');
-  await tap(t('own.missing.action'));
+  await tap(t('common.save'));
 }
 
 async function suingInEngland(tour: Tour) {

@@ -1,8 +1,14 @@
 /** Real situations and two of our own, taken to court. The expected outcomes are model-labelled. */
 import { badge, onPhone, openApp, shown, tap, type } from '../support/app';
 import { passenger } from '../support/passenger';
-import { claimAndSend, giveAddress, recordPayment } from '../support/pursuing';
-import { listCourts, liveIn } from '../support/suing';
+import {
+  addExpenses,
+  claimAndSend,
+  giveAddress,
+  recordAgreement,
+  recordPayment,
+} from '../support/pursuing';
+import { listCourts, liveIn, preparePapers } from '../support/suing';
 
 const wait = (phone, days) => onPhone(() => phone.advanceDays(days));
 const lastCopied = phone => phone.copiedTexts().at(-1);
@@ -90,6 +96,60 @@ describe('a family that Wizz Air UK left unpaid for months', () => {
   });
 });
 
+describe('a parent whose child easyJet promised to repay a hotel', () => {
+  async function waitInVain() {
+    const phone = await openApp();
+    await passenger.checkCancellation({
+      from: 'LGW',
+      to: 'FAO',
+      airline: 'U2',
+      number: 'EZY8901',
+      reason: 'WEATHER',
+    });
+    await tap('Claim expenses only', 'I didn’t fly: I’m claiming for my child');
+    await type('Child’s full name', 'Mia Ruiz');
+    await passenger.enterDetails();
+    await tap('Save claim');
+    await addExpenses(['Hotel', '140']);
+    await passenger.markSent();
+    await recordAgreement('140');
+    await wait(phone, 30);
+    return phone;
+  }
+
+  test('writes in their own name, for the child', async () => {
+    await waitInVain();
+
+    await tap('Take it further', 'Letter before action');
+    await giveAddress();
+
+    expect(shown()).toMatch(
+      /Passenger: Mia Ruiz\nRepresented by their parent or guardian: Ana Ruiz.*you agreed to pay £140.*Yours faithfully,\nAna Ruiz/s,
+    );
+  });
+
+  test('is told that Money Claim Online takes no child', async () => {
+    await waitInVain();
+
+    await listCourts('England');
+    await tap('England and Wales, County court, on paper');
+
+    expect(shown()).toContain('Money Claim Online takes no claimant under 18.');
+  });
+
+  test('gets particulars as the child’s litigation friend', async () => {
+    await waitInVain();
+    await listCourts('England');
+
+    await tap('England and Wales, County court, on paper');
+    await preparePapers();
+
+    expect(shown()).toMatch(
+      /I sue as litigation friend.*Mia Ruiz.*agreed to pay £140.*The defendant owes £140/,
+    );
+  });
+});
+
 describe('someone in Germany whose letters Iberia ignored', () => {
   async function reachTheCourts() {
     const phone = await openApp();
@@ -114,8 +174,8 @@ describe('someone in Germany whose letters Iberia ignored', () => {
   ])('copies Form A’s reasons for %s in its language', async (country, words) => {
     const phone = await reachTheCourts();
 
-    await tap(`${country}, European Small Claims Procedure`, 'Prepare the papers');
-    await giveAddress();
+    await tap(`${country}, European Small Claims Procedure`);
+    await preparePapers();
     await tap('Copy 8.1');
 
     expect(lastCopied(phone)).toContain(words);

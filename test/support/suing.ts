@@ -1,4 +1,4 @@
-import { tap } from './app';
+import { tap, type } from './app';
 import { passenger } from './passenger';
 
 /** From the first court screen to its list. `hasChild` answers the question that England adds. */
@@ -14,4 +14,11 @@ export async function liveIn(home, { hasChild = false } = {}) {
 export async function listCourts(home, answers) {
   await tap('Take it further', 'Go to court');
   await liveIn(home, answers);
+}
+
+/** From a court's screen, for one passenger who has not given their address yet. */
+export async function preparePapers() {
+  await tap('Prepare the papers');
+  await type('Your postal address', '1 Sample Street');
+  await tap('Save');
 }

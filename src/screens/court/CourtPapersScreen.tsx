@@ -49,8 +49,9 @@ export function CourtPapersScreen({ claim, navigation, route }: ClaimScreenProps
 
   const paper = paperFor(plan.procedure);
   const title = t(`court.papers.${paper}`);
-  if (lacksDetailsFor(claim, 'BEFORE_ACTION'))
-    return <MissingDetails claim={claim} title={title} />;
+  if (lacksDetailsFor(claim, 'BEFORE_ACTION')) {
+    return <MissingDetails claim={claim} title={title} submitLabel={t('common.save')} />;
+  }
 
   const brief = courtBriefFor(asFiled, plan, courtName, { ...options, language, date });
   const Papers = PAPERS[paper];

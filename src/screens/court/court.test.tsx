@@ -1,3 +1,4 @@
+import { buildBagClaim } from '../../../dev/samples/bags';
 import {
   buildClaim,
   cancelled,
@@ -10,8 +11,9 @@ import {
 } from '../../../dev/samples/buildClaim';
 import { filed, inCourt, livingIn } from '../../../dev/samples/courtSteps';
 import { badge, control, openClaim, restart, shown, tap, type } from '../../../test/support/app';
-import { giveAddress, recordPayment } from '../../../test/support/pursuing';
-import { listCourts } from '../../../test/support/suing';
+import { passenger } from '../../../test/support/passenger';
+import { recordPayment } from '../../../test/support/pursuing';
+import { listCourts, preparePapers } from '../../../test/support/suing';
 import { ENGLAND } from '../../utils/court/venues';
 
 const TO_NEW_YORK = { from: 'LHR', to: 'JFK', airline: carrier('BA'), disruption: lateBy(300) };
@@ -69,6 +71,17 @@ describe('choosing a court', () => {
     await tap('Take it further', 'Go to court', 'England and Wales');
 
     expect(shown()).toContain('Your claim\n£220');
+  });
+
+  test('a bag on the way out is sued for where the return ticket ends', async () => {
+    const facts = { from: 'MAD', to: 'BER', airline: carrier('FR'), receivedOn: '2027-01-02' };
+    await openClaim(buildBagClaim(facts, { costs: [cost('PURCHASES', euros(300))] }));
+    await listCourts('Spain');
+
+    await passenger.answerIfAsked('Was this journey the way out on a return ticket?', 'Yes');
+
+    expect(shown()).toMatch(/easiest first\nSpain.*Ireland/s);
+    expect(shown()).not.toContain('Germany');
   });
 
   test('it takes the unlock, on any claim but the free one', async () => {
@@ -140,8 +153,8 @@ describe('in France', () => {
 test('a statement of claim goes out as a PDF in the court’s language, with the court’s name as text', async () => {
   const phone = await openClaim(demanded());
   await listCourts('Spain');
-  await tap('Spain', 'Prepare the papers');
-  await giveAddress();
+  await tap('Spain');
+  await preparePapers();
 
   await type('Name of the court (optional)', '<b>Madrid</b>');
   await tap('Print or share the PDF');

@@ -13,8 +13,10 @@ import { Heading, Text } from '../components/Text';
 import { useForm } from '../hooks/useForm';
 import { useTask } from '../hooks/useTask';
 
-/** Stands in for a formal letter until the claim has what that letter needs. */
-export function MissingDetails({ claim, title }: { claim: Claim; title: string }) {
+type Props = { claim: Claim; title: string; submitLabel?: string };
+
+/** Stands in for a formal letter or a court's papers until the claim has what they need. */
+export function MissingDetails({ claim, title, submitLabel }: Props) {
   const { t } = useWords();
   const { editClaim } = useActions();
   const task = useTask();
@@ -27,7 +29,12 @@ export function MissingDetails({ claim, title }: { claim: Claim; title: string }
   });
 
   return (
-    <FormScreen title={title} submitLabel={t('own.missing.action')} form={form} task={task}>
+    <FormScreen
+      title={title}
+      submitLabel={submitLabel ?? t('own.missing.action')}
+      form={form}
+      task={task}
+    >
       <Stack gap="xs">
         <Heading variant="title">{t('own.missing.title')}</Heading>
         <Text color="muted">{t('own.missing.body')}</Text>

@@ -4,7 +4,7 @@ import { interestStartAt } from '../../court/interest';
 import type { Venue } from '../../court/venues';
 import { remaining } from '../../money/money';
 import { present } from '../../present';
-import { openItems, outstanding } from '../balances';
+import { openCosts, outstanding } from '../balances';
 import type { Claim } from '../claim';
 import { pressingDeadlines } from '../deadlines';
 import { firstAskedOn, forumFor } from '../forum';
@@ -47,14 +47,14 @@ export function needsFrenchRules(claim: Claim, today: CalendarDay): boolean {
 /** One day for the whole sum: the first on which all of it was due. */
 export function interestRunsFrom(claim: Claim, venue: Venue, today: CalendarDay): CalendarDay {
   const [demand] = lettersAskingForAll(claim);
-  const askedOn = demand?.on ?? today;
+
   switch (interestStartAt(venue)) {
     case 'FLIGHT': {
-      const paidOn = openItems(claim).flatMap(({ cost }) => (cost ? (cost.paidOn ?? askedOn) : []));
+      const paidOn = present(openCosts(claim).map(cost => cost.paidOn));
       return paidOn.reduce(laterOf, claim.journey.flightDate);
     }
     case 'DEMAND':
-      return askedOn;
+      return demand?.on ?? today;
     case 'MISSED_DEADLINE':
       return demand ? plusDays(replyDayOf(demand), 1) : today;
   }
@@ -62,7 +62,7 @@ export function interestRunsFrom(claim: Claim, venue: Venue, today: CalendarDay)
 
 export function lettersAskingToBePaid(claim: Claim) {
   return movesOf(claim, 'LETTER_SENT').filter(
-    ({ kind }) => goesToTheAirline(kind) && !isBagComplaint(kind),
+    ({ kind }) => goesToTheAirline(kind) && !isBagComplaint(kind) && kind !== 'REBOOKING',
   );
 }
 

@@ -6,10 +6,11 @@ import { Words } from '../../i18n/words';
 import type { Regime } from '../../law/regime';
 import { remaining } from '../../money/money';
 import { present } from '../../present';
+import { isBagNotice } from '../../terms/terms';
 import { isFixedSumOpen, openItems, outstanding } from '../balances';
 import type { Claim } from '../claim';
 import { termsOf } from '../matter';
-import { lastMoveOf } from '../moves';
+import { lastMoveOf, reachedAirlineOn } from '../moves';
 import { pleadingOf } from '../pleadingOf';
 import { progressOf } from '../progress';
 import { isOpen } from '../status';
@@ -18,10 +19,10 @@ import { decisionToEnforce } from './decision';
 
 /** Empty until the passenger has said where they live. */
 export function courtsFor(claim: Claim, today: CalendarDay): OpenCourt[] {
-  const { journey, airline, courtAnswers } = claim;
+  const { journey, airline, details, courtAnswers } = claim;
   const { home, includesChild } = courtAnswers;
   if (!home) return [];
-  const parties = { airline, home, includesChild: includesChild === true };
+  const parties = { airline, home, includesChild: Boolean(includesChild || details.parent) };
   const trip = {
     from: journey.from.iata,
     destination: airportBehind(claim, 'DESTINATION').iata,
@@ -40,7 +41,10 @@ export function courtQuestions(
   if (!home || laws.length === 0) return [];
   if (endsAtStart === null) return ['wasOutward'];
   const reachesEngland = courtsFor(claim, today).some(({ venue }) => venue === ENGLAND);
-  return present([wasOutward !== null && 'wasOutward', reachesEngland && 'includesChild']);
+  return present([
+    wasOutward !== null && 'wasOutward',
+    reachesEngland && !claim.details.parent && 'includesChild',
+  ]);
 }
 
 /** Further loss rests on the Montreal Convention, which opens no court at the place of departure. */
@@ -67,13 +71,15 @@ export function canSue(claim: Claim): boolean {
   return hasASum && !courtCase && !decisionToEnforce(claim);
 }
 
-type CourtDoubt = 'DECIDED_AGAINST' | 'REFUSAL_HOLDS' | 'WEAK';
+type CourtDoubt = 'DECIDED_AGAINST' | 'TOLD_LATE' | 'REFUSAL_HOLDS' | 'WEAK';
 
 /** The weightiest reason to think that a court would find for the airline. */
 export function doubtAboutSuing(claim: Claim, words: Words, today: CalendarDay): CourtDoubt | null {
   const word = lastMoveOf(claim, 'DECIDED') ?? lastMoveOf(claim, 'REFUSED', 'AGREED');
   if (word?.type === 'DECIDED') return word.won ? null : 'DECIDED_AGAINST';
   if (remaining(outstanding(claim), progressOf(claim).agreedAndUnpaid).length === 0) return null;
+
+  if (wasAirlineToldLate(claim, today)) return 'TOLD_LATE';
 
   // An excuse for the disruption is no answer to a claim for costs.
   const isOnlyCostsLeft = termsOf(claim).fixedSum !== null && !isFixedSumOpen(claim);
@@ -82,6 +88,14 @@ export function doubtAboutSuing(claim: Claim, words: Words, today: CalendarDay):
     word?.type === 'REFUSED' && pleadingOf(claim, words, today).adviceOnRefusal(word.ground);
   if (advice && advice.holds === 'PROBABLY') return 'REFUSAL_HOLDS';
   return causeOfAction(claim).isWeak ? 'WEAK' : null;
+}
+
+/** Of the days by which the airline had to hear, only these end a claim when they are missed. */
+function wasAirlineToldLate(claim: Claim, today: CalendarDay): boolean {
+  const toldOn = reachedAirlineOn(claim) ?? today;
+  return termsOf(claim)
+    .deadlines.filter(({ day, isPrecaution }) => day < toldOn && !isPrecaution)
+    .some(deadline => isBagNotice(deadline) || (deadline.kind === 'ASK' && isFixedSumOpen(claim)));
 }
 
 export function hasUnpaidRefund(claim: Claim): boolean {

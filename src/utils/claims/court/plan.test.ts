@@ -1,3 +1,4 @@
+import { buildBagClaim } from '../../../../dev/samples/bags';
 import {
   agreement,
   buildClaim,
@@ -60,6 +61,15 @@ describe('interest runs', () => {
     ).toBe('2026-11-17');
   });
 
+  test('in England from the flight, where no cost has a day', () => {
+    const claim = buildClaim(TO_NEW_YORK, {
+      costs: [cost('HOTEL', pounds(90))],
+      ...livingIn(ENGLAND),
+    });
+
+    expect(plan(claim, ENGLAND).interestFrom).toBe('2026-11-14');
+  });
+
   test('in Spain from the demand', () => {
     expect(plan(demanded, 'ES').interestFrom).toBe('2026-11-16');
   });
@@ -107,6 +117,20 @@ describe('the doubt about suing', () => {
     ['DECIDED_AGAINST', {}, [['2026-12-01', decision(false)]]],
   ])('is %s for %j after %j', (expected, facts, steps) => {
     expect(doubt({ reason: 'NONE', ...facts }, ...steps)).toBe(expected);
+  });
+
+  test.each([
+    ['2026-12-08', null],
+    ['2026-12-09', 'TOLD_LATE'],
+  ])('over a bag damaged on 1 December and complained of on %s is %s', (day, expected) => {
+    const claim = buildBagClaim(
+      { harms: ['DAMAGED'], receivedOn: '2026-12-01' },
+      { costs: [cost('REPAIR', euros(90))] },
+    );
+
+    expect(doubtAboutSuing(withHistory(claim, [day, 'BAG_DAMAGED']), wordsFor('en'), TODAY)).toBe(
+      expected,
+    );
   });
 
   test('ends when the airline agrees to pay', () => {

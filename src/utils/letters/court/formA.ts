@@ -38,6 +38,7 @@ export function formA(brief: CourtBrief): FormField[] {
     field('2.5', 'claimantCountry', countries.claimant),
     details.phone !== '' && field('2.6', 'phone', details.phone),
     details.email !== '' && field('2.7', 'email', details.email),
+    details.parent !== undefined && field('2.8', 'representative', details.parent),
     others.length > 0 &&
       field(
         '2.9',

@@ -142,6 +142,14 @@ describe('a statement of claim', () => {
     );
   });
 
+  test('for a child is signed by the parent alone', () => {
+    const details = { passengerNames: ['Mia Ruiz'], parent: 'Ana Ruiz' };
+
+    expect(statement({}, 'ES', { details }).match(/(?<=Signature and date: _+\n).*/g)).toEqual([
+      'Ana Ruiz',
+    ]);
+  });
+
   test('shows how a foreign cost became part of the one sum', () => {
     const taxi = cost('TRANSPORT', pounds(40));
     const charges = [{ itemId: taxi.id, price: pounds(40), charged: euros(47.1) }];

@@ -1,5 +1,6 @@
 import { claimedIn, isFixedSumOpen, openIn, openItems } from '../../claims/balances';
 import { describeItem } from '../../claims/describe';
+import { progressOf } from '../../claims/progress';
 import type { TextBlock } from '../../documents/document';
 import { blockText } from '../../documents/toText';
 import { oneLine } from '../../forms/text';
@@ -28,9 +29,12 @@ export function particularsOfClaim(brief: CourtBrief): string {
   const listed = costsInShort(brief);
   const total = listed.slice(0, 1);
 
+  const opening = present([
+    claim.details.parent && t('courtPapers.litigationFriend'),
+    t('courtPapers.carrier'),
+  ]);
   const ending = whatIsOwed(brief);
-  const write = (...parts: string[][]) =>
-    [t('courtPapers.carrier'), ...parts.flat(), ...ending].join(' ');
+  const write = (...parts: string[][]) => [...opening, ...parts.flat(), ...ending].join(' ');
   const fuller = [
     write(story, named, law, listed),
     write(story, named, article, listed),
@@ -46,6 +50,7 @@ export function particularsOfClaim(brief: CourtBrief): string {
 
 function whatIsOwed(brief: CourtBrief): string[] {
   const { claim, plan, words, t } = brief;
+  const { agreement, agreedAndUnpaid } = progressOf(claim);
   // Costs are given as what is left of them, and the fixed sum in full.
   const [paid] = isFixedSumOpen(claim)
     ? remaining(claimedIn(claim, 'COMPENSATION'), openIn(claim, 'COMPENSATION'))
@@ -57,6 +62,12 @@ function whatIsOwed(brief: CourtBrief): string[] {
       plan.foreign.filter(({ item }) => !item.cost),
     ),
     askedInVain(brief),
+    agreement &&
+      agreedAndUnpaid.length > 0 &&
+      t('courtPapers.agreed', {
+        date: words.longDay(agreement.on),
+        sum: words.money(agreement.amount),
+      }),
     t('courtPapers.unpaid', { sum: words.sums(plan.sums) }),
     interestAskedFor(brief),
   ]);

@@ -1,4 +1,3 @@
-import type { CalendarDay } from '../../calendar/days';
 import type { Claim } from '../../claims/claim';
 import { lettersAskingToBePaid } from '../../claims/court/attempts';
 import { airportBehind } from '../../claims/court/dispute';
@@ -17,7 +16,7 @@ import { theCaseInFull } from '../escalation';
 import { references } from '../parts/heading';
 
 /** What every court paper is written from. `courtName` is empty when the passenger adds it by hand. */
-export type CourtBrief = Brief & { plan: Plan; date: CalendarDay; courtName: string };
+export type CourtBrief = Brief & { plan: Plan; courtName: string };
 
 export function courtBriefFor(
   claim: Claim,
@@ -29,7 +28,7 @@ export function courtBriefFor(
     // Own words were written for another reader, and cannot be changed here.
     ...briefFor({ ...claim, ownWords: [] }, 'COMPLAINT', options),
     plan,
-    date: options.date,
+
     courtName: oneLine(courtName),
   };
 }

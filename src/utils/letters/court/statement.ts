@@ -12,6 +12,8 @@ export function statementOfClaim(brief: CourtBrief): Letter {
   const subject = t('courtPapers.statement.subject', journeyNames(brief));
   const sum = words.sums(plan.sums);
   const claimants = namesOnClaim(claim);
+  const { parent, address } = claim.details;
+  const signers = parent ? [parent] : claimants;
   const heading = (text: string): TextBlock => ({ type: 'heading', text });
 
   return {
@@ -24,7 +26,11 @@ export function statementOfClaim(brief: CourtBrief): Letter {
       ),
       { type: 'title', text: subject },
       heading(t('courtPapers.statement.claimant', { count })),
-      ...lines(words.list(claimants), withCountryTranslated(claim.details.address, words)),
+      ...lines(
+        words.list(claimants),
+        parent && t('letters.heading.parent', { parent }),
+        withCountryTranslated(address, words),
+      ),
       heading(t('courtPapers.statement.defendant')),
       ...airlineAddress(brief),
       ...paragraph(claim.contact.address === '' && TO_FILL_IN),
@@ -35,7 +41,7 @@ export function statementOfClaim(brief: CourtBrief): Letter {
         t('courtPapers.statement.costs'),
       ),
       ...paragraph(
-        count > 1 && t('courtPapers.statement.together'),
+        signers.length > 1 && t('courtPapers.statement.together'),
         t('courtPapers.statement.ifSilent'),
       ),
       heading(t('courtPapers.statement.reasons')),
@@ -44,7 +50,8 @@ export function statementOfClaim(brief: CourtBrief): Letter {
       ...paragraph(...whyThisCourt(brief)),
       heading(t('courtPapers.statement.evidence')),
       ...paragraph(t('courtPapers.evidence')),
-      ...claimants.map((name): TextBlock => ({
+      ...paragraph(signers.length > 1 && t('letters.authorisation.children')),
+      ...signers.map((name): TextBlock => ({
         type: 'signature',
         lines: [t('letters.authorisation.signHere'), name],
       })),
