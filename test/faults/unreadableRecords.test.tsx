@@ -145,7 +145,7 @@ test('the free claim is still free after it was damaged and brought back', async
   await importFile(phone, backupOf(claim));
   await tap(ROUTE, 'Take it further');
 
-  expect(shown()).toContain('Going to court');
+  expect(shown()).toContain('Go to court');
 });
 
 test('damaged settings give way to the defaults', async () => {

@@ -8,7 +8,7 @@ import {
   refusal,
   withHistory,
 } from '../../../dev/samples/buildClaim';
-import { openApp, openClaim, shown } from '../../../test/support/app';
+import { openApp, openClaim, shown, tap } from '../../../test/support/app';
 import { sentClaim } from '../../../test/support/correspondence';
 import { light } from '../theme/colors';
 
@@ -73,4 +73,18 @@ test('a claim closed after a part payment does not pass for paid', async () => {
 
   expect(shown()).toMatch(/Only this part was paid.*€100/s);
   expect(screen.getByLabelText(/Money: not reached/)).toBeOnTheScreen();
+});
+
+test('a strong claim that was decided for the airline has become a long shot', async () => {
+  await openClaim(after({ type: 'REFERRED' }, decision(false)));
+
+  expect(shown()).toContain('A long shot');
+});
+
+test('a weak sum is grey on Result already', async () => {
+  await openClaim(weak);
+
+  await tap('More actions', 'Edit the flight', 'Next', 'Next', 'Next', 'Next', 'See my result');
+
+  expect(screen.getAllByText('€250')[0]).toHaveStyle({ color: light.muted });
 });

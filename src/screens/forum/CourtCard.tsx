@@ -1,9 +1,9 @@
 import { useWords } from '../../store/hooks';
 import type { Claim } from '../../utils/claims/claim';
 import { termsOf } from '../../utils/claims/matter';
+import { Card } from '../components/Layout';
 import { Fact } from '../components/Row';
 import { Text } from '../components/Text';
-import { Topic } from '../components/Topic';
 import { FrenchRulesNotice } from '../court/CourtNotices';
 import { CourtRow } from '../court/CourtRow';
 
@@ -17,14 +17,13 @@ export function CourtCard({ claim }: { claim: Claim }) {
       ? t(`regulators.${matter.verdict.regulatorId}.limit`)
       : t(`bag.forum.limit.${matter.limits.cover}`);
   return (
-    <Topic icon="gavel" title={t('forum.court')}>
+    <Card gap="s">
+      <CourtRow claim={claim} />
       {courtDeadline && (
         <Fact label={t('deadlines.COURT.label')} value={words.day(courtDeadline)} />
       )}
-      <Text variant="small">{limit}</Text>
-      <Text variant="small">{t('forum.clockKeepsRunning')}</Text>
+      <Text variant="small">{`${limit} ${t('forum.clockKeepsRunning')}`}</Text>
       <FrenchRulesNotice claim={claim} />
-      <CourtRow claim={claim} />
-    </Topic>
+    </Card>
   );
 }

@@ -48,7 +48,7 @@ test('an uncertain scheme links to the CAA’s list', async () => {
 test('under the 2027 law it warns of the three months before any refusal has come', async () => {
   await openForum(buildClaim({ ...UNDER_2027_LAW, from: 'DUB' }), '2027-11-05');
 
-  expect(shown()).toContain('Refer it within 3 months of the airline’s refusal.');
+  expect(shown()).toContain('Go to it within 3 months of the airline’s refusal.');
 });
 
 test('a window that has closed is pointed out', async () => {

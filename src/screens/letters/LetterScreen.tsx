@@ -26,6 +26,7 @@ import { Paper } from './Paper';
 import { PersonalRows } from './PersonalRows';
 import { SendBar } from './SendBar';
 import { SendButton } from './SendButton';
+import { StillWanted } from './StillWanted';
 import { useSentQuestion } from './useSentQuestion';
 
 export function LetterScreen({ claim, route }: ClaimScreenProps<'Letter'>) {
@@ -52,11 +53,12 @@ export function LetterScreen({ claim, route }: ClaimScreenProps<'Letter'>) {
       footer={
         <Stack>
           <SendButton {...toSend} sending={sending} busy={task.busy} />
-          <MarkSent claim={claim} kind={kind} />
+          <MarkSent claim={claim} kind={kind} onOpen={question.forget} />
         </Stack>
       }
     >
       <Envelope {...toSend} />
+      {kind === 'DOCUMENTS' && <StillWanted claim={claim} />}
       <EnclosuresCard claim={claim} version={version} sending={sending} busy={task.busy} />
       <Section title={t('sending.otherWays')}>
         <SendBar sending={sending} version={version} />

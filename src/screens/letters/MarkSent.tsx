@@ -17,12 +17,18 @@ import { VersionField, type VersionChoice } from './VersionField';
 type Props = { claim: Claim; kind: LetterKind };
 
 /** It sends nothing, so it is never a screen's main button. */
-export function MarkSent(letter: Props) {
+export function MarkSent({ onOpen, ...letter }: Props & { onOpen?(): void }) {
   const { t } = useWords();
   const [isAsking, setIsAsking] = useState(false);
+
+  function open() {
+    onOpen?.();
+    setIsAsking(true);
+  }
+
   return (
     <>
-      <LinkButton centred label={t('sending.markSent')} onPress={() => setIsAsking(true)} />
+      <LinkButton centred label={t('sending.markSent')} onPress={open} />
       {isAsking && <MarkSentSheet {...letter} onClose={() => setIsAsking(false)} />}
     </>
   );

@@ -35,6 +35,15 @@ describe('a request for documents', () => {
     expect(shown()).not.toContain('What I enclose');
   });
 
+  test('warns on that letter of what is still to add', async () => {
+    await openClaim(sent);
+    await recordRequest('Boarding pass', 'Bank details');
+
+    await tap('Read the letter');
+
+    expect(shown()).toContain('it isn’t added yet: Boarding pass.');
+  });
+
   test('puts what was asked for on the checklist', async () => {
     await openClaim(sent);
     await recordRequest('Proof of identity');

@@ -3,7 +3,7 @@ import { placesOf } from '../../utils/directory/places';
 import type { FlightFacts } from '../../utils/flight/rules/facts';
 import { sumsOwed, type EligibleVerdict } from '../../utils/flight/rules/verdict';
 import { TICKET_INKS } from '../components/Slip';
-import { SUM_LOOKS } from '../components/Sum';
+import { Sum, SUM_LOOKS } from '../components/Sum';
 import { Text } from '../components/Text';
 import { Ticket } from '../components/Ticket';
 import { useAnnouncement } from '../hooks/useAnnouncement';
@@ -29,9 +29,9 @@ export function SumTicket({ facts, verdict }: EligibleProps) {
     <Ticket look={look} places={placesOf(facts)}>
       <Text color={ink.muted}>{lead}</Text>
       {sum.total.map(part => (
-        <Text key={part.currency} variant={verdict.miles ? 'title' : 'display'} color="accent">
+        <Sum key={part.currency} prospect={verdict.strength}>
           {words.money(part)}
-        </Text>
+        </Sum>
       ))}
       <Text color={ink.main}>{each}</Text>
       <Text color={ink.main}>{t('result.claimFrom', { airline: verdict.airline.name })}</Text>

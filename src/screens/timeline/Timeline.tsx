@@ -78,6 +78,7 @@ function Entry({ claim, entry }: { claim: Claim; entry: TimelineEntry }) {
 
 function markOf(event: ClaimEvent): Mark {
   if (event.type === 'CLOSED') return 'ended';
+  if (event.type === 'ON_HOLD' || event.type === 'DOCUMENTS_ASKED') return 'stalled';
   const isSetback =
     event.type === 'REFUSED' ||
     (event.type === 'DECIDED' && !event.won) ||

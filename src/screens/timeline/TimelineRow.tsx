@@ -12,6 +12,7 @@ const MARKS = {
   setback: { name: 'close-circle', color: 'danger' },
   due: { name: 'record-circle-outline', color: 'warning' },
   ahead: { name: 'circle-outline', color: 'muted' },
+  stalled: { name: 'pause-circle-outline', color: 'muted' },
   ended: { name: 'stop-circle-outline', color: 'muted' },
   aside: { name: 'minus-circle-outline', color: 'muted' },
 } satisfies Record<string, { name: IconName; color: Tone }>;

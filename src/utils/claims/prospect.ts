@@ -15,6 +15,7 @@ export type Prospect = Strength | 'PAID' | 'PART_PAID' | 'UNPAID';
 export function prospectOf(claim: Claim): Prospect {
   if (isPaid(claim)) return 'PAID';
   if (!isOpen(claim)) return received(claim).length > 0 ? 'PART_PAID' : 'UNPAID';
+  if (wasLost(claim)) return 'WEAK';
 
   const isInDoubt = isFixedSumOpen(claim) && !isConceded(claim);
   return (isInDoubt && strengthOf(claim.matter)) || 'STRONG';
@@ -31,6 +32,13 @@ export function isConceded(claim: Claim): boolean {
   return (
     answer?.type === 'AGREED' && (answer.covers.some(isCompensation) || !isFixedSumOpen(claim))
   );
+}
+
+/** Whatever we rated it, a claim that has been judged and turned down is a long shot. */
+function wasLost(claim: Claim): boolean {
+  const { courtCase } = progressOf(claim);
+  const lostInCourt = courtCase !== undefined && outcomeOf(courtCase) === 'LOST';
+  return (lostInCourt || lastMoveOf(claim, 'DECIDED')?.won === false) && !isConceded(claim);
 }
 
 /** From the first step to the last payment. */
