@@ -29,7 +29,9 @@ function proofOfIdentity(claim: Claim): Attachment[] {
 
 /** Of the documents that a letter lists, those that have not been deleted or made private since. */
 export function enclosedIn(claim: Claim, { enclosures }: Version): Attachment[] {
-  return exhibitsOf(claim).filter(({ id }) => enclosures.includes(id));
+  return standingAttachments(claim).filter(
+    ({ id, isPrivate }) => enclosures.includes(id) && !isPrivate,
+  );
 }
 
 /** Files with one title, such as a family's boarding passes, share a line. */
