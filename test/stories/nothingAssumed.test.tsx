@@ -105,6 +105,12 @@ test('the fourth step keeps a question back until the one before is answered', a
   expect(shown()).not.toContain('Did the airline offer another way to get there?');
 });
 
+test('a short list of choices offers no more', async () => {
+  await reachDetails('I was denied boarding');
+
+  expect(shown()).not.toContain('More reasons');
+});
+
 test('a connection that is typed but not picked holds Next back', async () => {
   await passenger.enterRoute('MAD', 'JFK');
   await tap('Add a connection');

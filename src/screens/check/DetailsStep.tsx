@@ -43,7 +43,7 @@ export function DetailsStep({ form, question: cameToChange }: StepProps) {
       <Stack gap="s">
         {shown.map(question =>
           question === next || question === inHand ? (
-            <OpenQuestion key={question} scrollsIntoView={!inHand && shown.length > 1}>
+            <OpenQuestion key={question} scrollsIntoView={!inHand && shown.length > 2}>
               <QuestionField
                 question={question}
                 form={formFor(question)}

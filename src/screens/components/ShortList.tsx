@@ -20,7 +20,7 @@ export function ShortList<Value>({ options, common, moreLabel, ...choices }: Pro
   return (
     <Stack>
       <Choices {...choices} options={showsAll ? options : options.slice(0, common)} />
-      {!showsAll && (
+      {!showsAll && options.length > common && (
         <LinkButton icon="chevron-down" label={moreLabel} onPress={() => setShowsAll(true)} />
       )}
     </Stack>

@@ -1,6 +1,7 @@
 import { useWords } from '../../store/hooks';
 import { placesOf } from '../../utils/directory/places';
 import type { FlightFacts } from '../../utils/flight/rules/facts';
+import { wishOf } from '../../utils/flight/rules/replacement';
 import { sumsOwed, type EligibleVerdict } from '../../utils/flight/rules/verdict';
 import { TICKET_INKS } from '../components/Slip';
 import { Sum, SUM_LOOKS } from '../components/Sum';
@@ -13,7 +14,8 @@ export type EligibleProps = { facts: FlightFacts; verdict: EligibleVerdict };
 export function SumTicket({ facts, verdict }: EligibleProps) {
   const words = useWords();
   const { t } = words;
-  const lead = t(verdict.strength === 'WEAK' ? 'result.youCanTry' : 'result.youCanClaim');
+  const youCanClaim = wishOf(facts) === 'REBOOKING' ? 'result.asThingsStand' : 'result.youCanClaim';
+  const lead = t(verdict.strength === 'WEAK' ? 'result.youCanTry' : youCanClaim);
   const sum = sumsOwed(verdict);
   const each = t(`result.each.${verdict.regime}`, {
     sum: words.sums(sum.each),

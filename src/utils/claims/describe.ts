@@ -3,6 +3,7 @@ import { describeCourtStep } from '../court/courtSteps';
 import { Words } from '../i18n/words';
 import { present } from '../present';
 import type { Deadline, Forum } from '../terms/terms';
+import { wantsRebooking } from './beforeTheDay';
 import type { Claim } from './claim';
 import type { ClaimEvent, Offer } from './events';
 import { FIXED_MILES, purposeOf, type Item } from './items';
@@ -95,6 +96,7 @@ export function forumName(words: Words, claim: Claim, forum: Forum): string {
 }
 
 export function describeSum(words: Words, claim: Claim): string {
+  if (wantsRebooking(claim)) return words.t('result.anotherFlight');
   const noSumYet = claim.matter.kind === 'FLIGHT' ? 'claim.noSumYet' : 'bag.noSumYet';
   return words.sums(headlineSums(claim)) || words.t(noSumYet);
 }

@@ -29,7 +29,7 @@ export function bandScale(
 }
 
 export function notesOnTheSum(
-  { disruption, via }: FlightFacts,
+  { disruption, via, stayedBehind }: FlightFacts,
   verdict: EligibleVerdict,
   words: Words,
 ): string[] {
@@ -53,6 +53,7 @@ export function notesOnTheSum(
       }),
     unpaidTrouble &&
       t(unpaidTrouble.sameAirline ? 'result.band.oneSum' : 'result.band.otherAirline'),
+    verdict.secondSum && Boolean(stayedBehind) && t('result.band.secondForSome'),
     verdict.miles && t('result.band.inMiles'),
     isCapped && t('result.band.capped'),
     via.length > 0 && disruption.type !== 'DOWNGRADE' && t('result.band.endToEnd'),

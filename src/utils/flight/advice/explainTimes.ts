@@ -6,12 +6,15 @@ import type { Disruption, FlightFacts } from '../rules/facts';
 import { isReplaceable, wasFlown } from '../rules/replacement';
 import { noticeTierFor, RULE_SETS } from '../rules/ruleSets';
 import { fullSum } from '../rules/sums';
+import { timetableFinding } from '../rules/timetable';
 import type { Basis } from '../rules/verdict';
 
 /** How few minutes decide the sum, which moment counts and how to check it. Empty unless they are few. */
 export function explainCloseCall(facts: FlightFacts, basis: Basis, words: Words): string[] {
   const call = closeCallOf(facts, basis);
-  if (!call) return [];
+  // Where a changed timetable decides the sum, a few minutes at the gate do not.
+  if (!call || timetableFinding(facts, basis.band, RULE_SETS[basis.ruleSet])?.rating === 'WEAK')
+    return [];
 
   const { t } = words;
   const { moment, minutesLater, sum } = call;

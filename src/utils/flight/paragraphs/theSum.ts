@@ -28,7 +28,11 @@ export function theSum(brief: FlightBrief): TextBlock[] {
         sum: words.money(sumPerPassenger(facts.disruption, band, rules)),
       }),
     secondSum && brief.point('SECOND_SUM'),
-    secondSum && t('letters.sum.second', { sum: words.money(secondSum), both: words.sums(each) }),
+    secondSum &&
+      t(facts.stayedBehind ? 'letters.sum.secondForSome' : 'letters.sum.second', {
+        sum: words.money(secondSum),
+        both: words.sums(each),
+      }),
     count > 1 && t('letters.sum.total', { passengers: count, sum: words.sums(total) }),
   );
 }

@@ -1,6 +1,5 @@
 import { earlierOf, type CalendarDay } from '../../calendar/days';
 import { endsOf, type Ends } from '../../directory/route';
-import { times } from '../../money/money';
 import { coversOf, whyNotCovered, type Cover } from './cover';
 import type { FlightFacts } from './facts';
 import { failedRule } from './failedRule';
@@ -61,7 +60,7 @@ function checkUnder(cover: Cover, facts: FlightFacts, ends: Ends, today: Calenda
     return { ...basis, eligible: false, failed: 'ASKED_TOO_LATE', article: rules.request?.article };
   }
 
-  const perPassenger = bothSums(facts, band, rules);
+  const { perPassenger, total } = bothSums(facts, band, rules);
   const otherBand = bandAcrossTheEdge(disruption, measured, rules);
   const deadline = earlierOf(limits.askBy ?? limits.courtDeadline, limits.courtDeadline);
   const reasons = findingsOf(facts, ends, cover, { band, today, deadline });
@@ -69,7 +68,7 @@ function checkUnder(cover: Cover, facts: FlightFacts, ends: Ends, today: Calenda
     ...basis,
     eligible: true,
     perPassenger,
-    total: times(perPassenger, facts.passengers),
+    total,
     secondSum: secondSumOf(facts, band, rules),
     miles: milesOwed(facts, band),
     reduction: reductionOf(disruption, band, rules),
@@ -80,7 +79,9 @@ function checkUnder(cover: Cover, facts: FlightFacts, ends: Ends, today: Calenda
     notifyAirlineBy: limits.notifyAirlineBy,
     stillOpenIn: limits.stillOpenIn,
     acrossBandEdge:
-      otherBand && perPassenger.minorUnits > 0 ? bothSums(facts, otherBand, rules) : null,
+      otherBand && perPassenger.minorUnits > 0
+        ? bothSums(facts, otherBand, rules).perPassenger
+        : null,
     otherLaw: null,
   };
 }

@@ -23,10 +23,15 @@ export function secondSumOf(facts: FlightFacts, band: Band, rules: RuleSet): Mon
   return sumFor(asTimetabled) && sumFor(asDisruption(secondTrouble));
 }
 
-/** One passenger's sum, with any second one. */
-export function bothSums(facts: FlightFacts, band: Band, rules: RuleSet): Money {
-  const { currency, minorUnits } = sumPerPassenger(facts.disruption, band, rules);
-  return { currency, minorUnits: minorUnits + (secondSumOf(facts, band, rules)?.minorUnits ?? 0) };
+/** A second sum goes only to those who went on, so after a split it is in the total alone. */
+export function bothSums(facts: FlightFacts, band: Band, rules: RuleSet) {
+  const { passengers, stayedBehind = 0 } = facts;
+  const { currency, minorUnits: first } = sumPerPassenger(facts.disruption, band, rules);
+  const second = secondSumOf(facts, band, rules)?.minorUnits ?? 0;
+  return {
+    perPassenger: { currency, minorUnits: stayedBehind > 0 ? first : first + second },
+    total: { currency, minorUnits: first * passengers + second * (passengers - stayedBehind) },
+  };
 }
 
 /** An excuse for the second trouble leaves the first sum standing, so it never makes a claim Weak. */

@@ -63,7 +63,7 @@ export type Reduction = v.InferOutput<typeof reductionSchema>;
 const eligibleSchema = v.object({
   ...basisSchema.entries,
   eligible: v.literal(true),
-  /** Any `secondSum` included. */
+  /** What every passenger gets, with any `secondSum` that all of them earned. */
   perPassenger: moneySchema,
   total: moneySchema,
   /** Each passenger's sum for a replacement that went wrong in its turn. */

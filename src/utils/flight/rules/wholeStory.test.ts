@@ -1,4 +1,4 @@
-import { cancelled, lateBy } from '../../../../dev/samples/buildClaim';
+import { cancelled, euros, lateBy } from '../../../../dev/samples/buildClaim';
 import {
   factsFor,
   movedEarlier,
@@ -68,6 +68,15 @@ test.each([
   const disruption = cancelled({ reroute: replacement({ late: 600 }), secondTrouble });
 
   expect(outcomeOf(ROUTES.short, { disruption })).toBe(outcome);
+});
+
+test('only those who went on earn a second sum', () => {
+  const secondTrouble = { type: 'DELAY', lateMinutes: 300, sameAirline: true, reason: 'NONE' };
+  const disruption = cancelled({ reroute: replacement({ late: 600 }), secondTrouble });
+
+  expect(verdictFor(ROUTES.short, { disruption, passengers: 3, stayedBehind: 1 }).total).toEqual(
+    euros(1250),
+  );
 });
 
 test('a UK claim that rests only on an EU ruling from after Brexit is Moderate', () => {
