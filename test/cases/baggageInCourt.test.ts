@@ -18,5 +18,5 @@ test('a bag lost on the way to London is sued for there, under the Convention', 
     courtBriefFor(claim, plan, '', { language: 'en', date, intervalDays: 14 }),
   );
 
-  expect(text).toMatch(/Montreal Convention.*£640/s);
+  expect(text).toContain('damages of £640 under the Montreal Convention (Article 17(2))');
 });

@@ -10,12 +10,17 @@ import {
   lateBy,
   payment,
   pounds,
+  refusal,
   withHistory,
 } from '../../dev/samples/buildClaim';
+import { livingIn } from '../../dev/samples/courtSteps';
 import { canClaimFurtherLoss, leastAfterSetOff } from '../../src/utils/baggage/rules/furtherLoss';
 import { furtherLossOn } from '../../src/utils/baggage/withFurtherLoss';
+import { costKindsOn } from '../../src/utils/claims/costKinds';
+import { courtsFor } from '../../src/utils/claims/court/dispute';
 import { deadlinesOf } from '../../src/utils/claims/deadlines';
 import { forumFor } from '../../src/utils/claims/forum';
+import { letterText } from '../support/correspondence';
 import { replacement } from '../support/flights';
 
 describe('a day late to Windhoek, with €600 paid and a smaller hotel bill', () => {
@@ -62,10 +67,40 @@ describe('a day late to Rome, with €380 of losses', () => {
     expect(dayOf(buildClaim(facts), 'FURTHER_LOSS')).toBeUndefined();
   });
 
-  test('is not sent to AESA once only the losses are open', () => {
-    const claim = withHistory(buildClaim(facts, { costs }), ['2026-12-20', payment(euros(250))]);
+  test('has each cost claimed under its own law in the short demand', () => {
+    const claim = buildClaim(facts, { costs: [...costs, cost('MEALS', euros(20))] });
 
-    expect(forumFor(claim)).toBeNull();
+    expect(letterText(claim, 'SHORT_DEMAND')).toMatch(
+      /expenses of €20 under Regulation.* damages of €380 under the Montreal Convention/,
+    );
+  });
+
+  describe('once only the losses are open', () => {
+    const claim = withHistory(
+      buildClaim({ ...facts, airline: carrier('FR') }, { costs, ...livingIn('ES') }),
+      ['2026-12-16', 'DEMAND'],
+      ['2026-12-20', payment(euros(250))],
+    );
+
+    test('is not sent to AESA', () => {
+      expect(forumFor(claim)).toBeNull();
+    });
+
+    test('warns of proceedings under the Convention', () => {
+      expect(letterText(claim, 'BEFORE_ACTION')).toContain(
+        'proceedings against you under the Montreal Convention',
+      );
+    });
+
+    test('answers an excuse from Article 19', () => {
+      const refused = withHistory(claim, ['2026-12-21', refusal('WEATHER')]);
+
+      expect(letterText(refused, 'REBUTTAL')).toContain('the burden of proof in Article 19');
+    });
+
+    test('cannot be sued for at the place of departure', () => {
+      expect(courtsFor(claim, '2027-01-08').map(({ venue }) => venue)).toEqual(['IE', 'IT']);
+    });
   });
 });
 
@@ -87,4 +122,20 @@ test.each([
   ],
 ])('further loss for a passenger who %s', (_, disruption, isOpen) => {
   expect(canClaimFurtherLoss(flight({ disruption }), '2027-01-08')).toBe(isOpen);
+});
+
+describe('after a cancellation with no replacement', () => {
+  const kindsBeside = kind =>
+    costKindsOn(
+      buildClaim({ disruption: cancelled() }, { costs: [cost(kind, euros(200))] }),
+      '2027-01-08',
+    );
+
+  test('a passenger who bought other tickets can add what arriving late cost', () => {
+    expect(kindsBeside('REPLACEMENT')).toContain('WAGES');
+  });
+
+  test('a passenger who only wants the fare back cannot', () => {
+    expect(kindsBeside('REFUND')).not.toContain('WAGES');
+  });
 });

@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useActions, useServices, useToday, useWords } from '../../store/hooks';
 import type { FormId } from '../../store/unfinishedForms';
 import { fileNamesOf, receiptsOf, roomForAttachments } from '../../utils/claims/attachments';
-import { costKindsOn } from '../../utils/claims/bagClaim';
 import {
   costForm,
   costFormRules,
@@ -13,6 +12,7 @@ import {
   type CostForm,
   type EnteredCost,
 } from '../../utils/claims/costForm';
+import { costKindsOn } from '../../utils/claims/costKinds';
 import { present } from '../../utils/present';
 import { AttachmentsField } from '../attachments/AttachmentsField';
 import { IconButton } from '../components/Button';

@@ -1,12 +1,21 @@
 import { buildBagClaim, buildDelayLossClaim } from '../../../dev/samples/bags';
-import { carrier, cost, euros, refusal, withHistory } from '../../../dev/samples/buildClaim';
+import {
+  cancelled,
+  carrier,
+  cost,
+  euros,
+  refusal,
+  withHistory,
+} from '../../../dev/samples/buildClaim';
 import { letterText } from '../../../test/support/correspondence';
+import { replacement } from '../../../test/support/flights';
 import { toText } from '../documents/toText';
 import { LANGUAGES } from '../i18n/languages';
 import { availableLetters } from '../letters/availability';
 import { writeLetter } from '../letters/writeLetter';
 
 const costs = [cost('PURCHASES', euros(80))];
+const wages = [cost('WAGES', euros(180))];
 const US_DOMESTIC = { from: 'JFK', to: 'LAX', airline: carrier('DL') };
 
 test('the complaint is the one letter there is before any amount is known', () => {
@@ -64,7 +73,7 @@ test.each(LANGUAGES)('no letter in %s has a gap in it or cites Regulation 261/20
   const claims = [
     buildBagClaim({ passengers: 2 }, { costs }),
     buildBagClaim({ harms: ['LATE', 'DAMAGED'], receivedOn: '2026-12-03' }, { costs }),
-    buildDelayLossClaim({}, { costs: [cost('WAGES', euros(180))] }),
+    buildDelayLossClaim({}, { costs: wages }),
   ].map(claim => withHistory(claim, ['2026-12-05', 'DEMAND'], ['2026-12-20', refusal('TOO_LATE')]));
 
   const letters = claims.flatMap(claim =>
@@ -74,4 +83,38 @@ test.each(LANGUAGES)('no letter in %s has a gap in it or cites Regulation 261/20
   );
 
   expect(letters.filter(text => /{{|undefined|montreal\.\w|261\/2004/.test(text))).toEqual([]);
+});
+
+test('the short demand names the article behind each harm', () => {
+  const claim = buildBagClaim({ harms: ['LATE', 'DAMAGED'], receivedOn: '2027-01-05' }, { costs });
+
+  expect(letterText(claim, 'SHORT_DEMAND')).toContain(
+    'I claim damages of €80 under the Montreal Convention (Article 17(2) and Article 19).',
+  );
+});
+
+test('a claim for arriving late on a replacement says that the flight was cancelled', () => {
+  const disruption = cancelled({ reroute: replacement({ late: 300 }) });
+
+  expect(letterText(buildDelayLossClaim({ disruption }, { costs: wages }), 'DEMAND')).toContain(
+    'The flight was cancelled. I reached Paris with a delay of 5 hours.',
+  );
+});
+
+describe('a parent who did not fly', () => {
+  const details = { parent: 'Maria Ruiz' };
+
+  test('does not say that they reported the bag', () => {
+    const reported = { complainedOn: '2026-12-01', complainedAtAirport: true };
+
+    expect(letterText(buildBagClaim(reported, { details }), 'BAG_MISSING')).toContain(
+      'This was reported at the airport on 1 December 2026.',
+    );
+  });
+
+  test('does not say that they arrived late', () => {
+    expect(letterText(buildDelayLossClaim({}, { details, costs: wages }), 'DEMAND')).toContain(
+      'The delay on reaching Paris was 7 hours.',
+    );
+  });
 });

@@ -1,19 +1,27 @@
 import { paragraph } from '../documents/document';
 import { describeDelay } from '../flight/describeDelay';
 import { statePoint } from '../law/cite';
-import { present } from '../present';
+import { present, type Optional } from '../present';
 import type { CostKind } from '../terms/costs';
 import type { Ground } from '../terms/grounds';
 import { describeBooking } from '../terms/journey';
 import type { Pleading, Writing } from '../terms/pleading';
 import type { BaggageMatter, DelayLossMatter, MontrealMatter } from './matters';
-import { liabilityForTheBag, liabilityForTheDelay } from './paragraphs/liability';
+import {
+  articlesOnTheBag,
+  damagesInShort,
+  liabilityForTheBag,
+  liabilityForTheDelay,
+} from './paragraphs/liability';
 import { bagReferences, whatHappenedToTheBag } from './paragraphs/whatHappenedToTheBag';
 import { answersTo, holdsAgainst } from './refusals';
 import type { DelayFacts } from './rules/facts';
 import { minutesLate } from './rules/furtherLoss';
 
-type OwnParts = Pick<Pleading, 'references' | 'whatWentWrong' | 'whyItIsOwed' | 'rightToCosts'>;
+type OwnParts = Pick<
+  Pleading,
+  'references' | 'whatWentWrong' | 'whyItIsOwed' | 'rightToCosts' | 'costsInShort'
+>;
 
 export function baggagePleading(matter: BaggageMatter, writing: Writing): Pleading {
   const brief = { ...matter, ...writing };
@@ -29,23 +37,39 @@ export function baggagePleading(matter: BaggageMatter, writing: Writing): Pleadi
         isOpen('CONTENTS') && t('montreal.costs.usedValue'),
         isOpen('BAG_FEE') && t('montreal.costs.bagFee'),
       ]),
+    costsInShort: costs => damagesInShort(brief, costs, articlesOnTheBag(brief)),
   });
 }
 
 export function delayLossPleading(matter: DelayLossMatter, writing: Writing): Pleading {
+  const brief = { ...matter, ...writing };
   return montrealPleading(matter, writing, {
     references: () => [],
-    whatWentWrong: () => [arrivedLate(matter.facts, writing)],
-    whyItIsOwed: () => liabilityForTheDelay({ ...matter, ...writing }),
+    whatWentWrong: () =>
+      present([whyNotAsBooked(matter.facts, writing), arrivedLate(matter.facts, writing)]),
+    whyItIsOwed: () => liabilityForTheDelay(brief),
     rightToCosts: () => [],
+    costsInShort: costs => damagesInShort(brief, costs, ['19']),
   });
 }
 
-function arrivedLate(facts: DelayFacts, { journey, words }: Writing): string {
+function whyNotAsBooked(
+  { disruption, passengers }: DelayFacts,
+  { words, context }: Writing,
+): Optional<string> {
+  if (disruption.type === 'CANCEL')
+    return words.t(`letters.facts.cancelled.${disruption.form ?? 'CANCELLED'}`);
+  return (
+    disruption.type === 'DENIED' && words.t('letters.facts.denied', { count: passengers, context })
+  );
+}
+
+function arrivedLate(facts: DelayFacts, { journey, words, context }: Writing): string {
   return words.t('letters.facts.arrivedLate', {
     city: words.city(journey.to),
     delay: describeDelay(words, minutesLate(facts) ?? 0, 'long'),
     count: journey.passengers,
+    context,
   });
 }
 
@@ -60,13 +84,9 @@ function montrealPleading(matter: MontrealMatter, writing: Writing, own: OwnPart
     ...refusals,
     // A rebuttal has no opening line to say whose articles it cites.
     answerToRefusal: ground =>
-      paragraph(
-        t('montreal.claimIsUnder', { underLaw }),
-        ...refusals.rulingsAgainstRefusal(ground),
-      ),
+      paragraph(t('law.claimIsUnder', { underLaw }), ...refusals.rulingsAgainstRefusal(ground)),
     law: t(`montreal.name.${cover}`),
     underLaw,
-    underLawInShort: underLaw,
     whatHappened: () => paragraph(describeBooking(writing), ...own.whatWentWrong()),
     moneyNotVouchers: () => t('letters.payment.moneyOnly'),
 
@@ -84,7 +104,7 @@ function montrealPleading(matter: MontrealMatter, writing: Writing, own: OwnPart
 
 type RefusalParts = Pick<Pleading, 'adviceOnRefusal' | 'answerToRefusal' | 'rulingsAgainstRefusal'>;
 
-export function onRefusals(matter: MontrealMatter, writing: Writing): RefusalParts {
+function onRefusals(matter: MontrealMatter, writing: Writing): RefusalParts {
   const { words } = writing;
   const answers = (ground: Ground) => answersTo(ground, matter, writing);
   const rulings = (ground: Ground) =>

@@ -6,14 +6,14 @@ import type { Ground } from '../terms/grounds';
 import type { Pleading, Writing } from '../terms/pleading';
 import { earliestFirst, type Terms } from '../terms/terms';
 import { delayLossMatter, type DelayLossMatter } from './matters';
-import { onRefusals } from './montrealPleading';
+import { delayLossPleading } from './montrealPleading';
 import { returnOf, type TicketKind } from './questions/ticketKind';
-import { minutesLate } from './rules/furtherLoss';
+import { isOnlyFurtherLossOpen, minutesLate, wasLeftToFindAWay } from './rules/furtherLoss';
 import { lastDayToSue } from './rules/limits';
 
 /** A flight claim takes what arriving late cost as further kinds of expense, on their own two years. */
 export function termsWithFurtherLoss(terms: Terms, { facts }: FlightMatter): Terms {
-  if (minutesLate(facts) === null) return terms;
+  if (minutesLate(facts) === null && !wasLeftToFindAWay(facts)) return terms;
 
   return {
     ...terms,
@@ -29,15 +29,29 @@ export function termsWithFurtherLoss(terms: Terms, { facts }: FlightMatter): Ter
   };
 }
 
+/** Once all that Regulation 261/2004 gives is paid, the claim rests on the Convention alone. */
 export function pleadingWithFurtherLoss(
   pleading: Pleading,
   flight: FlightMatter,
   writing: Writing,
 ): Pleading {
+  const montreal = () => delayLossPleading(furtherLossOn(flight.facts), writing);
+  const isAllMontreal = isOnlyFurtherLossOpen(writing);
+  const { underLaw, whyItIsOwed, asComplaint } = isAllMontreal ? montreal() : pleading;
   const answering = (ground: Ground) =>
-    ground === 'LOSS_EXCLUDED' ? onRefusals(furtherLossOn(flight.facts), writing) : pleading;
+    isAllMontreal || ground === 'LOSS_EXCLUDED' ? montreal() : pleading;
   return {
     ...pleading,
+    underLaw,
+    whyItIsOwed,
+    asComplaint,
+    costsInShort: costs => {
+      const losses = lossesAmong(costs);
+      return [
+        ...pleading.costsInShort(costs.filter(cost => !losses.includes(cost))),
+        ...montreal().costsInShort(losses),
+      ];
+    },
     // A missed connection may have cited the same ruling.
     rightToCosts: answered => [
       ...new Set([...pleading.rightToCosts(answered), ...rightToFurtherLoss(flight, writing)]),

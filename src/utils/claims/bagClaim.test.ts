@@ -12,8 +12,8 @@ import {
 import { baggageMatter } from '../baggage/matters';
 import { plusDays } from '../calendar/days';
 import { canWrite } from '../letters/availability';
-import { costKindsOn } from './bagClaim';
 import { claimSchema } from './claim';
+import { costKindsOn } from './costKinds';
 import { pressingDeadlines } from './deadlines';
 import { withBag } from './editing';
 import { LETTER_FOR_STEP, nextStep } from './nextStep';

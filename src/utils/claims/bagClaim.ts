@@ -1,11 +1,9 @@
-import { bagStateOf } from '../baggage/outlook';
 import { wasDamaged, type BaggageFacts } from '../baggage/rules/facts';
 import { isLost, lostFrom } from '../baggage/rules/notices';
 import { listsContents } from '../baggage/rules/unsettled';
 import type { CalendarDay } from '../calendar/days';
 import { remaining } from '../money/money';
 import { present } from '../present';
-import type { CostKind } from '../terms/costs';
 import type { ComplaintSent } from '../terms/standing';
 import { isBagNotice, type Deadline } from '../terms/terms';
 import { openItems, outstanding } from './balances';
@@ -118,13 +116,6 @@ export function afterEarlyComplaints(claim: Claim, deadline: Deadline): Deadline
 /** A report that the airline has answered needs no letter to back it up. */
 export function isNoticeToGive(claim: Claim, { day, isPrecaution }: Deadline): boolean {
   return !hasComplained(claim, day) && !(isPrecaution && airlineHasAnswered(claim));
-}
-
-/** The contents of a missing bag cannot be claimed until it counts as lost. */
-export function costKindsOn(claim: Claim, today: CalendarDay): CostKind[] {
-  const bag = bagOf(claim);
-  const isAwaited = bag !== null && bagStateOf(bag, today) === 'MISSING';
-  return termsOf(claim).costKinds.filter(kind => !(isAwaited && kind === 'CONTENTS'));
 }
 
 /** The bag's own history, which follows from its facts. */

@@ -1,10 +1,10 @@
 import { hasMontrealForum } from '../baggage/rules/forum';
+import { isOnlyFurtherLossOpen } from '../baggage/rules/furtherLoss';
 import { earlierOf, plusMonths, type CalendarDay } from '../calendar/days';
 import { plusPeriod } from '../calendar/periods';
 import type { ComplaintWindow } from '../directory/regulators';
-import { lossesAmong } from '../terms/costs';
 import type { Forum } from '../terms/terms';
-import { openCosts, openItems, outstanding } from './balances';
+import { isFixedSumOpen, openCosts, outstanding } from './balances';
 import type { Claim } from './claim';
 import { REPLY_KINDS } from './events';
 import { termsOf } from './matter';
@@ -15,14 +15,16 @@ import { isOpen } from './status';
 /** Null where no body takes this claim, which leaves the courts. */
 export function forumFor(claim: Claim): Forum | null {
   const terms = termsOf(claim);
-  const isBeyondItsPowers = isOnlyFurtherLossOpen(claim) && !hasMontrealForum(terms.regulatorId);
+  const isBeyondItsPowers = claimsOnlyFurtherLoss(claim) && !hasMontrealForum(terms.regulatorId);
   const forum = isBeyondItsPowers ? null : terms.forumFor(outstanding(claim));
   return forum?.takesOnlyPrivateTrips && claim.details.isBusinessTrip ? null : forum;
 }
 
-function isOnlyFurtherLossOpen(claim: Claim): boolean {
-  const losses = lossesAmong(openCosts(claim));
-  return losses.length > 0 && losses.length === openItems(claim).length;
+export function claimsOnlyFurtherLoss(claim: Claim): boolean {
+  return isOnlyFurtherLossOpen({
+    isFixedSumOpen: isFixedSumOpen(claim),
+    openCosts: openCosts(claim),
+  });
 }
 
 /** After a refusal, or once the airline has had its time. Null until the airline is asked. */

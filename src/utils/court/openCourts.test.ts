@@ -167,3 +167,7 @@ describe('under the Montreal Convention', () => {
     );
   });
 });
+
+test('the Montreal Convention opens no court in a state that is not known to be a party', () => {
+  expect(venues('CDG-CDG AH', 'FR', MONTREAL)).toEqual(['FR']);
+});

@@ -1,3 +1,4 @@
+import { isStateParty } from '../baggage/rules/cover';
 import { earlierOf, type CalendarDay } from '../calendar/days';
 import type { Carrier } from '../directory/carrier';
 import { isInEurope, regionOf } from '../directory/territories';
@@ -7,6 +8,7 @@ import { present } from '../present';
 import type { FirstStep } from './firstStep';
 import { procedureOf, type Condition, type ProcedureId } from './procedures';
 import {
+  countryOf,
   ENGLAND,
   isBritish,
   rulesAt,
@@ -108,7 +110,7 @@ function courtAt(venue: Venue, grounds: CourtGround[], dispute: Dispute): OpenCo
 }
 
 function isAppliedAt(venue: Venue, law: CourtLaw): boolean {
-  if (law === 'MONTREAL') return true;
+  if (law === 'MONTREAL') return isStateParty(countryOf(venue));
   return law === 'UK' ? isBritish(venue) : isInEurope(venue);
 }
 

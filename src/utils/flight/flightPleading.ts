@@ -9,7 +9,7 @@ import {
 import { flightBrief } from './paragraphs/flightBrief';
 import { moneyNotVouchers, timeToAnswer } from './paragraphs/payment';
 import { answerToRefusal, rulingsAgainstRefusal } from './paragraphs/refusal';
-import { rightToCosts } from './paragraphs/rightToCosts';
+import { costsInShort, rightToCosts } from './paragraphs/rightToCosts';
 import { theSum, theSumInShort } from './paragraphs/theSum';
 import { whatHappened, whatWentWrong } from './paragraphs/whatHappened';
 import { whyItIsOwed } from './paragraphs/whyItIsOwed';
@@ -22,7 +22,6 @@ export function flightPleading(matter: FlightMatter, writing: Writing): Pleading
   return {
     law,
     underLaw: t('law.under', { law }),
-    underLawInShort: t('law.under', { law: t(`law.shortNames.${rules.regime}`) }),
     references: () => [],
 
     whatHappened: () => whatHappened(brief),
@@ -36,6 +35,7 @@ export function flightPleading(matter: FlightMatter, writing: Writing): Pleading
       return sums.length > 0 ? [theSumInShort(brief, sums)] : [];
     },
     rightToCosts: answered => rightToCosts(brief, answered),
+    costsInShort: costs => costsInShort(brief, costs),
 
     whyItIsNoExcuse: () => whyItIsNoExcuse(brief),
     answerToTheExcuse: () => answerToTheExcuse(brief),

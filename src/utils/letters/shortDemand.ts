@@ -3,7 +3,6 @@ import { namesOnClaim } from '../claims/detailsForm';
 import { lines, paragraph, type Letter, type TextBlock } from '../documents/document';
 import { lengthInAForm } from '../documents/toText';
 import { present } from '../present';
-import { totalOf } from '../terms/costs';
 import { journeyNames } from '../terms/journey';
 import type { Brief } from './brief';
 import { enclosuresInShort } from './enclosures';
@@ -66,11 +65,10 @@ export function journeyInShort(brief: Brief): string {
 
 function requestWithTotals(brief: Brief): string[] {
   const { claim, pleading, words, t, replyBy } = brief;
-  const costs = words.sums(totalOf(claim.costs));
   const paid = words.sums(received(claim));
   return present([
     pleading.demandForProofInShort(),
-    costs && t('letters.short.costs', { sum: costs, underLaw: pleading.underLawInShort }),
+    ...pleading.costsInShort(claim.costs),
     paid && t('letters.short.received', { sum: paid }),
     t('letters.short.pay', { sum: words.sums(outstanding(claim)), date: words.longDay(replyBy) }),
   ]);

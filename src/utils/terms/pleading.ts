@@ -1,6 +1,7 @@
 import type { TextBlock } from '../documents/document';
 import { Words } from '../i18n/words';
 import type { Optional } from '../present';
+import type { Cost } from './costs';
 import type { Ground, Reason } from './grounds';
 import type { Journey } from './journey';
 import type { Standing } from './standing';
@@ -30,9 +31,8 @@ export type Writing = Standing & {
 /** All that letters know of the law behind a claim: its paragraphs and sentences, in one language. */
 export type Pleading = {
   law: string;
-  /** "Under" that law, whose gender decides the word, in full and as a web form has room for. */
+  /** "Under" that law, whose gender decides the word. */
   underLaw: string;
-  underLawInShort: string;
   /** Lines for the head of a letter, beside the booking reference. */
   references(): string[];
 
@@ -48,6 +48,8 @@ export type Pleading = {
   theSumInShort(): string[];
   /** It leaves out what the answer to that refusal has said already. */
   rightToCosts(answered?: Ground): string[];
+  /** The total of these costs, in one sentence for each law that they are claimed under. */
+  costsInShort(costs: Cost[]): string[];
 
   whyItIsNoExcuse(): TextBlock[];
   /** The same, and to the airline: a demand for proof where the excuse might hold. */

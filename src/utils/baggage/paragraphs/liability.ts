@@ -2,6 +2,7 @@ import { paragraph, type TextBlock } from '../../documents/document';
 import { Words } from '../../i18n/words';
 import { citeArticle, statePoint } from '../../law/cite';
 import { present, type Optional } from '../../present';
+import { totalOf, type Cost } from '../../terms/costs';
 import type { Writing } from '../../terms/pleading';
 import { airlineLiable, type DelayLossMatter, type MontrealMatter } from '../matters';
 import { wasDamaged } from '../rules/facts';
@@ -16,14 +17,14 @@ export function whyTheConventionApplies(brief: MontrealMatter & Writing): string
 }
 
 export function liabilityForTheBag(brief: BagBrief): TextBlock[] {
-  const { facts, limits, regime, today, words } = brief;
+  const { facts, limits, regime, words } = brief;
   const { t } = words;
   if (limits.cover === 'UNCONFIRMED') return paragraph(whyTheConventionApplies(brief));
 
   return [
     ...paragraph(
       whyTheConventionApplies(brief),
-      (isLost(facts, today) || wasDamaged(facts)) && t('montreal.liability.damage'),
+      claimsForTheBag(brief) && t('montreal.liability.damage'),
       whyItIsLost(brief),
       claimsForTheWait(brief) && t('montreal.liability.delay'),
     ),
@@ -45,9 +46,31 @@ export function liabilityForTheDelay(brief: DelayLossMatter & Writing): TextBloc
   );
 }
 
+export function articlesOnTheBag(brief: BagBrief): string[] {
+  return present([claimsForTheBag(brief) && '17(2)', claimsForTheWait(brief) && '19']);
+}
+
+export function damagesInShort(
+  { limits, words }: MontrealMatter & Writing,
+  costs: Cost[],
+  articles: string[],
+): string[] {
+  if (costs.length === 0) return [];
+  return [
+    words.t(`montreal.costs.inShort.${limits.cover}`, {
+      sum: words.sums(totalOf(costs)),
+      articles: words.list(articles.map(article => citeArticle(words, article))),
+    }),
+  ];
+}
+
 export function whyItIsLost({ facts, today, words }: BagBrief): Optional<string> {
   const why = facts.lossAdmitted ? 'lostByAdmission' : 'lostByWaiting';
   return isLost(facts, today) && words.t(`montreal.liability.${why}`);
+}
+
+function claimsForTheBag({ facts, today }: BagBrief): boolean {
+  return isLost(facts, today) || wasDamaged(facts);
 }
 
 function claimsForTheWait({ facts, today, openCosts }: BagBrief): boolean {

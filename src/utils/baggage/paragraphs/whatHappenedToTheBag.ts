@@ -7,7 +7,7 @@ export type BagBrief = BaggageMatter & Writing;
 
 /** In the order it happened, using only what the passenger told us. */
 export function whatHappenedToTheBag(brief: BagBrief): string[] {
-  const { facts, words } = brief;
+  const { facts, words, context } = brief;
   const { t } = words;
   const { harms, damageReportedOn } = facts;
   const wasLate = harms.includes('LATE');
@@ -16,7 +16,8 @@ export function whatHappenedToTheBag(brief: BagBrief): string[] {
     harms.includes('DAMAGED') && t('montreal.facts.DAMAGED'),
     harms.includes('ITEMS_MISSING') && t('montreal.facts.ITEMS_MISSING'),
     !wasLate && firstReport(brief),
-    damageReportedOn && t('montreal.facts.reported', { date: words.longDay(damageReportedOn) }),
+    damageReportedOn &&
+      t('montreal.facts.reported', { date: words.longDay(damageReportedOn), context }),
     facts.mobilityAid && t('montreal.facts.mobilityAid'),
   ]);
 }
@@ -40,11 +41,11 @@ function arrival(brief: BagBrief): Optional<string>[] {
     : [dated('late', dueOn), firstReport(brief), dated('deliveredLate', receivedOn)];
 }
 
-function firstReport({ facts, words }: BagBrief): Optional<string> {
+function firstReport({ facts, words, context }: BagBrief): Optional<string> {
   const sentence = facts.complainedAtAirport ? 'reportedAtAirport' : 'reported';
   return (
     facts.complainedOn &&
-    words.t(`montreal.facts.${sentence}`, { date: words.longDay(facts.complainedOn) })
+    words.t(`montreal.facts.${sentence}`, { date: words.longDay(facts.complainedOn), context })
   );
 }
 

@@ -32,7 +32,10 @@ function isInternationalCarriage(ticket: Ticket): boolean {
 }
 
 function isInParty(airport: string): boolean {
-  const { countryCode } = airportOf(airport);
+  return isStateParty(airportOf(airport).countryCode);
+}
+
+export function isStateParty(countryCode: string): boolean {
   return montreal.parties.includes(coveredTerritories[countryCode] ?? countryCode);
 }
 

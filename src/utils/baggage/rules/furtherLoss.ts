@@ -1,7 +1,15 @@
 import type { CalendarDay } from '../../calendar/days';
 import { gotThere, type Disruption, type FlightFacts } from '../../flight/rules/facts';
+import {
+  isReplaceable,
+  isStillToCome,
+  wasFlown,
+  type Replaceable,
+} from '../../flight/rules/replacement';
 import type { Basis } from '../../flight/rules/verdict';
 import { remaining, type Money } from '../../money/money';
+import { lossesAmong } from '../../terms/costs';
+import type { Standing } from '../../terms/standing';
 import { isWithinTwoYears } from './limits';
 
 /** How late the passenger reached the end of the journey. Null if they were not late, or never went. */
@@ -15,16 +23,31 @@ function minutesAfterSchedule(disruption: Disruption): number {
     case 'DELAY':
       return gotThere(disruption) ? disruption.delayMinutes : 0;
     case 'CANCEL':
-      return disruption.reroute?.taken ? disruption.reroute.arrivesLateMinutes : 0;
-    case 'DENIED': {
-      const wasNotTheirDoing = !disruption.justified && !disruption.volunteered;
-      return wasNotTheirDoing && disruption.reroute?.taken
-        ? disruption.reroute.arrivesLateMinutes
+    case 'DENIED':
+      return wasTheAirlinesDoing(disruption) && wasFlown(disruption)
+        ? (disruption.reroute?.arrivesLateMinutes ?? 0)
         : 0;
-    }
     case 'DOWNGRADE':
       return 0;
   }
+}
+
+/** The airline did not carry them, and the check does not ask whether they got there another way. */
+export function wasLeftToFindAWay({ disruption }: FlightFacts): boolean {
+  if (!isReplaceable(disruption) || isStillToCome(disruption)) return false;
+  return wasTheAirlinesDoing(disruption) && !wasFlown(disruption);
+}
+
+function wasTheAirlinesDoing(disruption: Replaceable): boolean {
+  return disruption.type === 'CANCEL' || (!disruption.justified && !disruption.volunteered);
+}
+
+export function isOnlyFurtherLossOpen({
+  isFixedSumOpen,
+  openCosts,
+}: Pick<Standing, 'isFixedSumOpen' | 'openCosts'>): boolean {
+  const losses = lossesAmong(openCosts);
+  return !isFixedSumOpen && losses.length > 0 && losses.length === openCosts.length;
 }
 
 /** Whether a passenger who arrived late is still within the two years for what that cost them. */

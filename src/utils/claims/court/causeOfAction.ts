@@ -1,3 +1,7 @@
+import type { MontrealMatter } from '../../baggage/matters';
+import { lastDayToSue } from '../../baggage/rules/limits';
+import { furtherLossOn } from '../../baggage/withFurtherLoss';
+import type { CourtAnswers } from '../../court/courtAnswers';
 import type { Dispute } from '../../court/openCourts';
 import type { FlightMatter } from '../../flight/flightMatter';
 import { checkFlight } from '../../flight/rules/checkFlight';
@@ -6,7 +10,7 @@ import type { Regime } from '../../law/regime';
 import { lossesAmong } from '../../terms/costs';
 import { openCosts } from '../balances';
 import type { Claim } from '../claim';
-import { termsOf } from '../matter';
+import { claimsOnlyFurtherLoss } from '../forum';
 
 /** What the law behind a claim says about taking it to court. */
 type CauseOfAction = Pick<Dispute, 'laws' | 'montrealDeadline'> & {
@@ -19,28 +23,34 @@ export function causeOfAction(claim: Claim): CauseOfAction {
   const { matter, courtAnswers } = claim;
   switch (matter.kind) {
     case 'FLIGHT': {
-      const { verdict, costsOnly } = matter;
-      const forLosses = termsOf(claim).deadlines.find(({ kind }) => kind === 'FURTHER_LOSS');
+      const { facts, verdict, costsOnly } = matter;
+      const loss = claimsOnlyFurtherLoss(claim) && furtherLossOn(facts);
+      if (loss && loss.limits.cover === 'MONTREAL') return underMontreal(loss, courtAnswers);
       const claimsLosses = lossesAmong(openCosts(claim)).length > 0;
       return {
         laws: regimesCovering(matter),
-        montrealDeadline: claimsLosses && forLosses ? forLosses.day : null,
+        montrealDeadline: claimsLosses ? lastDayToSue(facts.flightDate) : null,
         endsAtStart: false,
         isWeak: verdict.eligible && !costsOnly && verdict.strength === 'WEAK',
       };
     }
     case 'BAGGAGE':
-    case 'DELAY_LOSS': {
-      const { facts, limits } = matter;
-      const wasAskedInTheCheck = facts.returnTicket || facts.homeward;
-      return {
-        laws: limits.cover === 'MONTREAL' ? ['MONTREAL'] : [],
-        montrealDeadline: limits.cover === 'MONTREAL' ? limits.sueBy : null,
-        endsAtStart: wasAskedInTheCheck ? facts.returnTicket : courtAnswers.wasOutward,
-        isWeak: false,
-      };
-    }
+    case 'DELAY_LOSS':
+      return underMontreal(matter, courtAnswers);
   }
+}
+
+function underMontreal(
+  { facts, limits }: MontrealMatter,
+  courtAnswers: CourtAnswers,
+): CauseOfAction {
+  const wasAskedInTheCheck = facts.returnTicket || facts.homeward;
+  return {
+    laws: limits.cover === 'MONTREAL' ? ['MONTREAL'] : [],
+    montrealDeadline: limits.cover === 'MONTREAL' ? limits.sueBy : null,
+    endsAtStart: wasAskedInTheCheck ? facts.returnTicket : courtAnswers.wasOutward,
+    isWeak: false,
+  };
 }
 
 function regimesCovering({ facts, verdict: { regime } }: FlightMatter): Regime[] {

@@ -1,6 +1,6 @@
 import type { Point } from '../../law/points';
 import { present } from '../../present';
-import { includesCare, type CostKind } from '../../terms/costs';
+import { includesCare, totalOf, type Cost, type CostKind } from '../../terms/costs';
 import type { Ground } from '../../terms/grounds';
 import { assessRefusal } from '../refusals/assessRefusal';
 import { isReroutingOwed } from '../rules/costKinds';
@@ -33,6 +33,12 @@ export function rightToCosts(brief: FlightBrief, answered?: Ground): string[] {
     ...(isRerouting ? rightToReplacement(brief) : []),
     claims('REFUND') && t('letters.costs.refund', { article: article(rules.refund.article) }),
   ]);
+}
+
+export function costsInShort({ rules, words, t }: FlightBrief, costs: Cost[]): string[] {
+  if (costs.length === 0) return [];
+  const underLaw = t('law.under', { law: t(`law.shortNames.${rules.regime}`) });
+  return [t('letters.short.costs', { sum: words.sums(totalOf(costs)), underLaw })];
 }
 
 function rightToReplacement({ facts, rules, t, article, point }: FlightBrief): string[] {

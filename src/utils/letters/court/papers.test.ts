@@ -245,3 +245,12 @@ describe('for any claim', () => {
     });
   });
 });
+
+test.each([
+  [ENGLAND, TO_FARO],
+  ['DE', { from: 'BER', to: 'MAD' }],
+])('every paper for someone in %s names the regulation that it relies on', (home, facts) => {
+  const papers = everyCourtPaper(buildClaim(facts, livingIn(home)), 'en', TODAY);
+
+  expect(new Set(papers.map(({ text }) => text.includes('261/2004')))).toEqual(new Set([true]));
+});

@@ -1,14 +1,15 @@
 import { claimedIn, isFixedSumOpen, openIn, openItems } from '../../claims/balances';
-import { describeItem } from '../../claims/describe';
 import { progressOf } from '../../claims/progress';
 import type { TextBlock } from '../../documents/document';
 import { blockText } from '../../documents/toText';
 import { oneLine } from '../../forms/text';
-import { remaining, totalByCurrency } from '../../money/money';
+import { remaining } from '../../money/money';
 import { present } from '../../present';
+import type { Cost } from '../../terms/costs';
+import { describeCost } from '../parts/costs';
 import { references } from '../parts/heading';
 import { journeyInShort } from '../shortDemand';
-import { askedInVain, interestAskedFor, valuations, type CourtBrief } from './parts';
+import { askedInVain, interestAskedFor, lawReliedOn, valuations, type CourtBrief } from './parts';
 
 /** Money Claim Online cuts off whatever is longer, spaces included. */
 export const PARTICULARS_LIMIT = 1080;
@@ -24,10 +25,11 @@ export function particularsOfClaim(brief: CourtBrief): string {
     .flatMap(block => blockText(block).split('\n'))
     .map(line => `${line}.`);
   const counted = [...named.slice(0, 1), `${t('courtPapers.passengers', { count })}.`];
-  const law = asSentences(pleading.whyItIsOwed());
+  const law = [lawReliedOn(brief), ...asSentences(pleading.whyItIsOwed())];
   const article = isFixedSumOpen(claim) ? pleading.theSumInShort() : [];
-  const listed = costsInShort(brief);
-  const total = listed.slice(0, 1);
+  const costs = costsSuedFor(brief);
+  const total = pleading.costsInShort(costs);
+  const listed = [...total, ...listOfCosts(brief, costs)];
 
   const opening = present([
     claim.details.parent && t('courtPapers.litigationFriend'),
@@ -73,22 +75,15 @@ function whatIsOwed(brief: CourtBrief): string[] {
   ]);
 }
 
-/** A sentence with their total in the court's currency, and one that lists them. */
-function costsInShort({ claim, pleading, plan, words, t }: CourtBrief): string[] {
-  const costs = openItems(claim)
-    .filter(item => item.cost)
-    .map(item => ({
-      item,
-      worth: plan.foreign.find(one => one.item.id === item.id)?.worth ?? item.open,
-    }));
-  if (costs.length === 0) return [];
+/** Each open cost at what is left of it in the court's currency. */
+function costsSuedFor({ claim, plan }: CourtBrief): Cost[] {
+  return openItems(claim).flatMap(({ id, cost, open }) => {
+    const worth = plan.foreign.find(({ item }) => item.id === id)?.worth;
+    return cost ? { ...cost, amount: worth ?? open } : [];
+  });
+}
 
-  const sum = words.sums(totalByCurrency(costs.map(({ worth }) => worth)));
-  const items = costs.map(({ item, worth }) =>
-    t('letters.costs.item', { item: describeItem(words, item), sum: words.money(worth) }),
-  );
-  return [
-    t('letters.short.costs', { sum, underLaw: pleading.underLawInShort }),
-    `${items.join('; ')}.`,
-  ];
+function listOfCosts({ words }: CourtBrief, costs: Cost[]): string[] {
+  const undated = costs.map(cost => describeCost(words, { ...cost, paidOn: null }));
+  return undated.length > 0 ? [`${undated.join('; ')}.`] : [];
 }

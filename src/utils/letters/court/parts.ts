@@ -28,7 +28,6 @@ export function courtBriefFor(
     // Own words were written for another reader, and cannot be changed here.
     ...briefFor({ ...claim, ownWords: [] }, 'COMPLAINT', options),
     plan,
-
     courtName: oneLine(courtName),
   };
 }
@@ -38,6 +37,7 @@ export function reasons(brief: CourtBrief): TextBlock[] {
   const { plan, words, t } = brief;
   return [
     ...references(brief),
+    ...paragraph(lawReliedOn(brief)),
     ...theCaseInFull(brief),
     ...paragraph(
       askedInVain(brief),
@@ -45,6 +45,11 @@ export function reasons(brief: CourtBrief): TextBlock[] {
       t('courtPapers.inAll', { sum: words.sums(plan.sums) }),
     ),
   ];
+}
+
+/** A letter names the law in its opening, and its paragraphs then say only "the Regulation". */
+export function lawReliedOn({ underLaw, t }: CourtBrief): string {
+  return t('law.claimIsUnder', { underLaw });
 }
 
 export function askedInVain({ claim, words, t }: CourtBrief): Optional<string> {
