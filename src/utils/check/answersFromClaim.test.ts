@@ -6,12 +6,14 @@ import { AMENDED } from '../../../test/support/flights';
 import { verdictAfterEdit, withSavedAnswers } from '../flight/recheck';
 import { flightFactsSchema, OFFERS } from '../flight/rules/facts';
 import { problemsIn } from '../forms/problems';
+import { wordsFor } from '../i18n/words';
 import { REASONS } from '../terms/grounds';
 import { STEPS, TROUBLES } from './answers';
 import { answersFromClaim } from './answersFromClaim';
 import { factsFromAnswers } from './factsFromAnswers';
 import { stepSchema } from './stepSchemas';
 import { CHANGES, DENIALS, DIVERSIONS, SECOND_TROUBLES, WAYS_THERE, WAYS_TO_PAY } from './story';
+import { summaryOf } from './summary';
 
 const RUNS = { seed: 261, numRuns: 400 };
 const TODAY = '2028-01-01';
@@ -105,6 +107,16 @@ test('going through the wizard again without a change keeps the saved verdict', 
     fc.property(anySavedClaim, oneOf('en', 'de'), (claim, language) => {
       const facts = factsFromAnswers(answersFromClaim(claim, language, TODAY), language);
       expect(verdictAfterEdit(claim, withSavedAnswers(facts, claim))).toBe('as saved');
+    }),
+    RUNS,
+  );
+});
+
+test('a result can name every answer that it rests on', () => {
+  fc.assert(
+    fc.property(anySavedClaim, ({ facts, flightNumber }) => {
+      const lines = summaryOf(facts, flightNumber, wordsFor('fr'));
+      expect(lines.filter(({ label, answer }) => !label || !answer)).toEqual([]);
     }),
     RUNS,
   );
