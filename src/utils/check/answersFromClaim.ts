@@ -79,6 +79,7 @@ function disruptionAnswers(
           ? { trouble: 'DIVERTED', diversion: form }
           : { change: form ?? 'CANCELLED' }),
         ...(!isOutOfDate && { ...replacementAnswers(disruption), wish }),
+        ...(isOutOfDate && wish !== 'REFUND' && { packageHoliday: null }),
       };
     }
     case 'DENIED':

@@ -74,3 +74,26 @@ test.each(['DIVERTED', 'TURNED_BACK'])('%s is a cancellation without notice', di
     form: diversion,
   });
 });
+
+test.each([
+  [1, 'MUC', undefined],
+  [1, 'MAD', undefined],
+  [0, 'MUC', { from: 'MUC', to: 'FRA' }],
+  [1, 'NUE', { from: 'NUE', to: 'FRA' }],
+])(
+  'via Munich, with leg %i replaced from %s, the other airports are %j',
+  (troubleLeg, from, airports) => {
+    const { disruption } = factsFrom({
+      ...rerouted,
+      via: ['MUC'],
+      oneBooking: true,
+      troubleLeg,
+      replacement: 'TAKEN',
+      sameAirports: false,
+      replacementFrom: from,
+      replacementTo: 'FRA',
+    });
+
+    expect(disruption.replacementAirports).toEqual(airports);
+  },
+);

@@ -1,4 +1,4 @@
-import { legsOf } from '../directory/route';
+import { legsOf, stopsOf, type Leg } from '../directory/route';
 import { causeMatters } from '../flight/rules/causes';
 import {
   LONGEST_DELAY_MINUTES,
@@ -9,7 +9,6 @@ import {
   type FlightFacts,
   type Reroute,
 } from '../flight/rules/facts';
-import { stretchToReplace } from '../flight/rules/replacement';
 import { ENOUGH_NOTICE_DAYS } from '../flight/rules/ruleSets';
 import { answered } from '../forms/reading';
 import { readMiles } from '../forms/readMiles';
@@ -93,16 +92,14 @@ function cancellationOf(answers: Answers): Cancellation {
 }
 
 function replacementOf(answers: Answers) {
-  const { replacement, replacementFrom: from, replacementTo: to, secondTrouble } = answers;
+  const { replacement, secondTrouble } = answers;
   const reroute = rerouteOf(answers);
-  const booked = stretchToReplace(tripOf(answers));
   const hadLongNotice = (readNotice(answers).value ?? 0) >= ENOUGH_NOTICE_DAYS;
   const rerouteTellsIt = reroute !== null || (replacement === 'NONE' && !hadLongNotice);
   return {
     reroute,
     offer: rerouteTellsIt ? undefined : (replacement ?? undefined),
-    replacementAirports:
-      from && to && (from !== booked.from || to !== booked.to) ? { from, to } : undefined,
+    replacementAirports: otherAirportsOf(answers),
     secondTrouble:
       secondTrouble && secondTrouble !== 'NONE'
         ? {
@@ -113,6 +110,15 @@ function replacementOf(answers: Answers) {
           }
         : undefined,
   };
+}
+
+/** When a later flight fails, the airline may replace the whole journey, from its first airport. */
+function otherAirportsOf(answers: Answers): Leg | undefined {
+  const { replacementFrom: from, replacementTo: to } = answers;
+  if (!from || !to) return undefined;
+  const trip = tripOf(answers);
+  const bookedStarts = stopsOf(trip).slice(0, (trip.disruptedLeg ?? 0) + 1);
+  return bookedStarts.includes(from) && to === trip.to ? undefined : { from, to };
 }
 
 /** Of a flight that was only moved earlier, the arrival moves with the departure. */

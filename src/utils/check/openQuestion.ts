@@ -1,5 +1,5 @@
 import { daysBetween, type CalendarDay } from '../calendar/days';
-import { LONGEST_DELAY_MINUTES } from '../flight/rules/facts';
+import { LONGEST_DELAY_MINUTES, MOST_MINUTES_MADE_UP } from '../flight/rules/facts';
 import type { Problem } from '../forms/problems';
 import { answered } from '../forms/reading';
 import { readMiles } from '../forms/readMiles';
@@ -9,6 +9,7 @@ import type { Optional } from '../present';
 import type { Answers } from './answers';
 import { arrivesImpossiblyEarly, minutesLater, questionsFor, type Question } from './questions';
 import { fareOf, readGapNamed, readNotice } from './readings';
+import type { GapName } from './story';
 
 type Setting = { today: CalendarDay; language: Language };
 
@@ -57,13 +58,22 @@ function problemWith(question: Question, answers: Answers, setting: Setting): Op
     case 'delay':
       return delayProblem(answers);
     case 'retimedBy':
+      return readGapNamed(answers, question).problem ?? partProblem(answers, question, 'delay');
     case 'secondDelay':
-      return readGapNamed(answers, question).problem;
+      // Only after a cancellation can the replacement have been timed earlier. That is asked next.
+      return (
+        readGapNamed(answers, question).problem ??
+        (answers.trouble !== 'CANCEL' && partProblem(answers, question, 'replacementArrival'))
+      );
     case 'replacementArrival':
     case 'replacementDeparture':
       return readGapNamed(answers, question).problem ?? timesProblem(question, answers);
     case 'leftEarlier':
-      return ifUnanswered('replacementMissing') || timesProblem(question, answers);
+      return (
+        ifUnanswered('replacementMissing') ||
+        timesProblem(question, answers) ||
+        (!answers.leftEarlier && partProblem(answers, 'secondDelay', 'replacementArrival'))
+      );
     case 'notice':
       return noticeProblem(answers, setting.today);
     case 'miles':
@@ -77,6 +87,13 @@ function delayProblem(answers: Answers): Optional<Problem> {
   const { value, problem } = readGapNamed(answers, 'delay');
   if (problem) return problem;
   return !answers.delay.byClock && value.minutesLater > LONGEST_DELAY_MINUTES && 'delayOver72Hours';
+}
+
+/** One cause of a late arrival cannot have cost much more time than was lost in all. */
+function partProblem(answers: Answers, part: GapName, whole: GapName): Optional<Problem> {
+  if (!questionsFor(answers).includes(part)) return undefined;
+  const madeUp = minutesLater(answers, part) - minutesLater(answers, whole);
+  return madeUp > MOST_MINUTES_MADE_UP && 'partOverWhole';
 }
 
 const ABOUT_ITS_TIMES: Question[] = ['replacementArrival', 'leftEarlier', 'replacementDeparture'];

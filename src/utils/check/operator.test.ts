@@ -55,3 +55,27 @@ test.each([
 ])('a number alone on %s becomes %s', (airline, flightNumber) => {
   expect(flightNumberOf(entered(airline, '1331'))).toBe(flightNumber);
 });
+
+test.each([
+  ['RK', 'RK 8294'],
+  ['AL', 'FR 8294'],
+])('a number alone on %s becomes %s', (airline, number) => {
+  expect(flightNumberOf(entered(airline, '8294'))).toBe(number);
+});
+
+describe('on a connection said to be British Airways all the way, with flight AA 1234', () => {
+  const answers = {
+    ...entered('BA', 'AA 1234'),
+    via: ['JFK'],
+    oneBooking: true,
+    sameAirline: true,
+  };
+
+  test('choosing American asks again whether one airline flew it all', () => {
+    expect(withOperator(answers, carrier('AA')).sameAirline).toBeNull();
+  });
+
+  test('choosing British Airways keeps that answer', () => {
+    expect(withOperator(answers, carrier('BA')).sameAirline).toBe(true);
+  });
+});

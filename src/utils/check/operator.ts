@@ -1,4 +1,4 @@
-import { companiesFor, flightCodeOf, isCodeOfBrand } from '../directory/brands';
+import { companiesFor, familyOf, flightCodeOf, isCodeOfBrand } from '../directory/brands';
 import type { Carrier } from '../directory/carrier';
 import { answered } from '../forms/reading';
 import { present } from '../present';
@@ -44,10 +44,18 @@ export function operatorOf(answers: Answers): Carrier | null {
   return mustBeAsked(question) ? null : answered(question.companies[0]);
 }
 
+/** If another airline flew one flight of a connection, "the same airline all the way" is asked again. */
 export function withOperator(answers: Answers, company: Carrier): Answers {
   const question = operatorQuestion(answers);
-  const operator = question && { company, airline: question.named.name, code: question.code };
-  return { ...answers, operator };
+  if (!question) return { ...answers, operator: null };
+  const { named, code } = question;
+  const isInDoubt =
+    answers.sameAirline && familyOf(named).every(({ iata }) => iata !== company.iata);
+  return {
+    ...answers,
+    operator: { company, airline: named.name, code },
+    sameAirline: isInDoubt ? null : answers.sameAirline,
+  };
 }
 
 /** The second step must be complete. */

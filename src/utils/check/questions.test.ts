@@ -58,6 +58,11 @@ test.each([
   ],
   ['a diversion nearby', { trouble: 'DIVERTED', diversion: 'NEARBY' }, 'diversion delay'],
   ['turning back', { trouble: 'DIVERTED', diversion: 'TURNED_BACK' }, 'diversion replacement'],
+  [
+    'turning back on a connection',
+    { trouble: 'DIVERTED', diversion: 'TURNED_BACK', ...connecting },
+    'diversion troubleLeg replacement',
+  ],
   ['a downgrade', { trouble: 'DOWNGRADE', paidWith: 'MONEY' }, 'paidWith fare'],
   [
     'a downgrade on a connection',

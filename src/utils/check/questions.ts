@@ -57,7 +57,11 @@ function aboutTheTrouble(answers: Answers): Asked {
       return ['denial', whichLeg, ...aboutTheDenial(answers)];
     case 'DIVERTED':
       if (answers.diversion === 'NEARBY') return ['diversion', ...aboutTheDelay(answers)];
-      return ['diversion', ...aboutTheReplacement(answers, rulesInPlay(tripOf(answers)))];
+      return [
+        'diversion',
+        answers.diversion === 'TURNED_BACK' && whichLeg,
+        ...aboutTheReplacement(answers, rulesInPlay(tripOf(answers))),
+      ];
     case 'DOWNGRADE': {
       const { paidWith } = answers;
       return [

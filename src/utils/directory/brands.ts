@@ -10,6 +10,8 @@ type Brand = {
   companies: string[];
   /** Flight codes that several of the companies use, so that they say nothing of which one flew. */
   sharedCodes?: string[];
+  /** Companies whose flights are sold under their own code, though their sisters share one. */
+  ownCodes?: string[];
   /** Companies that fly a small part of the first one's flights, under its numbers. */
   feeders?: string[];
 };
@@ -25,6 +27,7 @@ export function familyOf(airline: Carrier): Carrier[] {
 /** The code that starts this airline's flight numbers. */
 export function flightCodeOf(airline: Carrier): string {
   const brand = brandWith(airline);
+  if (brand?.ownCodes?.includes(airline.iata)) return airline.iata;
   const isFeeder = brand?.feeders?.includes(airline.iata);
   return (isFeeder ? brand?.companies[0] : brand?.sharedCodes?.[0]) ?? airline.iata;
 }
