@@ -1,5 +1,5 @@
 import { ScrollView, StyleSheet } from 'react-native';
-import { useServices, useWords } from '../../store/hooks';
+import { useWords } from '../../store/hooks';
 import { accountParts } from '../../utils/claims/bankAccount';
 import type { Claim } from '../../utils/claims/claim';
 import { namesOnClaim } from '../../utils/claims/detailsForm';
@@ -9,13 +9,14 @@ import { present } from '../../utils/present';
 import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
+import { useCopy } from '../hooks/useCopy';
 import { useCurrentLetter } from '../hooks/useCurrentLetter';
 import { useLetterOptions } from '../hooks/useLetterOptions';
 import { useSending } from '../hooks/useSending';
 import type { Task } from '../hooks/useTask';
 import { useUnlockGate } from '../hooks/useUnlockGate';
-import { useColors } from '../theme/colors';
 import { radius, space } from '../theme/metrics';
+import { usePaint } from '../theme/paint';
 
 type Props = { claim: Claim; kind?: LetterKind; task: Task };
 
@@ -23,9 +24,9 @@ type Props = { claim: Claim; kind?: LetterKind; task: Task };
 export function CopyBar({ claim, kind, task }: Props) {
   const words = useWords();
   const { t } = words;
-  const { card } = useColors();
-  const { clipboard } = useServices();
-  const { copy } = useSending(claim, task);
+  const paint = usePaint();
+  const copyText = useCopy(task);
+  const sending = useSending(claim, task);
   const options = useLetterOptions(claim);
   const gate = useUnlockGate(claim);
   const current = useCurrentLetter(claim);
@@ -44,7 +45,7 @@ export function CopyBar({ claim, kind, task }: Props) {
       return {
         label,
         onPress: () =>
-          copy(writeVersion(claim, letter, options), t('airlinePage.copied', { label })),
+          sending.copy(writeVersion(claim, letter, options), t('airlinePage.copied', { label })),
       };
     }),
     ...namesOnClaim(claim).map(name => fact(name, name)),
@@ -57,12 +58,7 @@ export function CopyBar({ claim, kind, task }: Props) {
   ]);
 
   function fact(label: string, text: string) {
-    const onPress = () =>
-      task.run(async () => {
-        clipboard.copy(text);
-        return { tone: 'good', text: t('airlinePage.copied', { label }) };
-      });
-    return { label, onPress };
+    return { label, onPress: () => copyText(text, t('airlinePage.copied', { label })) };
   }
 
   return (
@@ -78,7 +74,7 @@ export function CopyBar({ claim, kind, task }: Props) {
           key={index}
           aria-label={t('airlinePage.copy', { label })}
           onPress={onPress}
-          style={[styles.chip, { backgroundColor: card }]}
+          style={[styles.chip, paint.ground.card]}
         >
           <Icon name="content-copy" size={18} />
           <Text variant="smallStrong">{label}</Text>

@@ -1,6 +1,6 @@
 import { useActions, useWords } from '../../store/hooks';
 import {
-  LARGEST_ATTACHMENT_BYTES,
+  LARGEST_ATTACHMENT_MEGABYTES,
   MOST_ATTACHMENTS,
   roomForAttachments,
   type Attachment,
@@ -42,9 +42,7 @@ export function AddSheet({ claim, purpose, onAdded, onClose }: Props) {
       <Heading variant="heading">
         {purpose.kind === 'OTHER' ? t('attachments.add') : titleOf(words, claim, purpose)}
       </Heading>
-      <Text color="muted">
-        {t('attachments.accepted', { size: LARGEST_ATTACHMENT_BYTES / 1_000_000 })}
-      </Text>
+      <Text color="muted">{t('attachments.accepted', { size: LARGEST_ATTACHMENT_MEGABYTES })}</Text>
       {task.message && <SpokenNotice {...task.message} />}
       {roomForAttachments(claim) > 0 ? (
         <SourceButtons purpose={purpose} task={task} onPicked={save} />

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useActions, useWords } from '../../store/hooks';
 import type { AttachmentSource } from '../../store/pickFile';
 import {
-  LARGEST_ATTACHMENT_BYTES,
+  LARGEST_ATTACHMENT_MEGABYTES,
   type Attachment,
   type Purpose,
 } from '../../utils/claims/attachments';
@@ -29,7 +29,7 @@ export function SourceButtons({ purpose, task, onPicked }: Props) {
       setChosen(source);
       const picked = await pickAttachment(source, purpose).finally(() => setChosen(null));
       if (picked?.problem) {
-        const size = LARGEST_ATTACHMENT_BYTES / 1_000_000;
+        const size = LARGEST_ATTACHMENT_MEGABYTES;
         return { tone: 'warning', text: t(`attachments.problems.${picked.problem}`, { size }) };
       }
       if (picked) await onPicked(picked.value);

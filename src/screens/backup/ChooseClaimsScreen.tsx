@@ -6,6 +6,7 @@ import { useAppState, useWords } from '../../store/hooks';
 import { fitsInOneBackup, totalBytes } from '../../utils/backup/backupFile';
 import { describeFlight } from '../../utils/claims/describe';
 import { Button } from '../components/Button';
+import { toggled } from '../components/CheckboxField';
 import { ChoiceCard } from '../components/Choices';
 import { Screen } from '../components/Screen';
 import { Text } from '../components/Text';
@@ -24,11 +25,6 @@ export function ChooseClaimsScreen({ route }: ScreenProps<'ChooseClaims'>) {
   const [chosen, setChosen] = useState<SizedClaim[]>([]);
   const bytes = totalBytes(chosen);
   const fits = fitsInOneBackup(bytes);
-
-  const toggle = (claim: SizedClaim) =>
-    setChosen(
-      chosen.includes(claim) ? chosen.filter(other => other !== claim) : [...chosen, claim],
-    );
 
   return (
     <Screen
@@ -60,7 +56,11 @@ export function ChooseClaimsScreen({ route }: ScreenProps<'ChooseClaims'>) {
         contentContainerStyle={styles.list}
         ListHeaderComponent={<Text color="muted">{t('backup.choose.intro')}</Text>}
         renderItem={({ item }) => (
-          <ClaimChoice {...item} checked={chosen.includes(item)} onPress={() => toggle(item)} />
+          <ClaimChoice
+            {...item}
+            checked={chosen.includes(item)}
+            onPress={() => setChosen(toggled(chosen, item))}
+          />
         )}
       />
     </Screen>

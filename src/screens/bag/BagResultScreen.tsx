@@ -5,9 +5,9 @@ import { isTooLate, outlookFor } from '../../utils/baggage/outlook';
 import { bagSummaryOf } from '../../utils/check/bagSummary';
 import { complaintsSent } from '../../utils/claims/bagClaim';
 import { Button } from '../components/Button';
+import { LegalNotice } from '../components/LegalNotice';
 import { Notice } from '../components/Notice';
 import { Screen } from '../components/Screen';
-import { Text } from '../components/Text';
 import { usePaywall } from '../hooks/usePaywall';
 import type { ClaimScreenProps, ScreenProps } from '../navigation/routes';
 import { AnswersCard } from '../result/AnswersCard';
@@ -71,9 +71,7 @@ function BagResult({ flightNumber, ...props }: BagCardsProps & { flightNumber: s
         <BagCards {...props} />
       )}
       <AnswersCard answers={bagSummaryOf(facts, flightNumber, words)} />
-      <Text variant="caption" color="muted" centred>
-        {t('common.legalNotice')}
-      </Text>
+      <LegalNotice />
     </>
   );
 }

@@ -6,11 +6,11 @@ import {
   type BagAnswers,
 } from '../../utils/baggage/questions/bagAnswers';
 import { ticketKindMatters } from '../../utils/baggage/questions/ticketKind';
-import { HARMS, lastAirline, type Harm } from '../../utils/baggage/rules/facts';
+import { HARMS, lastAirline } from '../../utils/baggage/rules/facts';
 import type { Trip } from '../../utils/flight/rules/facts';
+import { CheckboxField } from '../components/CheckboxField';
 import { ChoiceCard, ChoiceField } from '../components/Choices';
 import { DayField } from '../components/DayField';
-import { Field } from '../components/Field';
 import { Stack } from '../components/Layout';
 import type { Form } from '../hooks/useForm';
 import { TicketKindField } from './TicketKindField';
@@ -37,7 +37,16 @@ export function HarmFields({ form, trip }: BagFieldsProps) {
         ]}
         onChange={hasBag => change({ hasBag })}
       />
-      {asks.harms && <Harms form={form} />}
+      {asks.harms && (
+        <CheckboxField
+          {...form.field('harms')}
+          label={t('bag.ask.harms.label')}
+          hint={t('bag.ask.harms.hint')}
+          value={values.harms}
+          options={HARMS.map(value => ({ value, label: t(`bag.ask.harms.${value}`) }))}
+          onChange={harms => change({ harms })}
+        />
+      )}
       {asks.bagDueOn && (
         <DayField
           {...form.field('bagDueOn')}
@@ -70,29 +79,6 @@ export function HarmFields({ form, trip }: BagFieldsProps) {
         />
       )}
     </>
-  );
-}
-
-function Harms({ form }: Pick<BagFieldsProps, 'form'>) {
-  const { t } = useWords();
-  const { harms } = form.values;
-  const toggle = (harm: Harm) =>
-    form.change({
-      harms: harms.includes(harm) ? harms.filter(one => one !== harm) : [...harms, harm],
-    });
-
-  return (
-    <Field {...form.field('harms')} label={t('bag.ask.harms.label')} hint={t('bag.ask.harms.hint')}>
-      {HARMS.map(harm => (
-        <ChoiceCard
-          key={harm}
-          role="checkbox"
-          label={t(`bag.ask.harms.${harm}`)}
-          checked={harms.includes(harm)}
-          onPress={() => toggle(harm)}
-        />
-      ))}
-    </Field>
   );
 }
 

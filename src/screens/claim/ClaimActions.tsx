@@ -13,6 +13,7 @@ import { useLetterOptions } from '../hooks/useLetterOptions';
 import { useSending } from '../hooks/useSending';
 import type { Task } from '../hooks/useTask';
 import { useUnlockGate } from '../hooks/useUnlockGate';
+import { CaseFileRow } from '../letters/PaperRows';
 import { useSentQuestion } from '../letters/useSentQuestion';
 
 /** What the passenger needs now and then. */
@@ -50,11 +51,8 @@ export function ClaimActions({ claim, task }: { claim: Claim; task: Task }) {
           onPress={() => gate.openScreen('Forum')}
         />
       )}
-      <Row
-        icon="folder-outline"
-        label={t('letters.caseFile.name')}
+      <CaseFileRow
         detail={t('claim.actions.caseFileDetail')}
-        trailingIcon="export-variant"
         onPress={() => gate.ifAllowed(sending.shareCaseFile)}
       />
       <Row

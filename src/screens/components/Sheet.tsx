@@ -3,15 +3,15 @@ import { useEffect, type ReactNode } from 'react';
 import { Keyboard, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWords } from '../../store/hooks';
-import { useColors } from '../theme/colors';
 import { radius, space } from '../theme/metrics';
+import { usePaint } from '../theme/paint';
 import { Button } from './Button';
 import { Heading, Text } from './Text';
 
 /** Covers its screen for as long as it is mounted. iOS shows only one at a time. */
 export function Sheet({ onClose, children }: { onClose(): void; children: ReactNode }) {
   const { t } = useWords();
-  const colors = useColors();
+  const paint = usePaint();
   const { bottom } = useSafeAreaInsets();
   const isInFront = useIsFocused();
 
@@ -26,17 +26,14 @@ export function Sheet({ onClose, children }: { onClose(): void; children: ReactN
       animationType="fade"
       onRequestClose={onClose}
     >
-      <View
-        style={[styles.fill, { backgroundColor: colors.backdrop }]}
-        onAccessibilityEscape={onClose}
-      >
+      <View style={[styles.fill, paint.ground.backdrop]} onAccessibilityEscape={onClose}>
         <Pressable
           role="button"
           aria-label={t('common.dismiss')}
           onPress={onClose}
           style={styles.fill}
         />
-        <View style={[styles.sheet, { backgroundColor: colors.card, paddingBottom: bottom }]}>
+        <View style={[styles.sheet, paint.ground.card, { paddingBottom: bottom }]}>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             {children}
           </ScrollView>

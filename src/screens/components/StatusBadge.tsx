@@ -1,8 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { useWords } from '../../store/hooks';
 import type { Badge } from '../../utils/claims/status';
-import { useColors, type Tone } from '../theme/colors';
+import type { Tone } from '../theme/colors';
 import { radius, space } from '../theme/metrics';
+import { usePaint } from '../theme/paint';
 import { Text } from './Text';
 
 const TONES: Record<Badge, Tone> = {
@@ -26,10 +27,10 @@ const TONES: Record<Badge, Tone> = {
 
 export function StatusBadge({ badge }: { badge: Badge }) {
   const { t } = useWords();
-  const colors = useColors();
+  const paint = usePaint();
   const tone = TONES[badge];
   return (
-    <View style={[styles.badge, { backgroundColor: colors[`${tone}Ground`] }]}>
+    <View style={[styles.badge, paint.ground[`${tone}Ground`]]}>
       <Text variant="captionStrong" color={tone}>
         {t(`claim.status.${badge}`)}
       </Text>

@@ -15,6 +15,7 @@ import { Topic } from '../components/Topic';
 import { useSending } from '../hooks/useSending';
 import { useTask, type Task } from '../hooks/useTask';
 import { useUnlockGate } from '../hooks/useUnlockGate';
+import { CaseFileRow } from '../letters/PaperRows';
 import type { ClaimScreenProps } from '../navigation/routes';
 import { OfficialLink } from './CourtFacts';
 import { CourtStepFacts } from './CourtStepFacts';
@@ -89,12 +90,7 @@ export function CourtCaseScreen({ claim, navigation, route }: ClaimScreenProps<'
             }
           />
         )}
-        <Row
-          icon="folder-outline"
-          label={t('letters.caseFile.name')}
-          trailingIcon="export-variant"
-          onPress={() => gate.ifAllowed(shareCaseFile)}
-        />
+        <CaseFileRow onPress={() => gate.ifAllowed(shareCaseFile)} />
       </RowGroup>
     </Screen>
   );

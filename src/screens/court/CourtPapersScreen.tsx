@@ -18,12 +18,13 @@ import { Button, LinkButton } from '../components/Button';
 import { ChoiceRow } from '../components/ChoiceRow';
 import { TextField } from '../components/Input';
 import { Notice } from '../components/Notice';
-import { Row, RowGroup } from '../components/Row';
+import { RowGroup } from '../components/Row';
 import { Screen } from '../components/Screen';
 import { MissingDetails } from '../details/MissingDetails';
 import { useLetterOptions } from '../hooks/useLetterOptions';
 import { useSending } from '../hooks/useSending';
 import { useTask } from '../hooks/useTask';
+import { CaseFileRow } from '../letters/PaperRows';
 import type { ClaimScreenProps } from '../navigation/routes';
 import { OfficialLink } from './CourtFacts';
 import { NotInCourt } from './NotInCourt';
@@ -83,12 +84,7 @@ export function CourtPapersScreen({ claim, navigation, route }: ClaimScreenProps
           options={LANGUAGE_OPTIONS}
           onChange={setLanguage}
         />
-        <Row
-          icon="folder-outline"
-          label={t('letters.caseFile.name')}
-          trailingIcon="export-variant"
-          onPress={shareCaseFile}
-        />
+        <CaseFileRow onPress={shareCaseFile} />
       </RowGroup>
       {language !== courtLanguage && (
         <Notice

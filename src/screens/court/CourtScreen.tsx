@@ -15,6 +15,7 @@ import { currencyAt, describedAs, ENGLAND, venueName } from '../../utils/court/v
 import { letterForFirstStep } from '../../utils/letters/court/parts';
 import { Button, LinkButton } from '../components/Button';
 import { ChipField } from '../components/Choices';
+import { LegalNotice } from '../components/LegalNotice';
 import { Notice, Point } from '../components/Notice';
 import { Screen } from '../components/Screen';
 import { Text } from '../components/Text';
@@ -22,8 +23,8 @@ import { Topic } from '../components/Topic';
 import { useTask, type Task } from '../hooks/useTask';
 import { useUnlockGate } from '../hooks/useUnlockGate';
 import type { ClaimScreenProps } from '../navigation/routes';
-import { FirstStepNotice } from './CourtNotices';
 import { LastSafeDay, OfficialLink } from './CourtFacts';
+import { FirstStepNotice } from './CourtNotices';
 import { NotInCourt } from './NotInCourt';
 import { SumCard } from './SumCard';
 
@@ -76,9 +77,7 @@ export function CourtScreen({ claim, navigation, route }: ClaimScreenProps<'Cour
           {t(`courts.losing.${procedure === 'EUROPEAN' ? procedure : describedAs(venue)}`)}
         </Text>
       </Topic>
-      <Text variant="caption" color="muted" centred>
-        {t('common.legalNotice')}
-      </Text>
+      <LegalNotice />
     </Screen>
   );
 }

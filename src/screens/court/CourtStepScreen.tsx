@@ -15,17 +15,17 @@ import type { ClaimStep } from '../../utils/claims/events';
 import type { CourtStepKind } from '../../utils/court/courtSteps';
 import type { TypedMoney } from '../../utils/forms/readMoney';
 import { Words } from '../../utils/i18n/words';
-import { totalIn } from '../../utils/money/money';
+import { moneyOf } from '../../utils/money/money';
 import { DayField } from '../components/DayField';
 import type { FieldProps } from '../components/Field';
 import { FormScreen } from '../components/FormScreen';
 import { TextField } from '../components/Input';
 import { MoneyField } from '../components/MoneyField';
+import { doubtAboutAmount } from '../hooks/doubtAboutAmount';
 import { useDoubleCheck } from '../hooks/useDoubleCheck';
 import { useForm } from '../hooks/useForm';
 import { useTask } from '../hooks/useTask';
 import type { ClaimScreenProps } from '../navigation/routes';
-import { doubtAboutAmount } from '../hooks/doubtAboutAmount';
 
 /** Records a step in court or, given an `eventId`, corrects that one. */
 export function CourtStepScreen({ claim, navigation, route }: ClaimScreenProps<'CourtStep'>) {
@@ -105,7 +105,7 @@ export function CourtStepScreen({ claim, navigation, route }: ClaimScreenProps<'
           {...moneyField('sum')}
           label={t('court.form.sum')}
           hint={t('court.form.sumHint', {
-            sum: words.sums(expected.owed) || words.money(totalIn(expected.currency, [])),
+            sum: words.sums(expected.owed) || words.money(moneyOf(0, expected.currency)),
           })}
         />
       )}

@@ -10,12 +10,13 @@ import type { Filing } from '../../utils/court/courtSteps';
 import { describedAs, rulesAt } from '../../utils/court/venues';
 import { canWrite } from '../../utils/letters/availability';
 import { Button } from '../components/Button';
-import { Row, RowGroup } from '../components/Row';
+import { RowGroup } from '../components/Row';
 import { Screen } from '../components/Screen';
 import { Text } from '../components/Text';
 import { Topic } from '../components/Topic';
 import { useTask, type Task } from '../hooks/useTask';
 import { useUnlockGate } from '../hooks/useUnlockGate';
+import { LetterRow } from '../letters/PaperRows';
 import type { ClaimScreenProps } from '../navigation/routes';
 import { CourtTicket, FeeFact, OfficialLink } from './CourtFacts';
 import { NotInCourt } from './NotInCourt';
@@ -79,12 +80,7 @@ function Decision({ claim, task }: Props) {
       </Topic>
       {canWrite(claim, 'ENFORCEMENT_NOTICE') && (
         <RowGroup>
-          <Row
-            icon="file-document-outline"
-            label={t('letters.kinds.ENFORCEMENT_NOTICE.name')}
-            detail={t('letters.kinds.ENFORCEMENT_NOTICE.purpose')}
-            onPress={() => openLetter('ENFORCEMENT_NOTICE')}
-          />
+          <LetterRow kind="ENFORCEMENT_NOTICE" onPress={() => openLetter('ENFORCEMENT_NOTICE')} />
         </RowGroup>
       )}
     </>

@@ -1,4 +1,4 @@
-import { useActions, useServices, useWords } from '../../store/hooks';
+import { useActions, useWords } from '../../store/hooks';
 import { toText } from '../../utils/documents/toText';
 import { formA } from '../../utils/letters/court/formA';
 import { PARTICULARS_LIMIT, particularsOfClaim } from '../../utils/letters/court/particulars';
@@ -8,6 +8,7 @@ import { Button, IconButton } from '../components/Button';
 import { Card, Inline, Stack } from '../components/Layout';
 import { Point } from '../components/Notice';
 import { Heading, Text } from '../components/Text';
+import { useCopy } from '../hooks/useCopy';
 import type { Task } from '../hooks/useTask';
 import { Paper } from '../letters/Paper';
 import { SmallPrint } from './CourtFacts';
@@ -98,14 +99,4 @@ function Statement({ brief, task }: Props) {
       <Paper letter={statement} />
     </>
   );
-}
-
-function useCopy(task: Task) {
-  const { t } = useWords();
-  const { clipboard } = useServices();
-  return (text: string) =>
-    task.run(async () => {
-      clipboard.copy(text);
-      return { tone: 'good', text: t('sending.copied') };
-    });
 }

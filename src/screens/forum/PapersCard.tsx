@@ -1,36 +1,26 @@
 import { useWords } from '../../store/hooks';
 import type { Claim } from '../../utils/claims/claim';
+import type { LetterKind } from '../../utils/claims/letterKinds';
 import { availableLetters } from '../../utils/letters/availability';
-import { Row, RowGroup } from '../components/Row';
+import { RowGroup } from '../components/Row';
 import { useSending } from '../hooks/useSending';
 import type { Task } from '../hooks/useTask';
 import { useUnlockGate } from '../hooks/useUnlockGate';
+import { CaseFileRow, LetterRow } from '../letters/PaperRows';
+
+const ESCALATIONS: LetterKind[] = ['FINAL_NOTICE', 'COMPLAINT', 'BEFORE_ACTION'];
 
 export function PapersCard({ claim, task }: { claim: Claim; task: Task }) {
   const { t } = useWords();
   const { openLetter } = useUnlockGate(claim);
   const { shareCaseFile } = useSending(claim, task);
-  const letters = availableLetters(claim).filter(kind =>
-    ['FINAL_NOTICE', 'COMPLAINT', 'BEFORE_ACTION'].includes(kind),
-  );
+  const letters = availableLetters(claim).filter(kind => ESCALATIONS.includes(kind));
   return (
     <RowGroup>
       {letters.map(kind => (
-        <Row
-          key={kind}
-          icon="file-document-outline"
-          label={t(`letters.kinds.${kind}.name`)}
-          detail={t(`letters.kinds.${kind}.purpose`)}
-          onPress={() => openLetter(kind)}
-        />
+        <LetterRow key={kind} kind={kind} onPress={() => openLetter(kind)} />
       ))}
-      <Row
-        icon="folder-outline"
-        label={t('letters.caseFile.name')}
-        detail={t('claim.actions.caseFileDetail')}
-        trailingIcon="export-variant"
-        onPress={shareCaseFile}
-      />
+      <CaseFileRow detail={t('claim.actions.caseFileDetail')} onPress={shareCaseFile} />
     </RowGroup>
   );
 }

@@ -12,9 +12,9 @@ import { furtherLossOn } from '../../utils/baggage/withFurtherLoss';
 import { Ceiling } from '../bag/Ceiling';
 import { TicketKindField } from '../bag/TicketKindField';
 import { Button } from '../components/Button';
+import { LegalNotice } from '../components/LegalNotice';
 import { Notice } from '../components/Notice';
 import { Screen } from '../components/Screen';
-import { Text } from '../components/Text';
 import { usePaywall } from '../hooks/usePaywall';
 import type { ClaimScreenProps, ScreenProps } from '../navigation/routes';
 import { SaveEditScreen } from '../result/SaveEditScreen';
@@ -80,9 +80,7 @@ function FurtherLoss({ matter, ticketKind, onTicketKind }: Props) {
         <Notice tone="warning" text={t('furtherLoss.unconfirmed')} />
       )}
       <Notice tone="info" text={t('furtherLoss.proof')} />
-      <Text variant="caption" color="muted" centred>
-        {t('common.legalNotice')}
-      </Text>
+      <LegalNotice />
     </>
   );
 }

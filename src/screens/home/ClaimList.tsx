@@ -1,5 +1,4 @@
 import { FlashList } from '@shopify/flash-list';
-import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppState, useToday, useWords } from '../../store/hooks';
 import type { Claim } from '../../utils/claims/claim';
@@ -17,10 +16,7 @@ type Props = { claims: ReadonlyMap<string, Claim> };
 export function ClaimList({ claims }: Props) {
   const { t } = useWords();
   const today = useToday();
-  const rows = useMemo(
-    () => groupClaims([...claims.values()], today).flatMap(one => [one.group, ...one.claims]),
-    [claims, today],
-  );
+  const rows = groupClaims([...claims.values()], today).flatMap(one => [one.group, ...one.claims]);
 
   return (
     <FlashList
@@ -46,7 +42,7 @@ function Summary({ claims }: Props) {
   const words = useWords();
   const { t } = words;
   const isDenied = useAppState(state => state.permission === 'DENIED');
-  const { waiting, paid } = useMemo(() => overallTotals([...claims.values()]), [claims]);
+  const { waiting, paid } = overallTotals([...claims.values()]);
   const totals = present([
     waiting.length > 0 && t('home.waiting', { sum: words.sums(waiting) }),
     paid.length > 0 && t('home.paid', { sum: words.sums(paid) }),

@@ -8,8 +8,8 @@ import { Scroller } from '../components/Scroller';
 import { Heading, Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
 import type { ScreenProps } from '../navigation/routes';
-import { useColors } from '../theme/colors';
 import { radius, space } from '../theme/metrics';
+import { usePaint } from '../theme/paint';
 import { ClaimList } from './ClaimList';
 import { HomeNotices } from './HomeNotices';
 import { useStateWhileInFront } from './useStateWhileInFront';
@@ -49,12 +49,12 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
 
 function CheckButton({ onPress }: { onPress(): void }) {
   const { t } = useWords();
-  const { accent } = useColors();
+  const paint = usePaint();
   return (
     <Touchable
       aria-label={t('home.check')}
       onPress={onPress}
-      style={[styles.floating, { backgroundColor: accent }]}
+      style={[styles.floating, paint.ground.accent]}
     >
       <Icon name="plus" color="onAccent" size={22} />
       <Text variant="strong" color="onAccent">

@@ -4,6 +4,7 @@ import { fullSum } from '../../utils/flight/rules/sums';
 import { Button } from '../components/Button';
 import { Hero } from '../components/Hero';
 import { Card, Stack } from '../components/Layout';
+import { LegalNotice } from '../components/LegalNotice';
 import { Point } from '../components/Notice';
 import { Heading, Text } from '../components/Text';
 import { GuideLink } from '../guide/GuideLink';
@@ -35,9 +36,7 @@ export function Welcome({ onCheck }: { onCheck(): void }) {
         <Point tone="good" text={t('home.welcome.private')} />
       </Card>
       <GuideLink />
-      <Text variant="caption" color="muted" centred>
-        {t('common.legalNotice')}
-      </Text>
+      <LegalNotice />
     </>
   );
 }

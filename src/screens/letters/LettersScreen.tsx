@@ -7,6 +7,7 @@ import { Screen } from '../components/Screen';
 import { Heading } from '../components/Text';
 import { useUnlockGate } from '../hooks/useUnlockGate';
 import type { ClaimScreenProps } from '../navigation/routes';
+import { LetterRow } from './PaperRows';
 
 export function LettersScreen({ claim, navigation }: ClaimScreenProps<'Letters'>) {
   const words = useWords();
@@ -40,13 +41,10 @@ export function LettersScreen({ claim, navigation }: ClaimScreenProps<'Letters'>
           <Heading>{t('sending.ready')}</Heading>
           <RowGroup>
             {available.map(kind => (
-              <Row
+              <LetterRow
                 key={kind}
-                icon="file-document-outline"
-                label={t(`letters.kinds.${kind}.name`)}
-                detail={t(`letters.kinds.${kind}.purpose`)}
-                value={gate.allowsLetter(kind) ? undefined : t('sending.locked')}
-                trailingIcon={gate.allowsLetter(kind) ? undefined : 'lock-outline'}
+                kind={kind}
+                isLocked={!gate.allowsLetter(kind)}
                 onPress={() => gate.openLetter(kind)}
               />
             ))}

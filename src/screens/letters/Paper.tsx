@@ -4,9 +4,13 @@ import { Card } from '../components/Layout';
 import { Text } from '../components/Text';
 import type { typeScale } from '../theme/metrics';
 
-const VARIANTS: Partial<Record<TextBlock['type'], keyof typeof typeScale>> = {
+const VARIANTS: Record<TextBlock['type'], keyof typeof typeScale> = {
   title: 'strong',
   heading: 'smallStrong',
+  paragraph: 'small',
+  lines: 'small',
+  list: 'small',
+  signature: 'small',
   footnote: 'caption',
 };
 
@@ -18,7 +22,7 @@ export function Paper({ letter }: { letter: Letter }) {
           key={index}
           selectable
           accessibilityLanguage={letter.language}
-          variant={VARIANTS[block.type] ?? 'small'}
+          variant={VARIANTS[block.type]}
           color={block.type === 'footnote' ? 'muted' : 'text'}
         >
           {blockText(block)}

@@ -7,7 +7,7 @@ import type { Answers, Step } from '../../utils/check/answers';
 import { withFlights } from '../../utils/check/answersFromPasses';
 import { withPass } from '../../utils/check/passes';
 import { stepAfterPasses } from '../../utils/check/progress';
-import { LARGEST_ATTACHMENT_BYTES } from '../../utils/claims/attachments';
+import { LARGEST_ATTACHMENT_MEGABYTES } from '../../utils/claims/attachments';
 import type { Form } from '../hooks/useForm';
 import { useTask } from '../hooks/useTask';
 import { useBackGuard } from '../navigation/useBackGuard';
@@ -37,7 +37,7 @@ export function PassScreen({ form, opened, onOpenedTaken, onClose }: Props) {
       const reading = await readPass(source);
       if (!reading) return;
       if (reading.problem) {
-        const megabytes = LARGEST_ATTACHMENT_BYTES / 1_000_000;
+        const megabytes = LARGEST_ATTACHMENT_MEGABYTES;
         const { problem } = reading;
         const text =
           problem === 'NOT_ALLOWED' || problem === 'NO_CAMERA'

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useAppState, useServices, useWords } from '../../store/hooks';
 import { isUnlocked } from '../../store/state';
 import { Button, LinkButton } from '../components/Button';
@@ -99,9 +99,10 @@ function Benefits() {
 function usePrice() {
   const { purchases } = useServices();
   const [price, setPrice] = useState<string | null>();
-  const ask = useCallback(() => {
+  function ask() {
     purchases.getPrice().then(setPrice);
-  }, [purchases]);
-  useEffect(ask, [ask]);
+  }
+  const askOnOpening = useEffectEvent(ask);
+  useEffect(() => askOnOpening(), []);
   return { price, askAgain: ask };
 }

@@ -1,9 +1,9 @@
 import type { ComponentType } from 'react';
 import { useWords } from '../../store/hooks';
-import { OFFER_KINDS, WANTED, type ReplyKind, type Wanted } from '../../utils/claims/events';
+import { OFFER_KINDS, WANTED, type ReplyKind } from '../../utils/claims/events';
 import { asksForAmount } from '../../utils/claims/replies/replyForm';
-import { ChipField, ChoiceCard } from '../components/Choices';
-import { Field } from '../components/Field';
+import { CheckboxField } from '../components/CheckboxField';
+import { ChipField } from '../components/Choices';
 import { TextField } from '../components/Input';
 import { AgreementFields, AmountField, PaymentFields, type ReplyFieldsProps } from './MoneyFields';
 import { RefusalFields } from './RefusalFields';
@@ -39,24 +39,14 @@ function OfferFields({ setting, form }: ReplyFieldsProps) {
 
 function WantedField({ form }: ReplyFieldsProps) {
   const { t } = useWords();
-  const { wanted } = form.values;
-  const toggle = (item: Wanted) =>
-    form.change({
-      wanted: wanted.includes(item) ? wanted.filter(one => one !== item) : [...wanted, item],
-    });
-
   return (
-    <Field label={t('reply.wanted.label')} problem={form.field('wanted').problem}>
-      {WANTED.map(item => (
-        <ChoiceCard
-          key={item}
-          role="checkbox"
-          label={t(`reply.wanted.${item}`)}
-          checked={wanted.includes(item)}
-          onPress={() => toggle(item)}
-        />
-      ))}
-    </Field>
+    <CheckboxField
+      label={t('reply.wanted.label')}
+      problem={form.field('wanted').problem}
+      value={form.values.wanted}
+      options={WANTED.map(value => ({ value, label: t(`reply.wanted.${value}`) }))}
+      onChange={wanted => form.change({ wanted })}
+    />
   );
 }
 

@@ -4,8 +4,8 @@ import { bandScale, notesOnTheSum } from '../../utils/flight/advice/explainSum';
 import { Card, Spread } from '../components/Layout';
 import { Point } from '../components/Notice';
 import { Heading, Text } from '../components/Text';
-import { useColors } from '../theme/colors';
 import { radius, space } from '../theme/metrics';
+import { usePaint } from '../theme/paint';
 import type { EligibleProps } from './SumTicket';
 
 export function BandCard({ facts, verdict }: EligibleProps) {
@@ -21,7 +21,7 @@ export function BandCard({ facts, verdict }: EligibleProps) {
       </Spread>
       <View style={styles.tiles}>
         {bandScale(facts, verdict, words).map(({ band, ...tile }) => (
-          <Tile key={band} {...tile} isOurs={band === verdict.band} />
+          <BandTile key={band} {...tile} isOurs={band === verdict.band} />
         ))}
       </View>
       {notesOnTheSum(facts, verdict, words).map(note => (
@@ -31,13 +31,13 @@ export function BandCard({ facts, verdict }: EligibleProps) {
   );
 }
 
-function Tile({ value, range, isOurs }: { value: string; range: string; isOurs: boolean }) {
-  const colors = useColors();
+function BandTile({ value, range, isOurs }: { value: string; range: string; isOurs: boolean }) {
+  const paint = usePaint();
   return (
     <View
       accessible
       aria-selected={isOurs}
-      style={[styles.tile, { backgroundColor: isOurs ? colors.primary : colors.background }]}
+      style={[styles.tile, paint.ground[isOurs ? 'primary' : 'background']]}
     >
       <Text variant="strong" color={isOurs ? 'onPrimary' : 'muted'} centred>
         {value}

@@ -7,8 +7,8 @@ import { explainCloseCall, explainReplacements } from '../../utils/flight/advice
 import type { ResultAnswers } from '../../utils/flight/recheck';
 import type { FlightFacts } from '../../utils/flight/rules/facts';
 import { isCovered, type Verdict } from '../../utils/flight/rules/verdict';
+import { LegalNotice } from '../components/LegalNotice';
 import { Notice } from '../components/Notice';
-import { Text } from '../components/Text';
 import { FurtherLossCard } from '../furtherLoss/FurtherLossCard';
 import { GuideLink } from '../guide/GuideLink';
 import { AdviceCard } from './AdviceCard';
@@ -81,9 +81,7 @@ export function VerdictView({ facts, flightNumber, verdict, onAnswer }: Props) {
       )}
       <AnswersCard answers={summaryOf(facts, flightNumber, words)} />
       <Notice tone="muted" text={t('bagCheck.onFlightResult')} />
-      <Text variant="caption" color="muted" centred>
-        {t('common.legalNotice')}
-      </Text>
+      <LegalNotice />
     </>
   );
 }

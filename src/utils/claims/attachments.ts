@@ -3,7 +3,8 @@ import { MIME_TYPES, type MimeType } from '../documents/fileType';
 import { present } from '../present';
 import { ATTACHMENT_KINDS } from '../terms/attachmentKinds';
 
-export const LARGEST_ATTACHMENT_BYTES = 10_000_000;
+export const LARGEST_ATTACHMENT_MEGABYTES = 10;
+export const LARGEST_ATTACHMENT_BYTES = LARGEST_ATTACHMENT_MEGABYTES * 1_000_000;
 
 /** With the size limit, this keeps any one claim small enough for a backup. */
 export const MOST_ATTACHMENTS = 50;
