@@ -20,10 +20,11 @@ import { Row } from '../components/Row';
 import { Screen } from '../components/Screen';
 import { SearchField } from '../components/SearchField';
 import { Heading } from '../components/Text';
+import { CostWarnings } from '../costs/CostWarnings';
 import { useTask } from '../hooks/useTask';
 import type { ClaimScreenProps } from '../navigation/routes';
-import { CardIssuerNotice } from './CourtNotices';
 import { FeeFact, LastSafeDay, SmallPrint } from './CourtFacts';
+import { CardIssuerNotice } from './CourtNotices';
 import { NotInCourt } from './NotInCourt';
 export function CourtsScreen({ claim }: ClaimScreenProps<'Courts'>) {
   const words = useWords();
@@ -44,6 +45,7 @@ export function CourtsScreen({ claim }: ClaimScreenProps<'Courts'>) {
   return (
     <Screen title={t('court.title')} message={task.message}>
       {doubt && <Notice tone="warning" text={t(`court.doubts.${doubt}`)} />}
+      <CostWarnings claim={claim} />
       <CardIssuerNotice claim={claim} />
       <SearchField<Venue>
         label={t('court.home')}

@@ -46,6 +46,15 @@ describe('choosing a court', () => {
     expect(shown()).toContain('This claim is small for what suing costs');
   });
 
+  test('a bag worth more than the ceiling is called so', async () => {
+    const claim = buildBagClaim({}, { costs: [cost('CONTENTS', euros(3000))] });
+    await openClaim(withHistory(claim, ['2026-12-23', 'DEMAND']));
+
+    await listCourts('Germany');
+
+    expect(shown()).toContain('over the ceiling of about €1,818');
+  });
+
   test('a fee that we lack is shown as missing', async () => {
     await openClaim(demanded({ from: 'BFS', to: 'FAO', airline: carrier('U2') }));
 

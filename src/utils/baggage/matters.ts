@@ -41,11 +41,21 @@ export type DelayLossMatter = v.InferOutput<typeof delayLossMatterSchema>;
 export type MontrealMatter = BaggageMatter | DelayLossMatter;
 
 export function baggageMatter(facts: BaggageFacts): BaggageMatter {
-  return { kind: 'BAGGAGE', facts, limits: limitsForBags(facts), ...placeOf(facts) };
+  return {
+    kind: 'BAGGAGE',
+    facts,
+    limits: limitsForBags(facts),
+    ...placeOf(facts, lastAirline(facts)),
+  };
 }
 
 export function delayLossMatter(facts: DelayFacts): DelayLossMatter {
-  return { kind: 'DELAY_LOSS', facts, limits: limitsForDelay(facts), ...placeOf(facts) };
+  return {
+    kind: 'DELAY_LOSS',
+    facts,
+    limits: limitsForDelay(facts),
+    ...placeOf(facts, airlineAtFault(facts)),
+  };
 }
 
 export function airlineLiable(matter: MontrealMatter): Carrier {
@@ -56,7 +66,7 @@ export function currencyOf({ regime }: MontrealMatter): 'GBP' | 'EUR' {
   return regime === 'UK' ? 'GBP' : 'EUR';
 }
 
-function placeOf(ticket: Ticket): Pick<MontrealMatter, 'regime' | 'forumState'> {
+function placeOf(ticket: Ticket, airline: Carrier): Pick<MontrealMatter, 'regime' | 'forumState'> {
   const touchesTheUk = [ticket.from, ticket.to].some(iata => airportOf(iata).countryCode === 'GB');
-  return { regime: touchesTheUk ? 'UK' : 'EU', forumState: forumStateOf(ticket) };
+  return { regime: touchesTheUk ? 'UK' : 'EU', forumState: forumStateOf(ticket, airline) };
 }

@@ -14,6 +14,8 @@ function claimOn(route, airline, extras = {}) {
 test.each([
   ['YUL-LHR', 'AC', 'AviationADR'],
   ['MAD-LHR', 'BA', 'CEDR'],
+  ['LHR-FRA', 'BA', 'CEDR'],
+  ['FRA-CDG', 'LH', 'Schlichtungsstelle Reise & Verkehr'],
   ['MAD-FRA', 'IB', 'Schlichtungsstelle Reise & Verkehr'],
   ['FRA-CDG', 'AF', 'Médiation Tourisme et Voyage'],
   ['OSL-BGO', 'DY', 'Transportklagenemnda'],
@@ -70,4 +72,8 @@ test('no airline’s baggage claim links to its EU261 form or rights page', () =
   expect(new Set(kinds)).toEqual(
     new Set(['BAGGAGE_FORM', 'BAGGAGE_PAGE', 'CONTACT_PAGE', undefined]),
   );
+});
+
+test('a letter about a bag is not addressed to the airline’s EU261 desk', () => {
+  expect(claimOn('LHR-JFK', 'BA').contact.address).toMatch(/^Customer Relations\nPO Box 1126/);
 });

@@ -9,9 +9,11 @@ import {
   refusal,
   withHistory,
 } from '../../../dev/samples/buildClaim';
+import { filed, inCourt } from '../../../dev/samples/courtSteps';
 import { baggageMatter } from '../baggage/matters';
 import { plusDays } from '../calendar/days';
 import { canWrite } from '../letters/availability';
+import { openItems } from './balances';
 import { claimSchema } from './claim';
 import { costKindsOn } from './costKinds';
 import { pressingDeadlines } from './deadlines';
@@ -62,6 +64,15 @@ describe('the next step', () => {
     const claim = back(complained(), '2026-12-01', ['LATE', 'DAMAGED']);
 
     expect(nextStep(claim, '2026-12-01')).toEqual({ kind: 'COMPLAIN_OF_DAMAGE', by: '2026-12-08' });
+  });
+
+  test('does not give the day for the delay as the day for the damage', () => {
+    const claim = back(complained(), '2026-12-03', ['LATE', 'DAMAGED']);
+
+    expect(nextStep(claim, '2026-12-11')).toEqual({
+      kind: 'COMPLAIN_WHILE_DELAY_IS_OPEN',
+      by: '2026-12-24',
+    });
   });
 
   test('is to list the losses once the complaint has gone', () => {
@@ -212,4 +223,17 @@ test('whatever befalls a bag and its claim, the letter that the next step calls 
     }),
     { seed: 1999, numRuns: 300 },
   );
+});
+
+test('a paid judgment is not chased while the bag is still missing', () => {
+  const won = withHistory(
+    complained([clothes]),
+    ['2026-12-02', filed()],
+    ['2026-12-20', inCourt({ kind: 'WON', sum: euros(80), payBy: '2027-01-03' })],
+  );
+  const [judgment] = openItems(won);
+
+  const paid = withHistory(won, ['2026-12-21', payment(euros(80), [judgment.id])]);
+
+  expect(reminderDays(paid, 'JUDGMENT_UNPAID')).toEqual([]);
 });

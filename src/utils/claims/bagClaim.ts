@@ -1,5 +1,5 @@
 import { wasDamaged, type BaggageFacts } from '../baggage/rules/facts';
-import { isLost, lostFrom } from '../baggage/rules/notices';
+import { isLost, lostFrom, noticesOf, wasMissed } from '../baggage/rules/notices';
 import { listsContents } from '../baggage/rules/unsettled';
 import type { CalendarDay } from '../calendar/days';
 import { remaining } from '../money/money';
@@ -17,6 +17,8 @@ export type BagStep =
   | { kind: 'REPORT_MISSING_BAG' | 'LIST_CONTENTS' | 'SEND_DEMAND' }
   /** `by` is null where we cannot confirm the notice period. */
   | { kind: 'COMPLAIN_OF_DELAY' | 'COMPLAIN_OF_DAMAGE'; by: CalendarDay | null }
+  /** The bag was late and damaged, and only the longer period is still running. */
+  | { kind: 'COMPLAIN_WHILE_DELAY_IS_OPEN'; by: CalendarDay }
   | { kind: 'AWAIT_BAG'; until: CalendarDay };
 
 export type BagEvent = {
@@ -102,7 +104,10 @@ function stepOnceBack(claim: Claim, bag: BaggageFacts, today: CalendarDay): BagS
   if (notices.length === 0) return airlineHasAnswered(claim) ? null : { kind, by: null };
 
   const running = notices.find(notice => notice.day >= today && isNoticeToGive(claim, notice));
-  return running ? { kind, by: running.day } : null;
+  if (!running) return null;
+  return running.kind === 'BAG_DELAY' && wasDamaged(bag)
+    ? { kind: 'COMPLAIN_WHILE_DELAY_IS_OPEN', by: running.day }
+    : { kind, by: running.day };
 }
 
 /** A letter sent while the bag was missing counts for the delay, as a report at the airport does. */
@@ -116,6 +121,12 @@ export function afterEarlyComplaints(claim: Claim, deadline: Deadline): Deadline
 /** A report that the airline has answered needs no letter to back it up. */
 export function isNoticeToGive(claim: Claim, { day, isPrecaution }: Deadline): boolean {
   return !hasComplained(claim, day) && !(isPrecaution && airlineHasAnswered(claim));
+}
+
+export function missedABagNotice(claim: Claim, today: CalendarDay): boolean {
+  const { matter } = claim;
+  if (matter.kind !== 'BAGGAGE' || matter.limits.cover !== 'MONTREAL') return false;
+  return noticesOf(matter.facts, complaintsSent(claim)).some(notice => wasMissed(notice, today));
 }
 
 /** The bag's own history, which follows from its facts. */

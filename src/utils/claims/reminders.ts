@@ -63,7 +63,9 @@ export function remindersFor(claim: Claim, now: Date, timeZone: string): Reminde
 
 function courtReminders(claim: Claim): Occasion[] {
   const { courtCase } = progressOf(claim);
-  return (courtCase ? courtDaysOf(courtCase) : []).flatMap(({ about, day }) => {
+  // A claim for a missing bag stays open after its judgment is paid.
+  if (!courtCase || openItems(claim).length === 0) return [];
+  return courtDaysOf(courtCase).flatMap(({ about, day }) => {
     const isSitting = about === 'MEDIATION' || about === 'HEARING';
     return (isSitting ? SITTING_WARNING_DAYS : [0]).map(daysAhead =>
       reminder(about, day, daysAhead),

@@ -171,3 +171,9 @@ describe('under the Montreal Convention', () => {
 test('the Montreal Convention opens no court in a state that is not known to be a party', () => {
   expect(venues('CDG-CDG AH', 'FR', MONTREAL)).toEqual(['FR']);
 });
+
+test('the fixed sum keeps its own last safe day once the two years for a loss are over', () => {
+  expect(
+    courtIn('ES', 'BER-MAD IB', 'DE', { montrealDeadline: '2028-09-01' }, '2028-09-02').lastSafeDay,
+  ).toBe('2031-09-01');
+});

@@ -3,6 +3,7 @@ import { earlierOf, type CalendarDay } from '../calendar/days';
 import type { Carrier } from '../directory/carrier';
 import { isInEurope, regionOf } from '../directory/territories';
 import { lastSafeDayIn, lastSafeDayInUk } from '../flight/rules/timeLimits';
+import { answered } from '../forms/reading';
 import type { Regime } from '../law/regime';
 import { present } from '../present';
 import type { FirstStep } from './firstStep';
@@ -70,7 +71,7 @@ export function courtsOpenTo(dispute: Dispute, today: CalendarDay): OpenCourt[] 
   const links = linksOf(dispute);
   const courts = [...new Set(links.map(link => link.venue))].map(venue => {
     const grounds = links.filter(link => link.venue === venue).map(link => link.ground);
-    return courtAt(venue, grounds, dispute);
+    return courtAt(venue, grounds, dispute, today);
   });
   return present(courts).sort(
     (one, other) =>
@@ -91,11 +92,15 @@ function linksOf({ laws, from, destination, airline }: Dispute) {
   return links;
 }
 
-function courtAt(venue: Venue, grounds: CourtGround[], dispute: Dispute): OpenCourt | null {
+function courtAt(
+  venue: Venue,
+  grounds: CourtGround[],
+  dispute: Dispute,
+  today: CalendarDay,
+): OpenCourt | null {
   const law = dispute.laws.find(one => isAppliedAt(venue, one));
   if (!law) return null;
   const { procedures, first, firstUnderMontreal = first } = rulesAt(venue);
-  const lastDays = present([nationalLimit(venue, law, dispute), dispute.montrealDeadline]);
   return {
     venue,
     law,
@@ -105,7 +110,7 @@ function courtAt(venue: Venue, grounds: CourtGround[], dispute: Dispute): OpenCo
       procedureOf(id).onlyFor.every(condition => meets(condition, venue, law, dispute)),
     ),
     first: law === 'MONTREAL' ? firstUnderMontreal : first,
-    lastSafeDay: lastDays.reduce(earlierOf),
+    lastSafeDay: lastSafeDayAt(venue, law, dispute, today),
   };
 }
 
@@ -114,8 +119,20 @@ function isAppliedAt(venue: Venue, law: CourtLaw): boolean {
   return law === 'UK' ? isBritish(venue) : isInEurope(venue);
 }
 
-function nationalLimit(venue: Venue, law: CourtLaw, { flightDate }: Dispute): CalendarDay | null {
-  if (law === 'MONTREAL') return null;
+/** Further loss brings the day forward, but the rest of the claim outlasts its two years. */
+function lastSafeDayAt(
+  venue: Venue,
+  law: CourtLaw,
+  dispute: Dispute,
+  today: CalendarDay,
+): CalendarDay {
+  const { montrealDeadline } = dispute;
+  if (law === 'MONTREAL') return answered(montrealDeadline);
+  const limit = nationalLimit(venue, law, dispute);
+  return montrealDeadline && today <= montrealDeadline ? earlierOf(limit, montrealDeadline) : limit;
+}
+
+function nationalLimit(venue: Venue, law: Regime, { flightDate }: Dispute): CalendarDay {
   if (law === 'UK') return lastSafeDayInUk(flightDate, { inScotland: venue === SCOTLAND });
   return lastSafeDayIn(venue, flightDate);
 }

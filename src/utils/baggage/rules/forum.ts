@@ -16,12 +16,17 @@ import type { Ticket } from './facts';
 export const FORUM_STATES = ['GB', 'DE', 'FR', 'NO', 'SE'] as const;
 export type ForumState = (typeof FORUM_STATES)[number];
 
-/** The end of the ticket comes first, since its courts can always hear the claim (Article 33). */
-export function forumStateOf(ticket: Ticket): ForumState | null {
+/**
+ * We seldom know whether the ticket was a return, so the bodies for which that makes no difference
+ * come first: the UK's, which take any flight to or from it, and that of the airline's own state.
+ */
+export function forumStateOf(ticket: Ticket, airline: Carrier): ForumState | null {
   const states = [ticketEnds(ticket).end, ticket.to, ticket.from].map(airport =>
     stateOf(airportOf(airport).countryCode),
   );
-  return states.find(hasMontrealForum) ?? null;
+  const airlineHome = stateOf(airline.licenceCountry);
+  const surest = ['GB', airlineHome].filter(state => states.includes(state));
+  return [...surest, ...states].find(hasMontrealForum) ?? null;
 }
 
 export function hasMontrealForum(state: string | null): state is ForumState {

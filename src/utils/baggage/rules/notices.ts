@@ -42,7 +42,7 @@ export function noticesOf(facts: BaggageFacts, letters: ComplaintSent[] = []): N
   ]);
 }
 
-function wasMissed({ by, givenOn }: Notice, today: CalendarDay): boolean {
+export function wasMissed({ by, givenOn }: Notice, today: CalendarDay): boolean {
   return !givenOn && today > by;
 }
 

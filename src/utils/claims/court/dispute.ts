@@ -6,7 +6,7 @@ import { Words } from '../../i18n/words';
 import type { Regime } from '../../law/regime';
 import { remaining } from '../../money/money';
 import { present } from '../../present';
-import { isBagNotice } from '../../terms/terms';
+import { missedABagNotice } from '../bagClaim';
 import { isFixedSumOpen, openItems, outstanding } from '../balances';
 import type { Claim } from '../claim';
 import { termsOf } from '../matter';
@@ -93,9 +93,10 @@ export function doubtAboutSuing(claim: Claim, words: Words, today: CalendarDay):
 /** Of the days by which the airline had to hear, only these end a claim when they are missed. */
 function wasAirlineToldLate(claim: Claim, today: CalendarDay): boolean {
   const toldOn = reachedAirlineOn(claim) ?? today;
-  return termsOf(claim)
-    .deadlines.filter(({ day, isPrecaution }) => day < toldOn && !isPrecaution)
-    .some(deadline => isBagNotice(deadline) || (deadline.kind === 'ASK' && isFixedSumOpen(claim)));
+  const wasAskedLate = termsOf(claim).deadlines.some(
+    ({ kind, day, isPrecaution }) => kind === 'ASK' && day < toldOn && !isPrecaution,
+  );
+  return (wasAskedLate && isFixedSumOpen(claim)) || missedABagNotice(claim, today);
 }
 
 export function hasUnpaidRefund(claim: Claim): boolean {

@@ -133,6 +133,14 @@ describe('the doubt about suing', () => {
     );
   });
 
+  test('over damage is not ended by a letter sent before the bag was back', () => {
+    const costs = [cost('REPAIR', euros(90))];
+    const missing = withHistory(buildBagClaim({}, { costs }), ['2026-12-01', 'BAG_MISSING']);
+    const { matter } = buildBagClaim({ harms: ['LATE', 'DAMAGED'], receivedOn: '2026-12-05' });
+
+    expect(doubtAboutSuing({ ...missing, matter }, wordsFor('en'), TODAY)).toBe('TOLD_LATE');
+  });
+
   test('ends when the airline agrees to pay', () => {
     expect(doubt({ reason: 'BIRD_STRIKE' }, ['2026-12-01', agreement(euros(250))])).toBeNull();
   });
