@@ -42,6 +42,10 @@ test('a territory that its state left out is not a party', () => {
   expect(basisFor('FAE-EDI', 'FO')).toBeNull();
 });
 
+test('a territory that no source shows to be covered is not confirmed', () => {
+  expect(basisFor('MFM-BKK', 'TH')).toBeNull();
+});
+
 test('a territory that its state left out is still not abroad', () => {
   expect(basisFor('CPH-FAE', 'FO', { returnTicket: true })).toBeNull();
 });
