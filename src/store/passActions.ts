@@ -22,7 +22,10 @@ export type PassSource = AttachmentSource | Opened;
 export type PassProblem =
   SourceProblem | ReaderProblem | WalletProblem | 'NO_BARCODE' | 'NOT_A_PASS' | 'TEXT_TOO_LONG';
 
-export function createPassActions({ services, today }: Core) {
+export function createPassActions({ services, inTurn, today }: Core) {
+  /** A file that starts the app waits for the launch, whose sweep would take it as unused. */
+  const collect = (uri: string) => inTurn(() => services.openIn.collect(uri));
+
   function readText(text: string): Reading<Pass, PassProblem> {
     if (text.length > MOST_CHARACTERS) return { problem: 'TEXT_TOO_LONG' };
     const booking = readBooking(text, today());
@@ -56,7 +59,7 @@ export function createPassActions({ services, today }: Core) {
       if (typeof source === 'object' && 'text' in source) return readText(source.text);
       const picked =
         typeof source === 'object'
-          ? await readUnlessTooLarge(await services.openIn.collect(source.uri))
+          ? await readUnlessTooLarge(await collect(source.uri))
           : await pickFile(services, source);
       if (!picked) return null;
       return picked.problem ? { problem: picked.problem } : readFile(picked.value);
