@@ -1,11 +1,12 @@
 import { object } from 'yup';
 import { fieldRule, type Problem } from '../../forms/problems';
 import { answered } from '../../forms/reading';
+import { readMiles } from '../../forms/readMiles';
 import { readMoney } from '../../forms/readMoney';
-import { oneLine, textUpTo, tidyLines, wholeNumber } from '../../forms/text';
+import { oneLine, textUpTo, tidyLines } from '../../forms/text';
 import type { Language } from '../../i18n/languages';
-import { remaining, type Money } from '../../money/money';
-import { WANTED, type ReplyKind, type StepOf } from '../events';
+import { MILES, moneyOf, remaining, type Money } from '../../money/money';
+import { WANTED, type Offer, type ReplyKind, type StepOf } from '../events';
 import { openOn } from '../items';
 import { asksWhatWasSeen } from '../refusals';
 import { coverageOf, readLeft, type Coverage } from './coverage';
@@ -18,7 +19,7 @@ export function replyFormRules(setting: ReplySetting) {
   return object({
     ground: rule(form => kind === 'REFUSED' && !form.ground && 'groundMissing'),
     offer: rule(form => kind === 'OFFERED' && !form.offer && 'offerMissing'),
-    miles: rule(form => form.offer === 'MILES' && !readMiles(form.miles) && 'milesUnreadable'),
+    miles: rule(form => form.offer === 'MILES' && readMiles(form.miles).problem),
     amount: rule(form => asksForAmount(kind, form) && readMoney(form.amount, language).problem),
     covers: rule(
       form => namesItems && coverageOf(form, setting).covers.length === 0 && 'coversMissing',
@@ -53,20 +54,16 @@ export function readReplyForm(
         : refusal;
     }
     case 'OFFERED': {
-      const offerKind = answered(form.offer);
-      if (offerKind === 'MILES') {
-        return {
-          type: kind,
-          offer: { kind: offerKind, miles: answered(readMiles(form.miles)) },
-          note,
-        };
-      }
+      const owed = openOn(coverage.items);
+      const offer = readOffer(form, owed, language);
       const isAllThatIsOwed =
-        offerKind === 'LOWER_SUM' && remaining(openOn(coverage.items), [amount()]).length === 0;
+        offer.kind === 'LOWER_SUM' &&
+        owed.length > 0 &&
+        remaining(owed, [offer.value]).length === 0;
       const covers = coverage.items.map(item => item.id);
       return isAllThatIsOwed
-        ? { type: 'AGREED', amount: amount(), covers, daysToPay, note }
-        : { type: kind, offer: { kind: offerKind, value: amount() }, note };
+        ? { type: 'AGREED', amount: offer.value, covers, daysToPay, note }
+        : { type: kind, offer, note };
     }
     case 'AGREED':
       return { type: kind, amount: amount(), covers: coverage.covers, daysToPay, note };
@@ -81,6 +78,17 @@ export function readReplyForm(
     case 'DECIDED':
       return { type: kind, won: answered(form.won), daysToPay, note };
   }
+}
+
+/** Where miles are what is owed, they are a sum like any other, and no substitute for one. */
+function readOffer(form: ReplyForm, owed: Money[], language: Language): Offer {
+  const kind = answered(form.offer);
+  if (kind !== 'MILES') return { kind, value: answered(readMoney(form.amount, language).value) };
+
+  const miles = answered(readMiles(form.miles).value);
+  return owed.some(({ currency }) => currency === MILES)
+    ? { kind: 'LOWER_SUM', value: moneyOf(miles, MILES) }
+    : { kind, miles };
 }
 
 function settledByPassengersWord(
@@ -101,9 +109,4 @@ function leftProblem(form: ReplyForm, setting: ReplySetting): Problem | undefine
   const { claimed, isInOtherCurrency } = coverageOf(form, setting);
   if (form.settles || !isInOtherCurrency) return undefined;
   return claimed.map(sum => readLeft(form, sum, setting.language).problem).find(Boolean);
-}
-
-/** Miles are whole, so a mark before three digits only groups thousands. */
-function readMiles(text: string): number | undefined {
-  return wholeNumber(text.replace(/[\s.,'’](?=\d{3}\b)/g, ''));
 }
