@@ -1,8 +1,9 @@
-import { buildClaim, cost, receipt } from '../../../dev/samples/buildClaim';
+import * as v from 'valibot';
+import { buildClaim, cancelled, cost, receipt } from '../../../dev/samples/buildClaim';
 import format1 from '../../../test/faults/frozen/backup-1.json';
 import { backupFiles, zipOf } from '../../../test/support/backups';
 import { moneyOf } from '../money/money';
-import { bytesInBackup, problemWithEntries } from './backupFile';
+import { bytesInBackup, importableClaimSchema, problemWithEntries } from './backupFile';
 import { readFormat1Backup } from './format1/readBackup';
 
 const meal = cost('MEALS', moneyOf(9, 'EUR'), { description: '寿司'.repeat(40) });
@@ -38,4 +39,15 @@ test('a backup of format 1 just under 100 MB is read', () => {
   );
 
   expect(value.photos['a.jpg']).toHaveLength(99_000_000);
+});
+
+test('a claim with a replacement flight to an unknown airport is not imported', () => {
+  const disruption = cancelled({
+    reroute: { departsEarlyMinutes: 0, arrivesLateMinutes: 400, taken: true },
+    replacementAirports: { from: 'MAD', to: 'HHN' },
+  });
+  const text = JSON.stringify(buildClaim({ disruption }));
+
+  expect(v.is(importableClaimSchema, JSON.parse(text))).toBe(true);
+  expect(v.is(importableClaimSchema, JSON.parse(text.replace('HHN', 'ZZZ')))).toBe(false);
 });

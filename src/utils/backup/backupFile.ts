@@ -39,13 +39,10 @@ export type BackupProblem =
 const HEADER = { app: APP, format: BACKUP_FORMAT };
 const headerSchema = v.looseObject({ app: v.literal(APP), format: v.number() });
 
-/** Editing a claim looks its airports up again. */
+/** Letters and the wizard look a claim's airports up again. */
 export const importableClaimSchema = v.pipe(
   storableClaimSchema,
-  v.check(({ journey, matter }) => {
-    const named = [journey.from, ...journey.via, journey.to].map(place => place.iata);
-    return [...named, ...stopsOf(matter.facts)].every(findAirport);
-  }),
+  v.check(claim => airportsOn(claim).every(findAirport)),
 );
 
 const indexSchema = v.object({
@@ -55,6 +52,13 @@ const indexSchema = v.object({
 const claimFileSchema = v.object({ claim: importableClaimSchema });
 
 const claimFileName = (id: string) => `claim-${id}.json`;
+
+function airportsOn({ journey, matter: { facts } }: Claim): string[] {
+  const named = [journey.from, ...journey.via, journey.to].map(place => place.iata);
+  const disruption = 'disruption' in facts ? facts.disruption : undefined;
+  const others = disruption && 'reroute' in disruption ? disruption.replacementAirports : undefined;
+  return [...named, ...stopsOf(facts), ...(others ? [others.from, others.to] : [])];
+}
 
 export function areDistinct(ids: string[]): boolean {
   return new Set(ids).size === ids.length;
