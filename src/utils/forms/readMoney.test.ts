@@ -104,3 +104,7 @@ test.each([
 test('"€.50" is ambiguous', () => {
   expect(readMoney({ text: '€.50', currency: 'EUR' }, 'en').problem).toBe('amountAmbiguous');
 });
+
+test.each(['€,250', '€ .250', 'CHF,120'])('"%s" is not read as a few cents', text => {
+  expect(readMoney({ text, currency: 'EUR' }, 'en')).toEqual({ problem: 'amountAmbiguous' });
+});

@@ -34,6 +34,9 @@ const FIGURE_AMONG_SIGNS = /^([^\d.,-]*)([.,]?\d[\d.,'’\s]*)([^\d.,-]*)$/;
 /** One mark before exactly three digits: "1.200", "12,500". */
 const LONE_MARK = /^[1-9]\d{0,2}([.,])\d{3}$/;
 
+/** ",250" is more likely a slip for 250 than a quarter. */
+const MARK_AND_THREE_DIGITS = /^[.,]\d{3}$/;
+
 /** Digits, plain or grouped in threes by one mark, then any decimals: "1200", "1.200,50". */
 const WHOLE_AND_FRACTION = /^([1-9]\d{0,2}([., ])\d{3}(?:\2\d{3})*|\d*)(?:([.,])(\d*))?$/;
 
@@ -104,6 +107,7 @@ function readFigure(
   language: Language,
 ): Reading<number, MoneyProblem> {
   const figure = typed.replace(/\s*([.,])\s*/g, '$1').replace(/[\s'’]+/g, ' ');
+  if (MARK_AND_THREE_DIGITS.test(figure)) return { problem: 'amountAmbiguous' };
 
   // "1.200" is a thousand in German and about one in English, so only the reader's own way counts.
   const loneMark = LONE_MARK.exec(figure)?.[1];
