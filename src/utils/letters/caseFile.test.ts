@@ -1,4 +1,12 @@
-import { cost, euros, receipt, refusal, withHistory } from '../../../dev/samples/buildClaim';
+import {
+  buildClaim,
+  cancelled,
+  cost,
+  euros,
+  receipt,
+  refusal,
+  withHistory,
+} from '../../../dev/samples/buildClaim';
 import { sentClaim } from '../../../test/support/correspondence';
 import { withRemoved } from '../claims/steps';
 import { toHtml } from '../documents/toHtml';
@@ -61,4 +69,19 @@ test('a letter dated before the claim was made is not passed off as the one sent
 
   expect(html).toContain('Letter sent');
   expect(html).not.toContain('Dear Sir or Madam');
+});
+
+test('it gives the note on a hold as it does on any other reply', () => {
+  const held = withHistory(claim, ['2026-12-05', { type: 'ON_HOLD', note: 'Awaiting a ruling.' }]);
+
+  expect(toHtml(fileOf(held))).toContain('Awaiting a ruling.');
+});
+
+test('a letter sent before the day comes before the flight in the chronology', () => {
+  const disruption = cancelled({ noticeDays: 12, wish: 'REBOOKING' });
+  const asked = withHistory(buildClaim({ disruption }), ['2026-11-03', 'REBOOKING']);
+
+  const { lines } = fileOf(asked).blocks.find(block => block.type === 'list');
+
+  expect(lines).toEqual([expect.stringMatching(/^3\sNov/), expect.stringMatching(/^14\sNov/)]);
 });

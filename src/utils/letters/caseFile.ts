@@ -1,6 +1,7 @@
 import type { Claim } from '../claims/claim';
 import { describeEvent, noteOf } from '../claims/describe';
 import { claimantOf } from '../claims/detailsForm';
+import { REPLY_KINDS } from '../claims/events';
 import { movesOf, wasWrittenElsewhere } from '../claims/moves';
 import { lines, onNewPage, paragraph, type Block, type Printable } from '../documents/document';
 import { journeyNames } from '../terms/journey';
@@ -47,7 +48,7 @@ export function caseFile(claim: Claim, drawings: Drawings, options: LetterOption
 }
 
 function replies({ claim, words, t }: Brief): Block[] {
-  return movesOf(claim, 'REFUSED', 'OFFERED', 'AGREED', 'PAYMENT', 'DECIDED').flatMap(reply =>
+  return movesOf(claim, ...REPLY_KINDS).flatMap(reply =>
     lines(
       t('letters.chronology.entry', {
         date: words.longDay(reply.on),

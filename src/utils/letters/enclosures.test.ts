@@ -1,13 +1,16 @@
 import {
   buildClaim,
   cancelled,
+  carrier,
   cost,
   euros,
   payment,
   receipt,
   refusal,
+  withEdit,
   withHistory,
 } from '../../../dev/samples/buildClaim';
+import { letterText } from '../../../test/support/correspondence';
 import { withAttachmentsOfReply } from '../claims/attachments';
 import { withEnteredCost } from '../claims/costChanges';
 import { withRemoved } from '../claims/steps';
@@ -86,4 +89,11 @@ test('it comes back with the reply', () => {
   const restored = withRemoved(withRemoved(claim, refusalId, true), refusalId, false);
 
   expect(exhibitsOf(restored)).toEqual(exhibitsOf(claim));
+});
+
+test('a former airline’s refusal is not passed off as this airline’s', () => {
+  const moved = withEdit(claim, { airline: carrier('LH') }, '2026-12-02');
+  const sent = withHistory(moved, ['2026-12-03', 'DEMAND']);
+
+  expect(letterText(sent, 'COMPLAINT')).toMatch(/- Refusal of 1\sDecember\s2026: .*Iberia/);
 });

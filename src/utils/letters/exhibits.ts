@@ -1,5 +1,6 @@
 import { standingAttachments, type Attachment, type Purpose } from '../claims/attachments';
 import type { Claim } from '../claims/claim';
+import { formerAirlineOf } from '../claims/describe';
 import type { ClaimEvent } from '../claims/events';
 import { lines, type Block } from '../documents/document';
 import { mediumOf } from '../documents/fileType';
@@ -46,7 +47,8 @@ export function titleOf(
         words.money(cost.amount),
       ]
     : [];
-  const detail = present([...ofCost, description]).join(', ');
+  const otherAirline = reply && formerAirlineOf(words, claim, reply);
+  const detail = present([otherAirline, ...ofCost, description]).join(', ');
   return detail ? t('attachments.named', { name, detail }) : name;
 }
 

@@ -6,16 +6,16 @@ import { list, type TextBlock } from '../../documents/document';
 import type { Brief } from '../brief';
 
 export function chronology({ claim, date, words, t }: Brief): TextBlock[] {
-  const entries = [
+  const entries = inOrder([
     {
       on: claim.journey.flightDate,
       event: t('letters.chronology.flight', { flight: claim.journey.flightNumber }),
     },
-    ...inOrder([...bagEvents(claim, date), ...progressOf(claim).moves]).map(move => ({
+    ...[...bagEvents(claim, date), ...progressOf(claim).moves].map(move => ({
       on: move.on,
       event: describeEvent(words, move),
     })),
-  ];
+  ]);
 
   return list(
     ...entries.map(({ on, event }) =>
