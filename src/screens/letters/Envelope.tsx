@@ -1,6 +1,6 @@
 import { useWords } from '../../store/hooks';
 import type { Claim } from '../../utils/claims/claim';
-import { goesToTheAirline, isBagComplaint, type Version } from '../../utils/claims/letterKinds';
+import { namesAReplyDay, type Version } from '../../utils/claims/letterKinds';
 import { prospectOf } from '../../utils/claims/prospect';
 import type { WayToSend } from '../../utils/letters/wayToSend';
 import { Icon, type IconName } from '../components/Icon';
@@ -45,7 +45,7 @@ export function Envelope({ claim, version, way }: Props) {
         {t(`letters.kinds.${kind}.purpose`)}
       </Text>
     );
-  const replyDay = goesToTheAirline(kind) && !isBagComplaint(kind) && (
+  const replyDay = namesAReplyDay(kind) && (
     <Text color={ink.main}>{t('sending.replyBy', { date: words.day(replyBy) })}</Text>
   );
 

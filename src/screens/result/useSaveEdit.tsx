@@ -4,6 +4,7 @@ import { useActions, useToday, useWords } from '../../store/hooks';
 import type { Claim } from '../../utils/claims/claim';
 import { bringsStepsBack, leavesStepsBehind } from '../../utils/claims/editing';
 import { respondentOf, termsOf, type Checked } from '../../utils/claims/matter';
+import { dayForNewStep } from '../../utils/claims/steps';
 import { Words } from '../../utils/i18n/words';
 import { present } from '../../utils/present';
 import type { Terms } from '../../utils/terms/terms';
@@ -37,7 +38,7 @@ export function useSaveEdit(claim: Claim, task: Task) {
       questionAbout(words, claim, checked) ? setUnconfirmed(checked) : save(checked),
     closeClaim: () =>
       finishWith(() =>
-        actions.recordStep(claimId, { type: 'CLOSED' }, today, {
+        actions.recordStep(claimId, { type: 'CLOSED' }, dayForNewStep(claim, today), {
           finishes: { form: 'CHECK', claimId },
         }),
       ),

@@ -4,7 +4,7 @@ import type { Claim } from '../../utils/claims/claim';
 import { describeItem } from '../../utils/claims/describe';
 import type { ClaimEvent } from '../../utils/claims/events';
 import { openOn } from '../../utils/claims/items';
-import { goesToTheAirline } from '../../utils/claims/letterKinds';
+import { namesAReplyDay } from '../../utils/claims/letterKinds';
 import { lastMoveOf } from '../../utils/claims/moves';
 import { progressOf } from '../../utils/claims/progress';
 import { canWrite } from '../../utils/letters/availability';
@@ -28,7 +28,7 @@ export function StepParticulars({ claim, event }: { claim: Claim; event: ClaimEv
     case 'LETTER_SENT':
       return (
         <>
-          {goesToTheAirline(event.kind) && (
+          {namesAReplyDay(event.kind) && (
             <Card gap="xs">
               {event.asksFor.length > 0 && (
                 <Fact label={t('timeline.askedFor')} value={words.sums(event.asksFor)} />

@@ -47,6 +47,10 @@ export function isBagComplaint(kind: LetterKind): kind is BagComplaint {
   return BAG_COMPLAINTS.some(one => one === kind);
 }
 
+export function namesAReplyDay(kind: LetterKind): boolean {
+  return goesToTheAirline(kind) && !isBagComplaint(kind);
+}
+
 /** A letter with which a claim starts. */
 export function isOpeningLetter(kind: LetterKind): boolean {
   return kind === 'DEMAND' || kind === 'REBOOKING' || isBagComplaint(kind);

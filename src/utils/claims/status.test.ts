@@ -1,6 +1,7 @@
 import {
   agreement,
   buildClaim,
+  cancelled,
   cost,
   decision,
   euros,
@@ -10,7 +11,7 @@ import {
   withHistory,
 } from '../../../dev/samples/buildClaim';
 import { outstanding } from './balances';
-import { badgeOf, statusOf } from './status';
+import { badgeOf, chaseDay, statusOf } from './status';
 import { withRemoved } from './steps';
 import { timelineOf } from './timeline';
 
@@ -97,4 +98,20 @@ describe('the chase that fell due on 15 December', () => {
   test('goes when its letter is removed', () => {
     expect(chasesOf(withRemoved(sent, sent.events[0].id, true))).toEqual([]);
   });
+});
+
+test('money does not end a claim that still wants another flight', () => {
+  const hotel = cost('HOTEL', euros(80));
+  const disruption = cancelled({ noticeDays: 30, wish: 'REBOOKING' });
+  const claim = buildClaim({ flightDate: '2026-12-20', disruption }, { costs: [hotel] });
+
+  const repaid = withHistory(claim, [DAY, 'REBOOKING'], [DAY, payment(euros(80), [hotel.id])]);
+
+  expect(statusOf(repaid, DAY)).toBe('SENT');
+});
+
+test('a refusal to obey a binding decision leaves its day to pay standing', () => {
+  const decided = after('DEMAND', REFERRED, decision(true));
+
+  expect(chaseDay(withHistory(decided, ['2026-12-05', refusal('NONE')]))).toBe('2027-01-01');
 });

@@ -2,10 +2,11 @@ import { isUnsettledBy } from '../baggage/rules/unsettled';
 import { daysBetween, laterOf, plusDays, type CalendarDay } from '../calendar/days';
 import { outcomeOf } from '../court/courtCase';
 import { openItems } from './balances';
+import { wantsRebooking } from './beforeTheDay';
 import type { Claim } from './claim';
 import { decisionToEnforce } from './court/decision';
 import type { EventOf } from './events';
-import { goesToTheAirline, isBagComplaint } from './letterKinds';
+import { namesAReplyDay } from './letterKinds';
 import { holdInForce } from './moves';
 import { progressOf, type Course, type Move } from './progress';
 
@@ -28,7 +29,7 @@ export function isOpen(claim: Claim): boolean {
 export function isPaid(claim: Claim): boolean {
   const { matter, costs } = claim;
   const payment = progressOf(claim).payments.at(-1);
-  if (!payment || openItems(claim).length > 0) return false;
+  if (!payment || openItems(claim).length > 0 || wantsRebooking(claim)) return false;
   return matter.kind !== 'BAGGAGE' || !isUnsettledBy(payment.on, matter.facts, costs);
 }
 
@@ -37,7 +38,8 @@ export function chaseDay(claim: Claim): CalendarDay | null {
   const { turn, courtCase } = progressOf(claim);
   // A court keeps the time itself, except for a promise to pay.
   if (courtCase && turn?.type !== 'AGREED') return null;
-  return turn && isOpen(claim) && openItems(claim).length > 0 ? timeRunsOutOn(turn, claim) : null;
+  if (!turn || !isOpen(claim) || openItems(claim).length === 0) return null;
+  return timeRunsOutOn(turn, claim) ?? decisionToEnforce(claim)?.payBy ?? null;
 }
 
 /** Nothing shortens the time that the law gives an airline to obey a decision. */
@@ -50,7 +52,7 @@ export function timeRunsOutOn(move: Move, claim: Claim): CalendarDay | null {
 function lastDayGivenBy(move: Move): CalendarDay | null {
   switch (move.type) {
     case 'LETTER_SENT':
-      return goesToTheAirline(move.kind) && !isBagComplaint(move.kind) ? replyDayOf(move) : null;
+      return namesAReplyDay(move.kind) ? replyDayOf(move) : null;
     case 'AGREED':
       return plusDays(move.on, move.daysToPay);
     case 'DECIDED':

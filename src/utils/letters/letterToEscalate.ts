@@ -2,7 +2,7 @@ import type { CalendarDay } from '../calendar/days';
 import type { Claim } from '../claims/claim';
 import { forumOpensAfter, forumStillOpen } from '../claims/forum';
 import type { LetterKind } from '../claims/letterKinds';
-import { hasReachedAirline, sentLetters } from '../claims/moves';
+import { hasAskedToBePaid, sentLetters } from '../claims/moves';
 import { nextStep } from '../claims/nextStep';
 import { canWrite } from './availability';
 
@@ -15,7 +15,7 @@ export function letterToEscalate(claim: Claim, today: CalendarDay): Rung | null 
 }
 
 function nextRung(claim: Claim, today: CalendarDay): Rung | null {
-  if (!hasReachedAirline(claim)) return 'DEMAND';
+  if (!hasAskedToBePaid(claim)) return 'DEMAND';
   if (nextStep(claim, today).kind === 'AWAIT_DECISION') return null;
 
   if (forumStillOpen(claim, today)) {
