@@ -73,6 +73,7 @@ test('every sum that a letter asks for or calls unpaid is what is open', async (
             openIn(claim, 'COMPENSATION'),
           ),
           ...wrongSums(/(?<!claim e)xpenses of (.*?) remain unpaid/g, openIn(claim, 'COSTS')),
+          ...wrongSums(/Damages of (.*?) remain unpaid/g, openIn(claim, 'COSTS')),
         ]).toEqual([]);
       }
     }),

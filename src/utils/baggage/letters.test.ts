@@ -93,6 +93,12 @@ test('the short demand names the article behind each harm', () => {
   );
 });
 
+test('what is unpaid for a bag is called damages, not expenses', () => {
+  const asked = withHistory(buildBagClaim({}, { costs }), ['2026-12-01', 'DEMAND']);
+
+  expect(letterText(asked, 'FINAL_NOTICE')).toContain('Damages of €80 remain unpaid.');
+});
+
 test('a claim for arriving late on a replacement says that the flight was cancelled', () => {
   const disruption = cancelled({ reroute: replacement({ late: 300 }) });
 

@@ -88,6 +88,7 @@ function montrealPleading(matter: MontrealMatter, writing: Writing, own: OwnPart
     law: t(`montreal.name.${cover}`),
     underLaw,
     whatHappened: () => paragraph(describeBooking(writing), ...own.whatWentWrong()),
+    costsUnpaid: sum => t('montreal.costs.unpaid', { sum }),
     moneyNotVouchers: () => t('letters.payment.moneyOnly'),
 
     reasonGiven: () => null,

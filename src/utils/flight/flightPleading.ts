@@ -36,6 +36,7 @@ export function flightPleading(matter: FlightMatter, writing: Writing): Pleading
     },
     rightToCosts: answered => rightToCosts(brief, answered),
     costsInShort: costs => costsInShort(brief, costs),
+    costsUnpaid: sum => t('letters.account.open.costs', { costs: sum }),
 
     whyItIsNoExcuse: () => whyItIsNoExcuse(brief),
     answerToTheExcuse: () => answerToTheExcuse(brief),

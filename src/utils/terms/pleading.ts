@@ -50,6 +50,8 @@ export type Pleading = {
   rightToCosts(answered?: Ground): string[];
   /** The total of these costs, in one sentence for each law that they are claimed under. */
   costsInShort(costs: Cost[]): string[];
+  /** What is left of the costs, by this law's name for them: expenses or damages. */
+  costsUnpaid(sum: string): string;
 
   whyItIsNoExcuse(): TextBlock[];
   /** The same, and to the airline: a demand for proof where the excuse might hold. */

@@ -8,7 +8,7 @@ import { paragraph, type TextBlock } from '../../documents/document';
 import type { Brief } from '../brief';
 
 /** What has been paid and what is left. */
-export function account({ claim, words, t }: Brief): TextBlock[] {
+export function account({ claim, pleading, words, t }: Brief): TextBlock[] {
   const payments = progressOf(claim).payments.map(payment =>
     t(`letters.account.received.${purposeOf(payment)}`, {
       sum: words.money(payment.amount),
@@ -21,7 +21,7 @@ export function account({ claim, words, t }: Brief): TextBlock[] {
     ...payments,
     compensation && costs && t('letters.account.open.both', { compensation, costs }),
     compensation && !costs && t('letters.account.open.compensation', { compensation }),
-    !compensation && costs && t('letters.account.open.costs', { costs }),
+    !compensation && costs && pleading.costsUnpaid(costs),
     openItems(claim).some(isCourtItem) &&
       t('courtPapers.withCourtItems', { sum: words.sums(outstanding(claim)) }),
   );
