@@ -18,7 +18,8 @@ import { claimSchema } from './claim';
 import { costKindsOn } from './costKinds';
 import { pressingDeadlines } from './deadlines';
 import { withBag } from './editing';
-import { LETTER_FOR_STEP, nextStep } from './nextStep';
+import { LETTER_FOR_STEP } from './letterForStep';
+import { nextStep } from './nextStep';
 import { remindersFor } from './reminders';
 import { statusOf } from './status';
 

@@ -8,7 +8,6 @@ import type { Claim } from './claim';
 import { decisionToEnforce } from './court/decision';
 import type { EventOf } from './events';
 import { forumFor, forumOpensAfter, forumStillOpen } from './forum';
-import type { LetterKind } from './letterKinds';
 import { holdInForce, lastMoveOf, sentLetters, wasReferred } from './moves';
 import { progressOf, type Move } from './progress';
 import { isSameReason } from './refusals';
@@ -43,56 +42,6 @@ export type NextStep =
         | 'PAID'
         | 'CLOSED';
     };
-
-/** The letter by which each step is done. Null where it is done in another way. */
-export const LETTER_FOR_STEP = {
-  REPORT_MISSING_BAG: 'BAG_MISSING',
-  COMPLAIN_OF_DELAY: 'BAG_LATE',
-  COMPLAIN_OF_DAMAGE: 'BAG_DAMAGED',
-  COMPLAIN_WHILE_DELAY_IS_OPEN: 'BAG_DAMAGED',
-  DEMAND_REBOOKING: 'REBOOKING',
-  SEND_DEMAND: 'DEMAND',
-  FINAL_NOTICE: 'FINAL_NOTICE',
-  ANSWER_REFUSAL: 'REBUTTAL',
-  ANSWER_OFFER: 'DECLINE_OFFER',
-  ACCEPT_FIXED_SUM: 'DECLINE_OFFER',
-  SEND_DOCUMENTS: 'DOCUMENTS',
-  END_HOLD: 'FINAL_NOTICE',
-  CHASE_AGREED: 'CHASE_AGREED',
-  CLAIM_BALANCE: 'BALANCE',
-  ENFORCE_DECISION: 'BEFORE_ACTION',
-  WEIGH_LOSS: 'BEFORE_ACTION',
-  BEFORE_ACTION: 'BEFORE_ACTION',
-  ADD_COSTS: null,
-  LIST_LOSSES: null,
-  LIST_CONTENTS: null,
-  AWAIT_BAG: null,
-  AWAIT_REBOOKING: null,
-  BOOK_YOUR_OWN: null,
-  SAY_WHAT_HAPPENED: null,
-  EXPLAIN_PAYMENT: null,
-  AWAIT_REPLY: null,
-  SIT_OUT_HOLD: null,
-  AWAIT_PAYMENT: null,
-  AWAIT_FORUM: null,
-  GO_TO_FORUM: null,
-  AWAIT_DECISION: null,
-  COURT: null,
-  ENFORCE_AWARD: null,
-  AWAIT_SERVICE: null,
-  AWAIT_DEFENCE: null,
-  ASK_FOR_JUDGMENT: null,
-  AWAIT_COURT: null,
-  MEDIATION: null,
-  HEARING: null,
-  AWAIT_JUDGMENT: null,
-  AWAIT_JUDGMENT_SUM: null,
-  ENFORCE_JUDGMENT: null,
-  AWAIT_ENFORCEMENT: null,
-  LOST_IN_COURT: null,
-  PAID: null,
-  CLOSED: null,
-} as const satisfies Record<NextStep['kind'], LetterKind | null>;
 
 /** The one thing to do now. */
 export function nextStep(claim: Claim, today: CalendarDay): NextStep {

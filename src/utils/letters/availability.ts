@@ -5,6 +5,7 @@ import { wantsRebooking } from '../claims/beforeTheDay';
 import type { Claim } from '../claims/claim';
 import { decisionToEnforce } from '../claims/court/decision';
 import { hasBodyToComplainTo } from '../claims/forum';
+import { LETTER_FOR_STEP } from '../claims/letterForStep';
 import {
   goesToTheAirline,
   isBagComplaint,
@@ -13,7 +14,7 @@ import {
 } from '../claims/letterKinds';
 import { termsOf } from '../claims/matter';
 import { hasAskedToBePaid, lastMoveOf, movesOf, sentLetters } from '../claims/moves';
-import { LETTER_FOR_STEP, nextStep } from '../claims/nextStep';
+import { nextStep } from '../claims/nextStep';
 import { progressOf } from '../claims/progress';
 import { isOpen } from '../claims/status';
 import type { Language } from '../i18n/languages';

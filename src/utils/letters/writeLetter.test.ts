@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import { anyClaim, LONGEST_DETAILS } from '../../../test/support/anyClaim';
 import { plusDays } from '../calendar/days';
-import { LETTER_FOR_STEP, nextStep } from '../claims/nextStep';
+import { LETTER_FOR_STEP } from '../claims/letterForStep';
+import { nextStep } from '../claims/nextStep';
 import { blockText, lengthInAForm } from '../documents/toText';
 import { LANGUAGES } from '../i18n/languages';
 import { availableLetters } from './availability';
