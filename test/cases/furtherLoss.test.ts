@@ -4,6 +4,7 @@ import {
   cancelled,
   carrier,
   cost,
+  decision,
   denied,
   euros,
   flight,
@@ -20,6 +21,7 @@ import { costKindsOn } from '../../src/utils/claims/costKinds';
 import { courtsFor } from '../../src/utils/claims/court/dispute';
 import { deadlinesOf } from '../../src/utils/claims/deadlines';
 import { forumFor } from '../../src/utils/claims/forum';
+import { canWrite } from '../../src/utils/letters/availability';
 import { letterText } from '../support/correspondence';
 import { replacement } from '../support/flights';
 
@@ -75,6 +77,19 @@ describe('a day late to Rome, with €380 of losses', () => {
     );
   });
 
+  test.each([
+    ['COMPLAINT', 'the airline must pay €250.'],
+    ['ENFORCEMENT_NOTICE', 'Please pay €250 by'],
+  ])('has its %s ask only for what AESA can award', (kind, request) => {
+    const claim = withHistory(
+      buildClaim(facts, { costs }),
+      ['2026-12-16', 'DEMAND'],
+      ['2027-01-05', decision(true)],
+    );
+
+    expect(letterText(claim, kind)).toContain(request);
+  });
+
   describe('once only the losses are open', () => {
     const claim = withHistory(
       buildClaim({ ...facts, airline: carrier('FR') }, { costs, ...livingIn('ES') }),
@@ -84,6 +99,10 @@ describe('a day late to Rome, with €380 of losses', () => {
 
     test('is not sent to AESA', () => {
       expect(forumFor(claim)).toBeNull();
+    });
+
+    test('is not reported to AESA either', () => {
+      expect(canWrite(claim, 'COMPLAINT')).toBe(false);
     });
 
     test('warns of proceedings under the Convention', () => {

@@ -3,7 +3,7 @@ import { outstanding } from '../../utils/claims/balances';
 import type { Claim } from '../../utils/claims/claim';
 import { decisionToEnforce } from '../../utils/claims/court/decision';
 import { enforcementFee } from '../../utils/claims/court/expected';
-import { forumFor } from '../../utils/claims/forum';
+import { forumFor, sumBeforeTheForum } from '../../utils/claims/forum';
 import { progressOf } from '../../utils/claims/progress';
 import { isOpen } from '../../utils/claims/status';
 import type { Filing } from '../../utils/court/courtSteps';
@@ -28,6 +28,8 @@ export function EnforceScreen({ claim, navigation, route }: ClaimScreenProps<'En
   const filing = progressOf(claim).courtCase?.filing;
   if (!isOpen(claim)) return <NotInCourt />;
 
+  const isDecision = !filing && decisionToEnforce(claim) !== null;
+  const sums = isDecision ? sumBeforeTheForum(claim) : outstanding(claim);
   return (
     <Screen
       title={t('court.enforce.title')}
@@ -39,8 +41,8 @@ export function EnforceScreen({ claim, navigation, route }: ClaimScreenProps<'En
         />
       }
     >
-      <CourtTicket claim={claim} label={t('claim.balances.open')} sums={outstanding(claim)} />
-      {!filing && decisionToEnforce(claim) ? (
+      <CourtTicket claim={claim} label={t('claim.balances.open')} sums={sums} />
+      {isDecision ? (
         <Decision claim={claim} task={task} />
       ) : (
         <Judgment claim={claim} filing={filing} task={task} />

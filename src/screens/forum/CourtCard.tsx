@@ -1,6 +1,7 @@
 import { useWords } from '../../store/hooks';
 import type { Claim } from '../../utils/claims/claim';
 import { termsOf } from '../../utils/claims/matter';
+import { matterInDispute } from '../../utils/claims/matterInDispute';
 import { Card } from '../components/Layout';
 import { Fact } from '../components/Row';
 import { Text } from '../components/Text';
@@ -10,8 +11,8 @@ import { CourtRow } from '../court/CourtRow';
 export function CourtCard({ claim }: { claim: Claim }) {
   const words = useWords();
   const { t } = words;
-  const { matter } = claim;
-  const { courtDeadline } = termsOf(claim);
+  const matter = matterInDispute(claim);
+  const { courtDeadline } = termsOf({ matter });
   const limit =
     matter.kind === 'FLIGHT'
       ? t(`regulators.${matter.verdict.regulatorId}.limit`)

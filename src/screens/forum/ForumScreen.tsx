@@ -2,6 +2,7 @@ import { useToday, useWords } from '../../store/hooks';
 import { frenchMediationOf } from '../../utils/claims/court/attempts';
 import { canBeReferred, forumFor, forumStillOpen } from '../../utils/claims/forum';
 import { termsOf } from '../../utils/claims/matter';
+import { matterInDispute } from '../../utils/claims/matterInDispute';
 import { wasReferred } from '../../utils/claims/moves';
 import { letterToEscalate } from '../../utils/letters/letterToEscalate';
 import { Button } from '../components/Button';
@@ -28,8 +29,8 @@ export function ForumScreen({ claim }: ClaimScreenProps<'Forum'>) {
   const today = useToday();
   const letter = letterToEscalate(claim, today);
   const forum = forumFor(claim);
-  const { matter } = claim;
-  const { regulatorId, regulatorTakesReports } = termsOf(claim);
+  const matter = matterInDispute(claim);
+  const { regulatorId, regulatorTakesReports } = termsOf({ matter });
 
   return (
     <Screen

@@ -1,13 +1,16 @@
 import { hasMontrealForum } from '../baggage/rules/forum';
-import { isOnlyFurtherLossOpen } from '../baggage/rules/furtherLoss';
 import { earlierOf, plusMonths, type CalendarDay } from '../calendar/days';
 import { plusPeriod } from '../calendar/periods';
 import type { ComplaintWindow } from '../directory/regulators';
+import type { Money } from '../money/money';
+import { lossesAmong } from '../terms/costs';
 import type { Forum } from '../terms/terms';
-import { isFixedSumOpen, openCosts, outstanding } from './balances';
+import { openItems, outstanding } from './balances';
 import type { Claim } from './claim';
 import { REPLY_KINDS } from './events';
+import { openOn } from './items';
 import { termsOf } from './matter';
+import { claimsOnlyFurtherLoss, matterInDispute } from './matterInDispute';
 import { firstLetterOn, hasReachedAirline, movesOf, reachedAirlineOn, wasReferred } from './moves';
 import { progressOf } from './progress';
 import { isOpen } from './status';
@@ -20,11 +23,11 @@ export function forumFor(claim: Claim): Forum | null {
   return forum?.takesOnlyPrivateTrips && claim.details.isBusinessTrip ? null : forum;
 }
 
-export function claimsOnlyFurtherLoss(claim: Claim): boolean {
-  return isOnlyFurtherLossOpen({
-    isFixedSumOpen: isFixedSumOpen(claim),
-    openCosts: openCosts(claim),
-  });
+/** A body that enforces only Regulation 261/2004 cannot award further loss. */
+export function sumBeforeTheForum(claim: Claim): Money[] {
+  if (hasMontrealForum(termsOf(claim).regulatorId)) return outstanding(claim);
+  const lossIds = lossesAmong(claim.costs).map(({ id }) => id);
+  return openOn(openItems(claim).filter(({ id }) => !lossIds.includes(id)));
 }
 
 /** After a refusal, or once the airline has had its time. Null until the airline is asked. */
@@ -61,7 +64,9 @@ export function forumOpensAfter(claim: Claim, day: CalendarDay): CalendarDay | n
 
 /** Whether any body would read a complaint, if only as a report. */
 export function hasBodyToComplainTo(claim: Claim): boolean {
-  return forumFor(claim) !== null || termsOf(claim).regulatorTakesReports;
+  return (
+    forumFor(claim) !== null || termsOf({ matter: matterInDispute(claim) }).regulatorTakesReports
+  );
 }
 
 export function canBeReferred(claim: Claim): boolean {

@@ -1,6 +1,5 @@
-import { outstanding } from '../claims/balances';
 import { namesOnClaim } from '../claims/detailsForm';
-import { forumFor } from '../claims/forum';
+import { forumFor, sumBeforeTheForum } from '../claims/forum';
 import { firstLetterOn, holdInForce, lastMoveOf, repliesOf } from '../claims/moves';
 import { quoteOf, refusalInForce } from '../claims/refusals';
 import { paragraph, type TextBlock } from '../documents/document';
@@ -59,7 +58,9 @@ export function complaint(brief: Brief): TextBlock[] {
     ),
     ...theCaseInFull(brief),
     ...paragraph(
-      t(`letters.complaint.request.${requestOf(brief)}`, { sum: words.sums(outstanding(claim)) }),
+      t(`letters.complaint.request.${requestOf(brief)}`, {
+        sum: words.sums(sumBeforeTheForum(claim)),
+      }),
     ),
   ];
 }

@@ -1,6 +1,5 @@
 import type { MontrealMatter } from '../../baggage/matters';
 import { lastDayToSue } from '../../baggage/rules/limits';
-import { furtherLossOn } from '../../baggage/withFurtherLoss';
 import type { CourtAnswers } from '../../court/courtAnswers';
 import type { Dispute } from '../../court/openCourts';
 import type { FlightMatter } from '../../flight/flightMatter';
@@ -10,7 +9,7 @@ import type { Regime } from '../../law/regime';
 import { lossesAmong } from '../../terms/costs';
 import { openCosts } from '../balances';
 import type { Claim } from '../claim';
-import { claimsOnlyFurtherLoss } from '../forum';
+import { matterInDispute } from '../matterInDispute';
 
 /** What the law behind a claim says about taking it to court. */
 type CauseOfAction = Pick<Dispute, 'laws' | 'montrealDeadline'> & {
@@ -20,12 +19,10 @@ type CauseOfAction = Pick<Dispute, 'laws' | 'montrealDeadline'> & {
 };
 
 export function causeOfAction(claim: Claim): CauseOfAction {
-  const { matter, courtAnswers } = claim;
+  const matter = matterInDispute(claim);
   switch (matter.kind) {
     case 'FLIGHT': {
       const { facts, verdict, costsOnly } = matter;
-      const loss = claimsOnlyFurtherLoss(claim) && furtherLossOn(facts);
-      if (loss && loss.limits.cover === 'MONTREAL') return underMontreal(loss, courtAnswers);
       const claimsLosses = lossesAmong(openCosts(claim)).length > 0;
       return {
         laws: regimesCovering(matter),
@@ -36,7 +33,7 @@ export function causeOfAction(claim: Claim): CauseOfAction {
     }
     case 'BAGGAGE':
     case 'DELAY_LOSS':
-      return underMontreal(matter, courtAnswers);
+      return underMontreal(matter, claim.courtAnswers);
   }
 }
 

@@ -1,4 +1,5 @@
 import { decisionToEnforce } from '../../claims/court/decision';
+import { sumBeforeTheForum } from '../../claims/forum';
 import { paragraph, type TextBlock } from '../../documents/document';
 import { answered } from '../../forms/reading';
 import type { Brief } from '../brief';
@@ -13,6 +14,6 @@ export function enforcementNotice(brief: Brief): TextBlock[] {
     ...paragraph(t('courtPapers.notice.decided', { date }), t('courtPapers.notice.binds')),
     ...account(brief),
     ...ownWords(brief),
-    ...paragraph(requestToPay(brief), t('courtPapers.notice.enforce')),
+    ...paragraph(requestToPay(brief, sumBeforeTheForum(claim)), t('courtPapers.notice.enforce')),
   ];
 }
