@@ -1,6 +1,7 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useEffect, useEffectEvent } from 'react';
 import type { DatePickerProps } from './DatePicker';
+import { errors } from './errors';
 import { fromPicker, toPicker } from './pickerDays';
 
 /** Android's own date dialog. Its colours and month names are the phone's. */
@@ -24,7 +25,10 @@ export function DateDialog({
       negativeButton: { label: labels.cancel },
       onValueChange: (_event, date) => pick(date),
       onDismiss: () => dismiss(),
-      onError: () => dismiss(),
+      onError: error => {
+        errors.report('DATE_PICKER', error);
+        dismiss();
+      },
     }),
   );
 

@@ -2,8 +2,9 @@ import { FileSystem } from 'react-native-file-access';
 import { listContents, NO_COMPRESSION, unzip, zip } from 'react-native-zip-archive';
 import { fileTypeOf } from '../utils/documents/fileType';
 import type { Reading } from '../utils/forms/reading';
-import { fileAt, type PickedFile } from './files';
 import { pathOf } from './attachments';
+import { errors } from './errors';
+import { fileAt, type PickedFile } from './files';
 import { removeIfThere } from './removeIfThere';
 import { shareablePath } from './shareablePath';
 
@@ -72,7 +73,7 @@ async function open(file: PickedFile): Promise<Reading<Archive, ArchiveProblem>>
   await FileSystem.cp(file.uri, copy);
 
   // A zip's list is at its end. The two platforms give different errors when that is missing.
-  const listed = await listContents(copy).catch(() => null);
+  const listed = await listContents(copy).catch(error => errors.report('FILES', error));
   if (!listed) return { problem: 'CUT_OFF' };
   if (listed.some(entry => entry.isEncrypted)) return { problem: 'LOCKED' };
 

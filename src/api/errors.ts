@@ -1,6 +1,15 @@
 /** The work that went wrong. */
 export type ErrorSource =
-  'LOAD' | 'UPGRADE' | 'REMINDERS' | 'FILES' | 'UNFINISHED_FORM' | 'TASK' | 'SCREEN';
+  | 'LOAD'
+  | 'UPGRADE'
+  | 'REMINDERS'
+  | 'FILES'
+  | 'MAIL'
+  | 'PURCHASE'
+  | 'DATE_PICKER'
+  | 'UNFINISHED_FORM'
+  | 'TASK'
+  | 'SCREEN';
 
 export interface ErrorLog {
   /** For an error that the app has caught and carries on from. Nothing leaves the phone. */

@@ -1,4 +1,5 @@
 import { Linking } from 'react-native';
+import { errors } from './errors';
 
 export interface Links {
   /** Opens a web address in the phone's browser. */
@@ -17,7 +18,8 @@ export const links: Links = {
       if (!(await Linking.canOpenURL(mailtoUrl))) return false;
       await Linking.openURL(mailtoUrl);
       return true;
-    } catch {
+    } catch (error) {
+      errors.report('MAIL', error);
       return false;
     }
   },

@@ -2,6 +2,7 @@ import { Platform } from 'react-native';
 import { Dirs, FileSystem } from 'react-native-file-access';
 import { launchCamera, launchImageLibrary, type OptionsCommon } from 'react-native-image-picker';
 import { PERMISSIONS, request, RESULTS } from 'react-native-permissions';
+import { errors } from './errors';
 import { slidAway } from './slidAway';
 
 export type PhotoSource = 'CAMERA' | 'LIBRARY';
@@ -60,9 +61,8 @@ export const photos: PhotoPicker = {
     await slidAway();
     const { uri, base64 } = assets?.[0] ?? {};
     if (!uri || !base64) throw new Error(errorMessage ?? 'The picker returned no picture.');
-    await removeTemporaryCopies(uri).catch(() => {
-      // Not worth losing the photo for: the phone empties these folders in time.
-    });
+    // A failure is not worth losing the photo for: the phone empties these folders in time.
+    await removeTemporaryCopies(uri).catch(error => errors.report('FILES', error));
     if (!JPEG_OR_PNG.test(base64)) throw new Error('The picture is neither a JPEG nor a PNG.');
     return { status: 'PICKED', base64 };
   },

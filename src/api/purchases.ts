@@ -12,6 +12,7 @@ import {
   type Purchase,
 } from 'react-native-iap';
 import type { Device } from './device';
+import { errors } from './errors';
 
 export type PurchaseOutcome =
   | { status: 'UNLOCKED' }
@@ -88,8 +89,9 @@ function outcomeOfError(error: unknown): PurchaseOutcome {
   }
 }
 
-function leaveForNextLaunch(): void {
-  // The store goes on reporting a purchase until it is finished, so there is nothing to keep.
+/** The store goes on reporting a purchase until it is finished, so there is nothing to keep. */
+function leaveForNextLaunch(error: unknown): void {
+  errors.report('PURCHASE', error);
 }
 
 export function createPurchases(device: Pick<Device, 'onForeground'>): PurchaseService {
@@ -152,7 +154,7 @@ export function createPurchases(device: Pick<Device, 'onForeground'>): PurchaseS
         // Buying again after a failed save brings the same transaction, and it must be heard.
         { dedupeTransactionIOS: false },
       );
-      const errors = purchaseErrorListener(error => hear({ error }));
+      const failures = purchaseErrorListener(error => hear({ error }));
       // Google refunds a purchase left unfinished for three days, and a launch may be weeks off.
       const askTheStore = () => settleOwned().catch(leaveForNextLaunch);
       const stopAsking = device.onForeground(askTheStore);
@@ -160,7 +162,7 @@ export function createPurchases(device: Pick<Device, 'onForeground'>): PurchaseS
       return () => {
         stopAsking();
         updates.remove();
-        errors.remove();
+        failures.remove();
       };
     },
 
@@ -170,7 +172,8 @@ export function createPurchases(device: Pick<Device, 'onForeground'>): PurchaseS
           fetchProducts({ skus: [PRODUCT_ID], type: 'in-app' }),
         );
         return products?.[0]?.displayPrice ?? null;
-      } catch {
+      } catch (error) {
+        errors.report('PURCHASE', error);
         return null;
       }
     },

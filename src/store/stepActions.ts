@@ -15,7 +15,7 @@ const ESSENTIAL_STEPS: ClaimStep['type'][] = ['PAYMENT', 'CLOSED', 'REOPENED'];
 /** The form that a step comes from. A reply's has its documents. */
 type FromForm = { finishes: FormId; attachments?: Attachment[] };
 
-function withDocuments(claim: Claim, eventId: string, form?: FromForm): Claim {
+function withAttachmentsFrom(claim: Claim, eventId: string, form?: FromForm): Claim {
   return form?.attachments ? withAttachmentsOfReply(claim, eventId, form.attachments) : claim;
 }
 
@@ -31,7 +31,10 @@ export function createStepActions(core: Core) {
     async recordStep(id: string, step: ClaimStep, on?: CalendarDay, form?: FromForm) {
       const isEssential = ESSENTIAL_STEPS.includes(step.type);
       const record = (claim: Claim, stamp: Stamp) =>
-        reopenedByAgreement(withDocuments(withStep(claim, step, stamp), stamp.id, form), step);
+        reopenedByAgreement(
+          withAttachmentsFrom(withStep(claim, step, stamp), stamp.id, form),
+          step,
+        );
       await revise(core, id, record, { on, finishes: form?.finishes, isEssential });
 
       const isFirstLetter =
@@ -45,7 +48,7 @@ export function createStepActions(core: Core) {
       revise(
         core,
         id,
-        claim => withDocuments(withCorrection(claim, eventId, step, on), eventId, form),
+        claim => withAttachmentsFrom(withCorrection(claim, eventId, step, on), eventId, form),
         {
           finishes: form?.finishes,
           isEssential: ESSENTIAL_STEPS.includes(step.type),

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useWords } from '../../store/hooks';
-import { describeFlight, describeRoute } from '../../utils/booking/describe';
+import { describeLeg, describeRoute } from '../../utils/booking/describe';
 import { inYear, possibleYears, type Direction } from '../../utils/booking/directions';
 import { directionsOn, type Pass } from '../../utils/check/passes';
 import { Button } from '../components/Button';
@@ -61,7 +61,7 @@ export function ConfirmFlights({ passes, task, onAdd, onStartAgain, onConfirm, o
             options={directions.map((direction, value) => ({
               value,
               label: describeRoute(direction, words),
-              detail: describeFlight(direction[0], words),
+              detail: describeLeg(direction[0], words),
             }))}
             value={chosen.direction ?? null}
             onChange={direction => setChosen({ direction })}
@@ -84,7 +84,7 @@ export function ConfirmFlights({ passes, task, onAdd, onStartAgain, onConfirm, o
             options={flights.map((leg, value) => ({
               value,
               label: describeRoute([leg], words),
-              detail: describeFlight(leg, words),
+              detail: describeLeg(leg, words),
             }))}
             value={troubled ?? null}
             onChange={leg => setChosen({ ...chosen, leg })}

@@ -1,5 +1,5 @@
 import { useWords } from '../../store/hooks';
-import { describeFlight, placesOn } from '../../utils/booking/describe';
+import { describeLeg, placesOn } from '../../utils/booking/describe';
 import { hasBlanks, type Direction } from '../../utils/booking/directions';
 import { passengersOn, referenceFor, type Pass } from '../../utils/check/passes';
 import { Stack } from '../components/Layout';
@@ -22,7 +22,7 @@ export function FlightsTicket({ flights, passes }: { flights: Direction; passes:
         <Text variant="strong">
           {connections
             ? t('check.route.via', { airport: connections })
-            : describeFlight(flights[0], words)}
+            : describeLeg(flights[0], words)}
         </Text>
         {names.length > 0 && (
           <Fact label={t('passes.passengers', { count: names.length })} value={words.list(names)} />

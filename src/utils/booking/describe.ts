@@ -19,7 +19,7 @@ export function describeRoute(flights: Direction, words: Words): string {
 }
 
 /** "TAP Air Portugal · TP 1363 · 20 Oct 2026", or as much of that as was read. */
-export function describeFlight(leg: Leg, words: Words): string {
+export function describeLeg(leg: Leg, words: Words): string {
   return present([
     airlineThatFlew(leg)?.name ?? leg.operatedBy,
     leg.number && `${leg.airline} ${leg.number}`,

@@ -1,4 +1,4 @@
-import { daysBetween } from '../calendar/days';
+import { compareDays, daysBetween } from '../calendar/days';
 import { findAirlineByCode, type Airline } from '../directory/airlines';
 import { findAirport } from '../directory/airports';
 import type { Leg } from './booking';
@@ -74,7 +74,7 @@ function withYearOfItsConnection(leg: Leg, legs: Leg[]): Leg {
 
 function inDateOrder(legs: Leg[]): Leg[] {
   if (legs.some(leg => !leg.date)) return legs;
-  return [...legs].sort((a, b) => daysBetween(b.date ?? '', a.date ?? ''));
+  return [...legs].sort((a, b) => compareDays(a.date ?? '', b.date ?? ''));
 }
 
 function isOneWay(legs: Leg[]): boolean {

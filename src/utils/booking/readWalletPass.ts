@@ -6,7 +6,7 @@ import { readBarcode } from './barcode';
 import { mergeBookings, type Booking, type Leg } from './booking';
 import { isSamePerson } from './names';
 import { firstDayIn, readFace, type Face } from './wallet/face';
-import { passSchema, type Pass } from './wallet/pass';
+import { walletPassSchema, type WalletPass } from './wallet/pass';
 import { unpackPasses } from './wallet/unpack';
 
 export type WalletProblem = 'DAMAGED' | 'UNPACKS_TOO_LARGE' | 'UNKNOWN_FORMAT' | 'NO_FLIGHT';
@@ -31,13 +31,13 @@ export function openWalletFile(
   if (files.length === 0) return { problem: 'UNKNOWN_FORMAT' };
   if (files.length > MOST_PASSES) return { problem: 'UNPACKS_TOO_LARGE' };
 
-  const passes = v.safeParse(v.array(passSchema), files);
+  const passes = v.safeParse(v.array(walletPassSchema), files);
   if (!passes.success) return { problem: 'DAMAGED' };
   const booking = mergeBookings(present(passes.output.map(pass => readPass(pass, today))));
   return booking ? { value: booking } : { problem: 'NO_FLIGHT' };
 }
 
-function readPass(pass: Pass, today: CalendarDay): Booking | null {
+function readPass(pass: WalletPass, today: CalendarDay): Booking | null {
   const stamps = [pass.relevantDate, pass.expirationDate].map(stamp => firstDayIn(stamp, today));
   const around = [readFace(pass, today).leg, ...stamps].find(
     day => day?.date && !day.yearAssumed,
@@ -66,7 +66,7 @@ function withFace(scanned: Booking, { name, bookingReference, leg: printed }: Fa
 }
 
 function fromFaceAlone(
-  pass: Pass,
+  pass: WalletPass,
   { leg, ...rest }: Face,
   boardingDay?: CalendarDay,
 ): Booking | null {

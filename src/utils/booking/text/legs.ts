@@ -25,7 +25,7 @@ const FURTHEST_OPERATOR = 600;
 const FURTHEST_FIRST_DATE = 50;
 
 /** Puts each flight number together with its route, its day and its operator. */
-export function legsOf(page: Page, finds: Finds): Leg[] {
+export function assembleLegs(page: Page, finds: Finds): Leg[] {
   const routes = finds.routes.slice(0, MOST_FINDS);
   const days = finds.days.slice(0, MOST_FINDS);
   const flights = credible(page, finds.flights.slice(0, MOST_FINDS), routes);

@@ -72,7 +72,7 @@ export function startsWithCapital(text: string): boolean {
 }
 
 /** In order of position. Of two that overlap, the one that starts first stays. */
-export function inOrder<Found extends Span>(finds: Found[]): Found[] {
+export function withoutOverlaps<Found extends Span>(finds: Found[]): Found[] {
   const kept: Found[] = [];
   for (const find of [...finds].sort((a, b) => a.start - b.start || b.end - a.end)) {
     if (find.start >= (kept.at(-1)?.end ?? 0)) kept.push(find);
@@ -81,7 +81,7 @@ export function inOrder<Found extends Span>(finds: Found[]): Found[] {
 }
 
 export function blankedOut(page: Page, spans: Span[]): Page {
-  const ordered = inOrder(spans);
+  const ordered = withoutOverlaps(spans);
   const blank = (text: string) =>
     ordered
       .map(({ start, end }, at) => {

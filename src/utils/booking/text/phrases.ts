@@ -1,5 +1,5 @@
 import { plainWords, spellingsOf } from '../../search/spelling';
-import { findAll, inOrder, within, type Page, type Span } from './page';
+import { findAll, withoutOverlaps, within, type Page, type Span } from './page';
 
 /** Names by their plain spelling. The first words of a name are listed too, with no meaning. */
 export type PhraseBook<Meaning> = Map<string, Meaning[]>;
@@ -45,5 +45,5 @@ export function findPhrases<Meaning>(
       end = word.end;
     }
   });
-  return inOrder(found);
+  return withoutOverlaps(found);
 }

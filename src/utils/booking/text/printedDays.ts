@@ -1,4 +1,4 @@
-import { before, findAll, inOrder, type Page, type Span } from './page';
+import { before, findAll, withoutOverlaps, type Page, type Span } from './page';
 
 export type PrintedDay = Span & {
   day: number;
@@ -89,7 +89,7 @@ export function findPrintedDays({ plain }: Page): PrintedDay[] {
       mayBeMonthFirst: !afterDot,
     })),
   ];
-  return inOrder(days.filter(isDate)).map(day => ({
+  return withoutOverlaps(days.filter(isDate)).map(day => ({
     ...day,
     weekday: weekdayEnding(before(plain, day)),
   }));

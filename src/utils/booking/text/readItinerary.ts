@@ -3,8 +3,8 @@ import { present } from '../../present';
 import type { Booking, Leg } from '../booking';
 import { findAirlineNames, findOperators } from './airlineNames';
 import { findFlights, findNumbersAfterNames, FLIGHT_WORDS } from './flights';
-import { legsOf } from './legs';
-import { blankedOut, inOrder, pageOf, type Page } from './page';
+import { assembleLegs } from './legs';
+import { blankedOut, withoutOverlaps, pageOf, type Page } from './page';
 import { findPassengers } from './passengers';
 import { findPrintedDays } from './printedDays';
 import { findReference } from './reference';
@@ -53,14 +53,14 @@ function legsOn(page: Page, today: CalendarDay): Leg[] {
   );
 
   const withoutNames = blankedOut(page, [...printedDays, ...operators, ...longNames]);
-  const flights = inOrder([
+  const flights = withoutOverlaps([
     ...findFlights(withoutNames, new Set(airlines.flatMap(name => name.meanings))),
     ...findNumbersAfterNames(withoutNames, airlines),
   ]);
   const sureFlights = flights.filter(flight => flight.sign !== 'SHAPE_ONLY');
   const withoutFlights = blankedOut(withoutNames, sureFlights);
 
-  return legsOf(withoutFlights, {
+  return assembleLegs(withoutFlights, {
     flights,
     routes: findRoutes(withoutFlights),
     days: travelDaysOf(page, printedDays, today),

@@ -1,5 +1,5 @@
 import { findAirportCodes, findAirportNames, type Naming } from './airportNames';
-import { after, before, inOrder, type Page, type Span } from './page';
+import { after, before, withoutOverlaps, type Page, type Span } from './page';
 
 /** One airport on an itinerary, however many ways it is named there: "London Heathrow (LHR)". */
 export type Stop = Omit<Naming, 'kind'> & {
@@ -37,7 +37,10 @@ const LONGEST_GAP = 40;
 
 /** The airports of the itinerary, without the names and capitals that only look like airports. */
 export function findStops(page: Page): Stop[] {
-  const stops = gathered(page, inOrder([...findAirportCodes(page), ...findAirportNames(page)]));
+  const stops = gathered(
+    page,
+    withoutOverlaps([...findAirportCodes(page), ...findAirportNames(page)]),
+  );
   const credible = stops.filter((stop, at) => {
     const vouches = (other?: Stop) =>
       other && !other.doubtful && isWrittenAlike(stop, other) && areLinked(page, stop, other);

@@ -10,7 +10,7 @@ import { findPrintedDays } from '../text/printedDays';
 import { findReference } from '../text/reference';
 import { findRoutes } from '../text/routes';
 import { travelDaysOf, type TravelDay } from '../text/travelDays';
-import { fieldsOf, type Field, type Pass } from './pass';
+import { fieldsOf, type Field, type WalletPass } from './pass';
 
 const FLIGHT_FIELD = new RegExp(`\\b(?:${FLIGHT_WORDS})\\b|flight`);
 const AIRLINE_FIELD = /airline|carrier/;
@@ -24,7 +24,7 @@ const FLIGHT_NUMBER = /\b([A-Z]{2,3}|[A-Z]\d|\d[A-Z])[ -]?0*([1-9]\d{0,3})\b/;
 export type Face = Omit<Booking, 'legs'> & { leg: Leg };
 
 /** What a pass says outside its barcode. The issuer chooses each field's key and label freely. */
-export function readFace(pass: Pass, today: CalendarDay): Face {
+export function readFace(pass: WalletPass, today: CalendarDay): Face {
   const fields = fieldsOf(pass);
   const tags = present([pass.semantics, ...fields.map(field => field.semantics)]);
   const tag = <Name extends keyof (typeof tags)[number]>(name: Name) =>

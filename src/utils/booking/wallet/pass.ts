@@ -41,7 +41,7 @@ const face = v.fallback(
   undefined,
 );
 
-export const passSchema = v.object({
+export const walletPassSchema = v.object({
   description: text,
   relevantDate: text,
   expirationDate: text,
@@ -51,11 +51,11 @@ export const passSchema = v.object({
   semantics,
 });
 
-export type Pass = v.InferOutput<typeof passSchema>;
+export type WalletPass = v.InferOutput<typeof walletPassSchema>;
 export type Field = v.InferOutput<typeof fields>[number];
 
 /** The front of the pass first. */
-export function fieldsOf({ boardingPass }: Pass): Field[] {
+export function fieldsOf({ boardingPass }: WalletPass): Field[] {
   if (!boardingPass) return [];
   const { headerFields, primaryFields, secondaryFields, auxiliaryFields, backFields } =
     boardingPass;

@@ -7,7 +7,7 @@ import { ENOUGH_NOTICE_DAYS, RULE_SETS } from '../rules/ruleSets';
 import { delayByNewTimetable } from '../rules/timetable';
 import { doesNotHold, mayHold, type Assessment } from './assessment';
 /** Taxiing can take this long, so a nearer call turns on the airline's own records. */
-const CLOSE_CALL_MINUTES = 15;
+const LONGEST_TAXI_MINUTES = 15;
 
 export function underThreeHours({ facts, verdict }: FlightClaim): Assessment {
   const { disruption, via } = facts;
@@ -26,7 +26,7 @@ export function underThreeHours({ facts, verdict }: FlightClaim): Assessment {
 
   if (disruption.madeOwnWay) return { holds: 'MAYBE', answer: 'OWN_ARRIVAL', points: [] };
   return {
-    holds: byTheTimetable < fromMinutes + CLOSE_CALL_MINUTES ? 'MAYBE' : 'NO',
+    holds: byTheTimetable < fromMinutes + LONGEST_TAXI_MINUTES ? 'MAYBE' : 'NO',
     answer: disruption.divertedNearby ? 'TRANSFER' : endsWhen,
     points: present<Point>([
       endsWhen === 'DOORS_OPEN' && !disruption.divertedNearby && 'ARRIVAL_IS_DOORS_OPEN',
