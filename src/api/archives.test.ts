@@ -3,6 +3,7 @@ import { listContents, unzip, zip } from 'react-native-zip-archive';
 import { archives } from './archives';
 import { fileAt } from './files';
 
+jest.mock('./errors');
 jest.mock('react-native-file-access', () =>
   jest.requireActual('react-native-file-access/jest/mock'),
 );

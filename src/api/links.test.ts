@@ -1,5 +1,8 @@
 import { Linking } from 'react-native';
+import { errors } from './errors';
 import { links } from './links';
+
+jest.mock('./errors');
 
 const MAILTO = 'mailto:claims@airline.example?subject=IB%201331';
 
@@ -26,6 +29,13 @@ test.each(['canOpenURL', 'openURL'] as const)(
     expect(await links.openMail(MAILTO)).toBe(false);
   },
 );
+
+test('a rejected mail link is reported', async () => {
+  const rejection = new Error('Unable to open URL');
+  jest.mocked(Linking.openURL).mockRejectedValue(rejection);
+  await links.openMail(MAILTO);
+  expect(errors.report).toHaveBeenCalledWith('MAIL', rejection);
+});
 
 test('opens a web address in the browser', async () => {
   await links.openInBrowser('https://airline.example/claim');

@@ -4,6 +4,7 @@ import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 import { request } from 'react-native-permissions';
 import { photos } from './photos';
 
+jest.mock('./errors');
 jest.mock('react-native-file-access', () =>
   jest.requireActual('react-native-file-access/jest/mock'),
 );

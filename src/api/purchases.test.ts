@@ -1,6 +1,7 @@
 import * as iap from 'react-native-iap';
 import { createPurchases } from './purchases';
 
+jest.mock('./errors');
 jest.mock('react-native-nitro-modules', () => ({}));
 
 const store = jest.mocked(iap);

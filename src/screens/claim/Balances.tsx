@@ -13,15 +13,9 @@ export function Balances({ claim }: { claim: Claim }) {
   const { t } = words;
   const { items, payments, offerToAnswer, agreedAndUnpaid } = progressOf(claim);
   const isPartPaid = isOpen(claim) && payments.length > 0;
-  const agreed = isOpen(claim) && words.sums(agreedAndUnpaid);
-  if (
-    !agreed &&
-    !offerToAnswer &&
-    !isPartPaid &&
-    claim.costs.length === 0 &&
-    !items.some(isCourtItem)
-  )
-    return null;
+  const isAgreed = isOpen(claim) && agreedAndUnpaid.length > 0;
+  const hasOtherItems = claim.costs.length > 0 || items.some(isCourtItem);
+  if (!isAgreed && !offerToAnswer && !isPartPaid && !hasOtherItems) return null;
 
   return (
     <Card gap="xs">
@@ -39,7 +33,7 @@ export function Balances({ claim }: { claim: Claim }) {
         label={t('claim.balances.open')}
         value={words.sums(outstanding(claim)) || t('claim.balances.nothing')}
       />
-      {agreed ? <Fact label={t('claim.balances.agreed')} value={agreed} /> : null}
+      {isAgreed && <Fact label={t('claim.balances.agreed')} value={words.sums(agreedAndUnpaid)} />}
     </Card>
   );
 }

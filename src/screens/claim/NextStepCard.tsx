@@ -1,7 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
-import { useActions, useToday, useWords } from '../../store/hooks';
+import { useToday, useWords } from '../../store/hooks';
 import { daysBetween, type CalendarDay } from '../../utils/calendar/days';
-import type { Spot } from '../../utils/check/summary';
 import type { Claim } from '../../utils/claims/claim';
 import { unsentCopies } from '../../utils/claims/copies';
 import { describeSum, forumName } from '../../utils/claims/describe';
@@ -17,8 +15,8 @@ import { Notice } from '../components/Notice';
 import { Heading, Text } from '../components/Text';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import type { Task } from '../hooks/useTask';
-import { useUnlockGate } from '../hooks/useUnlockGate';
 import { MarkSent } from '../letters/MarkSent';
+import { useStepAction } from './useStepAction';
 
 type Props = { claim: Claim; task: Task };
 
@@ -27,7 +25,7 @@ export function NextStepCard({ claim, task }: Props) {
   const { t } = words;
   const today = useToday();
   const step = nextStep(claim, today);
-  const act = useStepAction({ claim, task });
+  const act = useStepAction(claim, task);
   const forum = forumFor(claim);
   const { courtDeadline } = termsOf(claim);
   const day = dayNamedBy(step);
@@ -86,68 +84,4 @@ export function NextStepCard({ claim, task }: Props) {
 function dayNamedBy(step: NextStep): CalendarDay | null {
   if ('until' in step) return step.until;
   return 'by' in step ? step.by : null;
-}
-
-function useStepAction({ claim, task }: Props) {
-  const navigation = useNavigation();
-  const actions = useActions();
-  const gate = useUnlockGate(claim);
-
-  const claimId = claim.id;
-  const changeAnswer = (question: Spot['question']) =>
-    navigation.navigate('Check', { claimId, change: { step: 'details', question } });
-
-  return (step: NextStep) => {
-    switch (step.kind) {
-      case 'AWAIT_REBOOKING':
-      case 'SAY_WHAT_HAPPENED':
-        return changeAnswer('replacement');
-      case 'BOOK_YOUR_OWN':
-        return changeAnswer('wish');
-      case 'AWAIT_BAG':
-        return navigation.navigate('Bag', { claimId, isBack: true });
-      case 'ADD_COSTS':
-      case 'LIST_LOSSES':
-      case 'LIST_CONTENTS':
-        return navigation.navigate('Costs', { claimId });
-      case 'AWAIT_REPLY':
-      case 'SIT_OUT_HOLD':
-        return navigation.navigate('Replies', { claimId });
-      case 'AWAIT_PAYMENT':
-      case 'AWAIT_JUDGMENT_SUM':
-      case 'AWAIT_ENFORCEMENT':
-        return navigation.navigate('Reply', { claimId, kind: 'PAYMENT' });
-      case 'AWAIT_DECISION':
-        return navigation.navigate('Reply', { claimId, kind: 'DECIDED' });
-      case 'ANSWER_REFUSAL':
-        return gate.openScreen('Refusal');
-      case 'AWAIT_FORUM':
-      case 'GO_TO_FORUM':
-        return gate.openScreen('Forum');
-      case 'COURT':
-        return gate.openScreen('Courts');
-      case 'AWAIT_SERVICE':
-        return navigation.navigate('CourtStep', { claimId, kind: 'SERVED' });
-      case 'AWAIT_DEFENCE':
-      case 'ASK_FOR_JUDGMENT':
-      case 'AWAIT_COURT':
-      case 'MEDIATION':
-      case 'HEARING':
-      case 'AWAIT_JUDGMENT':
-        return navigation.navigate('CourtCase', { claimId });
-      case 'ENFORCE_JUDGMENT':
-      case 'ENFORCE_AWARD':
-        return gate.openScreen('Enforce');
-      case 'LOST_IN_COURT':
-        return task.save(() => actions.recordStep(claimId, { type: 'CLOSED' }));
-      case 'EXPLAIN_PAYMENT':
-        return navigation.navigate('Reply', { claimId, kind: 'PAYMENT', eventId: step.eventId });
-      case 'CLOSED':
-        return task.save(() => actions.recordStep(claimId, { type: 'REOPENED' }));
-      case 'PAID':
-        return;
-      default:
-        return gate.openLetter(LETTER_FOR_STEP[step.kind]);
-    }
-  };
 }

@@ -2,9 +2,8 @@ import { useWords } from '../../store/hooks';
 import { receiptsOf } from '../../utils/claims/attachments';
 import { openIn, openItems } from '../../utils/claims/balances';
 import { termsOf } from '../../utils/claims/matter';
-import { hasReachedAirline } from '../../utils/claims/moves';
 import { progressOf } from '../../utils/claims/progress';
-import { canWrite } from '../../utils/letters/availability';
+import { canSendCostsLater } from '../../utils/letters/availability';
 import { present } from '../../utils/present';
 import { totalOf, type Cost, type CostKind } from '../../utils/terms/costs';
 import { Button, LinkButton } from '../components/Button';
@@ -44,8 +43,6 @@ export function CostsScreen({ claim, navigation }: ClaimScreenProps<'Costs'>) {
   const { openLetter } = useUnlockGate(claim);
   const unpaid = new Map(openItems(claim).map(item => [item.id, item.open]));
   const isJudgmentOpen = openIn(claim, 'JUDGMENT').length > 0;
-  const offersALetter =
-    hasReachedAirline(claim) && canWrite(claim, 'BALANCE') && openIn(claim, 'COSTS').length > 0;
 
   function detailOf({ id, description, paidOn, amount }: Cost) {
     const count = receiptsOf(claim, id).length;
@@ -102,7 +99,7 @@ export function CostsScreen({ claim, navigation }: ClaimScreenProps<'Costs'>) {
             ))}
           </RowGroup>
           <CostWarnings claim={claim} />
-          {offersALetter && (
+          {canSendCostsLater(claim) && (
             <Notice tone="info" text={t('costs.afterSending')}>
               <LinkButton
                 label={t('letters.kinds.BALANCE.name')}

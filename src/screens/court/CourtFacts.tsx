@@ -1,18 +1,11 @@
 import { useToday, useWords } from '../../store/hooks';
-import type { Claim } from '../../utils/claims/claim';
-import { describeFlight } from '../../utils/claims/describe';
-import { prospectOf } from '../../utils/claims/prospect';
 import type { Fee } from '../../utils/court/fees';
 import type { OpenCourt } from '../../utils/court/openCourts';
-import type { Money } from '../../utils/money/money';
 import { LinkButton } from '../components/Button';
 import { Stack } from '../components/Layout';
 import { Point } from '../components/Notice';
 import { Fact } from '../components/Row';
-import { TICKET_INKS } from '../components/Slip';
-import { Sum, SUM_LOOKS } from '../components/Sum';
 import { Text } from '../components/Text';
-import { Ticket } from '../components/Ticket';
 import { useBrowser } from '../forum/useBrowser';
 import type { Task } from '../hooks/useTask';
 /** A fee never appears without the day on which it was true. */
@@ -60,27 +53,5 @@ export function SmallPrint({ text }: { text: string }) {
     <Text variant="caption" color="muted">
       {text}
     </Text>
-  );
-}
-
-export function CourtTicket({
-  claim,
-  label,
-  sums,
-}: {
-  claim: Claim;
-  label: string;
-  sums: Money[];
-}) {
-  const words = useWords();
-  const prospect = prospectOf(claim);
-  const look = SUM_LOOKS[prospect].ticket;
-  return (
-    <Ticket look={look} places={claim.journey} caption={describeFlight(words, claim)}>
-      <Text variant="small" color={TICKET_INKS[look].muted}>
-        {label}
-      </Text>
-      <Sum prospect={prospect}>{words.sums(sums)}</Sum>
-    </Ticket>
   );
 }

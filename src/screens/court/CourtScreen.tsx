@@ -12,7 +12,7 @@ import { lacksCharges, planAt, type Plan } from '../../utils/claims/court/plan';
 import type { OpenCourt } from '../../utils/court/openCourts';
 import { procedureName, procedureOf, type ProcedureId } from '../../utils/court/procedures';
 import { currencyAt, describedAs, ENGLAND, venueName } from '../../utils/court/venues';
-import { letterForFirstStep } from '../../utils/letters/court/parts';
+import { letterForFirstStep } from '../../utils/letters/court/letterForFirstStep';
 import { Button, LinkButton } from '../components/Button';
 import { ChipField } from '../components/Choices';
 import { LegalNotice } from '../components/LegalNotice';

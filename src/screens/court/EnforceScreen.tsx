@@ -18,7 +18,8 @@ import { useTask, type Task } from '../hooks/useTask';
 import { useUnlockGate } from '../hooks/useUnlockGate';
 import { LetterRow } from '../letters/PaperRows';
 import type { ClaimScreenProps } from '../navigation/routes';
-import { CourtTicket, FeeFact, OfficialLink } from './CourtFacts';
+import { FeeFact, OfficialLink } from './CourtFacts';
+import { CourtTicket } from './CourtTicket';
 import { NotInCourt } from './NotInCourt';
 
 /** How to collect on a judgment, or on a regulator's decision that counts as one. */

@@ -7,7 +7,8 @@ import { currencyAt } from '../../utils/court/venues';
 import { LinkButton } from '../components/Button';
 import { Card, Stack } from '../components/Layout';
 import { Fact } from '../components/Row';
-import { CourtTicket, FeeFact, SmallPrint } from './CourtFacts';
+import { FeeFact, SmallPrint } from './CourtFacts';
+import { CourtTicket } from './CourtTicket';
 export function SumCard({ claim, plan }: { claim: Claim; plan: Plan }) {
   const { t } = useWords();
   const navigation = useNavigation();

@@ -3,11 +3,10 @@ import { useState } from 'react';
 import { useActions, useToday, useWords } from '../../store/hooks';
 import type { CalendarDay } from '../../utils/calendar/days';
 import type { Claim } from '../../utils/claims/claim';
-import { forumOpensAfter } from '../../utils/claims/forum';
 import { dayForNewStep } from '../../utils/claims/steps';
-import { Words } from '../../utils/i18n/words';
 import { DaySheet } from '../components/DaySheet';
 import { Row } from '../components/Row';
+import { doubtAboutReferral } from '../hooks/doubtAboutReferral';
 import type { StackNavigation } from '../navigation/routes';
 
 export function MarkReferred({ claim }: { claim: Claim }) {
@@ -45,9 +44,4 @@ export function MarkReferred({ claim }: { claim: Claim }) {
       )}
     </>
   );
-}
-
-export function doubtAboutReferral(words: Words, claim: Claim, day: CalendarDay): string | null {
-  const opensOn = forumOpensAfter(claim, day);
-  return opensOn && words.t('doubts.forumNotOpen', { date: words.day(opensOn) });
 }

@@ -9,7 +9,7 @@ import { versionOn, versionsThatLeft } from '../../utils/letters/versions';
 import { LinkButton } from '../components/Button';
 import { DaySheet } from '../components/DaySheet';
 import type { Message } from '../components/Notice';
-import { doubtAboutReferral } from '../forum/MarkReferred';
+import { doubtAboutReferral } from '../hooks/doubtAboutReferral';
 import { useLetterOptions } from '../hooks/useLetterOptions';
 import type { StackNavigation } from '../navigation/routes';
 import { VersionField, type VersionChoice } from './VersionField';

@@ -1,5 +1,6 @@
 import { useWords } from '../../store/hooks';
 import { explainFinding } from '../../utils/flight/advice/explainFinding';
+import { hasLikelyExcuse } from '../../utils/flight/rules/verdict';
 import { citeAuthority } from '../../utils/law/cite';
 import { STRENGTHS, type Strength } from '../../utils/law/strength';
 import { Card, Spread } from '../components/Layout';
@@ -15,7 +16,6 @@ export function StrengthCard({ facts, verdict }: EligibleProps) {
   const words = useWords();
   const { t } = words;
   const { strength, reasons } = verdict;
-  const hasLikelyExcuse = reasons.some(({ code, rating }) => code === 'CAUSE' && rating === 'WEAK');
 
   return (
     <Card>
@@ -43,7 +43,7 @@ export function StrengthCard({ facts, verdict }: EligibleProps) {
           </Point>
         );
       })}
-      {hasLikelyExcuse && <Point tone="info" text={t('result.stillWorthAsking')} />}
+      {hasLikelyExcuse(verdict) && <Point tone="info" text={t('result.stillWorthAsking')} />}
     </Card>
   );
 }

@@ -131,7 +131,12 @@ export function choicesOf(question: ChoiceQuestion, answers: Answers, words: Wor
       const labels = answers.isAhead ? { ...replacement, ...replacement.ahead } : replacement;
       return OFFERS.map(value => ({ value, label: labels[value] }));
     }
-    default:
+    case 'retimed':
+    case 'waived':
+    case 'leftEarlier':
+    case 'sameAirports':
+    case 'secondSameAirline':
+    case 'codeShare':
       return yesOrNo(true, false);
   }
 }

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { moneySchema, type Money } from '../money/money';
+import { isSameSum, moneySchema, type Money } from '../money/money';
 
 /** What the passenger's bank charged for an item that was priced in another currency. */
 const chargeSchema = v.object({ itemId: v.string(), price: moneySchema, charged: moneySchema });
@@ -28,10 +28,7 @@ type Priced = { id: string; claimed: Money; open: Money };
 export function chargeFor({ id, claimed }: Priced, currency: string, charges: Charge[]) {
   return charges.find(
     ({ itemId, price, charged }) =>
-      itemId === id &&
-      price.currency === claimed.currency &&
-      price.minorUnits === claimed.minorUnits &&
-      charged.currency === currency,
+      itemId === id && isSameSum(price, claimed) && charged.currency === currency,
   );
 }
 

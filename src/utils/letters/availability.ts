@@ -1,6 +1,6 @@
 import type { CalendarDay } from '../calendar/days';
 import { bagOf, complaintFor } from '../claims/bagClaim';
-import { openItems } from '../claims/balances';
+import { openIn, openItems } from '../claims/balances';
 import { wantsRebooking } from '../claims/beforeTheDay';
 import type { Claim } from '../claims/claim';
 import { decisionToEnforce } from '../claims/court/decision';
@@ -13,7 +13,13 @@ import {
   type LetterKind,
 } from '../claims/letterKinds';
 import { termsOf } from '../claims/matter';
-import { hasAskedToBePaid, lastMoveOf, movesOf, sentLetters } from '../claims/moves';
+import {
+  hasAskedToBePaid,
+  hasReachedAirline,
+  lastMoveOf,
+  movesOf,
+  sentLetters,
+} from '../claims/moves';
 import { nextStep } from '../claims/nextStep';
 import { progressOf } from '../claims/progress';
 import { isOpen } from '../claims/status';
@@ -81,4 +87,11 @@ export function lettersForToday(claim: Claim, today: CalendarDay): LetterKind[] 
 export function letterLanguageOf(claim: Claim, byDefault: Language): Language {
   const lastSent = lastMoveOf(claim, 'LETTER_SENT');
   return claim.letterLanguage ?? lastSent?.letter.language ?? termsOf(claim).language ?? byDefault;
+}
+
+/** The claim has gone already, so its unpaid costs need a letter of their own. */
+export function canSendCostsLater(claim: Claim): boolean {
+  return (
+    hasReachedAirline(claim) && canWrite(claim, 'BALANCE') && openIn(claim, 'COSTS').length > 0
+  );
 }

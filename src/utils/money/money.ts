@@ -32,6 +32,10 @@ export function majorUnitsOf({ currency, minorUnits }: Money): number {
   return minorUnits / 10 ** decimalsOf(currency);
 }
 
+export function isSameSum(one: Money, other: Money): boolean {
+  return one.currency === other.currency && one.minorUnits === other.minorUnits;
+}
+
 export function times({ currency, minorUnits }: Money, count: number): Money {
   return { currency, minorUnits: minorUnits * count };
 }

@@ -44,7 +44,25 @@ function groupOf(ground: Ground): Group {
       return 'COSTS';
     case 'OTHER':
       return 'UNLISTED';
-    default:
+    case 'EXTRAORDINARY':
+    case 'TECHNICAL':
+    case 'KNOCK_ON':
+    case 'CREW':
+    case 'WEATHER':
+    case 'ATC':
+    case 'STRIKE_STAFF':
+    case 'STRIKE_EXTERNAL':
+    case 'SECURITY':
+    case 'AIRLINE_IT':
+    case 'GROUND_HANDLING':
+    case 'AIRPORT':
+    case 'BIRD_STRIKE':
+    case 'LIGHTNING':
+    case 'DESIGN_DEFECT':
+    case 'PASSENGER':
+    case 'AIRCRAFT_DAMAGE':
+    case 'HANDLER':
+    case 'WEAR_AND_TEAR':
       return 'CAUSE';
   }
 }

@@ -3,7 +3,7 @@ import { FIXED_SUM, UNLISTED_COSTS } from '../../claims/items';
 import { brandOf } from '../../directory/airlineContact';
 import { allAirlines } from '../../directory/airlines';
 import type { Carrier } from '../../directory/carrier';
-import { remaining, totalByCurrency, type Money } from '../../money/money';
+import { isSameSum, remaining, totalByCurrency, type Money } from '../../money/money';
 import type { Claim1, Event1 } from './schema';
 import { upgradeLetter } from './upgradeLetter';
 
@@ -81,8 +81,7 @@ function addresseeOf(events: Event1[]): Carrier | undefined {
 function itemsAgreed(amount: Money, { verdict: { total }, costs, costsOnly }: Claim1): string[] {
   const costIds = costs.map(cost => cost.id);
   if (costsOnly) return costIds;
-  const isTheFixedSum =
-    total?.currency === amount.currency && total.minorUnits === amount.minorUnits;
+  const isTheFixedSum = total !== undefined && isSameSum(total, amount);
   return isTheFixedSum ? [FIXED_SUM] : [FIXED_SUM, ...costIds];
 }
 

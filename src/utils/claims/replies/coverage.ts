@@ -2,7 +2,7 @@ import type { Problem } from '../../forms/problems';
 import type { Reading } from '../../forms/reading';
 import { readMoney } from '../../forms/readMoney';
 import type { Language } from '../../i18n/languages';
-import { remaining, type Money } from '../../money/money';
+import { isSameSum, remaining, type Money } from '../../money/money';
 import { present } from '../../present';
 import { claimedOn, isItemOpen, openOn, UNLISTED_COSTS, type Item } from '../items';
 import { progressOf } from '../progress';
@@ -52,11 +52,7 @@ function obviousItems(items: Item[], amount: Money | undefined): Item[] {
 
   const comesToTheAmount = (chosen: Item[]) => {
     const [sum, ...others] = openOn(chosen);
-    return (
-      others.length === 0 &&
-      sum?.currency === amount.currency &&
-      sum.minorUnits === amount.minorUnits
-    );
+    return others.length === 0 && sum !== undefined && isSameSum(sum, amount);
   };
   if (comesToTheAmount(open)) return open;
 

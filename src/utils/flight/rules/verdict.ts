@@ -137,3 +137,7 @@ export function sumsOwed({ perPassenger, total, miles }: EligibleVerdict) {
     total: present([miles?.total, !isMilesAlone && total]),
   };
 }
+
+export function hasLikelyExcuse({ reasons }: EligibleVerdict): boolean {
+  return reasons.some(({ code, rating }) => code === 'CAUSE' && rating === 'WEAK');
+}

@@ -2,15 +2,11 @@ import type { Claim } from '../../claims/claim';
 import { lettersAskingToBePaid } from '../../claims/court/attempts';
 import { airportBehind } from '../../claims/court/dispute';
 import type { Plan } from '../../claims/court/plan';
-import type { LetterKind } from '../../claims/letterKinds';
-import { hasAskedToBePaid } from '../../claims/moves';
-import type { FirstStep } from '../../court/firstStep';
 import { ENGLAND } from '../../court/venues';
 import { paragraph, type TextBlock } from '../../documents/document';
 import { oneLine } from '../../forms/text';
 import { MILES } from '../../money/money';
 import { present, type Optional } from '../../present';
-import { canWrite } from '../availability';
 import { briefFor, type Brief, type LetterOptions } from '../brief';
 import { theCaseInFull } from '../escalation';
 import { references } from '../parts/heading';
@@ -91,13 +87,4 @@ export function whyThisCourt({ claim, plan: { court }, words, t }: CourtBrief): 
     ),
     court.law === 'MONTREAL' && t('courtPapers.montreal'),
   ]);
-}
-
-/** The letter that starts what a court wants tried first. */
-export function letterForFirstStep(claim: Claim, step: FirstStep): LetterKind | undefined {
-  const goesToAMediator = step === 'MEDIATION' || step === 'CONCILIATION';
-  const kinds: LetterKind[] = hasAskedToBePaid(claim)
-    ? present([!goesToAMediator && 'BEFORE_ACTION'])
-    : ['DEMAND'];
-  return kinds.find(kind => canWrite(claim, kind));
 }
