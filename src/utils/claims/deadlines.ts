@@ -8,7 +8,7 @@ import { isFixedSumOpen, openCosts } from './balances';
 import type { Claim } from './claim';
 import { forumClosesOn, forumFor } from './forum';
 import { termsOf } from './matter';
-import { hasReachedAirline, wasReferred } from './moves';
+import { hasAskedToBePaid, wasReferred } from './moves';
 import { nextStep } from './nextStep';
 import { progressOf } from './progress';
 import { isOpen } from './status';
@@ -59,9 +59,9 @@ export function pressingDeadlines(claim: Claim, today: CalendarDay): Deadline[] 
 function isStillToMeet(claim: Claim, deadline: Deadline): boolean {
   switch (deadline.kind) {
     case 'NOTIFY':
-      return !hasReachedAirline(claim);
+      return !hasAskedToBePaid(claim);
     case 'ASK':
-      return !hasReachedAirline(claim) && isFixedSumOpen(claim);
+      return !hasAskedToBePaid(claim) && isFixedSumOpen(claim);
     case 'BAG_DAMAGE':
     case 'BAG_DELAY':
       return isNoticeToGive(claim, deadline);

@@ -56,9 +56,10 @@ export function hasReachedAirline(claim: Claim): boolean {
   return progressOf(claim).stage !== 'DRAFT';
 }
 
-/** A complaint about a bag reaches the airline, but leaves no sum to chase. */
+/** A letter about a bag or for another flight reaches the airline, but leaves no sum to chase. */
 export function hasAskedToBePaid(claim: Claim): boolean {
-  const isAboutMoney = (move: Move) => move.type !== 'LETTER_SENT' || !isBagComplaint(move.kind);
+  const isAboutMoney = (move: Move) =>
+    move.type !== 'LETTER_SENT' || !(isBagComplaint(move.kind) || move.kind === 'REBOOKING');
   return hasReachedAirline(claim) && progressOf(claim).moves.some(isAboutMoney);
 }
 

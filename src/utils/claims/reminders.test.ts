@@ -1,6 +1,7 @@
 import {
   agreement,
   buildClaim,
+  cancelled,
   cost,
   euros,
   offer,
@@ -8,6 +9,7 @@ import {
   refusal,
   withHistory,
 } from '../../../dev/samples/buildClaim';
+import { filed, inCourt } from '../../../dev/samples/courtSteps';
 import { sentClaim, UNDER_2027_LAW } from '../../../test/support/correspondence';
 import { dayOf } from '../calendar/days';
 import { UNLISTED_COSTS } from './items';
@@ -93,4 +95,27 @@ describe('the warning about the nine months to ask under the 2027 law', () => {
   ])('goes after %s', (_, step) => {
     expect(warningAfter(step)).toBeUndefined();
   });
+});
+
+test('a hearing entered on its eve is reminded of on its day', () => {
+  const hearing = inCourt({ kind: 'HEARING', day: '2027-01-09', fee: null });
+  const claim = withHistory(after(filed()), ['2027-01-08', hearing]);
+
+  expect(daysOf(claim, new Date('2027-01-08T18:00')).HEARING).toEqual(['2027-01-09']);
+});
+
+test('asking only for another flight leaves the day to ask for compensation still to meet', () => {
+  const disruption = cancelled({ noticeDays: 10, wish: 'REBOOKING' });
+  const asked = withHistory(buildClaim({ ...UNDER_2027_LAW, disruption }), [
+    '2027-10-23',
+    'REBOOKING',
+  ]);
+  const neverRebooked = buildClaim({
+    ...UNDER_2027_LAW,
+    disruption: cancelled({ noticeDays: 10 }),
+  });
+
+  const days = daysOf({ ...neverRebooked, events: asked.events }, new Date('2027-11-02T12:00'));
+
+  expect(days.ASK).toEqual(['2028-07-02', '2028-07-25', '2028-07-31']);
 });

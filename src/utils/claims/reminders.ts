@@ -53,7 +53,7 @@ export function remindersFor(claim: Claim, now: Date, timeZone: string): Reminde
     opensOn !== null && reminder('FORUM_OPENS', opensOn),
     ...whileTheBagIsMissing(claim),
     ...aroundTheFlight(claim),
-    ...courtReminders(claim),
+    ...courtReminders(claim, lastGone),
     ...deadlinesOf(claim).flatMap(deadline => warningsOf(deadline, lastGone)),
   ])
     .filter(({ comesOn }) => comesOn > lastGone)
@@ -61,24 +61,30 @@ export function remindersFor(claim: Claim, now: Date, timeZone: string): Reminde
     .map(occasion => ({ ...occasion, at: timeOn(occasion.comesOn) }));
 }
 
-function courtReminders(claim: Claim): Occasion[] {
+function courtReminders(claim: Claim, lastGone: CalendarDay): Occasion[] {
   const { courtCase } = progressOf(claim);
   // A claim for a missing bag stays open after its judgment is paid.
   if (!courtCase || openItems(claim).length === 0) return [];
   return courtDaysOf(courtCase).flatMap(({ about, day }) => {
     const isSitting = about === 'MEDIATION' || about === 'HEARING';
-    return (isSitting ? SITTING_WARNING_DAYS : [0]).map(daysAhead =>
-      reminder(about, day, daysAhead),
-    );
+    return warnings(about, day, isSitting ? SITTING_WARNING_DAYS : [0], lastGone);
   });
 }
 
-/** A deadline too near for any of the usual warnings gets one on its last morning. */
 function warningsOf(deadline: Deadline, lastGone: CalendarDay): Occasion[] {
-  const { kind, day } = deadline;
   const days = isBagNotice(deadline) ? BAG_WARNING_DAYS : WARNING_DAYS;
-  const usual = days.map(daysAhead => reminder(kind, day, daysAhead));
-  return usual.some(({ comesOn }) => comesOn > lastGone) ? usual : [reminder(kind, day)];
+  return warnings(deadline.kind, deadline.day, days, lastGone);
+}
+
+/** A day too near for any of its usual warnings gets one on its own morning. */
+function warnings(
+  about: Occasion['about'],
+  day: CalendarDay,
+  usualDaysAhead: number[],
+  lastGone: CalendarDay,
+): Occasion[] {
+  const usual = usualDaysAhead.map(daysAhead => reminder(about, day, daysAhead));
+  return usual.some(({ comesOn }) => comesOn > lastGone) ? usual : [reminder(about, day)];
 }
 
 function aroundTheFlight(claim: Claim): Occasion[] {
