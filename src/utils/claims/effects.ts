@@ -7,6 +7,8 @@ import type { Course, Move } from './progress';
 
 type Effect = Partial<Course>;
 
+const DAYS_TO_PAY_AN_OFFER = 14;
+
 const NOTHING_TO_ANSWER: Effect = {
   refusalToAnswer: undefined,
   offerToAnswer: undefined,
@@ -22,7 +24,7 @@ export function effectOf(event: ClaimEvent, before: Course, ledger: Ledger): Eff
     case 'REFUSED':
       return { ...asked(before), turn: event, refusalToAnswer: event, requestToAnswer: undefined };
     case 'OFFERED':
-      return { turn: event, offerToAnswer: event };
+      return effectOfOffer(event, before, ledger);
     case 'DOCUMENTS_ASKED':
       return { ...asked(before), ...turnOnDocuments(event, before), requestToAnswer: event };
     case 'ON_HOLD':
@@ -87,6 +89,26 @@ function effectInCourt(turn: EventOf<'COURT'>, before: Course): Effect {
 function turnOnDocuments(move: Move, { turn, stage }: Course): Effect {
   const isFurtherOn = turn?.type === 'AGREED' || (stage !== 'DRAFT' && stage !== 'SENT');
   return { turn: !turn || isFurtherOn ? turn : move };
+}
+
+/** Losses can be listed after an offer for them. If they come to no more, it is an agreement. */
+function effectOfOffer(event: EventOf<'OFFERED'>, before: Course, ledger: Ledger): Effect {
+  const { offer } = event;
+  const open = ledger.items().filter(isItemOpen);
+  const isForCosts = open.length > 0 && open.every(item => item.cost);
+  if (
+    !isForCosts ||
+    offer.kind !== 'LOWER_SUM' ||
+    remaining(openOn(open), [offer.value]).length > 0
+  )
+    return { turn: event, offerToAnswer: event };
+
+  const terms = {
+    amount: offer.value,
+    covers: open.map(item => item.id),
+    daysToPay: DAYS_TO_PAY_AN_OFFER,
+  };
+  return effectOfAgreement({ ...event, ...terms, type: 'AGREED' }, before, ledger);
 }
 
 /** Word of an agreement can come after its money, and then leaves nothing to wait for. */

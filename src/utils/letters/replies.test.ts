@@ -1,3 +1,4 @@
+import { buildBagClaim } from '../../../dev/samples/bags';
 import {
   agreement,
   buildClaim,
@@ -149,4 +150,14 @@ test('chasing an agreed sum asks for that sum and reserves the rest', () => {
   expect(letterText(claim, 'CHASE_AGREED')).toMatch(
     /On 1 December 2026 you agreed to pay €250.*Please pay €250 by.*I reserve the rest/s,
   );
+});
+
+test('an offer above the losses that were listed after it is chased, not declined', () => {
+  const offered = withHistory(buildBagClaim({ receivedOn: '2026-12-03' }), [
+    '2026-12-10',
+    offer('LOWER_SUM', euros(50)),
+  ]);
+  const listed = { ...offered, costs: [cost('PURCHASES', euros(30))] };
+
+  expect(letterText(listed, 'CHASE_AGREED')).toContain('I am still waiting for €30.');
 });
