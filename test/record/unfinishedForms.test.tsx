@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
-import { buildClaim, cancelled } from '../../dev/samples/buildClaim';
+import { buildClaim, cancelled, cost, euros } from '../../dev/samples/buildClaim';
 import { encode } from '../../src/store/savedFormat';
 import { openWith, ROUTE, savedPhotos } from '../faults/support';
 import { control, openClaim, restart, shown, tap, type } from '../support/app';
 import { sentClaim } from '../support/correspondence';
+import { addDocument, pdfOn } from '../support/documents';
 
 describe('an expense left when the phone stops the app behind the camera', () => {
   async function stopBehindTheCamera() {
@@ -53,6 +54,20 @@ describe('an expense left when the phone stops the app behind the camera', () =>
 
     expect(shown()).not.toContain('Finish your expense');
   });
+});
+
+test('finishing an expense keeps a receipt that was added to it in the meantime', async () => {
+  const costs = [cost('HOTEL', euros(80))];
+  const phone = await openWith([buildClaim({ disruption: cancelled() }, { costs })]);
+  await tap(ROUTE, 'Expenses', 'Hotel');
+  await type('Amount', '138.50');
+  await restart(phone);
+  await tap(ROUTE);
+  await addDocument(phone, /^Receipt: Hotel/, pdfOn(phone));
+
+  await tap('Back', 'Finish your expense', 'Save');
+
+  expect(control('Hotel')).toHaveTextContent(/€138\.50.*1 receipt/);
 });
 
 test('an unfinished reply comes back as it was typed', async () => {

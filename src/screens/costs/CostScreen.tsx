@@ -1,7 +1,12 @@
 import { useState } from 'react';
 import { useActions, useServices, useToday, useWords } from '../../store/hooks';
 import type { FormId } from '../../store/unfinishedForms';
-import { fileNamesOf, receiptsOf, roomForAttachments } from '../../utils/claims/attachments';
+import {
+  fileNamesOf,
+  keptWithAttachments,
+  receiptsOf,
+  roomForAttachments,
+} from '../../utils/claims/attachments';
 import {
   costForm,
   costFormRules,
@@ -59,9 +64,14 @@ export function CostScreen({ claim, navigation, route }: ClaimScreenProps<'Cost'
     );
   }
 
+  const initialValues = costForm(claim, saved, language);
   const form = useForm<CostForm>({
-    initialValues: costForm(claim, saved, language),
-    keeping: { id: formId, schema: costFormSchema, fileNamesIn: fileNamesOf },
+    initialValues,
+    keeping: {
+      id: formId,
+      schema: keptWithAttachments(costFormSchema, initialValues),
+      fileNamesIn: fileNamesOf,
+    },
     schema: costFormRules(claim, costId, language),
     onSubmit: entered => save(readCostForm(costId, entered, language)),
   });

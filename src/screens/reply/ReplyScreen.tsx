@@ -3,6 +3,7 @@ import type { FormId } from '../../store/unfinishedForms';
 import {
   attachmentsOfReply,
   fileNamesOf,
+  keptWithAttachments,
   roomForAttachments,
 } from '../../utils/claims/attachments';
 import { isReply } from '../../utils/claims/events';
@@ -46,9 +47,14 @@ export function ReplyScreen({ claim, navigation, route }: ClaimScreenProps<'Repl
       navigation.popTo('Claim', { claimId });
     });
 
+  const initialValues = replyForm(setting, today);
   const form = useForm<ReplyForm>({
-    initialValues: replyForm(setting, today),
-    keeping: { id: formId, schema: replyFormSchema, fileNamesIn: fileNamesOf },
+    initialValues,
+    keeping: {
+      id: formId,
+      schema: keptWithAttachments(replyFormSchema, initialValues),
+      fileNamesIn: fileNamesOf,
+    },
     schema: replyFormRules(setting),
     onSubmit: values =>
       doubleCheck.unlessDoubted(doubtAboutAmount(words, suspectAmount(values, setting)), () =>

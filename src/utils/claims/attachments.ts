@@ -96,3 +96,17 @@ export function withAttachmentsOfReply<Holder extends HasAttachments>(
   const after = attachments.map(attachment => ({ ...attachment, eventId }));
   return withAttachmentsReplaced(holder, attachmentsOfReply(holder, eventId), after);
 }
+
+/**
+ * Takes back a kept form with the documents that its expense or reply has by now. Saving it would
+ * otherwise delete those added since, and send those made private since.
+ */
+export function keptWithAttachments<Form extends HasAttachments>(
+  schema: v.GenericSchema<unknown, Form>,
+  { attachments }: Form,
+) {
+  return v.pipe(
+    schema,
+    v.transform((kept: Form) => withAttachmentsReplaced(kept, attachments, attachments)),
+  );
+}

@@ -17,20 +17,23 @@ const valuesSchema = v.object({
   ...v.entriesFromList(['bookingRef', 'address', 'email', 'phone', 'caseNumber'], v.string()),
   ...accountFormSchema.entries,
   isBusinessTrip: v.boolean(),
+  /** The reference that the form started with, such as a boarding pass's. */
+  suggestedRef: v.string(),
   /** Asked only when a claim is made. */
   hasCosts: v.nullable(v.boolean()),
   ...v.entriesFromList(['airline', 'airlineAddress', 'airlineEmail'], v.string()),
 });
 export type DetailsForm = v.InferOutput<typeof valuesSchema>;
 
-/** Takes back a kept form. The check may since have named another airline or number of passengers. */
+/** Takes back a kept form. The check may since have named another airline, booking or party. */
 export function keptDetailsSchema(fresh: DetailsForm) {
-  const { airline, airlineAddress, airlineEmail } = fresh;
+  const { airline, airlineAddress, airlineEmail, bookingRef, suggestedRef } = fresh;
   return v.pipe(
     valuesSchema,
     v.transform(kept => ({
       ...kept,
       companions: fresh.companions.map((_, index) => kept.companions[index] ?? ''),
+      ...(kept.suggestedRef !== suggestedRef && { bookingRef, suggestedRef }),
       ...(kept.airline !== airline && { airline, airlineAddress, airlineEmail }),
     })),
   );
@@ -83,6 +86,7 @@ export function detailsForm(
     child: details?.parent ? first : '',
     companions: Array.from({ length: passengers - 1 }, (_, index) => companions[index] ?? ''),
     bookingRef: details?.bookingRef ?? '',
+    suggestedRef: details?.bookingRef ?? '',
     address: details?.address ?? '',
     email: details?.email ?? '',
     phone: details?.phone ?? '',
