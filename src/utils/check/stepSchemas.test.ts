@@ -3,7 +3,7 @@ import { answersWith, noticeOf, typedGap } from '../../../test/support/answers';
 import { AMENDED } from '../../../test/support/flights';
 import { problemsIn } from '../forms/problems';
 import { withChoice } from './answers';
-import { stepSchema } from './stepSchemas';
+import { stepSchema, unlistedAirlineSchema } from './stepSchemas';
 
 function problemsOn(step, changes) {
   return Object.values(problemsIn(stepSchema(step, '2027-01-08', 'en'), answersWith(changes)));
@@ -75,4 +75,10 @@ test('problems come in the order of the questions', () => {
     'flightNumberMissing',
     'dateMissing',
   ]);
+});
+
+test.each(['12', '440', 'W61'])('%s is no airline code, since no flight number starts so', code => {
+  expect(problemsIn(unlistedAirlineSchema, { name: 'Nova Air', code, country: 'MT' })).toEqual({
+    code: 'airlineCodeUnreadable',
+  });
 });

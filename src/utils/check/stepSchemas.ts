@@ -110,7 +110,10 @@ export const unlistedAirlineSchema = object({
     message: 'airlineNameMissing' satisfies Problem,
     test: name => oneLine(name) !== '',
   }),
-  code: string().matches(/^\s*[a-z\d]{2,3}\s*$/i, 'airlineCodeUnreadable' satisfies Problem),
+  code: string().matches(
+    /^\s*([a-z]{2,3}|[a-z]\d|\d[a-z])\s*$/i,
+    'airlineCodeUnreadable' satisfies Problem,
+  ),
   country: string().required('countryMissing' satisfies Problem),
 });
 
