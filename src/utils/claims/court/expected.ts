@@ -94,15 +94,15 @@ export function enforcementFee(claim: Claim, day: CalendarDay): Fee | null {
 /** A filing comes before the other steps of its case. */
 export function daysOpenTo({ claim, kind, saved }: CourtStepSetting, today: CalendarDay) {
   const steps = movesOf(claim, 'COURT');
-  const { flightDate } = claim.journey;
+  const { troubleBeganOn } = termsOf(claim);
   if (kind !== 'FILED') {
     return {
-      earliest: steps.find(({ step }) => step.kind === 'FILED')?.on ?? flightDate,
+      earliest: steps.find(({ step }) => step.kind === 'FILED')?.on ?? troubleBeganOn,
       latest: today,
     };
   }
   const place = steps.findIndex(({ id }) => id === saved?.id);
   const previous = place < 0 ? steps.at(-1) : steps[place - 1];
   const next = place < 0 ? undefined : steps[place + 1];
-  return { earliest: previous?.on ?? flightDate, latest: next?.on ?? today };
+  return { earliest: previous?.on ?? troubleBeganOn, latest: next?.on ?? today };
 }
