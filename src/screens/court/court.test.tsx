@@ -130,7 +130,7 @@ describe('a cost in euros before an English court', () => {
   test('is not taken in euros again', async () => {
     await giveTheCharge('€200');
 
-    expect(shown()).toContain('That is in another currency than the court’s');
+    expect(shown()).toContain('That isn’t the court’s currency');
   });
 });
 
