@@ -70,7 +70,7 @@ export function flight(facts: Partial<FlightFacts> = {}): FlightFacts {
   };
 }
 
-export function stampOn(on: CalendarDay): Stamp {
+function stampOn(on: CalendarDay): Stamp {
   return { id: nextId(), on, at: noonOn(on).toISOString() };
 }
 

@@ -1,12 +1,17 @@
 import type { Services } from '../api/services';
 import type { Attachment } from '../utils/claims/attachments';
 import { mediumOf } from '../utils/documents/fileType';
-import { MOST_PAGES_SHOWN, type Drawing, type Drawings, type Gap } from '../utils/letters/exhibits';
+import {
+  MOST_PAGES_SHOWN,
+  type Drawing,
+  type Drawings,
+  type PageGap,
+} from '../utils/letters/exhibits';
 
 /** A PDF is printed from one string, which a phone's web view must take whole. */
 const MOST_CHARACTERS_OF_PICTURES = 15_000_000;
 
-const nothing = (gap: Gap): Drawing => ({ pages: [], pageCount: 0, gap });
+const nothing = (gap: PageGap): Drawing => ({ pages: [], pageCount: 0, gap });
 
 export async function drawAttachment(
   { attachments, errors, reader }: Services,

@@ -2,7 +2,7 @@ import type { Attachment } from '../../utils/claims/attachments';
 import type { Claim } from '../../utils/claims/claim';
 import { mediumOf } from '../../utils/documents/fileType';
 import { Words } from '../../utils/i18n/words';
-import { MOST_PAGES_SHOWN, titleOf, type Gap } from '../../utils/letters/exhibits';
+import { MOST_PAGES_SHOWN, titleOf, type PageGap } from '../../utils/letters/exhibits';
 import { present } from '../../utils/present';
 import type { IconName } from '../components/Icon';
 import type { Message } from '../components/Notice';
@@ -30,7 +30,7 @@ export function describeFile(
   ]).join(' · ');
 }
 
-export function explainGap({ t }: Words, gap: Gap): string {
+export function explainGap({ t }: Words, gap: PageGap): string {
   return t(`attachments.gaps.${gap}`, { pages: MOST_PAGES_SHOWN });
 }
 
@@ -38,7 +38,7 @@ export function explainGap({ t }: Words, gap: Gap): string {
 export function warningOfGaps(
   words: Words,
   claim: Claim,
-  gapOf: (attachment: Attachment) => Gap | undefined,
+  gapOf: (attachment: Attachment) => PageGap | undefined,
 ): Message | undefined {
   const gaps = new Set(present(claim.attachments.map(gapOf)));
   const warnings = [...gaps].map(gap => {

@@ -1,7 +1,7 @@
 import { useToday, useWords } from '../../store/hooks';
 import { airlineLiable, type BaggageMatter } from '../../utils/baggage/matters';
 import { bagCostKinds } from '../../utils/baggage/montrealTerms';
-import { missedOnlyDamage, noticesOf } from '../../utils/baggage/rules/notices';
+import { missedOnlyDamage, noticesOf, restsOnAReport } from '../../utils/baggage/rules/notices';
 import type { ComplaintSent } from '../../utils/terms/standing';
 import { Notice, Point } from '../components/Notice';
 import { Fact } from '../components/Row';
@@ -40,8 +40,7 @@ function TimeLimits({ matter: { facts, limits }, complaintsSent = [] }: BagCards
   if (limits.cover === 'UNCONFIRMED') return null;
 
   const notices = noticesOf(facts, complaintsSent);
-  const restsOnAReport =
-    complaintsSent.length === 0 && notices.some(({ givenOn, by }) => givenOn && today <= by);
+
   return (
     <Topic icon="calendar-clock" title={t('bag.dates.title')}>
       {notices.map(({ of, by, givenOn }) => (
@@ -57,7 +56,9 @@ function TimeLimits({ matter: { facts, limits }, complaintsSent = [] }: BagCards
       ))}
       <Fact label={t('bag.dates.sue')} value={words.day(limits.sueBy)} />
       {!facts.receivedOn && <Point tone="info" text={t('bag.dates.onceBack')} />}
-      {restsOnAReport && <Point tone="info" text={t('bag.dates.writeAsWell')} />}
+      {restsOnAReport(facts, complaintsSent, today) && (
+        <Point tone="info" text={t('bag.dates.writeAsWell')} />
+      )}
       {missedOnlyDamage(notices, today) && (
         <Point tone="warning" text={t('bag.dates.damageMissed')} />
       )}

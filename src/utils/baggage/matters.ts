@@ -45,7 +45,7 @@ export function baggageMatter(facts: BaggageFacts): BaggageMatter {
     kind: 'BAGGAGE',
     facts,
     limits: limitsForBags(facts),
-    ...placeOf(facts, lastAirline(facts)),
+    ...regimeAndForumOf(facts, lastAirline(facts)),
   };
 }
 
@@ -54,7 +54,7 @@ export function delayLossMatter(facts: DelayFacts): DelayLossMatter {
     kind: 'DELAY_LOSS',
     facts,
     limits: limitsForDelay(facts),
-    ...placeOf(facts, airlineAtFault(facts)),
+    ...regimeAndForumOf(facts, airlineAtFault(facts)),
   };
 }
 
@@ -66,7 +66,10 @@ export function currencyOf({ regime }: MontrealMatter): 'GBP' | 'EUR' {
   return regime === 'UK' ? 'GBP' : 'EUR';
 }
 
-function placeOf(ticket: Ticket, airline: Carrier): Pick<MontrealMatter, 'regime' | 'forumState'> {
+function regimeAndForumOf(
+  ticket: Ticket,
+  airline: Carrier,
+): Pick<MontrealMatter, 'regime' | 'forumState'> {
   const touchesTheUk = [ticket.from, ticket.to].some(iata => airportOf(iata).countryCode === 'GB');
   return { regime: touchesTheUk ? 'UK' : 'EU', forumState: forumStateOf(ticket, airline) };
 }

@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { calendarDaySchema } from '../calendar/days';
 import { findAirport } from '../directory/airports';
 import { OFFERS, WISHES } from '../flight/rules/facts';
-import { moneySchema } from '../money/money';
+import { typedMoneySchema } from '../forms/readMoney';
 import { REASONS } from '../terms/grounds';
 import { EMPTY_GAP, gapSchema } from './gap';
 
@@ -62,7 +62,7 @@ export const storySchema = v.object({
 
   paidWith: v.nullable(v.picklist(WAYS_TO_PAY)),
   miles: v.string(),
-  fare: v.nullable(v.object({ text: v.string(), currency: moneySchema.entries.currency })),
+  fare: v.nullable(typedMoneySchema),
 
   codeShare: yesOrNo,
   stayedBehind: v.number(),

@@ -22,7 +22,7 @@ import {
 } from './story';
 import { partnerThatAnswers, tripOf } from './trip';
 
-export const TYPED_QUESTIONS = [
+const TYPED_QUESTIONS = [
   ...GAP_NAMES,
   'notice',
   'miles',

@@ -3,10 +3,10 @@ import { object } from 'yup';
 import { calendarDaySchema, plusDays } from '../calendar/days';
 import { fieldRule } from '../forms/problems';
 import { answered } from '../forms/reading';
-import { asTyped, readMoney } from '../forms/readMoney';
+import { asTyped, readMoney, typedMoneySchema } from '../forms/readMoney';
 import { oneLine, textUpTo } from '../forms/text';
 import type { Language } from '../i18n/languages';
-import { moneySchema, totalByCurrency, type Money } from '../money/money';
+import { totalByCurrency, type Money } from '../money/money';
 import { clashesWith, costSchema, type Cost, type CostKind } from '../terms/costs';
 import { attachmentSchema, receiptsOf, type Attachment } from './attachments';
 import { paymentsForUnlistedCosts } from './balances';
@@ -15,7 +15,7 @@ import { termsOf } from './matter';
 
 export const costFormSchema = v.object({
   kind: v.nullable(costSchema.entries.kind),
-  amount: v.object({ text: v.string(), currency: moneySchema.entries.currency }),
+  amount: typedMoneySchema,
   description: v.string(),
   paidOn: v.nullable(calendarDaySchema),
   /** Whether a payment for costs that were not listed covered this one. */

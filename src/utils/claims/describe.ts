@@ -6,7 +6,7 @@ import type { Deadline, Forum } from '../terms/terms';
 import { wantsRebooking } from './beforeTheDay';
 import type { Claim } from './claim';
 import type { ClaimEvent, Offer } from './events';
-import { FIXED_MILES, purposeOf, type Item } from './items';
+import { FIXED_MILES, whatWasPaid, type Item } from './items';
 import { termsOf, type Matter } from './matter';
 import { headlineSums } from './overview';
 import type { TimelineEntry } from './timeline';
@@ -41,7 +41,7 @@ export function describeEvent(words: Words, event: TimelineEntry): string {
     case 'AGREED':
       return t('claim.events.AGREED', { sum: words.money(event.amount) });
     case 'PAYMENT':
-      return t(`claim.events.PAYMENT.${purposeOf(event)}`, { sum: words.money(event.amount) });
+      return t(`claim.events.PAYMENT.${whatWasPaid(event)}`, { sum: words.money(event.amount) });
     case 'COURT':
       return describeCourtStep(words, event.step);
     case 'DECIDED':

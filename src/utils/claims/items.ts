@@ -66,7 +66,11 @@ export function isCompensation(id: string): boolean {
   return id === FIXED_SUM || id === FIXED_MILES;
 }
 
-export function purposeOf({ covers }: { covers: string[] }): 'COMPENSATION' | 'COSTS' | 'SEVERAL' {
+export function whatWasPaid({
+  covers,
+}: {
+  covers: string[];
+}): 'COMPENSATION' | 'COSTS' | 'SEVERAL' {
   if (covers.some(courtBalanceOf)) return 'SEVERAL';
   if (!covers.some(isCompensation)) return 'COSTS';
   return covers.every(isCompensation) ? 'COMPENSATION' : 'SEVERAL';

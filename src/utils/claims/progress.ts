@@ -82,7 +82,7 @@ function readEvents(claim: Claim): Progress {
   };
 }
 
-export function isMove(event: ClaimEvent): event is Move {
+function isMove(event: ClaimEvent): event is Move {
   if (event.type === 'LETTER_SENT') return event.kind !== 'AUTHORISATION';
   return event.type === 'REFERRED' || event.type === 'COURT' || isReply(event);
 }

@@ -7,7 +7,7 @@ import { PROCEDURE_IDS } from './procedures';
 /** What the passenger paid for the step. Null when it was free. */
 const fee = v.nullable(moneySchema);
 
-export const COURT_STEP_KINDS = [
+const COURT_STEP_KINDS = [
   'FILED',
   'SERVED',
   'MORE_TIME',

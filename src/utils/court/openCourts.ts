@@ -53,30 +53,35 @@ export type OpenCourt = {
   lastSafeDay: CalendarDay;
 };
 
-/** The easiest first: in time, at home, with a procedure we know, sure, and under the same law. */
+/** The easiest first. */
 export function courtsOpenTo(dispute: Dispute, today: CalendarDay): OpenCourt[] {
-  const drawbacks = (court: OpenCourt) =>
-    [
-      court.lastSafeDay < today,
-      court.procedures.length === 0,
-      court.venue !== dispute.home,
-      isBritish(dispute.home) && !isBritish(court.venue),
-      !court.isSure,
-      court.law !== dispute.laws[0],
-      rulesAt(court.venue).language === null,
-    ]
-      .map(Number)
-      .join('');
-
   const links = linksOf(dispute);
   const courts = [...new Set(links.map(link => link.venue))].map(venue => {
     const grounds = links.filter(link => link.venue === venue).map(link => link.ground);
     return courtAt(venue, grounds, dispute, today);
   });
-  return present(courts).sort(
-    (one, other) =>
-      drawbacks(one).localeCompare(drawbacks(other)) || one.venue.localeCompare(other.venue),
-  );
+  const drawbacks = drawbacksIn(dispute, today);
+  return present(courts).sort((one, other) => {
+    const deciding = drawbacks.find(has => has(one) !== has(other));
+    if (!deciding) return one.venue.localeCompare(other.venue);
+    return deciding(one) ? 1 : -1;
+  });
+}
+
+/** What can speak against a court, the weightiest first. */
+function drawbacksIn(
+  { home, laws }: Dispute,
+  today: CalendarDay,
+): ((court: OpenCourt) => boolean)[] {
+  return [
+    court => court.lastSafeDay < today,
+    court => court.procedures.length === 0,
+    court => court.venue !== home,
+    court => isBritish(home) && !isBritish(court.venue),
+    court => !court.isSure,
+    court => court.law !== laws[0],
+    court => rulesAt(court.venue).language === null,
+  ];
 }
 
 /** Articles 4 and 7(1) of Regulation 1215/2012, and Article 33 of the Montreal Convention. */

@@ -18,7 +18,7 @@ const NORTHERN_IRELAND = 'GB-NIR';
 export const UK_VENUES = [ENGLAND, SCOTLAND, NORTHERN_IRELAND] as const;
 
 /** Those whose costs and enforcement the locale files describe. */
-export const DESCRIBED_VENUES = [...UK_VENUES, 'IE', 'DE', 'AT', 'FR', 'ES', 'IT'] as const;
+const DESCRIBED_VENUES = [...UK_VENUES, 'IE', 'DE', 'AT', 'FR', 'ES', 'IT'] as const;
 
 type VenueRules = {
   /** Null where the courts work in none of our languages, or not in one throughout. */

@@ -1,6 +1,14 @@
+import * as v from 'valibot';
 import type { Language } from '../i18n/languages';
+import {
+  decimalsOf,
+  isCurrency,
+  majorUnitsOf,
+  moneyOf,
+  moneySchema,
+  type Money,
+} from '../money/money';
 import type { Reading } from './reading';
-import { decimalsOf, isCurrency, majorUnitsOf, moneyOf, type Money } from '../money/money';
 
 export type MoneyProblem =
   | 'amountMissing'
@@ -12,7 +20,11 @@ export type MoneyProblem =
   | 'currencyUnclear';
 
 /** An amount field: what was typed, and the currency chosen beside it. */
-export type TypedMoney = { text: string; currency: string };
+export const typedMoneySchema = v.object({
+  text: v.string(),
+  currency: moneySchema.entries.currency,
+});
+export type TypedMoney = v.InferOutput<typeof typedMoneySchema>;
 
 const LARGEST_AMOUNT = 999_999_999;
 

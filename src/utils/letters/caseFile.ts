@@ -10,7 +10,7 @@ import { contentsList, numberedExhibits, pagesOf, type Drawings } from './exhibi
 import { chronology } from './parts/chronology';
 import { itemisedCosts } from './parts/costs';
 import { references } from './parts/heading';
-import { account } from './parts/payment';
+import { paidAndOpen } from './parts/payment';
 
 /** Everything that an adjudicator or a court needs, in one document. */
 export function caseFile(claim: Claim, drawings: Drawings, options: LetterOptions): Printable {
@@ -34,7 +34,7 @@ export function caseFile(claim: Claim, drawings: Drawings, options: LetterOption
       ...pleading.whatHappened(),
       ...paragraph(pleading.reasonGiven()),
       ...pleading.whyItIsOwed(),
-      ...account(brief),
+      ...paidAndOpen(brief),
     ]),
     ...section(t('letters.caseFile.chronology'), chronology(brief)),
     ...section(t('letters.caseFile.replies'), replies(brief)),

@@ -5,7 +5,7 @@ import { flightBrief } from '../flight/paragraphs/flightBrief';
 import { demandForRebooking } from '../flight/paragraphs/rebooking';
 import type { Brief } from './brief';
 import { unpaidCosts } from './parts/costs';
-import { account, requestToPay, whatComesNext } from './parts/payment';
+import { paidAndOpen, requestToPay, whatComesNext } from './parts/payment';
 import { ownWords } from './parts/personal';
 
 export function demand(brief: Brief): TextBlock[] {
@@ -18,7 +18,7 @@ export function demand(brief: Brief): TextBlock[] {
     ...pleading.whyItIsOwed(),
     ...pleading.answerToTheExcuse(),
     ...unpaidCosts(brief),
-    ...(isPartPaid ? account(brief) : []),
+    ...(isPartPaid ? paidAndOpen(brief) : []),
     ...paragraph(
       requestToPay(brief),
       pleading.timeToAnswer(),

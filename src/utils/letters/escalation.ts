@@ -9,7 +9,7 @@ import { isConciliator } from '../terms/terms';
 import type { Brief } from './brief';
 import { chronology } from './parts/chronology';
 import { unpaidCosts } from './parts/costs';
-import { account, brokenPromise, requestToPay, whatComesNext } from './parts/payment';
+import { brokenPromise, paidAndOpen, requestToPay, whatComesNext } from './parts/payment';
 import { ownWords } from './parts/personal';
 
 export function finalNotice(brief: Brief): TextBlock[] {
@@ -78,7 +78,7 @@ export function theCaseInFull(brief: Brief): TextBlock[] {
     ...paragraph(t('letters.complaint.steps')),
     ...chronology(brief),
     ...paragraph(repliesOf(claim).length === 0 && t('letters.history.noReply')),
-    ...account(brief),
+    ...paidAndOpen(brief),
   ];
 }
 
@@ -117,7 +117,7 @@ function theClaim(brief: Brief): TextBlock[] {
     ...ownWords(brief),
     ...pleading.whyItIsOwed(),
     ...unpaidCosts(brief),
-    ...account(brief),
+    ...paidAndOpen(brief),
   ];
 }
 

@@ -8,11 +8,11 @@ import { Words } from '../i18n/words';
 import { present } from '../present';
 
 /** Why a printed document lacks some or all of an attachment's pages. */
-export type Gap =
+export type PageGap =
   'LOCKED' | 'DAMAGED' | 'MISSING' | 'NO_ANSWER' | 'WALLET' | 'TOO_LONG' | 'NO_ROOM';
 
 /** An attachment's pages as pictures in base64. */
-export type Drawing = { pages: string[]; pageCount: number; gap?: Gap };
+export type Drawing = { pages: string[]; pageCount: number; gap?: PageGap };
 
 /** By the attachment's id. */
 export type Drawings = ReadonlyMap<string, Drawing>;
@@ -21,7 +21,7 @@ export type Drawings = ReadonlyMap<string, Drawing>;
 export const MOST_PAGES_SHOWN = 20;
 
 /** What is known without opening the file. */
-export function knownGapOf({ mimeType, fault, pageCount = 0 }: Attachment): Gap | undefined {
+export function knownGapOf({ mimeType, fault, pageCount = 0 }: Attachment): PageGap | undefined {
   if (mediumOf(mimeType) === 'WALLET') return 'WALLET';
   return pageCount > MOST_PAGES_SHOWN ? 'TOO_LONG' : fault;
 }

@@ -8,7 +8,7 @@ import { paragraph, type TextBlock } from '../documents/document';
 import { remaining } from '../money/money';
 import type { Brief } from './brief';
 import { unpaidCosts } from './parts/costs';
-import { account, brokenPromise, requestToPay, whatComesNext } from './parts/payment';
+import { brokenPromise, paidAndOpen, requestToPay, whatComesNext } from './parts/payment';
 import { ownWords } from './parts/personal';
 
 export function rebuttal(brief: Brief): TextBlock[] {
@@ -30,7 +30,7 @@ export function rebuttal(brief: Brief): TextBlock[] {
     ...pleading.answerToRefusal(ground),
     ...pleading.theSum(),
     ...unpaidCosts(brief, ground),
-    ...account(brief),
+    ...paidAndOpen(brief),
     ...paragraph(requestToPay(brief), t('letters.rebuttal.finalResponse'), whatComesNext(brief)),
   ];
 }
@@ -101,7 +101,7 @@ function closingAccount(brief: Brief): TextBlock[] {
     ...ownWords(brief),
     ...brief.pleading.theSum(),
     ...unpaidCosts(brief),
-    ...account(brief),
+    ...paidAndOpen(brief),
     ...paragraph(requestToPay(brief), brief.t('letters.payment.onAccount'), whatComesNext(brief)),
   ];
 }

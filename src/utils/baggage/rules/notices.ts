@@ -42,6 +42,15 @@ export function noticesOf(facts: BaggageFacts, letters: ComplaintSent[] = []): N
   ]);
 }
 
+/** Only a report meets a notice so far, and there is still time to write as well. */
+export function restsOnAReport(
+  facts: BaggageFacts,
+  letters: ComplaintSent[],
+  today: CalendarDay,
+): boolean {
+  return letters.length === 0 && noticesOf(facts).some(({ givenOn, by }) => givenOn && today <= by);
+}
+
 export function wasMissed({ by, givenOn }: Notice, today: CalendarDay): boolean {
   return !givenOn && today > by;
 }

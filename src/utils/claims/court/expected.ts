@@ -76,7 +76,13 @@ export function expectedOf(
     }
     case 'ENFORCEMENT':
       return { ...usual, fee: enforcementFee(before, on) };
-    default:
+    case 'DEFENDED':
+    case 'JUDGMENT_ASKED':
+    case 'MEDIATION':
+    case 'HEARING':
+    case 'LOST':
+    case 'SET_ASIDE':
+    case 'ENDED':
       return usual;
   }
 }

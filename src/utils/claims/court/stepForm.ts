@@ -4,15 +4,19 @@ import { calendarDaySchema, type CalendarDay } from '../../calendar/days';
 import type { CourtStep, CourtStepKind } from '../../court/courtSteps';
 import { fieldRule } from '../../forms/problems';
 import { answered, type Reading } from '../../forms/reading';
-import { asTyped, readMoney, type MoneyProblem, type TypedMoney } from '../../forms/readMoney';
+import {
+  asTyped,
+  readMoney,
+  typedMoneySchema,
+  type MoneyProblem,
+  type TypedMoney,
+} from '../../forms/readMoney';
 import { oneLine, textUpTo } from '../../forms/text';
 import type { Language } from '../../i18n/languages';
-import { moneySchema, remaining, times, type Money } from '../../money/money';
+import { remaining, times, type Money } from '../../money/money';
 import { expectedOf, type CourtStepSetting } from './expected';
 
-const amountField = v.nullable(
-  v.object({ text: v.string(), currency: moneySchema.entries.currency }),
-);
+const amountField = v.nullable(typedMoneySchema);
 
 /** A null field shows what we expect for the day chosen, until the passenger changes it. */
 export const courtStepFormSchema = v.object({

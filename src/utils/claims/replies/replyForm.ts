@@ -1,8 +1,8 @@
 import * as v from 'valibot';
 import { calendarDaySchema, type CalendarDay } from '../../calendar/days';
-import { asTyped } from '../../forms/readMoney';
+import { asTyped, typedMoneySchema } from '../../forms/readMoney';
 import type { Language } from '../../i18n/languages';
-import { moneySchema, remaining, totalIn, type Money } from '../../money/money';
+import { remaining, totalIn, type Money } from '../../money/money';
 import { GROUNDS, seenOnTheDaySchema, type SeenOnTheDay } from '../../terms/grounds';
 import { attachmentSchema, attachmentsOfReply } from '../attachments';
 import { outstanding } from '../balances';
@@ -21,7 +21,7 @@ export const replyFormSchema = v.object({
   seen: seenOnTheDaySchema,
   offer: v.nullable(v.picklist(OFFER_KINDS)),
   miles: v.string(),
-  amount: v.object({ text: v.string(), currency: moneySchema.entries.currency }),
+  amount: typedMoneySchema,
   /** Null until the passenger ticks an item. Until then the ticks follow the amount. */
   covers: v.nullable(v.array(v.string())),
   /** Whether the passenger accepts a payment as the whole of what it covers. */

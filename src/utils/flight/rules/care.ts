@@ -36,7 +36,7 @@ export function longestPossibleWait({ disruption, via }: FlightFacts): number {
 }
 
 /** Claiming costs alone is worth offering when the fixed sum is not due, or is a long shot. */
-export function suitsCostsOnly(verdict: CoveredVerdict): boolean {
+function suitsCostsOnly(verdict: CoveredVerdict): boolean {
   return !verdict.eligible || verdict.strength === 'WEAK';
 }
 

@@ -2,15 +2,15 @@ import { openIn, openItems, outstanding } from '../../claims/balances';
 import { decisionToEnforce } from '../../claims/court/decision';
 import { forumName } from '../../claims/describe';
 import { forumStillOpen } from '../../claims/forum';
-import { isCourtItem, purposeOf } from '../../claims/items';
+import { isCourtItem, whatWasPaid } from '../../claims/items';
 import { progressOf } from '../../claims/progress';
 import { paragraph, type TextBlock } from '../../documents/document';
 import type { Brief } from '../brief';
 
 /** What has been paid and what is left. */
-export function account({ claim, pleading, words, t }: Brief): TextBlock[] {
+export function paidAndOpen({ claim, pleading, words, t }: Brief): TextBlock[] {
   const payments = progressOf(claim).payments.map(payment =>
-    t(`letters.account.received.${purposeOf(payment)}`, {
+    t(`letters.account.received.${whatWasPaid(payment)}`, {
       sum: words.money(payment.amount),
       date: words.longDay(payment.on),
     }),
