@@ -1,4 +1,4 @@
-import { laterOf, plusDays, type CalendarDay } from '../../calendar/days';
+import { earlierOf, laterOf, plusDays, type CalendarDay } from '../../calendar/days';
 import { readinessFor, type Attempts, type FirstStep, type Readiness } from '../../court/firstStep';
 import { interestStartAt } from '../../court/interest';
 import type { Venue } from '../../court/venues';
@@ -45,8 +45,12 @@ export function needsFrenchRules(claim: Claim, today: CalendarDay): boolean {
   );
 }
 
-/** One day for the whole sum: the first on which all of it was due. */
+/** One day for the whole sum. Suing calls it in, even if a letter gave the airline longer. */
 export function interestRunsFrom(claim: Claim, venue: Venue, today: CalendarDay): CalendarDay {
+  return earlierOf(allWasDueOn(claim, venue) ?? today, today);
+}
+
+function allWasDueOn(claim: Claim, venue: Venue): CalendarDay | undefined {
   const [demand] = lettersAskingForAll(claim);
 
   switch (interestStartAt(venue)) {
@@ -55,9 +59,9 @@ export function interestRunsFrom(claim: Claim, venue: Venue, today: CalendarDay)
       return paidOn.reduce(laterOf, claim.journey.flightDate);
     }
     case 'DEMAND':
-      return demand?.on ?? today;
+      return demand?.on;
     case 'MISSED_DEADLINE':
-      return demand ? plusDays(replyDayOf(demand), 1) : today;
+      return demand && plusDays(replyDayOf(demand), 1);
   }
 }
 

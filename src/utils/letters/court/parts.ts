@@ -62,22 +62,24 @@ export function valuations({ words, t }: CourtBrief, foreign: Plan['foreign']): 
   );
 }
 
-/** A figure only where every rate for the time is known. */
+/** A figure only where every rate for the time is known, and some interest has built up. */
 export function interestAskedFor(brief: CourtBrief): string {
   const { plan, date, words, t } = brief;
   const interest = plan.quote?.interest;
   const values = { sum: words.sums(plan.sums), from: words.longDay(plan.interestFrom) };
-  if (!interest || plan.interestFrom > date) return t('courtPapers.interest.statutory', values);
-  return t(
-    plan.court.venue === ENGLAND ? 'courtPapers.interest.english' : 'courtPapers.interest.figure',
-    {
-      ...values,
-      to: words.longDay(date),
-      percent: words.number(interest.percent),
-      amount: words.money(interest.amount),
-      daily: words.money(interest.daily),
-    },
-  );
+  if (!interest) return t('courtPapers.interest.statutory', values);
+
+  const figures = {
+    ...values,
+    to: words.longDay(date),
+    percent: words.number(interest.percent),
+    amount: words.money(interest.amount),
+    daily: words.money(interest.daily),
+  };
+  const hasAccrued = interest.amount.minorUnits > 0;
+  return plan.court.venue === ENGLAND
+    ? t(`courtPapers.interest.${hasAccrued ? 'english' : 'englishDaily'}`, figures)
+    : t(`courtPapers.interest.${hasAccrued ? 'figure' : 'statutory'}`, figures);
 }
 
 export function whyThisCourt({ claim, plan: { court }, words, t }: CourtBrief): string[] {
