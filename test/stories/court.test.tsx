@@ -1,5 +1,5 @@
 /** Real situations and two of our own, taken to court. The expected outcomes are model-labelled. */
-import { badge, onPhone, openApp, shown, tap, type } from '../support/app';
+import { badge, onPhone, openApp, shown, tap, type, valueFor } from '../support/app';
 import { passenger } from '../support/passenger';
 import {
   addExpenses,
@@ -49,10 +49,10 @@ describe('a family that Wizz Air UK left unpaid for months', () => {
   test('sees the interest, and the fee with the day it was true', async () => {
     await reachTheCourt();
 
-    expect(shown()).toContain(
-      'Interest\n£143.61\n8% a year from 14 Nov 2026, which is £0.85 a day.',
-    );
-    expect(shown()).toContain('Court fee\n£205\nTrue on 8 Jan 2027. Check it before you pay.');
+    expect(valueFor('Interest')).toBe('£143.61');
+    expect(shown()).toContain('8% a year from 14 Nov 2026, which is £0.85 a day.');
+    expect(valueFor('Court fee')).toBe('£205');
+    expect(shown()).toContain('True on 8 Jan 2027. Check it before you pay.');
   });
 
   test('copies particulars that fit Money Claim Online', async () => {

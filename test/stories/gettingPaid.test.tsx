@@ -1,5 +1,5 @@
 /** Real situations, retold without personal details. The expected outcomes are model-labelled. */
-import { onPhone, openApp, shown, tap, type } from '../support/app';
+import { onPhone, openApp, shown, tap, type, valueFor } from '../support/app';
 import { passenger } from '../support/passenger';
 import {
   addExpenses,
@@ -56,7 +56,8 @@ test('a repaid hotel leaves the claim open for the compensation', async () => {
   await recordRefusal('“Extraordinary circumstances”');
   await recordPayment('180');
 
-  expect(shown()).toContain('Received\n£180\nStill owed\n£1,040');
+  expect(valueFor('Received')).toBe('£180');
+  expect(valueFor('Still owed')).toBe('£1,040');
   await tap('See if it holds', 'Read your answer');
   expect(shown()).toContain('Please pay £1,040 by');
 });
@@ -108,7 +109,7 @@ test('a voucher sent in place of money gets a letter that insists on cash', asyn
   await tap('They have answered', 'They made an offer', 'A voucher');
   await type('Amount', '250');
   await tap('Save');
-  expect(shown()).toContain('Still owed\n€250');
+  expect(valueFor('Still owed')).toBe('€250');
   await tap('Decline the offer');
 
   expect(shown()).toMatch(/a voucher for €250\. I decline it\..*Article 7\(3\).*bank transfer/);
@@ -219,7 +220,7 @@ test('an airline that loses and does not pay gets 14 days, and then there is the
 
   await passenger.markSent();
   await onPhone(() => phone.advanceDays(14));
-  expect(shown()).toContain('Next step\nGo to court');
+  expect(valueFor('Next step')).toBe('Go to court');
   await tap('Case file');
   expect(phone.sharedFiles()).toMatchObject([
     {

@@ -15,7 +15,7 @@ async function readTheDemand() {
 
 beforeEach(() => openApp());
 
-test('1. a British Airways ticket on an American aircraft into Edinburgh is not covered', async () => {
+test('a British Airways ticket on an American aircraft into Edinburgh is not covered', async () => {
   await passenger.enterRoute('JFK', 'Edinburgh');
   await tap('Next');
   expect(shown()).toContain('Who flew the aircraft?');
@@ -30,7 +30,7 @@ test('1. a British Airways ticket on an American aircraft into Edinburgh is not 
   expect(shown()).toContain('The country you left from may have rules of its own');
 });
 
-test('2. doors opening at 00:36 on a flight due at 21:25 make 3 h 11 and €250', async () => {
+test('doors opening at 00:36 on a flight due at 21:25 make 3 h 11 and €250', async () => {
   await passenger.startCheck({
     from: 'München',
     to: 'Hamburg',
@@ -49,7 +49,7 @@ test('2. doors opening at 00:36 on a flight due at 21:25 make 3 h 11 and €250'
   expect(shown()).toMatch(/21:25 on 14 November 2026.*00:36 on 15 November 2026/);
 });
 
-test('3. a connection missed in Lisbon is judged by the delay in Rio: £520', async () => {
+test('a connection missed in Lisbon is judged by the delay in Rio: £520', async () => {
   await enterOneBooking('London City', 'Lisbon', 'GIG');
   await passenger.enterFlight({ airline: 'TAP', number: 'TP1329' });
   await tap('Next', 'Next');
@@ -63,7 +63,7 @@ test('3. a connection missed in Lisbon is judged by the delay in Rio: £520', as
   expect(shown()).toContain('£520');
 });
 
-test('4. KLM answers for Delta’s first leg from New York: €600', async () => {
+test('KLM answers for Delta’s first leg from New York: €600', async () => {
   await enterOneBooking('JFK', 'Amsterdam', 'Hamburg');
   await tap('No');
   await passenger.search('Airline, New York to Amsterdam', 'Delta');
@@ -74,14 +74,15 @@ test('4. KLM answers for Delta’s first leg from New York: €600', async () =>
   await tap('Next', 'Next');
   await type('Hours', '5');
   await tap('Yes', 'Next', 'No reason given', 'See my result');
-  expect(shown()).toContain('€600 for 1 passenger, under EU law\nClaim from KLM');
+  expect(shown()).toContain('€600 for 1 passenger, under EU law');
+  expect(shown()).toContain('Claim from KLM');
 
   await readTheDemand();
   expect(shown()).toContain('Koninklijke Luchtvaart Maatschappij N.V.');
   expect(shown()).toContain('C-367/20');
 });
 
-test('5. a downgrade from Nashville is worth £630, and an offer of £100 is declined', async () => {
+test('a downgrade from Nashville is worth £630, and an offer of £100 is declined', async () => {
   await passenger.startCheck({
     from: 'Nashville',
     to: 'LHR',
@@ -104,7 +105,7 @@ test('5. a downgrade from Nashville is worth £630, and an offer of £100 is dec
   expect(control('Mark as sent')).toBeEnabled();
 });
 
-test('6. a flight cancelled five months ahead leads to the choice of refund or another flight', async () => {
+test('a flight cancelled five months ahead leads to the choice of refund or another flight', async () => {
   await passenger.enterRoute('Heathrow', 'Las Vegas');
   await tap('Next');
   await passenger.enterFlight({ airline: 'British Airways', number: 'BA275', day: '2027-06-08' });

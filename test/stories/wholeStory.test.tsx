@@ -19,7 +19,7 @@ beforeEach(async () => {
   phone = await openApp({ today: '2027-01-08' });
 });
 
-describe('17. a family of four whose "Wizz" flight from Luton is cancelled', () => {
+describe('a family of four whose "Wizz" flight from Luton is cancelled', () => {
   beforeEach(() =>
     passenger.checkCancellation({
       from: 'LTN',
@@ -55,7 +55,7 @@ describe('17. a family of four whose "Wizz" flight from Luton is cancelled', () 
   });
 });
 
-describe('18. 196 minutes late on TUI, 35 of them from a timetable changed three weeks before', () => {
+describe('196 minutes late on TUI, 35 of them from a timetable changed three weeks before', () => {
   beforeEach(async () => {
     await passenger.startCheck({ from: 'LGW', to: 'AGP', airline: 'TUI', number: 'TOM4234' });
     await tap('Next');
@@ -92,7 +92,7 @@ describe('18. 196 minutes late on TUI, 35 of them from a timetable changed three
   });
 });
 
-describe('19. a replacement for Bournemouth that lands at Gatwick', () => {
+describe('a replacement for Bournemouth that lands at Gatwick', () => {
   beforeEach(async () => {
     await reachCancellation({ from: 'AGP', to: 'BOH', airline: 'Ryanair', number: 'FR5945' }, 0);
     await passenger.takeReplacement(480);
@@ -117,7 +117,7 @@ describe('19. a replacement for Bournemouth that lands at Gatwick', () => {
   });
 });
 
-describe('20. British Airways cancels 60 days ahead and will not rebook', () => {
+describe('British Airways cancels 60 days ahead and will not rebook', () => {
   beforeEach(async () => {
     await passenger.enterRoute('LHR', 'LAS');
     await tap('Next');
@@ -150,7 +150,7 @@ describe('20. British Airways cancels 60 days ahead and will not rebook', () => 
   });
 });
 
-describe('21. Aer Lingus cancels Orlando 12 days ahead and offers a connection', () => {
+describe('Aer Lingus cancels Orlando 12 days ahead and offers a connection', () => {
   beforeEach(async () => {
     await passenger.enterRoute('MAN', 'MCO');
     await tap('Next');
@@ -191,7 +191,7 @@ describe('21. Aer Lingus cancels Orlando 12 days ahead and offers a connection',
   });
 });
 
-test('22. a cancellation whose replacement is six hours late pays twice in one letter', async () => {
+test('a cancellation whose replacement is six hours late pays twice in one letter', async () => {
   await reachCancellation({ from: 'JFK', to: 'OSL', airline: 'Norwegian', number: 'DY7002' }, 0);
   await passenger.takeReplacement(30 * 60);
   await tap('Did the replacement go wrong too?', 'That flight was hours late itself');
@@ -206,7 +206,7 @@ test('22. a cancellation whose replacement is six hours late pays twice in one l
   expect(shown()).toMatch(/itself delayed by 6 hours.*C-832\/18.*pay €1,200/s);
 });
 
-describe('23. two people downgraded on 62,500 Avios each', () => {
+describe('two people downgraded on 62,500 Avios each', () => {
   async function checkDowngrade(paidWith, cashFare = undefined) {
     await passenger.startCheck({
       from: 'LHR',
@@ -243,7 +243,7 @@ describe('23. two people downgraded on 62,500 Avios each', () => {
   });
 });
 
-describe('24. of five on a cancelled TUI flight, three fly next morning and two go home', () => {
+describe('of five on a cancelled TUI flight, three fly next morning and two go home', () => {
   async function checkSplitParty(wasPackage) {
     await reachCancellation({ from: 'MAN', to: 'EFL', airline: 'TUI', number: 'BY2618' }, 0);
     await passenger.takeReplacement(16 * 60);

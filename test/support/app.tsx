@@ -85,6 +85,13 @@ export function shown() {
     .join('\n');
 }
 
+/** The value that goes with this label on the screen. */
+export function valueFor(label) {
+  const texts = shown().split('\n');
+  expect(texts).toContain(label);
+  return texts[texts.indexOf(label) + 1];
+}
+
 /** What the first badge on the screen says of its claim. */
 export function badge() {
   const badges = Object.values(textsIn('en').claim.status);

@@ -7,6 +7,7 @@ import {
   spokenDuring,
   tap,
   type,
+  valueFor,
 } from '../../../test/support/app';
 import { passenger } from '../../../test/support/passenger';
 
@@ -31,7 +32,7 @@ describe('marking a letter sent', () => {
     await passenger.pickDay('Day sent', '2027-01-02');
     await tap('Save');
 
-    expect(shown()).toContain('Letter sent\n2 Jan');
+    expect(valueFor('Letter sent')).toBe('2 Jan');
   });
 
   test.each([
@@ -82,7 +83,7 @@ describe('recording a reply', () => {
     await tap('Record a reply', 'They refused', /^Technical/, 'Save');
 
     expect(badge()).toBe('Refused');
-    expect(shown()).toContain('Next step\nAnswer the refusal');
+    expect(valueFor('Next step')).toBe('Answer the refusal');
   });
 
   test('an offer stands beside what is still owed', async () => {
@@ -120,7 +121,7 @@ describe('escalating', () => {
     await tap('Take it further', 'I have handed my case over', 'Save');
 
     expect(badge()).toBe('Referred');
-    expect(shown()).toContain('Next step\nWait for the outcome');
+    expect(valueFor('Next step')).toBe('Wait for the outcome');
   });
 });
 

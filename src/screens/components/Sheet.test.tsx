@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { openApp, shown, tap, viewHandling } from '../../../test/support/app';
+import { openApp, shown, tap, valueFor, viewHandling } from '../../../test/support/app';
 
 test.each([
   ['Android’s back button', 'onRequestClose'],
@@ -11,5 +11,5 @@ test.each([
   await fireEvent(viewHandling(event, screen.getByText('21 days')), event);
 
   expect(shown()).not.toContain('21 days');
-  expect(shown()).toContain('Chase after\n14 days');
+  expect(valueFor('Chase after')).toBe('14 days');
 });

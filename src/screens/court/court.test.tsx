@@ -10,7 +10,16 @@ import {
   withHistory,
 } from '../../../dev/samples/buildClaim';
 import { filed, inCourt, livingIn } from '../../../dev/samples/courtSteps';
-import { badge, control, openClaim, restart, shown, tap, type } from '../../../test/support/app';
+import {
+  badge,
+  control,
+  openClaim,
+  restart,
+  shown,
+  tap,
+  type,
+  valueFor,
+} from '../../../test/support/app';
 import { passenger } from '../../../test/support/passenger';
 import { recordPayment } from '../../../test/support/pursuing';
 import { listCourts, preparePapers } from '../../../test/support/suing';
@@ -69,7 +78,7 @@ describe('choosing a court', () => {
 
     await tap('Germany', 'Action at the Amtsgericht');
 
-    expect(shown()).toContain('Court fee\n€120');
+    expect(valueFor('Court fee')).toBe('€120');
   });
 
   test('a court under the other law checks the claim again before its sum changes', async () => {
@@ -79,7 +88,7 @@ describe('choosing a court', () => {
     await tap('England and Wales', 'Check the claim again', 'Save changes', 'Change the sum');
     await tap('Take it further', 'Go to court', 'England and Wales');
 
-    expect(shown()).toContain('Your claim\n£220');
+    expect(valueFor('Your claim')).toBe('£220');
   });
 
   test('a bag on the way out is sued for where the return ticket ends', async () => {
@@ -124,7 +133,7 @@ describe('a cost in euros before an English court', () => {
   test('is sued for as what the bank charged', async () => {
     await giveTheCharge('£176.40');
 
-    expect(shown()).toContain('Your claim\n£696.40');
+    expect(valueFor('Your claim')).toBe('£696.40');
   });
 
   test('is not taken in euros again', async () => {

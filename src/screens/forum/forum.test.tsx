@@ -1,5 +1,5 @@
 import { buildClaim, carrier } from '../../../dev/samples/buildClaim';
-import { onPhone, openApp, shown, tap } from '../../../test/support/app';
+import { onPhone, openApp, shown, tap, valueFor } from '../../../test/support/app';
 import { FROM_LONDON, sentClaim, UNDER_2027_LAW } from '../../../test/support/correspondence';
 import { giveAddress } from '../../../test/support/pursuing';
 
@@ -18,7 +18,8 @@ test('it leads with the body that decides', async () => {
 test('it gives the days on which the window opens and closes', async () => {
   await openForum();
 
-  expect(shown()).toContain('Open to you from\n16 Dec 2026\nOpen to you until\n16 Nov 2027');
+  expect(valueFor('Open to you from')).toBe('16 Dec 2026');
+  expect(valueFor('Open to you until')).toBe('16 Nov 2027');
 });
 
 test('where the regulator only fines, it comes after the conciliator, with the limits', async () => {

@@ -1,5 +1,5 @@
 import { buildClaim, withHistory } from '../../../dev/samples/buildClaim';
-import { onPhone, openApp, restart, shown, tap } from '../../../test/support/app';
+import { onPhone, openApp, restart, shown, tap, valueFor } from '../../../test/support/app';
 import { passenger } from '../../../test/support/passenger';
 
 describe('the reminder interval', () => {
@@ -10,7 +10,7 @@ describe('the reminder interval', () => {
     await restart(phone);
     await tap('Settings');
 
-    expect(shown()).toContain('Chase after\n21 days');
+    expect(valueFor('Chase after')).toBe('21 days');
   });
 
   test('sets when the reminder comes', async () => {
