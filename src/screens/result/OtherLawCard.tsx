@@ -1,5 +1,5 @@
 import { useWords } from '../../store/hooks';
-import type { EligibleVerdict } from '../../utils/flight/rules/verdict';
+import { withMiles, type EligibleVerdict } from '../../utils/flight/rules/verdict';
 import type { Regime } from '../../utils/law/regime';
 import { Button } from '../components/Button';
 import { Text } from '../components/Text';
@@ -7,13 +7,13 @@ import { Topic } from '../components/Topic';
 
 type Props = { other: NonNullable<EligibleVerdict['otherLaw']>; onSwitch(regime: Regime): void };
 
-export function OtherLawCard({ other: { regime, total }, onSwitch }: Props) {
+export function OtherLawCard({ other: { regime, total, miles }, onSwitch }: Props) {
   const words = useWords();
   const { t } = words;
   return (
     <Topic icon="scale-balance" title={t(`result.otherLaw.${regime}.title`)}>
       <Text variant="small">
-        {t(`result.otherLaw.${regime}.body`, { sum: words.money(total) })}
+        {t(`result.otherLaw.${regime}.body`, { sum: words.sums(withMiles(total, miles)) })}
       </Text>
       <Button
         label={t(`result.otherLaw.${regime}.switch`)}

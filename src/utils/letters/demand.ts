@@ -7,9 +7,11 @@ import type { Brief } from './brief';
 import { unpaidCosts } from './parts/costs';
 import { paidAndOpen, requestToPay, whatComesNext } from './parts/payment';
 import { ownWords } from './parts/personal';
+import { asksTheAirlineToPay } from './sumAskedFor';
 
 export function demand(brief: Brief): TextBlock[] {
   const { claim, pleading, underLaw, t, count, context } = brief;
+  const lacksAnAccount = !claim.details.account && asksTheAirlineToPay(claim, 'DEMAND');
   const isPartPaid = progressOf(claim).payments.length > 0;
   return [
     ...paragraph(t('letters.demand.opening', { underLaw, count, context })),
@@ -23,7 +25,7 @@ export function demand(brief: Brief): TextBlock[] {
       requestToPay(brief),
       pleading.timeToAnswer(),
       pleading.moneyNotVouchers(),
-      !claim.details.account && t('letters.payment.bankDetails'),
+      lacksAnAccount && t('letters.payment.bankDetails'),
       whatComesNext(brief),
     ),
   ];

@@ -2,11 +2,13 @@ import { openIn, outstanding, received } from '../claims/balances';
 import { namesOnClaim } from '../claims/detailsForm';
 import { lines, paragraph, type Letter, type TextBlock } from '../documents/document';
 import { lengthInAForm } from '../documents/toText';
+import { MILES } from '../money/money';
 import { present } from '../present';
 import { journeyNames } from '../terms/journey';
 import type { Brief } from './brief';
 import { enclosuresInShort } from './enclosures';
 import { references } from './parts/heading';
+import { requestToPay } from './parts/payment';
 import { ownWords, whereToPay } from './parts/personal';
 
 /** Many airlines' web forms stop here. The short version of the demand stays under it. */
@@ -66,11 +68,15 @@ export function journeyInShort(brief: Brief): string {
 function requestWithTotals(brief: Brief): string[] {
   const { claim, pleading, words, t, replyBy } = brief;
   const paid = words.sums(received(claim));
+  const open = outstanding(claim);
+  const asksForMiles = open.some(({ currency }) => currency === MILES);
   return present([
     pleading.demandForProofInShort(),
     ...pleading.costsInShort(claim.costs),
     paid && t('letters.short.received', { sum: paid }),
-    t('letters.short.pay', { sum: words.sums(outstanding(claim)), date: words.longDay(replyBy) }),
+    ...(asksForMiles
+      ? [requestToPay(brief), pleading.moneyNotVouchers()]
+      : [t('letters.short.pay', { sum: words.sums(open), date: words.longDay(replyBy) })]),
   ]);
 }
 

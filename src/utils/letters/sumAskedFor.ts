@@ -3,7 +3,7 @@ import type { Claim } from '../claims/claim';
 import { sumBeforeTheForum } from '../claims/forum';
 import { goesToTheAirline, isBagComplaint, type LetterKind } from '../claims/letterKinds';
 import { progressOf } from '../claims/progress';
-import type { Money } from '../money/money';
+import { MILES, type Money } from '../money/money';
 
 export function sumAskedFor(claim: Claim, kind: LetterKind): Money[] {
   if (kind === 'AUTHORISATION' || kind === 'REBOOKING' || isBagComplaint(kind)) return [];
@@ -11,6 +11,9 @@ export function sumAskedFor(claim: Claim, kind: LetterKind): Money[] {
   return kind === 'CHASE_AGREED' ? progressOf(claim).agreedAndUnpaid : outstanding(claim);
 }
 
+/** Miles go back to their own account, so they need no bank's. */
 export function asksTheAirlineToPay(claim: Claim, kind: LetterKind): boolean {
-  return goesToTheAirline(kind) && sumAskedFor(claim, kind).length > 0;
+  return (
+    goesToTheAirline(kind) && sumAskedFor(claim, kind).some(({ currency }) => currency !== MILES)
+  );
 }

@@ -1,7 +1,7 @@
 import { Words } from '../../i18n/words';
 import { present } from '../../present';
 import { airlineAtFault, type FlightFacts } from '../rules/facts';
-import { endedInTheAir } from '../rules/replacement';
+import { endedInTheAir, offerOf } from '../rules/replacement';
 import { noticeTierFor, RULE_SETS, type RuleSet } from '../rules/ruleSets';
 import { isCovered, type Verdict } from '../rules/verdict';
 
@@ -47,7 +47,12 @@ export function whatIsStillDue(
 
   const hadTheChoice =
     disruption.type === 'CANCEL' && !endedInTheAir(disruption) && failed !== 'MOVED_TOO_LITTLE';
+  const mayFlyAnother =
+    failed === 'VOLUNTEERED' ||
+    failed === 'WAIVED' ||
+    (hadTheChoice && offerOf(disruption) === 'TAKEN');
   return present([
+    mayFlyAnother && t('result.stillDue.replacementItself'),
     !isCovered(verdict) && t('result.stillDue.localLaw'),
     failed === 'JUSTIFIED_REFUSAL' && t('result.stillDue.taxes'),
     isCovered(verdict) && hadTheChoice && t('result.stillDue.refundOrFlight'),

@@ -2,6 +2,8 @@ import { Words } from '../../i18n/words';
 import { describeDelay } from '../describeDelay';
 import { rootCauseOf, type FlightFacts } from '../rules/facts';
 import { isReplaceable } from '../rules/replacement';
+import { RULE_SETS } from '../rules/ruleSets';
+import { withDecidingReason } from '../rules/secondSum';
 import { delayByNewTimetable } from '../rules/timetable';
 import type { EligibleVerdict, Finding } from '../rules/verdict';
 
@@ -14,8 +16,10 @@ export function explainFinding(
   const { t } = words;
   const { disruption } = facts;
   switch (code) {
-    case 'CAUSE':
-      return t(`grounds.${rootCauseOf(facts)}.advice`);
+    case 'CAUSE': {
+      const cause = rootCauseOf(withDecidingReason(facts, RULE_SETS[verdict.ruleSet]));
+      return t(`grounds.${cause}.advice`);
+    }
     case 'LONG_DELAY':
       return t('result.findings.LONG_DELAY', {
         delay:

@@ -2,8 +2,8 @@ import { Words } from '../../i18n/words';
 import { percentOf } from '../../money/money';
 import { present } from '../../present';
 import { closeCallOf } from '../rules/closeCall';
-import type { Disruption, FlightFacts } from '../rules/facts';
-import { isReplaceable, wasFlown } from '../rules/replacement';
+import { wasMovedTooLittle, type Disruption, type FlightFacts } from '../rules/facts';
+import { isReplaceable, offerOf, wasFlown } from '../rules/replacement';
 import { noticeTierFor, RULE_SETS } from '../rules/ruleSets';
 import { fullSum } from '../rules/sums';
 import { timetableFinding } from '../rules/timetable';
@@ -46,6 +46,9 @@ export function explainReplacements(
   words: Words,
 ): string[] {
   if (disruption.type !== 'CANCEL' || !disruption.wish) return [];
+  // A moved flight that the passenger keeps, or must keep, gets no replacement.
+  if (wasMovedTooLittle(disruption) || (disruption.form && offerOf(disruption) === 'TAKEN'))
+    return [];
   const { t } = words;
   const rules = RULE_SETS[basis.ruleSet];
   const tier = noticeTierFor(rules, disruption.noticeDays);

@@ -4,6 +4,7 @@ import type { Point } from '../../law/points';
 import type { Writing } from '../../terms/pleading';
 import type { FlightMatter } from '../flightMatter';
 import { RULE_SETS, type RuleSet } from '../rules/ruleSets';
+import { withDecidingReason } from '../rules/secondSum';
 
 /** What every paragraph on a flight is written from. */
 export type FlightBrief = FlightMatter &
@@ -18,10 +19,12 @@ export type FlightBrief = FlightMatter &
 
 export function flightBrief(matter: FlightMatter, writing: Writing): FlightBrief {
   const { words } = writing;
+  const rules = RULE_SETS[matter.verdict.ruleSet];
   return {
     ...matter,
     ...writing,
-    rules: RULE_SETS[matter.verdict.ruleSet],
+    facts: withDecidingReason(matter.facts, rules),
+    rules,
     t: words.t,
     count: matter.facts.passengers,
     article: reference => citeArticle(words, reference),

@@ -4,6 +4,7 @@ import { answerText } from '../refusals/answerText';
 import type { Assessment } from '../refusals/assessment';
 import { assessRefusal } from '../refusals/assessRefusal';
 import { earlierStory } from '../refusals/changedStory';
+import { needsASecondExcuse } from '../refusals/secondExcuse';
 import { whatWasSeen } from '../refusals/whatWasSeen';
 import { rootCauseOf } from '../rules/facts';
 import { burdenOfProof, demandForProof, pointsOnTheExcuse, reasonGiven } from './excuse';
@@ -38,6 +39,7 @@ function answer(brief: FlightBrief, assessment: Assessment): TextBlock[] {
     case 'CAUSE':
       return [
         ...paragraph(burdenOfProof(brief), ...points),
+        ...paragraph(needsASecondExcuse(brief) && t('refusal.secondExcuse.letter')),
         ...paragraph(
           ...whatWasSeen(brief, assessment.cause).flatMap(sight => [
             t(`refusal.onTheDay.${sight}.fact`),

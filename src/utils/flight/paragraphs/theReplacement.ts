@@ -2,11 +2,12 @@ import { placesOf } from '../../directory/places';
 import { present } from '../../present';
 import { airlineAtFault, type Reroute, type Times } from '../rules/facts';
 import { offerOf, wasFlown, type Replaceable } from '../rules/replacement';
+import { secondTroubleThatPays } from '../rules/secondSum';
 import type { FlightBrief } from './flightBrief';
 
 /** What the airline offered in place of the flight, and what came of it. */
 export function theReplacement(brief: FlightBrief, disruption: Replaceable): string[] {
-  const { facts, verdict, t, count, context } = brief;
+  const { facts, t, count, context } = brief;
   const offer = offerOf(disruption);
   return present([
     offer === 'REFUSED' &&
@@ -14,7 +15,7 @@ export function theReplacement(brief: FlightBrief, disruption: Replaceable): str
     offer === 'NONE' && t('letters.facts.noReplacement'),
     ...(disruption.reroute ? itsTimes(brief, disruption, disruption.reroute) : []),
     itsAirports(brief, disruption),
-    ...(verdict.eligible && verdict.secondSum ? itsOwnTrouble(brief, disruption) : []),
+    ...itsOwnTrouble(brief),
     Boolean(facts.stayedBehind) &&
       t('letters.facts.stayedBehind', { count: facts.stayedBehind, passengers: count }),
   ]);
@@ -27,7 +28,8 @@ function itsTimes(brief: FlightBrief, disruption: Replaceable, reroute: Reroute)
   const arrival = { city: words.city(journey.to), gap: gap(arrivesLateMinutes) };
   const sentences =
     `letters.facts.replacement.${wasFlown(disruption) ? 'taken' : 'offered'}` as const;
-  const landedElsewhere = (disruption.replacementAirports?.to ?? facts.to) !== facts.to;
+  const landedElsewhere =
+    wasFlown(disruption) && (disruption.replacementAirports?.to ?? facts.to) !== facts.to;
   // Of a flight moved earlier, the passenger may have told us only the departure.
   const arrivalWasGiven =
     disruption.type !== 'CANCEL' ||
@@ -35,8 +37,8 @@ function itsTimes(brief: FlightBrief, disruption: Replaceable, reroute: Reroute)
     arrivalTimes !== undefined ||
     arrivesLateMinutes !== -departsEarlyMinutes;
   return present([
-    landedElsewhere
-      ? arrivesLateMinutes > 0 && t('letters.facts.replacement.withTransfer', arrival)
+    landedElsewhere && arrivesLateMinutes > 0
+      ? t('letters.facts.replacement.withTransfer', arrival)
       : arrivalWasGiven && t(`${sentences}.${timing(arrivesLateMinutes)}`, arrival),
     arrivalTimes && t('letters.facts.replacement.arrivalTimes', clockTimes(brief, arrivalTimes)),
     departsEarlyMinutes > 0 &&
@@ -60,7 +62,8 @@ function itsAirports({ words, t }: FlightBrief, { replacementAirports }: Replace
   });
 }
 
-function itsOwnTrouble({ words, t }: FlightBrief, { secondTrouble }: Replaceable): string[] {
+function itsOwnTrouble({ facts, rules, words, t }: FlightBrief): string[] {
+  const secondTrouble = secondTroubleThatPays(facts, rules);
   if (!secondTrouble) return [];
   const { type, lateMinutes, reason } = secondTrouble;
   return present([

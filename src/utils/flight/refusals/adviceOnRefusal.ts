@@ -1,4 +1,5 @@
 import { citeAuthority } from '../../law/cite';
+import { present } from '../../present';
 import type { Ground } from '../../terms/grounds';
 import type { Advice } from '../../terms/pleading';
 import type { FlightBrief } from '../paragraphs/flightBrief';
@@ -6,6 +7,7 @@ import { causeAuthority } from '../rules/causes';
 import { answerText } from './answerText';
 import { assessRefusal } from './assessRefusal';
 import { earlierStory } from './changedStory';
+import { needsASecondExcuse } from './secondExcuse';
 import { whatWasSeen } from './whatWasSeen';
 
 export function adviceOnRefusal(brief: FlightBrief, ground: Ground): Advice {
@@ -26,10 +28,11 @@ export function adviceOnRefusal(brief: FlightBrief, ground: Ground): Advice {
   }
   return {
     ...advice,
-    text: [
+    text: present([
       t(`grounds.${assessment.cause}.advice`),
       ...whatWasSeen(brief, assessment.cause).map(sight => t(`refusal.onTheDay.${sight}.advice`)),
-    ].join(' '),
+      needsASecondExcuse(brief) && t('refusal.secondExcuse.advice'),
+    ]).join(' '),
     source: citeAuthority(words, causeAuthority(assessment.cause, facts.disruption, rules)),
   };
 }

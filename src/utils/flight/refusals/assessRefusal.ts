@@ -11,6 +11,7 @@ import { doesNotHold, mayHold, type Answer, type Assessment } from './assessment
 import { earlierStory } from './changedStory';
 import { outsideEurope, paidAbroad, swissRulings, tooLate, wrongAirline } from './onTheCover';
 import { partOfTheDelay, scheduleChange, underThreeHours } from './onTheTimes';
+import { needsASecondExcuse } from './secondExcuse';
 import { whatWasSeen } from './whatWasSeen';
 
 const HOLDS_BY_RATING: Record<Strength, Holds> = {
@@ -20,7 +21,7 @@ const HOLDS_BY_RATING: Record<Strength, Holds> = {
 };
 
 /** Grounds on which boarding can be refused without any liability, if the airline proves them. */
-const MAY_JUSTIFY_DENIAL: Ground[] = ['SECURITY', 'PASSENGER', 'OTHER'];
+const MAY_JUSTIFY_DENIAL: Ground[] = ['SECURITY', 'PASSENGER'];
 
 export function assessRefusal(claim: FlightClaim, ground: Ground): Assessment {
   const { disruption } = claim.facts;
@@ -51,8 +52,8 @@ export function assessRefusal(claim: FlightClaim, ground: Ground): Assessment {
         : doesNotHold('BOOKING_IS_ENOUGH');
   }
 
+  if (ground === 'OTHER') return unlisted(claim);
   if (disruption.type === 'DENIED' && !disruption.volunteered) return denial(disruption, ground);
-  if (ground === 'OTHER') return mayHold('UNLISTED');
   if (!claim.isFixedSumOpen) {
     const points: Point[] = includesCare(claim.openCosts) ? ['CARE_WHATEVER_THE_CAUSE'] : [];
     return noCauseExcuses(ground, 'COSTS_STAND_ALONE', points);
@@ -100,7 +101,8 @@ function namedCause(claim: FlightClaim, ground: Reason): Assessment {
     return { holds: 'MAYBE', answer: 'CAUSE', cause, points: [...onBoth] };
   }
   const isShaken = whatWasSeen(claim, cause).length > 0;
-  const holds = isShaken ? 'MAYBE' : HOLDS_BY_RATING[rating];
+  const excusesOnlyPart = rating === 'WEAK' && needsASecondExcuse(claim);
+  const holds = isShaken || excusesOnlyPart ? 'MAYBE' : HOLDS_BY_RATING[rating];
   return { holds, answer: 'CAUSE', cause, points };
 }
 
@@ -113,6 +115,14 @@ function unexplained({ facts, verdict }: FlightClaim, ground: Ground): Assessmen
     answer: 'UNEXPLAINED',
     points: pointsOnTheCause(facts, verdict.regime),
   };
+}
+
+/** After a denied boarding, a reason that is not on our list may be the ground for the denial. */
+function unlisted({ facts: { disruption }, isFixedSumOpen }: FlightClaim): Assessment {
+  if (disruption.type !== 'DENIED' || disruption.volunteered || !isFixedSumOpen)
+    return mayHold('UNLISTED');
+  const points: Point[] = disruption.documentsWereValid ? ['DOCUMENTS'] : [];
+  return mayHold('REASONABLE_GROUNDS', ...points);
 }
 
 function denial(denied: DeniedBoarding, ground: Ground): Assessment {

@@ -1,10 +1,13 @@
 import { REASONS, type Ground, type Reason } from '../../terms/grounds';
 import type { FlightClaim } from '../flightMatter';
 import { rootCauseOf } from '../rules/facts';
+import { secondTroubleOf } from '../rules/secondSum';
 
 /** A different cause that the airline gave before this refusal: on the day, or in an earlier one. */
 export function earlierStory(claim: FlightClaim, ground: Ground): Reason | undefined {
   if (!isSpecificCause(ground)) return undefined;
+  // Two troubles have two causes, and a refusal may be about either.
+  if (secondTroubleOf(claim.facts.disruption)?.sameAirline) return undefined;
   const stories = [rootCauseOf(claim.facts), ...claim.groundsGiven];
   return stories.filter(isSpecificCause).find(story => !isSameStory(story, ground));
 }

@@ -11,6 +11,9 @@ const LONGEST_TAXI_MINUTES = 15;
 
 export function underThreeHours({ facts, verdict }: FlightClaim): Assessment {
   const { disruption, via } = facts;
+  // A flight put back by under three hours is no cancellation, so here the figure does matter.
+  if (disruption.type === 'CANCEL' && disruption.form === 'MOVED_LATER')
+    return mayHold('HOW_FAR_MOVED');
   if (disruption.type !== 'DELAY') return doesNotHold('NOT_A_DELAY', 'THREE_HOURS_IS_FOR_DELAYS');
 
   const { fromMinutes, endsWhen } = RULE_SETS[verdict.ruleSet].delay;

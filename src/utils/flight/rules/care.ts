@@ -43,6 +43,8 @@ function suitsCostsOnly(verdict: CoveredVerdict): boolean {
 export function canClaimCostsOnly(facts: FlightFacts, verdict: Verdict): boolean {
   // A demand for a rebooking leaves the fixed sum open, so there is nothing to give up yet.
   if (verdict.eligible && wishOf(facts) === 'REBOOKING') return false;
+  // The refund is all that they want, and it is the organiser who owes it.
+  if (wishOf(facts) === 'REFUND' && facts.packageHoliday) return false;
   return isCovered(verdict) && suitsCostsOnly(verdict) && careOwed(facts, verdict) === 'YES';
 }
 

@@ -25,7 +25,9 @@ export function checkFlight(facts: FlightFacts, today: CalendarDay): Verdict {
     paying[0];
   if (best) {
     const other = paying.find(verdict => verdict !== best);
-    return { ...best, otherLaw: other ? { regime: other.regime, total: other.total } : null };
+    if (!other) return best;
+    const { regime, total, miles } = other;
+    return { ...best, otherLaw: { regime, total, miles: miles?.total } };
   }
 
   const covered = verdicts.filter(isCovered);

@@ -17,7 +17,7 @@ import {
 import { delayAuthority, replacementWasClose } from './failedRule';
 import { classingPoint } from './points';
 import { DEADLINE_IS_NEAR_DAYS, type Band, type RuleSet } from './ruleSets';
-import { secondSumFinding } from './secondSum';
+import { secondSumFinding, withDecidingReason } from './secondSum';
 import { timetableFinding } from './timetable';
 import type { Finding } from './verdict';
 
@@ -33,7 +33,7 @@ export function findingsOf(
     ownWayFinding(facts.disruption),
     timetableFinding(facts, band, cover.rules),
     lateRulingFinding(facts.disruption, cover.rules),
-    causeFinding(facts, cover.rules),
+    causeFinding(withDecidingReason(facts, cover.rules), cover.rules),
     secondSumFinding(facts, band, cover.rules),
     partnerFinding(facts, cover),
     doubtFinding(facts, ends, cover),

@@ -1,9 +1,11 @@
 import type { Money } from '../../money/money';
 import { CAUSES } from './causes';
+import { arrivingLater } from './closeCall';
 import type { Disruption, FlightFacts, SecondTrouble } from './facts';
+import { failedRule } from './failedRule';
 import { isReplaceable } from './replacement';
 import type { Band, RuleSet } from './ruleSets';
-import { sumIfDue, sumPerPassenger } from './sums';
+import { sumPerPassenger } from './sums';
 import type { Finding } from './verdict';
 
 /**
@@ -11,16 +13,30 @@ import type { Finding } from './verdict';
  * earn its sum by the replacement's timetable, or the same lost hours would be paid twice.
  */
 export function secondSumOf(facts: FlightFacts, band: Band, rules: RuleSet): Money | undefined {
-  const first = facts.disruption;
-  if (!isReplaceable(first)) return undefined;
-  const { reroute, secondTrouble } = first;
-  if (!reroute || !secondTrouble?.sameAirline) return undefined;
+  const second = secondTroubleThatPays(facts, rules);
+  if (!second || !firstPaysWithout(second, facts, rules)) return undefined;
+  return sumPerPassenger(asDisruption(second), band, rules);
+}
 
-  const sumFor = (disruption: Disruption) =>
-    sumIfDue({ ...facts, disruption }, band, rules) ?? undefined;
-  const arrivesLateMinutes = reroute.arrivesLateMinutes - secondTrouble.lateMinutes;
-  const asTimetabled = { ...first, reroute: { ...reroute, arrivesLateMinutes } };
-  return sumFor(asTimetabled) && sumFor(asDisruption(secondTrouble));
+/** The replacement's own trouble, where the same airline would owe a sum for it alone. */
+export function secondTroubleThatPays(
+  facts: FlightFacts,
+  rules: RuleSet,
+): SecondTrouble | undefined {
+  const second = secondTroubleOf(facts.disruption);
+  if (!second?.sameAirline) return undefined;
+  return failedRule({ ...facts, disruption: asDisruption(second) }, rules) ? undefined : second;
+}
+
+/** Where only the replacement's trouble cost enough time, its reason is the one that could excuse. */
+export function withDecidingReason(facts: FlightFacts, rules: RuleSet): FlightFacts {
+  const second = secondTroubleThatPays(facts, rules);
+  if (!second || firstPaysWithout(second, facts, rules)) return facts;
+  return { ...facts, reason: second.reason, earlierFlightReason: undefined };
+}
+
+function firstPaysWithout(second: SecondTrouble, facts: FlightFacts, rules: RuleSet): boolean {
+  return !failedRule(arrivingLater(facts, -second.lateMinutes), rules);
 }
 
 /** A second sum goes only to those who went on, so after a split it is in the total alone. */

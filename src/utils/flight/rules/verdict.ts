@@ -5,7 +5,7 @@ import { REGULATOR_IDS } from '../../directory/regulators';
 import { authoritySchema, type Authority } from '../../law/authority';
 import { REGIMES } from '../../law/regime';
 import { STRENGTHS } from '../../law/strength';
-import { moneySchema } from '../../money/money';
+import { moneySchema, type Money } from '../../money/money';
 import { present } from '../../present';
 import { BANDS, RULE_SET_IDS } from './ruleSets';
 
@@ -82,7 +82,9 @@ const eligibleSchema = v.object({
   stillOpenIn: v.array(v.picklist(REGULATOR_IDS)),
   /** The sum each across the band's edge, when the distance is close to it. */
   acrossBandEdge: v.nullable(moneySchema),
-  otherLaw: v.nullable(v.object({ regime: v.picklist(REGIMES), total: moneySchema })),
+  otherLaw: v.nullable(
+    v.object({ regime: v.picklist(REGIMES), total: moneySchema, miles: v.optional(moneySchema) }),
+  ),
 });
 export type EligibleVerdict = v.InferOutput<typeof eligibleSchema>;
 
@@ -131,11 +133,15 @@ export function isCovered(verdict: Verdict): verdict is CoveredVerdict {
 
 /** What each passenger and all together are owed: money, miles or both. */
 export function sumsOwed({ perPassenger, total, miles }: EligibleVerdict) {
-  const isMilesAlone = miles !== undefined && total.minorUnits === 0;
   return {
-    each: present([miles?.perPassenger, !isMilesAlone && perPassenger]),
-    total: present([miles?.total, !isMilesAlone && total]),
+    each: withMiles(perPassenger, miles?.perPassenger),
+    total: withMiles(total, miles?.total),
   };
+}
+
+export function withMiles(money: Money, miles: Money | undefined): Money[] {
+  const isMilesAlone = miles !== undefined && money.minorUnits === 0;
+  return present([miles, !isMilesAlone && money]);
 }
 
 export function hasLikelyExcuse({ reasons }: EligibleVerdict): boolean {
