@@ -145,3 +145,11 @@ describe('the doubt about suing', () => {
     expect(doubt({ reason: 'BIRD_STRIKE' }, ['2026-12-01', agreement(euros(250))])).toBeNull();
   });
 });
+
+test('what Northern Ireland wants tried first is given as unknown', () => {
+  const claim = buildClaim({ from: 'BFS', to: 'FAO', airline: carrier('U2') }, livingIn('GB-NIR'));
+
+  expect(planAt(claim, { venue: 'GB-NIR', procedure: null }, '2027-01-08').court.first).toBe(
+    'UNKNOWN',
+  );
+});
