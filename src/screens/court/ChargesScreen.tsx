@@ -1,10 +1,6 @@
-import { useActions, useWords } from '../../store/hooks';
-import {
-  chargesForm,
-  chargesRules,
-  itemsToPrice,
-  withCharges,
-} from '../../utils/claims/court/chargesForm';
+import { useActions, useToday, useWords } from '../../store/hooks';
+import { chargesForm, chargesRules, withCharges } from '../../utils/claims/court/chargesForm';
+import { planAt } from '../../utils/claims/court/plan';
 import { describeItem } from '../../utils/claims/describe';
 import { currencyAt } from '../../utils/court/venues';
 import { MILES } from '../../utils/money/money';
@@ -20,8 +16,11 @@ export function ChargesScreen({ claim, navigation, route }: ClaimScreenProps<'Ch
   const { t, language } = words;
   const { editClaim } = useActions();
   const task = useTask();
-  const currency = currencyAt(route.params.venue);
-  const setting = { claim, currency, language };
+  const { venue } = route.params;
+  const currency = currencyAt(venue);
+  const plan = planAt(claim, { venue, procedure: null }, useToday());
+  const items = plan?.foreign.map(({ item }) => item) ?? [];
+  const setting = { claim, items, currency, language };
   const form = useForm({
     initialValues: chargesForm(setting),
     schema: chargesRules(setting),
@@ -39,8 +38,10 @@ export function ChargesScreen({ claim, navigation, route }: ClaimScreenProps<'Ch
       form={form}
       task={task}
     >
-      <Text variant="small">{t('court.charges.why', { currency })}</Text>
-      {itemsToPrice(setting).map((item, index) => (
+      {items.some(({ open }) => open.currency !== MILES) && (
+        <Text variant="small">{t('court.charges.why', { currency })}</Text>
+      )}
+      {items.map((item, index) => (
         <TextField
           key={item.id}
           {...form.textField(`amounts[${index}]`)}

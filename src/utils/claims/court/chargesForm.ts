@@ -5,24 +5,17 @@ import { answered, type Reading } from '../../forms/reading';
 import { asTyped, readMoney } from '../../forms/readMoney';
 import type { Language } from '../../i18n/languages';
 import type { Money } from '../../money/money';
-import { openItems } from '../balances';
 import type { Claim } from '../claim';
 import type { Item } from '../items';
 
-/** As typed, one for each of `itemsToPrice`. */
+/** As typed, one for each item. */
 type ChargesForm = { amounts: string[] };
 
-type Setting = { claim: Claim; currency: string; language: Language };
+/** `items` are those that the court needs in its `currency`. */
+type Setting = { claim: Claim; items: Item[]; currency: string; language: Language };
 
-export function itemsToPrice({ claim, currency }: Setting): Item[] {
-  return openItems(claim).filter(({ open }) => open.currency !== currency);
-}
-
-export function chargesForm(setting: Setting): ChargesForm {
-  const { claim, currency, language } = setting;
-  const charges = itemsToPrice(setting).map(item =>
-    chargeFor(item, currency, claim.courtAnswers.charges),
-  );
+export function chargesForm({ claim, items, currency, language }: Setting): ChargesForm {
+  const charges = items.map(item => chargeFor(item, currency, claim.courtAnswers.charges));
   return { amounts: charges.map(charge => (charge ? asTyped(charge.charged, language).text : '')) };
 }
 
@@ -37,7 +30,7 @@ export function chargesRules(setting: Setting) {
 /** The form must have passed its rules. */
 export function withCharges({ amounts }: ChargesForm, setting: Setting): CourtAnswers {
   const { courtAnswers } = setting.claim;
-  const given = itemsToPrice(setting).map(({ id, claimed }, index) => ({
+  const given = setting.items.map(({ id, claimed }, index) => ({
     itemId: id,
     price: claimed,
     charged: answered(readCharge(answered(amounts[index]), setting).value),

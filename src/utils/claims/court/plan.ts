@@ -5,9 +5,9 @@ import type { OpenCourt } from '../../court/openCourts';
 import { procedureOf, type ProcedureId } from '../../court/procedures';
 import { proceduresFor, quoteFor, type Quote } from '../../court/quote';
 import { currencyAt, type Venue } from '../../court/venues';
-import { totalByCurrency, totalIn, type Money } from '../../money/money';
+import { MILES, totalByCurrency, totalIn, type Money } from '../../money/money';
 import { present } from '../../present';
-import { openItems, outstanding } from '../balances';
+import { openItems } from '../balances';
 import type { Claim } from '../claim';
 import { isCourtItem, type Item } from '../items';
 import { progressOf } from '../progress';
@@ -19,7 +19,7 @@ export type Plan = {
   court: OpenCourt;
   /** Those that take this sum, the easiest first. */
   procedures: ProcedureId[];
-  /** Null where we know none. The claim then keeps its own currencies. */
+  /** Null where we know none. The claim then keeps its own currencies, and only miles need a price. */
   procedure: ProcedureId | null;
   /** Open items in another currency than the court's, with their worth in it once that is given. */
   foreign: { item: Item; worth: Money | null }[];
@@ -45,11 +45,16 @@ export function planFor(
   const procedures = proceduresFor(court, sum);
   const procedure = procedures.find(id => id === chosen) ?? procedures[0] ?? null;
   const interestFrom = interestRunsFrom(claim, venue, day);
-  const foreign = procedure ? priced.filter(({ item }) => item.open.currency !== currency) : [];
+  const foreign = priced.filter(({ item: { open } }) =>
+    procedure ? open.currency !== currency : open.currency === MILES,
+  );
+  const sums = totalByCurrency(
+    priced.map(one => (foreign.includes(one) && one.worth ? one.worth : one.item.open)),
+  );
 
-  const plan = { court, procedures, procedure, foreign, interestFrom };
-  if (!procedure || lacksCharges(plan)) return { ...plan, sums: outstanding(claim), quote: null };
-  return { ...plan, sums: [sum], quote: quoteFor({ venue, procedure, sum, interestFrom }, day) };
+  const plan = { court, procedures, procedure, foreign, sums, interestFrom };
+  if (!procedure || lacksCharges(plan)) return { ...plan, quote: null };
+  return { ...plan, quote: quoteFor({ venue, procedure, sum, interestFrom }, day) };
 }
 
 export type CourtChoice = { venue: Venue; procedure: ProcedureId | null };
