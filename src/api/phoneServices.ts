@@ -1,4 +1,5 @@
 import { archives } from './archives';
+import { attachments } from './attachments';
 import { clipboard } from './clipboard';
 import { clock } from './clock';
 import { createConnection } from './connection';
@@ -14,7 +15,6 @@ import { photos } from './photos';
 import { createPurchases } from './purchases';
 import { createReader } from './reader';
 import { ReaderWebView } from './ReaderWebView';
-import { attachments } from './attachments';
 import { reminders } from './reminders';
 import type { Services } from './services';
 import { sharing } from './sharing';
@@ -23,6 +23,7 @@ import { WebPage } from './WebPage';
 
 export const phoneServices: Services = {
   archives,
+  attachments,
   clipboard,
   clock,
   connection: createConnection(),
@@ -36,7 +37,6 @@ export const phoneServices: Services = {
   photos,
   purchases: createPurchases(device),
   reader: createReader(ReaderWebView),
-  attachments,
   reminders,
   sharing,
   storage,

@@ -23,6 +23,7 @@ import type { WebPageProps } from './WebPage';
 /** Everything the app needs from the phone. The entry point hands these to `App`. */
 export type Services = {
   archives: Archives;
+  attachments: AttachmentFiles;
   clipboard: Clipboard;
   clock: Clock;
   connection: Connection;
@@ -36,7 +37,6 @@ export type Services = {
   photos: PhotoPicker;
   purchases: PurchaseService;
   reader: Reader;
-  attachments: AttachmentFiles;
   reminders: ReminderScheduler;
   sharing: Sharing;
   storage: Storage;

@@ -8,6 +8,7 @@ import { describeFlight } from '../../utils/claims/describe';
 import { Button } from '../components/Button';
 import { toggled } from '../components/CheckboxField';
 import { ChoiceCard } from '../components/Choices';
+import { FooterHint } from '../components/FooterHint';
 import { Screen } from '../components/Screen';
 import { Text } from '../components/Text';
 import { useTask } from '../hooks/useTask';
@@ -33,13 +34,13 @@ export function ChooseClaimsScreen({ route }: ScreenProps<'ChooseClaims'>) {
       message={task.message}
       footer={
         <>
-          <Text aria-live="polite" variant="caption" color="muted" centred>
+          <FooterHint>
             {chosen.length === 0
               ? t('backup.choose.none')
               : t(fits ? 'backup.choose.fits' : 'backup.choose.tooMuch', {
                   size: megabytes(bytes),
                 })}
-          </Text>
+          </FooterHint>
           <Button
             label={t('backup.export.action')}
             disabled={chosen.length === 0 || !fits}

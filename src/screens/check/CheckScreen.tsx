@@ -5,10 +5,10 @@ import { STEPS, type Step } from '../../utils/check/answers';
 import { HarmStep, ReportStep } from '../bag/BagSteps';
 import { DiscardSheet } from '../components/AskBeforeLeaving';
 import { Button, IconButton } from '../components/Button';
+import { FooterHint } from '../components/FooterHint';
 import { Stack } from '../components/Layout';
 import { Screen } from '../components/Screen';
 import { Scroller } from '../components/Scroller';
-import { Text } from '../components/Text';
 import type { ScreenProps } from '../navigation/routes';
 import { useBackGuard } from '../navigation/useBackGuard';
 import { PassScreen } from '../passes/PassScreen';
@@ -75,11 +75,7 @@ export function CheckScreen({ navigation, route }: ScreenProps<'Check'>) {
       action={<IconButton icon="close" label={t('check.close')} onPress={close} />}
       footer={
         <>
-          {form.firstProblem && (
-            <Text aria-live="polite" variant="caption" color="muted" centred>
-              {t(`problems.${form.firstProblem}`)}
-            </Text>
-          )}
+          {form.firstProblem && <FooterHint>{t(`problems.${form.firstProblem}`)}</FooterHint>}
           <Button
             label={t(next ? 'check.next' : 'check.seeResult')}
             disabled={form.firstProblem !== undefined}

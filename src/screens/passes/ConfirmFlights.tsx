@@ -5,10 +5,10 @@ import { inYear, possibleYears, type Direction } from '../../utils/booking/direc
 import { directionsOn, type Pass } from '../../utils/check/passes';
 import { Button } from '../components/Button';
 import { ChipField, ChoiceField } from '../components/Choices';
+import { FooterHint } from '../components/FooterHint';
 import { Stack } from '../components/Layout';
 import { Row, RowGroup } from '../components/Row';
 import { Screen } from '../components/Screen';
-import { Text } from '../components/Text';
 import type { Task } from '../hooks/useTask';
 import { FlightsTicket, MissingPartsNotice } from './FlightsTicket';
 
@@ -41,9 +41,9 @@ export function ConfirmFlights({ passes, task, onAdd, onStartAgain, onConfirm, o
       footer={
         <>
           {!isComplete && (
-            <Text aria-live="polite" variant="caption" color="muted" centred>
+            <FooterHint>
               {t(flights ? 'problems.legMissing' : 'passes.directionMissing')}
-            </Text>
+            </FooterHint>
           )}
           <Button
             label={year ? t('passes.confirmYear', { year }) : t('passes.confirm')}

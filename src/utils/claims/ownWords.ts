@@ -14,10 +14,23 @@ export const ownWordsSchema = v.object({
 });
 export type OwnWords = v.InferOutput<typeof ownWordsSchema>;
 
-const REPLY_ANSWERED_BY: Partial<Record<LetterKind, ReplyKind>> = {
+const REPLY_ANSWERED_BY: Record<LetterKind, ReplyKind | null> = {
   REBUTTAL: 'REFUSED',
   DECLINE_OFFER: 'OFFERED',
   DOCUMENTS: 'DOCUMENTS_ASKED',
+  BAG_MISSING: null,
+  BAG_LATE: null,
+  BAG_DAMAGED: null,
+  REBOOKING: null,
+  DEMAND: null,
+  SHORT_DEMAND: null,
+  CHASE_AGREED: null,
+  BALANCE: null,
+  FINAL_NOTICE: null,
+  COMPLAINT: null,
+  BEFORE_ACTION: null,
+  ENFORCEMENT_NOTICE: null,
+  AUTHORISATION: null,
 };
 
 /** Empty where there are none. */
