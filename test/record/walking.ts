@@ -1,10 +1,20 @@
 import fc from 'fast-check';
-import { buildClaim, cancelled, carrier, cost, rechecked } from '../../dev/samples/buildClaim';
+import { buildBagClaim, buildDelayLossClaim } from '../../dev/samples/bags';
+import {
+  buildClaim,
+  cancelled,
+  carrier,
+  cost,
+  downgraded,
+  euros,
+  rechecked,
+} from '../../dev/samples/buildClaim';
 import { livingIn } from '../../dev/samples/courtSteps';
 import { createFakePhone } from '../../dev/standIns/fakePhone';
 import { createAppStore } from '../../src/store/createAppStore';
 import { defaultLetterLanguage } from '../../src/store/state';
 import { plusDays } from '../../src/utils/calendar/days';
+import { costKindsOn } from '../../src/utils/claims/costKinds';
 import { courtsFor } from '../../src/utils/claims/court/dispute';
 import { courtStepForm, readCourtStep } from '../../src/utils/claims/court/stepForm';
 import { isReply, REPLY_KINDS } from '../../src/utils/claims/events';
@@ -18,6 +28,7 @@ import { problemsIn } from '../../src/utils/forms/problems';
 import { asTyped } from '../../src/utils/forms/readMoney';
 import { letterLanguageOf } from '../../src/utils/letters/availability';
 import { versionOn } from '../../src/utils/letters/versions';
+import { MILES } from '../../src/utils/money/money';
 
 const { boolean, constant, constantFrom, integer, nat, oneof, record } = fc;
 
@@ -41,23 +52,29 @@ export async function openStore() {
   return { phone, actions, state, claim, letterOptions };
 }
 
-export function draftOf(facts, id = CLAIM_ID) {
-  const { journey, matter, details, contact } = buildClaim(facts);
+export function draftOf({ journey, matter, details, contact }, id = CLAIM_ID) {
   return { id, checked: { flightNumber: journey.flightNumber, matter }, details, contact };
 }
 
-export async function storeWithAClaim(route) {
+export async function storeWith(claim) {
   const app = await openStore();
-  await app.actions.createClaim(draftOf({ ...route, disruption: cancelled() }));
+  await app.actions.createClaim(draftOf(claim));
   return app;
 }
 
-export const anyRoute = constantFrom(
-  {},
-  { from: 'ARN' },
-  { from: 'FCO' },
-  { from: 'AMS' },
-  { to: 'LHR' },
+const ROUTES = [{}, { from: 'ARN' }, { from: 'FCO' }, { from: 'AMS' }, { to: 'LHR' }];
+const BAG_FLIGHT = { flightDate: '2026-11-14' };
+
+export const anyDraft = constantFrom(
+  ...ROUTES.map(route => buildClaim({ ...route, disruption: cancelled() })),
+  buildClaim({ disruption: { ...downgraded(euros(200)), miles: 100_000 } }),
+  buildClaim({
+    flightDate: '2027-01-20',
+    disruption: cancelled({ noticeDays: 70, wish: 'REBOOKING' }),
+  }),
+  buildBagClaim(BAG_FLIGHT),
+  buildBagClaim({ ...BAG_FLIGHT, harms: ['LATE', 'DAMAGED'], receivedOn: '2027-01-05' }),
+  buildDelayLossClaim(),
 );
 
 const money = record({
@@ -85,7 +102,7 @@ export const anyWalk = fc.array(
       weight: 4,
       arbitrary: record({ act: constant('goToCourt'), pick: nat(), on: day, amount: money }),
     },
-    { weight: 2, arbitrary: record({ act: constant('addCost'), amount: money }) },
+    { weight: 2, arbitrary: record({ act: constant('addCost'), pick: nat(), amount: money }) },
     record({
       act: constant('mark'),
       type: constantFrom('REFERRED', 'CLOSED', 'REOPENED'),
@@ -130,7 +147,7 @@ function readReply(app, { kind, on, amount, ground, yes, ticks }, saved?) {
       .items.filter((_, index) => one(ticks, index))
       .map(({ id }) => id),
     settles: yes,
-    left: { EUR: '0.01', GBP: '0', CHF: '0' },
+    left: { EUR: '0.01', GBP: '0', CHF: '0', [MILES]: '0' },
     wanted: ['BOARDING_PASS'],
     won: yes,
   };
@@ -180,17 +197,19 @@ const ACTS = {
     const event = one(claim().events, pick);
     return event && (event.removed ? actions.restoreStep : actions.removeStep)(CLAIM_ID, event.id);
   },
-  addCost: (app, { amount }) =>
-    app.actions.saveCost(CLAIM_ID, {
-      cost: cost('HOTEL', amount),
-      attachments: [],
-      wasRepaid: false,
-    }),
+  addCost({ claim, state, actions }, { pick, amount }) {
+    const kind = one(costKindsOn(claim(), state().today), pick);
+    return (
+      kind &&
+      actions.saveCost(CLAIM_ID, { cost: cost(kind, amount), attachments: [], wasRepaid: false })
+    );
+  },
   deleteCost({ claim, actions }, { pick }) {
     const chosen = one(claim().costs, pick);
     return chosen && actions.deleteCost(CLAIM_ID, chosen.id);
   },
-  edit: (app, { changes }) => app.actions.changeCheck(CLAIM_ID, rechecked(app.claim(), changes)),
+  edit: ({ claim, actions }, { changes }) =>
+    claim().matter.kind === 'FLIGHT' && actions.changeCheck(CLAIM_ID, rechecked(claim(), changes)),
   setUp: (app, { intervalDays, letterLanguage }) =>
     app.actions.changeSettings({ intervalDays, letterLanguage }),
   wait(app, { days }) {

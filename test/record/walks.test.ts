@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { payment, withHistory } from '../../dev/samples/buildClaim';
+import { buildClaim, payment, withHistory } from '../../dev/samples/buildClaim';
 import { compareDays, dayOf, noonOn } from '../../src/utils/calendar/days';
 import { openIn, openItems, outstanding, received } from '../../src/utils/claims/balances';
 import { deadlinesOf, nextDeadline } from '../../src/utils/claims/deadlines';
@@ -15,21 +15,13 @@ import { availableLetters } from '../../src/utils/letters/availability';
 import { writeLetter } from '../../src/utils/letters/writeLetter';
 import { remaining } from '../../src/utils/money/money';
 import { letterText } from '../support/correspondence';
-import {
-  anyRoute,
-  anyWalk,
-  draftOf,
-  handOver,
-  openStore,
-  storeWithAClaim,
-  takeWalk,
-} from './walking';
+import { anyDraft, anyWalk, draftOf, handOver, openStore, storeWith, takeWalk } from './walking';
 
-const RUNS = { seed: 261, numRuns: 60 };
+const RUNS = { seed: 261, numRuns: 100 };
 
 function forAnyWalk(check) {
-  const property = fc.asyncProperty(anyRoute, anyWalk, async (route, walk) => {
-    await check(await storeWithAClaim(route), walk);
+  const property = fc.asyncProperty(anyDraft, anyWalk, async (draft, walk) => {
+    await check(await storeWith(draft), walk);
   });
   return fc.assert(property, RUNS);
 }
@@ -178,7 +170,9 @@ test('two phones that each went their own way agree after a backup each way', as
 });
 
 test('the store refuses a second free claim', async () => {
-  const { actions } = await storeWithAClaim({});
+  const { actions } = await storeWith(buildClaim());
 
-  await expect(actions.createClaim(draftOf({ to: 'CDG' }, 'second'))).rejects.toThrow(/free claim/);
+  await expect(actions.createClaim(draftOf(buildClaim({ to: 'CDG' }), 'second'))).rejects.toThrow(
+    /free claim/,
+  );
 });
