@@ -3,6 +3,7 @@ import * as v from 'valibot';
 import { useActions, useToday, useWords } from '../../store/hooks';
 import { NO_ANSWERS, STEPS, type Answers, type Step } from '../../utils/check/answers';
 import { answersForBag, answersToEdit, bagFromAnswers } from '../../utils/check/bagCheck';
+import { editedFacts } from '../../utils/check/editedFacts';
 import { factsFromAnswers } from '../../utils/check/factsFromAnswers';
 import { flightNumberOf } from '../../utils/check/operator';
 import { filesOf } from '../../utils/check/passes';
@@ -67,7 +68,10 @@ export function useWizard({ navigation, route }: ScreenProps<'Check'>, claim: Cl
       if (claimId) navigation.navigate('EditedBagResult', { ...bag, claimId });
       else navigation.navigate('BagResult', bag);
     } else {
-      const flight = { facts: factsFromAnswers(answers, language), flightNumber };
+      const facts = claim
+        ? editedFacts(claim, answers, language, today)
+        : factsFromAnswers(answers, language);
+      const flight = { facts, flightNumber };
       if (claimId) navigation.navigate('EditedResult', { ...flight, claimId });
       else navigation.navigate('Result', flight);
     }
