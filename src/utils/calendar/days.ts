@@ -1,6 +1,4 @@
-import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatISO } from 'date-fns/formatISO';
 import { isValid } from 'date-fns/isValid';
 import { parseISO } from 'date-fns/parseISO';
@@ -37,8 +35,11 @@ export function noonOn(day: CalendarDay): Date {
   return parseISO(`${day}T12:00`);
 }
 
+/** `Date.parse` reads a day as midnight UTC, where every day is this long. */
+const DAY_MS = 24 * 60 * 60 * 1000;
+
 export function plusDays(day: CalendarDay, days: number): CalendarDay {
-  return dayOf(addDays(noonOn(day), days));
+  return new Date(Date.parse(day) + days * DAY_MS).toISOString().slice(0, 10);
 }
 
 /** 31 August plus six months is the last day of February. */
@@ -47,7 +48,7 @@ export function plusMonths(day: CalendarDay, months: number): CalendarDay {
 }
 
 export function daysBetween(from: CalendarDay, to: CalendarDay): number {
-  return differenceInCalendarDays(noonOn(to), noonOn(from));
+  return (Date.parse(to) - Date.parse(from)) / DAY_MS;
 }
 
 export function endOfYear(day: CalendarDay): CalendarDay {
