@@ -34,7 +34,6 @@ export async function takeTour(preview: PreviewPage, language: Language, stop: T
     ...courtStops,
   ]) {
     await visit(tour);
-    await tour.pressControl('Restart');
-    await tour.dropUnfinishedCheck();
+    await tour.startAfresh();
   }
 }

@@ -1,9 +1,5 @@
 import type { Tour } from './tour';
 
-export function openClaim({ preview }: Tour, departure: string) {
-  return preview.app.getByText(departure, { exact: true }).first().click();
-}
-
 async function chasing(tour: Tour) {
   const { t, tap, see, back, stop, pressControl, toggleControl } = tour;
   await pressControl('Reinstall');
@@ -11,7 +7,7 @@ async function chasing(tour: Tour) {
   await pressControl('Load sample claims');
   await see('DUB');
   await stop('home');
-  await openClaim(tour, 'DUB');
+  await tour.openClaim('DUB');
   await stop('claim-chase');
   await tap(t('claim.menu.open'));
   await stop('claim-menu');
@@ -40,7 +36,7 @@ async function chasing(tour: Tour) {
 
 async function refusalAndCosts(tour: Tour) {
   const { t, tap, back, stop } = tour;
-  await openClaim(tour, 'FAO');
+  await tour.openClaim('FAO');
   await stop('claim-refused');
   await tap(t('steps.ANSWER_REFUSAL.action'));
   await stop('refusal');
@@ -58,7 +54,7 @@ async function refusalAndCosts(tour: Tour) {
 
 async function replies(tour: Tour) {
   const { t, tap, type, back, stop, toggleControl } = tour;
-  await openClaim(tour, 'LHR');
+  await tour.openClaim('LHR');
   await stop('claim-waiting');
   await tap(t('airlinePage.kinds.CLAIM_FORM'));
   await stop('airline-page');
@@ -93,7 +89,7 @@ async function replies(tour: Tour) {
 
 async function editing(tour: Tour) {
   const { t, tap, type, next, stop } = tour;
-  await openClaim(tour, 'MUC');
+  await tour.openClaim('MUC');
   await tap(t('claim.menu.open'), t('claim.menu.editFlight'));
   await next();
   await next();
@@ -105,7 +101,7 @@ async function editing(tour: Tour) {
 }
 
 async function paid(tour: Tour) {
-  await openClaim(tour, 'MAD');
+  await tour.openClaim('MAD');
   await tour.stop('claim-paid');
 }
 

@@ -2,11 +2,11 @@ import { wordsFor } from '../../src/utils/i18n/words';
 import type { Tour } from './tour';
 
 async function openCourts(tour: Tour, departure: string) {
-  const { t, tap, see, preview, pressControl } = tour;
+  const { t, tap, see, openClaim, pressControl } = tour;
   await pressControl('Reinstall');
   await see(t('home.welcome.title'));
   await pressControl('Load sample claims');
-  await preview.app.getByText(departure, { exact: true }).first().click();
+  await openClaim(departure);
   await tap(t('forum.title'), t('court.title'));
 }
 

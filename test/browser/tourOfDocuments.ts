@@ -1,6 +1,5 @@
 import { fileOf, LOCKED_PDF } from './sampleFiles';
 import type { Tour } from './tour';
-import { openClaim } from './tourOfClaims';
 
 export const BOOKING_HTML = `<body style="font: 15px sans-serif; margin: 60px">
   <h1 style="padding: 24px; color: white; background: #c40; print-color-adjust: exact">Your booking K7XQ2M</h1>
@@ -23,7 +22,7 @@ export async function chooseFile(
 
 async function documents(tour: Tour) {
   const { t, tap, see, back, stop, preview } = tour;
-  await openClaim(tour, 'FAO');
+  await tour.openClaim('FAO');
   await tap(t('attachments.title'));
   await stop('documents');
   await tap(t('attachments.kinds.BOOKING'));

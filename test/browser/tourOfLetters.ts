@@ -1,12 +1,11 @@
 import type { Tour } from './tour';
-import { openClaim } from './tourOfClaims';
 
 async function writing(tour: Tour) {
   const { t, tap, type, stop } = tour;
   await tour.pressControl('Reinstall');
   await tour.see(t('home.welcome.title'));
   await tour.pressControl('Load sample claims');
-  await openClaim(tour, 'MUC');
+  await tour.openClaim('MUC');
   await stop('claim-weak');
   await tap(t('steps.SEND_DEMAND.action'), t('own.words.add'));
   await type(t('own.words.label'), 'The sky over Munich was clear all afternoon.');
@@ -23,7 +22,7 @@ async function writing(tour: Tour) {
 
 async function answering(tour: Tour) {
   const { t, tap, back, stop } = tour;
-  await openClaim(tour, 'MUC');
+  await tour.openClaim('MUC');
   await tap(t('reply.title'), t('reply.kinds.REFUSED.label'), t('check.reason.more'));
   await stop('refusal-groups');
   await tap(t('grounds.WEATHER.label'), t('common.yes'));
@@ -37,7 +36,7 @@ async function answering(tour: Tour) {
 
 async function stalling(tour: Tour) {
   const { t, tap, stop } = tour;
-  await openClaim(tour, 'LHR');
+  await tour.openClaim('LHR');
   await tap(t('reply.title'), t('reply.kinds.ON_HOLD.label'), t('common.save'));
   await stop('claim-on-hold');
   await tap(t('reply.title'), t('reply.kinds.DOCUMENTS_ASKED.label'), t('reply.wanted.IDENTITY'));

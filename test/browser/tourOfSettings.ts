@@ -48,8 +48,8 @@ async function damagedClaim({ t, see, stop, pressControl }: Tour) {
   await stop('home-damaged-claim');
 }
 
-async function screenThatThrows({ t, tap, see, stop, preview }: Tour) {
-  await preview.app.getByText('FCO', { exact: true }).click();
+async function screenThatThrows({ t, tap, see, stop, openClaim, preview }: Tour) {
+  await openClaim('FCO');
   const errorsBefore = preview.errors.length;
   await tap(t('claim.menu.open'), t('claim.menu.editFlight'));
   await see(t('faults.crashed.title'));

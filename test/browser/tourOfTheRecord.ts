@@ -1,7 +1,7 @@
 import type { Tour } from './tour';
 
-async function steps({ t, tap, back, stop, preview }: Tour) {
-  await preview.app.getByText('LHR', { exact: true }).first().click();
+async function steps({ t, tap, back, stop, openClaim }: Tour) {
+  await openClaim('LHR');
   const letter = t('letters.kinds.DEMAND.sent');
   await tap(letter);
   await stop('step-letter');
@@ -15,8 +15,8 @@ async function steps({ t, tap, back, stop, preview }: Tour) {
   await back();
 }
 
-async function paymentInPounds({ t, tap, type, see, back, stop, pressControl, preview }: Tour) {
-  await preview.app.getByText('FAO', { exact: true }).first().click();
+async function paymentInPounds({ t, tap, type, see, back, stop, pressControl, openClaim }: Tour) {
+  await openClaim('FAO');
   await tap(t('reply.title'), t('reply.kinds.PAYMENT.label'));
   await type(t('common.amount'), '£1300');
   await tap(t('costs.kinds.MEALS'), t('costs.kinds.HOTEL'));

@@ -3,6 +3,8 @@ import type { Language } from '../../src/utils/i18n/languages';
 import { wordsFor } from '../../src/utils/i18n/words';
 import type { PreviewPage } from './preview';
 
+const MAX_WHEEL_TURNS = 50;
+
 /** Uses the app in the preview as a person would, by what the controls say. */
 export function travellerOn({ app, controls, page }: PreviewPage, language: Language) {
   const { t } = wordsFor(language);
@@ -50,11 +52,29 @@ export function travellerOn({ app, controls, page }: PreviewPage, language: Lang
     await answerIfAsked(t('check.flight.whichSister'));
   }
 
+  /** Home draws only the cards near the top, so this scrolls down until the claim shows. */
+  async function openClaim(departure: string) {
+    const code = app.getByText(departure, { exact: true }).filter({ visible: true }).first();
+    await control(t('guide.title')).waitFor();
+    await app.getByRole('heading').filter({ visible: true }).last().hover();
+    for (let turns = 0; turns < MAX_WHEEL_TURNS && !(await code.isVisible()); turns++) {
+      await page.mouse.wheel(0, 200);
+      await page.evaluate('new Promise(requestAnimationFrame)');
+    }
+    await code.click();
+  }
+
+  /** The preview's own controls, which are below the fold on a narrow page. */
+  const pressControl = (name: string) =>
+    controls.getByRole('button', { name, exact: true }).dispatchEvent('click');
+
   /** A check outlasts a restart, and the next one would go on from it. */
-  async function dropUnfinishedCheck() {
-    await control(t('home.check')).waitFor();
+  async function startAfresh() {
+    await pressControl('Restart');
+    await control(t('guide.title')).waitFor();
     if (!(await control(t('home.unfinished.CHECK')).isVisible())) return;
     await tap(t('home.unfinished.CHECK'), t('check.close'), t('common.discard.confirm'));
+    await startAfresh();
   }
 
   return {
@@ -66,14 +86,13 @@ export function travellerOn({ app, controls, page }: PreviewPage, language: Lang
     pickDay,
     enterRoute,
     enterFlight,
-    dropUnfinishedCheck,
+    openClaim,
+    startAfresh,
     answerIfAsked,
     next: () => tap(t('check.next')),
     back: () => tap(t('common.back')),
     see: (text: string) => app.getByText(text).filter({ visible: true }).first().waitFor(),
-    /** The preview's own controls, which are below the fold on a narrow page. */
-    pressControl: (name: string) =>
-      controls.getByRole('button', { name, exact: true }).dispatchEvent('click'),
+    pressControl,
     toggleControl: (name: string) => controls.getByLabel(name).dispatchEvent('click'),
   };
 }

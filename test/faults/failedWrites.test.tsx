@@ -57,8 +57,11 @@ test('a step that was not saved does not slip in with the next save', async () =
 test('a first claim that was not saved can be saved again, as typed and still free', async () => {
   const phone = await openWith([]);
   await passenger.checkDelay();
+  await tap('Create claim');
+  await passenger.enterDetails({ name: 'Jo Okafor' });
   phone.failNextWrite();
-  await passenger.createClaim({ name: 'Jo Okafor' });
+  await tap('Save claim');
+  expect(await savedClaims(phone)).toEqual([]);
 
   await tap('Save claim');
 
