@@ -14,6 +14,7 @@ import { whatIsStillDue } from '../../src/utils/flight/advice/explainFailure';
 import { explainReplacements } from '../../src/utils/flight/advice/explainTimes';
 import { canClaimCostsOnly } from '../../src/utils/flight/rules/care';
 import { checkFlight } from '../../src/utils/flight/rules/checkFlight';
+import { closeCallOf } from '../../src/utils/flight/rules/closeCall';
 import { withMiles } from '../../src/utils/flight/rules/verdict';
 import { wordsFor } from '../../src/utils/i18n/words';
 import { letterText, sentClaim } from '../support/correspondence';
@@ -67,6 +68,18 @@ describe('a flight cancelled for weather, whose replacement next day has a techn
 
   test('finds no changed story when the airline pleads the fault', () => {
     expect(adviceOn(facts, 'TECHNICAL').earlierStory).toBeUndefined();
+  });
+});
+
+test('a replacement only just three hours late is a close call for the second sum', () => {
+  const disruption = cancelled({
+    reroute: replacement({ late: 1625 }),
+    secondTrouble: { type: 'DELAY', lateMinutes: 185, sameAirline: true, reason: 'CREW' },
+  });
+
+  expect(closeCallOf(...checked({ disruption }))).toMatchObject({
+    minutesLater: -6,
+    sum: euros(250),
   });
 });
 

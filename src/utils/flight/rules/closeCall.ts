@@ -1,10 +1,12 @@
 import type { Ends } from '../../directory/route';
 import type { Money } from '../../money/money';
 import { present } from '../../present';
-import type { FlightFacts, Reroute } from './facts';
-import { isReplaceable } from './replacement';
+import type { FlightFacts } from './facts';
+import { failedRule } from './failedRule';
+import { arrivingLater, leavingLater } from './otherTimes';
 import { RULE_SETS, type RuleSet } from './ruleSets';
-import { bandOf, sumIfDue } from './sums';
+import { bothSums } from './secondSum';
+import { bandOf } from './sums';
 import type { Basis } from './verdict';
 
 const CLOSE_CALL_MINUTES = 20;
@@ -25,7 +27,9 @@ export type CloseCall = {
 
 /** Null unless a few minutes either way would change the sum. */
 export function closeCallOf(facts: FlightFacts, { band, ruleSet }: Basis): CloseCall | null {
-  const sumFor = (changed: FlightFacts) => sumIfDue(changed, band, RULE_SETS[ruleSet]);
+  const rules = RULE_SETS[ruleSet];
+  const sumFor = (changed: FlightFacts) =>
+    failedRule(changed, rules) ? null : bothSums(changed, band, rules).perPassenger;
   const asItWas = sumFor(facts)?.minorUnits;
   const calls = SHIFTS.flatMap((minutesLater): CloseCall[] => [
     { moment: 'ARRIVAL', minutesLater, sum: sumFor(arrivingLater(facts, minutesLater)) },
@@ -41,31 +45,4 @@ export function isOnlyJustLate(delayMinutes: number, ends: Ends, rules: RuleSet)
   return present([fromMinutes, isTopBand && topBandHalvedUpToMinutes + 1]).some(
     threshold => delayMinutes >= threshold && delayMinutes < threshold + CLOSE_CALL_MINUTES,
   );
-}
-
-export function arrivingLater(facts: FlightFacts, minutes: number): FlightFacts {
-  const { disruption } = facts;
-  if (disruption.type === 'DELAY') {
-    const delayMinutes = disruption.delayMinutes + minutes;
-    return { ...facts, disruption: { ...disruption, delayMinutes } };
-  }
-  return withReroute(facts, reroute => ({
-    arrivesLateMinutes: reroute.arrivesLateMinutes + minutes,
-  }));
-}
-
-function leavingLater(facts: FlightFacts, minutes: number): FlightFacts {
-  return withReroute(facts, reroute => ({
-    departsEarlyMinutes: reroute.departsEarlyMinutes - minutes,
-  }));
-}
-
-function withReroute(
-  facts: FlightFacts,
-  change: (reroute: Reroute) => Partial<Reroute>,
-): FlightFacts {
-  const { disruption } = facts;
-  if (!isReplaceable(disruption) || !disruption.reroute) return facts;
-  const reroute = { ...disruption.reroute, ...change(disruption.reroute) };
-  return { ...facts, disruption: { ...disruption, reroute } };
 }

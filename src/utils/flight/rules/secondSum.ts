@@ -1,8 +1,8 @@
 import type { Money } from '../../money/money';
 import { CAUSES } from './causes';
-import { arrivingLater } from './closeCall';
 import type { Disruption, FlightFacts, SecondTrouble } from './facts';
 import { failedRule } from './failedRule';
+import { arrivingLater } from './otherTimes';
 import { isReplaceable } from './replacement';
 import type { Band, RuleSet } from './ruleSets';
 import { sumPerPassenger } from './sums';

@@ -1,6 +1,6 @@
 import type { Strength } from '../../law/strength';
-import { arrivingLater } from './closeCall';
 import type { Delay, FlightFacts } from './facts';
+import { arrivingLater } from './otherTimes';
 import type { Band, RuleSet } from './ruleSets';
 import { sumIfDue } from './sums';
 import type { Finding } from './verdict';
