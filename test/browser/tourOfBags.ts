@@ -70,4 +70,17 @@ async function furtherLoss({ t, tap, type, enterRoute, enterFlight, next, stop }
   await stop('further-loss');
 }
 
-export const bagStops = [missingBag, damagedBag, furtherLoss];
+async function lossAfterCancellation({ t, tap, type, enterRoute, enterFlight, next, stop }: Tour) {
+  await enterRoute('JFK', 'CDG');
+  await next();
+  await enterFlight('delta', 'dl 262', '2026-11-14');
+  await next();
+  await tap(t('check.trouble.CANCEL.label'));
+  await next();
+  await type(t('check.notice.days'), '0');
+  await next();
+  await tap(t('grounds.TECHNICAL.label'), t('check.seeResult'), t('furtherLoss.claim'));
+  await stop('further-loss-arrival');
+}
+
+export const bagStops = [missingBag, damagedBag, furtherLoss, lossAfterCancellation];

@@ -1,118 +1,27 @@
 import { useWords } from '../../store/hooks';
-import { daysOf, readGap, type Gap } from '../../utils/check/gap';
 import { gapAirport, gapSetting } from '../../utils/check/readings';
 import type { GapName } from '../../utils/check/story';
 import { gapTexts, wordingOf } from '../../utils/check/wording';
-import type { Problem } from '../../utils/forms/problems';
-import { LinkButton } from '../components/Button';
-import { ChipField } from '../components/Choices';
-import { Field } from '../components/Field';
-import { Input, type InputProps } from '../components/Input';
-import { Inline, Stack } from '../components/Layout';
-import { SpokenNotice } from '../components/Notice';
-import { Text } from '../components/Text';
-import { ClockField } from './ClockField';
+import { GapInput } from './GapInput';
 import type { StepProps } from './StepFrame';
-
-/** These wait for a control further down, and the footer already asks for it. */
-const STILL_TO_COME: Problem[] = ['timeMissing', 'directionMissing'];
 
 type Props = StepProps & { name: GapName; onDirection?(): void };
 
-/** Asks how early or late something was: as hours and minutes, or from two clock times. */
+/** One of the wizard's questions on how early or late something was. */
 export function GapField({ name, form, onDirection }: Props) {
   const words = useWords();
-  const { t } = words;
-  const gap = form.values[name];
-  const setting = gapSetting(form.values, name);
-  const { problem, onBlur } = form.field(name);
-  const change = (fields: Partial<Gap>) => form.change({ [name]: { ...gap, ...fields } });
-
-  const { label, hint } = wordingOf(name, form.values, words);
-  const city = words.city(gapAirport(form.values, name));
-  const texts = gapTexts(name, form.values);
-  const days = daysOf(gap, setting);
-  const minutesLater = readGap(gap, setting).value?.minutesLater;
-  const clock = { timeZone: setting.timeZone, flightDate: setting.flightDate, onBlur };
-
+  const { values } = form;
   return (
-    <Stack gap="s">
-      <Field
-        label={label}
-        hint={gap.byClock ? t('check.gap.localTime', { city }) : hint}
-        problem={problem && STILL_TO_COME.includes(problem) ? undefined : problem}
-      >
-        {gap.byClock ? (
-          <>
-            <ClockField
-              {...clock}
-              label={t(`${texts}.due`)}
-              value={gap.due}
-              day={days.due}
-              onChange={due => change({ due })}
-            />
-            <ClockField
-              {...clock}
-              label={t(`${texts}.actual`)}
-              value={gap.actual}
-              day={days.actual}
-              onChange={actual => change({ actual })}
-            />
-          </>
-        ) : (
-          <Inline top>
-            <NumberInput
-              label={t('check.gap.hours')}
-              value={gap.hours}
-              autoFocus={name === 'delay' && gap.hours === '' && gap.minutes === ''}
-              onChangeText={hours => change({ hours })}
-              onBlur={gap.hours ? onBlur : undefined}
-            />
-            <NumberInput
-              label={t('check.gap.minutes')}
-              value={gap.minutes}
-              onChangeText={minutes => change({ minutes })}
-              onBlur={onBlur}
-            />
-          </Inline>
-        )}
-      </Field>
-      {!gap.byClock && !setting.only && (
-        <ChipField
-          label={t('check.gap.direction')}
-          value={gap.direction}
-          options={[
-            { value: 'LATER', label: t('check.gap.LATER') },
-            { value: 'EARLIER', label: t('check.gap.EARLIER') },
-          ]}
-          onChange={direction => {
-            change({ direction });
-            onDirection?.();
-          }}
-        />
-      )}
-      {gap.byClock && minutesLater !== undefined && (
-        <SpokenNotice
-          tone="info"
-          text={t(minutesLater < 0 ? 'check.gap.workedEarly' : 'check.gap.workedLate', {
-            gap: words.duration(Math.abs(minutesLater)),
-          })}
-        />
-      )}
-      <LinkButton
-        icon={gap.byClock ? 'keyboard-outline' : 'calculator-variant-outline'}
-        label={t(gap.byClock ? 'check.gap.typeInstead' : 'check.gap.workItOut')}
-        onPress={() => change({ byClock: !gap.byClock })}
-      />
-    </Stack>
-  );
-}
-
-function NumberInput({ label, ...input }: InputProps & { label: string }) {
-  return (
-    <Stack fill gap="xs">
-      <Text variant="small">{label}</Text>
-      <Input aria-label={label} inputMode="numeric" maxLength={8} {...input} />
-    </Stack>
+    <GapInput
+      {...form.field(name)}
+      {...wordingOf(name, values, words)}
+      city={words.city(gapAirport(values, name))}
+      texts={gapTexts(name, values)}
+      gap={values[name]}
+      setting={gapSetting(values, name)}
+      autoFocus={name === 'delay'}
+      onChange={gap => form.change({ [name]: gap })}
+      onDirection={onDirection}
+    />
   );
 }

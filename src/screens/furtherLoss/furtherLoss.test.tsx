@@ -1,6 +1,13 @@
 import { buildDelayLossClaim } from '../../../dev/samples/bags';
-import { buildClaim, carrier, cost, euros, lateBy } from '../../../dev/samples/buildClaim';
-import { openApp, openClaim, shown, tap } from '../../../test/support/app';
+import {
+  buildClaim,
+  cancelled,
+  carrier,
+  cost,
+  euros,
+  lateBy,
+} from '../../../dev/samples/buildClaim';
+import { openApp, openClaim, shown, tap, type } from '../../../test/support/app';
 import { passenger } from '../../../test/support/passenger';
 import { addExpenses } from '../../../test/support/pursuing';
 
@@ -64,5 +71,58 @@ describe('correcting the delay on a claim for losses alone', () => {
     await tap('Claim the fixed sum too', 'Change the sum');
 
     expect(shown()).toContain('€310');
+  });
+});
+
+describe('after a cancellation outside EU and UK law', () => {
+  async function startClaim() {
+    await openApp();
+    await passenger.startCheck({ from: 'JFK', to: 'CDG', airline: 'Delta', number: 'DL262' });
+    await tap('It was cancelled', 'Next');
+    await type('Days of notice', '0');
+    await tap('Next');
+    await passenger.finishCheck();
+    await tap('Claim what the delay cost you');
+  }
+
+  const nineHoursLate = () =>
+    buildDelayLossClaim(
+      { disruption: cancelled(), arrivedLateMinutes: 540 },
+      { costs: [cost('REPLACEMENT', euros(600))] },
+    );
+
+  test('no claim is made until the passenger says how late they arrived', async () => {
+    await startClaim();
+    await tap('Create claim');
+
+    expect(shown()).toContain('Enter the hours and minutes.');
+  });
+
+  test('arriving on time leaves nothing to claim', async () => {
+    await startClaim();
+    await passenger.enterLength(0);
+    await tap('Create claim');
+
+    expect(shown()).toContain('there is no delay to claim for');
+  });
+
+  test('the letter gives that arrival, and claims their own tickets under Article 19', async () => {
+    await startClaim();
+    await passenger.enterLength(540);
+    await passenger.createClaim();
+    await addExpenses(['Replacement tickets', '600']);
+    await tap('Read the letter');
+
+    expect(shown()).toMatch(
+      /was cancelled\. I reached Paris with a delay of 9\shours.*Article 19.*Please pay €600/s,
+    );
+  });
+
+  test('editing the flight keeps the arrival', async () => {
+    await openClaim(nineHoursLate());
+    await tap('More actions', 'Edit the flight', 'Next', 'Next', 'Next', 'Next', 'See my result');
+    await tap('Save changes', 'Read the letter');
+
+    expect(shown()).toMatch(/a delay of 9\shours/);
   });
 });

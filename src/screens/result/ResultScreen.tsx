@@ -1,6 +1,6 @@
 import { useAppState, useToday, useWords } from '../../store/hooks';
 import { canCreateClaim } from '../../store/state';
-import { canClaimFurtherLoss } from '../../utils/baggage/rules/furtherLoss';
+import { canClaimLossAlone } from '../../utils/baggage/rules/furtherLoss';
 import type { FlightMatter } from '../../utils/flight/flightMatter';
 import { canClaimCostsOnly } from '../../utils/flight/rules/care';
 import { checkFlight } from '../../utils/flight/rules/checkFlight';
@@ -30,7 +30,7 @@ export function ResultScreen({ navigation, route }: ScreenProps<'Result'>) {
 
   const wish = wishOf(facts);
   const offersCosts = canClaimCostsOnly(facts, verdict);
-  const offersLossAlone = !verdict.eligible && !offersCosts && canClaimFurtherLoss(facts, today);
+  const offersLossAlone = canClaimLossAlone(facts, verdict, today);
   return (
     <Screen
       title={t('result.title')}

@@ -15,11 +15,13 @@ type Props = {
   claim: Claim;
   /** Null when the edit leaves nothing to claim. */
   checked: Checked | null;
+  /** A question on the screen is still to be answered. */
+  isIncomplete?: boolean;
   children: ReactNode;
 };
 
 /** The result of editing a claim that can be saved in only one way. */
-export function SaveEditScreen({ claim, checked, children }: Props) {
+export function SaveEditScreen({ claim, checked, isIncomplete, children }: Props) {
   const { t } = useWords();
   const task = useTask();
   const edit = useSaveEdit(claim, task);
@@ -33,7 +35,7 @@ export function SaveEditScreen({ claim, checked, children }: Props) {
         checked ? (
           <Button
             label={t('common.saveChanges')}
-            disabled={ruledOut.length > 0}
+            disabled={isIncomplete || ruledOut.length > 0}
             busy={task.busy}
             onPress={() => edit.propose(checked)}
           />

@@ -1,5 +1,5 @@
 import { useToday, useWords } from '../../store/hooks';
-import { canClaimFurtherLoss } from '../../utils/baggage/rules/furtherLoss';
+import { canClaimFurtherLoss, canClaimLossAlone } from '../../utils/baggage/rules/furtherLoss';
 import { furtherLossOn } from '../../utils/baggage/withFurtherLoss';
 import { summaryOf } from '../../utils/check/summary';
 import { whatIsStillDue } from '../../utils/flight/advice/explainFailure';
@@ -31,7 +31,9 @@ type Props = {
 export function VerdictView({ facts, flightNumber, verdict, onAnswer }: Props) {
   const words = useWords();
   const { t } = words;
-  const furtherLoss = canClaimFurtherLoss(facts, useToday()) && (
+  const today = useToday();
+  const offersLoss = canClaimFurtherLoss(facts, today) || canClaimLossAlone(facts, verdict, today);
+  const furtherLoss = offersLoss && (
     <FurtherLossCard matter={furtherLossOn(facts)} joinsFixedSum={verdict.eligible} />
   );
   const whateverTheSum = isCovered(verdict) && (

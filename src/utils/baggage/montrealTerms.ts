@@ -1,5 +1,5 @@
 import { present } from '../present';
-import { CARE_KINDS, LOSS_KINDS, type BagCostKind } from '../terms/costs';
+import { CARE_KINDS, LOSS_KINDS, type BagCostKind, type CostKind } from '../terms/costs';
 import { earliestFirst, type Deadline, type Terms } from '../terms/terms';
 import {
   airlineLiable,
@@ -11,6 +11,7 @@ import {
 import { bagGrounds, DELAY_GROUNDS } from './refusals';
 import { wasDamaged, type BaggageFacts } from './rules/facts';
 import { montrealForum } from './rules/forum';
+import { wasLeftToFindAWay } from './rules/furtherLoss';
 import { noticesOf, type Notice } from './rules/notices';
 
 export function baggageTerms(matter: BaggageMatter): Terms {
@@ -28,7 +29,11 @@ export function baggageTerms(matter: BaggageMatter): Terms {
 export function delayLossTerms(matter: DelayLossMatter): Terms {
   return {
     ...montrealTerms(matter),
-    costKinds: [...LOSS_KINDS, ...CARE_KINDS],
+    costKinds: present<CostKind>([
+      wasLeftToFindAWay(matter.facts) && 'REPLACEMENT',
+      ...LOSS_KINDS,
+      ...CARE_KINDS,
+    ]),
     grounds: () => DELAY_GROUNDS,
   };
 }

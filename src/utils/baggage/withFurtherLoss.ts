@@ -7,13 +7,13 @@ import type { Pleading, Writing } from '../terms/pleading';
 import { earliestFirst, type Terms } from '../terms/terms';
 import { delayLossMatter, type DelayLossMatter } from './matters';
 import { delayLossPleading } from './montrealPleading';
-import { returnOf, type TicketKind } from './questions/ticketKind';
-import { isOnlyFurtherLossOpen, minutesLate, wasLeftToFindAWay } from './rules/furtherLoss';
+import { returnOf } from './questions/ticketKind';
+import { isOnlyFurtherLossOpen, mayHaveArrivedLate } from './rules/furtherLoss';
 import { lastDayToSue } from './rules/limits';
 
 /** A flight claim takes what arriving late cost as further kinds of expense, on their own two years. */
 export function termsWithFurtherLoss(terms: Terms, { facts }: FlightMatter): Terms {
-  if (minutesLate(facts) === null && !wasLeftToFindAWay(facts)) return terms;
+  if (!mayHaveArrivedLate(facts)) return terms;
 
   return {
     ...terms,
@@ -75,9 +75,6 @@ function rightToFurtherLoss(
 }
 
 /** A flight's check does not ask whether the ticket was a return, so it is judged as a single. */
-export function furtherLossOn(
-  facts: FlightFacts,
-  ticketKind: TicketKind | null = null,
-): DelayLossMatter {
-  return delayLossMatter({ ...facts, ...returnOf(ticketKind) });
+export function furtherLossOn(facts: FlightFacts): DelayLossMatter {
+  return delayLossMatter({ ...facts, ...returnOf(null) });
 }

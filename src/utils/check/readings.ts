@@ -1,7 +1,7 @@
 import { daysBetween } from '../calendar/days';
 import { airportOf, type Airport } from '../directory/airports';
 import { endsOf } from '../directory/route';
-import type { Delay } from '../flight/rules/facts';
+import type { Delay, Trip } from '../flight/rules/facts';
 import { stretchToReplace } from '../flight/rules/replacement';
 import { BAND_ENDS_KM } from '../flight/rules/ruleSets';
 import type { Problem } from '../forms/problems';
@@ -38,12 +38,15 @@ export function gapSetting(answers: Answers, name: GapName): GapSetting {
   if (name === 'replacementDeparture') {
     return { ...place, journey: trip.disruptedLeg ? 'LONG' : undefined, only: 'EARLIER' };
   }
-  const isLong = trip.via.length > 0 || endsOf(trip).distanceKm > BAND_ENDS_KM.B2;
   const mayBeEarlier =
     name === 'replacementArrival' &&
     answers.trouble !== 'DIVERTED' &&
     answers.change !== 'MOVED_LATER';
-  return { ...place, journey: isLong ? 'LONG' : 'SHORT', only: mayBeEarlier ? undefined : 'LATER' };
+  return { ...place, journey: journeyLength(trip), only: mayBeEarlier ? undefined : 'LATER' };
+}
+
+export function journeyLength(trip: Trip): GapSetting['journey'] {
+  return trip.via.length > 0 || endsOf(trip).distanceKm > BAND_ENDS_KM.B2 ? 'LONG' : 'SHORT';
 }
 
 export function readGapNamed(answers: Answers, name: GapName): Reading<GapValue, Problem> {

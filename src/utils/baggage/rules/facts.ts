@@ -43,7 +43,12 @@ export const baggageFactsSchema = v.object({
 });
 export type BaggageFacts = v.InferOutput<typeof baggageFactsSchema>;
 
-export const delayFactsSchema = v.object({ ...flightFactsSchema.entries, ...returnEntries });
+export const delayFactsSchema = v.object({
+  ...flightFactsSchema.entries,
+  ...returnEntries,
+  /** How late they got there in the end, where the check did not ask. */
+  arrivedLateMinutes: v.optional(v.pipe(v.number(), v.integer())),
+});
 export type DelayFacts = v.InferOutput<typeof delayFactsSchema>;
 
 /** Missing items count as damage (C-258/16). */

@@ -1,4 +1,5 @@
 import type { CalendarDay } from '../../calendar/days';
+import { canClaimCostsOnly } from '../../flight/rules/care';
 import { gotThere, type Disruption, type FlightFacts } from '../../flight/rules/facts';
 import {
   isReplaceable,
@@ -6,15 +7,19 @@ import {
   wasFlown,
   type Replaceable,
 } from '../../flight/rules/replacement';
-import type { Basis } from '../../flight/rules/verdict';
+import type { Basis, Verdict } from '../../flight/rules/verdict';
 import { remaining, type Money } from '../../money/money';
 import { lossesAmong } from '../../terms/costs';
 import type { Standing } from '../../terms/standing';
+import type { DelayFacts } from './facts';
 import { isWithinTwoYears } from './limits';
 
 /** How late the passenger reached the end of the journey. Null if they were not late, or never went. */
-export function minutesLate({ disruption }: FlightFacts): number | null {
-  const minutes = minutesAfterSchedule(disruption);
+export function minutesLate({
+  disruption,
+  arrivedLateMinutes,
+}: Pick<DelayFacts, 'disruption' | 'arrivedLateMinutes'>): number | null {
+  const minutes = arrivedLateMinutes ?? minutesAfterSchedule(disruption);
   return minutes > 0 ? minutes : null;
 }
 
@@ -38,6 +43,10 @@ export function wasLeftToFindAWay({ disruption }: FlightFacts): boolean {
   return wasTheAirlinesDoing(disruption) && !wasFlown(disruption);
 }
 
+export function mayHaveArrivedLate(facts: FlightFacts): boolean {
+  return minutesLate(facts) !== null || wasLeftToFindAWay(facts);
+}
+
 function wasTheAirlinesDoing(disruption: Replaceable): boolean {
   return disruption.type === 'CANCEL' || (!disruption.justified && !disruption.volunteered);
 }
@@ -53,6 +62,17 @@ export function isOnlyFurtherLossOpen({
 /** Whether a passenger who arrived late is still within the two years for what that cost them. */
 export function canClaimFurtherLoss(facts: FlightFacts, today: CalendarDay): boolean {
   return minutesLate(facts) !== null && isWithinTwoYears(facts.flightDate, today);
+}
+
+/** Where the Regulation gives nothing, the loss is a claim of its own. */
+export function canClaimLossAlone(
+  facts: FlightFacts,
+  verdict: Verdict,
+  today: CalendarDay,
+): boolean {
+  if (verdict.eligible || canClaimCostsOnly(facts, verdict)) return false;
+  const { flightDate } = facts;
+  return mayHaveArrivedLate(facts) && flightDate <= today && isWithinTwoYears(flightDate, today);
 }
 
 /**
