@@ -21,7 +21,11 @@ export function TroubleSection({ phone }: { phone: FakePhone }) {
           on={state.webPageFails}
           onChange={phone.setWebPageFails}
         />
-        <Toggle label="Huge receipts" on={state.hugeReceipts} onChange={phone.setHugeReceipts} />
+        <Toggle
+          label="Huge documents"
+          on={state.hugeAttachments}
+          onChange={phone.setHugeAttachments}
+        />
       </div>
       <div className="row">
         <button disabled={writeWillFail} onClick={phone.failNextWrite}>

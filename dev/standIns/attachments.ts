@@ -11,10 +11,11 @@ export function createFakeAttachments(
   folder: Disk,
   writeToCache: WriteToCache,
 ): AttachmentFiles {
-  const sizeOf = (base64: string) => (state.getState().hugeReceipts ? HUGE_BYTES : bytesIn(base64));
+  const sizeOf = (base64: string) =>
+    state.getState().hugeAttachments ? HUGE_BYTES : bytesIn(base64);
 
   async function write(name: string, base64: string) {
-    failIfArmed(state, 'RECEIPT_WRITE');
+    failIfArmed(state, 'ATTACHMENT_WRITE');
     await folder.write({ [name]: base64 });
   }
 

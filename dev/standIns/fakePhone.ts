@@ -116,7 +116,7 @@ export function createFakePhone(options: FakePhoneOptions = {}) {
     setOnline: (online: boolean) => state.setState({ online }),
     setMailApp: (hasMailApp: boolean) => state.setState({ hasMailApp }),
     setWebPageFails: (webPageFails: boolean) => state.setState({ webPageFails }),
-    setHugeReceipts: (hugeReceipts: boolean) => state.setState({ hugeReceipts }),
+    setHugeAttachments: (hugeAttachments: boolean) => state.setState({ hugeAttachments }),
     shareWithApp: openIn.shareWithApp,
     setNextPhoto: pickers.setNextPhoto,
     setNextFile: pickers.setNextFile,
@@ -128,7 +128,7 @@ export function createFakePhone(options: FakePhoneOptions = {}) {
 
     failNextWrite: () => armFault(state, 'WRITE'),
     failNextRead: () => armFault(state, 'READ'),
-    failNextReceiptWrite: () => armFault(state, 'RECEIPT_WRITE'),
+    failNextAttachmentWrite: () => armFault(state, 'ATTACHMENT_WRITE'),
     failNextSchedule: () => armFault(state, 'SCHEDULE'),
   };
 }

@@ -10,7 +10,7 @@ export const PURCHASE_CHOICES = [
 ] as const;
 export type PurchaseChoice = (typeof PURCHASE_CHOICES)[number];
 
-export type Fault = 'WRITE' | 'READ' | 'RECEIPT_WRITE' | 'SCHEDULE';
+export type Fault = 'WRITE' | 'READ' | 'ATTACHMENT_WRITE' | 'SCHEDULE';
 
 export type PhoneNotification = {
   claimId: string;
@@ -30,8 +30,8 @@ type PhoneFacts = {
   online: boolean;
   hasMailApp: boolean;
   webPageFails: boolean;
-  /** Each receipt then claims to be too large for a backup. */
-  hugeReceipts: boolean;
+  /** Each attachment then claims to be too large for a backup. */
+  hugeAttachments: boolean;
   armedFaults: Fault[];
   notificationAnswer: 'GRANTED' | 'DENIED';
   notificationsAsked: boolean;
@@ -54,7 +54,7 @@ const NEW_PHONE: PhoneFacts = {
   online: true,
   hasMailApp: true,
   webPageFails: false,
-  hugeReceipts: false,
+  hugeAttachments: false,
   armedFaults: [],
   notificationAnswer: 'GRANTED',
   notificationsAsked: false,

@@ -35,7 +35,7 @@ async function backup({ t, tap, see, stop, toggleControl, preview }: Tour) {
   await stop('backup-import');
   await tap(t('backup.plan.confirm'));
   await see(t('backup.import.done'));
-  await toggleControl('Huge receipts');
+  await toggleControl('Huge documents');
   await tap(t('backup.export.action'));
   await see(t('backup.choose.intro'));
   await stop('backup-choose-claims');

@@ -77,7 +77,7 @@ test('importing the same file again changes nothing', async () => {
 
 test.each([
   ['its claims', 'failNextWrite'],
-  ['a photo', 'failNextReceiptWrite'],
+  ['a photo', 'failNextAttachmentWrite'],
 ])('an import that cannot write %s shows an error and adds nothing', async (_, fault) => {
   const phone = await openWith([]);
   await chooseFile(phone, backupOf(claim));

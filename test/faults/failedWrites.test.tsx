@@ -72,7 +72,7 @@ test('a first claim that was not saved can be saved again, as typed and still fr
 
 test('a photo that cannot be written is reported, and is not put on the expense', async () => {
   const phone = await openWith([claimWithMeal([])]);
-  phone.failNextReceiptWrite();
+  phone.failNextAttachmentWrite();
 
   await tap(ROUTE, 'Expenses', 'Add an expense', 'Hotel', 'Take a photo');
 

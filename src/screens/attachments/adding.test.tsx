@@ -110,7 +110,7 @@ test('a double tap adds one photo', async () => {
   expect(await savedPhotos(phone)).toHaveLength(1);
 });
 
-test.each(['failNextReceiptWrite', 'failNextWrite'])(
+test.each(['failNextAttachmentWrite', 'failNextWrite'])(
   '%s adds nothing, and says so',
   async fault => {
     const phone = await startAdding();

@@ -41,7 +41,7 @@ test('a camera that is not allowed says where to allow it', async () => {
 
 test('a full disk is reported', async () => {
   const phone = await startWithPasses();
-  phone.failNextReceiptWrite();
+  phone.failNextAttachmentWrite();
   await choosePicture(phone, barcodeOf());
   expect(shown()).toContain('free space');
 });

@@ -11,7 +11,7 @@ const APP = 'landed-late';
 const BACKUP_FORMAT = 2;
 const INDEX_FILE = 'backup.json';
 
-export const LARGEST_EXPORT_BYTES = 600_000_000;
+const LARGEST_EXPORT_BYTES = 600_000_000;
 
 /** Import takes a little more than export writes, so that a backup zipped again still opens. */
 export const LARGEST_BACKUP_BYTES = 650_000_000;

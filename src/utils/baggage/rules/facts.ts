@@ -20,7 +20,6 @@ export type Ticket = v.InferOutput<typeof ticketSchema>;
 
 /** A bag that is still missing is LATE, and becomes lost by waiting. */
 export const HARMS = ['LATE', 'DAMAGED', 'ITEMS_MISSING'] as const;
-export type Harm = (typeof HARMS)[number];
 
 export const baggageFactsSchema = v.object({
   ...ticketSchema.entries,
