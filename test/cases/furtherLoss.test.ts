@@ -11,6 +11,7 @@ import {
   lateBy,
   payment,
   pounds,
+  receipt,
   refusal,
   withHistory,
 } from '../../dev/samples/buildClaim';
@@ -88,6 +89,29 @@ describe('a day late to Rome, with €380 of losses', () => {
     );
 
     expect(letterText(claim, kind)).toContain(request);
+  });
+
+  describe.each(['COMPLAINT', 'ENFORCEMENT_NOTICE'])('with a meal too, its %s', kind => {
+    const claim = withHistory(
+      buildClaim(facts, {
+        costs: [...costs, cost('MEALS', euros(20))],
+        attachments: [receipt('payslip.jpg', costs[2])],
+      }),
+      ['2026-12-16', 'DEMAND'],
+      ['2027-01-05', decision(true)],
+    );
+
+    test('has an account that adds up to what it asks', () => {
+      expect(letterText(claim, kind)).toMatch(/€250 and expenses of €20 remain unpaid.*pay €270/s);
+    });
+
+    test('neither argues, lists nor encloses the losses', () => {
+      expect(letterText(claim, kind)).not.toMatch(/Article 19|Lost wages/);
+    });
+
+    test('reserves the claim to them', () => {
+      expect(letterText(claim, kind)).toContain('I reserve my claim for that');
+    });
   });
 
   describe('once only the losses are open', () => {

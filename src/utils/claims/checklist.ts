@@ -45,7 +45,7 @@ export function documentsLacking(claim: Claim): Purpose[] {
   return checklistOf(claim).flatMap(({ purpose, isMet }) => (isMet ? [] : [purpose]));
 }
 
-export function unpaidCostIds(claim: Claim): string[] {
+function unpaidCostIds(claim: Claim): string[] {
   return present(openItems(claim).map(({ cost }) => cost?.id));
 }
 

@@ -8,7 +8,7 @@ import type { Forum } from '../terms/terms';
 import { openItems, outstanding } from './balances';
 import type { Claim } from './claim';
 import { REPLY_KINDS } from './events';
-import { openOn } from './items';
+import { openOn, type Item } from './items';
 import { termsOf } from './matter';
 import { claimsOnlyFurtherLoss, matterInDispute } from './matterInDispute';
 import { firstLetterOn, hasReachedAirline, movesOf, reachedAirlineOn, wasReferred } from './moves';
@@ -24,10 +24,14 @@ export function forumFor(claim: Claim): Forum | null {
 }
 
 /** A body that enforces only Regulation 261/2004 cannot award further loss. */
-export function sumBeforeTheForum(claim: Claim): Money[] {
-  if (hasMontrealForum(termsOf(claim).regulatorId)) return outstanding(claim);
+export function itemsBeforeTheForum(claim: Claim): Item[] {
+  if (hasMontrealForum(termsOf(claim).regulatorId)) return openItems(claim);
   const lossIds = lossesAmong(claim.costs).map(({ id }) => id);
-  return openOn(openItems(claim).filter(({ id }) => !lossIds.includes(id)));
+  return openItems(claim).filter(({ id }) => !lossIds.includes(id));
+}
+
+export function sumBeforeTheForum(claim: Claim): Money[] {
+  return openOn(itemsBeforeTheForum(claim));
 }
 
 /** After a refusal, or once the airline has had its time. Null until the airline is asked. */

@@ -1,11 +1,14 @@
 import { plusDays, type CalendarDay } from '../calendar/days';
+import { openItems } from '../claims/balances';
 import type { Claim } from '../claims/claim';
+import type { Item } from '../claims/items';
 import { isDemand, type LetterKind } from '../claims/letterKinds';
-import { termsOf } from '../claims/matter';
-import { contextOf, pleadingOf } from '../claims/pleadingOf';
+import { pleadingFor, termsOf } from '../claims/matter';
+import { contextOf, writingFor } from '../claims/pleadingOf';
 import { daysToRebook } from '../flight/paragraphs/rebooking';
 import type { Language } from '../i18n/languages';
 import { Words, wordsFor } from '../i18n/words';
+import { present } from '../present';
 import type { Journey } from '../terms/journey';
 import type { Pleading, Writing } from '../terms/pleading';
 
@@ -17,6 +20,8 @@ export type LetterOptions = { language: Language; date: CalendarDay; intervalDay
 export type Brief = {
   claim: Claim;
   kind: LetterKind;
+  /** The open items that the letter is about. */
+  items: Item[];
   journey: Journey;
   pleading: Pleading;
   /** "Under" and the full name of the law. */
@@ -30,12 +35,22 @@ export type Brief = {
   context: Writing['context'];
 };
 
-export function briefFor(claim: Claim, kind: LetterKind, options: LetterOptions): Brief {
+export function briefFor(
+  claim: Claim,
+  kind: LetterKind,
+  options: LetterOptions,
+  items = openItems(claim),
+): Brief {
   const words = wordsFor(options.language);
-  const pleading = pleadingOf(claim, words, options.date);
+  const openCosts = present(items.map(item => item.cost));
+  const pleading = pleadingFor(claim.matter, {
+    ...writingFor(claim, words, options.date),
+    openCosts,
+  });
   return {
     claim,
     kind,
+    items,
     journey: claim.journey,
     pleading,
     underLaw: pleading.underLaw,

@@ -1,11 +1,12 @@
 import { standingAttachments, type Attachment, type Purpose } from '../claims/attachments';
-import { kindsAskedFor, unpaidCostIds } from '../claims/checklist';
+import { kindsAskedFor } from '../claims/checklist';
 import type { Claim } from '../claims/claim';
 import { goesToTheAirline, type LetterKind, type Version } from '../claims/letterKinds';
 import { list, onNewPage, paragraph, type Printable, type TextBlock } from '../documents/document';
 import { wordsFor } from '../i18n/words';
 import type { Brief } from './brief';
 import { contentsList, exhibitsOf, pagesOf, titleOf, type Drawings } from './exhibits';
+import { itemsAskedFor } from './sumAskedFor';
 
 /** Whoever decides sees everything. The airline has its own replies already. */
 export function goesWith(kind: LetterKind, purpose: Purpose): boolean {
@@ -13,11 +14,11 @@ export function goesWith(kind: LetterKind, purpose: Purpose): boolean {
   return kind === 'COMPLAINT' || (goesToTheAirline(kind) && purpose.kind !== 'REPLY');
 }
 
-/** The receipt for a cost that has been repaid stays behind. */
+/** The receipt for a cost that the letter does not ask for stays behind. */
 export function enclosuresFor(claim: Claim, kind: LetterKind): Attachment[] {
-  const unpaid = unpaidCostIds(claim);
+  const askedFor = itemsAskedFor(claim, kind).map(({ id }) => id);
   return [...exhibitsOf(claim), ...proofOfIdentity(claim)].filter(
-    one => goesWith(kind, one) && (!one.costId || unpaid.includes(one.costId)),
+    one => goesWith(kind, one) && (!one.costId || askedFor.includes(one.costId)),
   );
 }
 

@@ -18,6 +18,7 @@ import { airlineAddress, references, sender } from './parts/heading';
 import { ownWords, whereToPay } from './parts/personal';
 import { answerOffer, chaseAgreed, claimBalance, rebuttal } from './replies';
 import { shortDemand } from './shortDemand';
+import { itemsAskedFor } from './sumAskedFor';
 
 const BODIES = {
   BAG_MISSING: complaintAboutBag,
@@ -38,7 +39,7 @@ const BODIES = {
 
 /** Any letter that `canWrite` allows. */
 export function writeLetter(claim: Claim, kind: LetterKind, options: LetterOptions): Letter {
-  const brief = briefFor(claim, kind, options);
+  const brief = briefFor(claim, kind, options, itemsAskedFor(claim, kind));
   const { words, t } = brief;
   const subject = subjectOf(brief, kind);
   if (kind === 'SHORT_DEMAND') return shortDemand(brief, subject);

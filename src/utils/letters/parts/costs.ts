@@ -1,4 +1,4 @@
-import { openIn, openItems } from '../../claims/balances';
+import { openOn } from '../../claims/items';
 import { list, paragraph, type TextBlock } from '../../documents/document';
 import { Words } from '../../i18n/words';
 import type { Money } from '../../money/money';
@@ -9,8 +9,8 @@ import type { Brief } from '../brief';
 
 /** The costs that are unpaid, item by item. `answered` is a refusal that the letter has just met. */
 export function unpaidCosts(brief: Brief, answered?: Ground): TextBlock[] {
-  const { claim, pleading, words, t } = brief;
-  const unpaid = openItems(claim).flatMap(({ cost, open }) => {
+  const { items, pleading, words, t } = brief;
+  const unpaid = items.flatMap(({ cost, open }) => {
     if (!cost) return [];
     const item = describeCost(words, cost);
     const isPartPaid = open.minorUnits < cost.amount.minorUnits;
@@ -19,7 +19,7 @@ export function unpaidCosts(brief: Brief, answered?: Ground): TextBlock[] {
   if (unpaid.length === 0) return [];
   return [
     ...paragraph(...pleading.rightToCosts(answered), t('letters.costs.intro')),
-    ...withTotal(brief, unpaid, openIn(claim, 'COSTS')),
+    ...withTotal(brief, unpaid, openOn(items.filter(item => item.cost))),
   ];
 }
 

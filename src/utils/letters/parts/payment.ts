@@ -1,29 +1,31 @@
-import { openIn, openItems, outstanding } from '../../claims/balances';
+import { openItems, outstanding } from '../../claims/balances';
 import { decisionToEnforce } from '../../claims/court/decision';
 import { forumName } from '../../claims/describe';
 import { forumStillOpen } from '../../claims/forum';
-import { isCourtItem, whatWasPaid } from '../../claims/items';
+import { isCourtItem, openOn, whatWasPaid, type BalanceKind } from '../../claims/items';
 import { progressOf } from '../../claims/progress';
 import { paragraph, type TextBlock } from '../../documents/document';
 import type { Brief } from '../brief';
 
 /** What has been paid and what is left. */
-export function paidAndOpen({ claim, pleading, words, t }: Brief): TextBlock[] {
+export function paidAndOpen({ claim, items, pleading, words, t }: Brief): TextBlock[] {
   const payments = progressOf(claim).payments.map(payment =>
     t(`letters.account.received.${whatWasPaid(payment)}`, {
       sum: words.money(payment.amount),
       date: words.longDay(payment.on),
     }),
   );
-  const compensation = words.sums(openIn(claim, 'COMPENSATION'));
-  const costs = words.sums(openIn(claim, 'COSTS'));
+  const openIn = (kind: BalanceKind) =>
+    words.sums(openOn(items.filter(item => item.balance === kind)));
+  const compensation = openIn('COMPENSATION');
+  const costs = openIn('COSTS');
   return paragraph(
     ...payments,
     compensation && costs && t('letters.account.open.both', { compensation, costs }),
     compensation && !costs && t('letters.account.open.compensation', { compensation }),
     !compensation && costs && pleading.costsUnpaid(costs),
-    openItems(claim).some(isCourtItem) &&
-      t('courtPapers.withCourtItems', { sum: words.sums(outstanding(claim)) }),
+    items.some(isCourtItem) && t('courtPapers.withCourtItems', { sum: words.sums(openOn(items)) }),
+    items.length < openItems(claim).length && t('montreal.costs.lossReserved'),
   );
 }
 
