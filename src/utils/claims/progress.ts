@@ -66,7 +66,7 @@ function readEvents(claim: Claim): Progress {
     }
     if (event.brand !== claim.brand) continue;
 
-    if (event.type === 'COURT') enterInLedger(event.step, ledger);
+    if (event.type === 'COURT') enterInLedger(event.step, ledger, course.agreement?.covers);
     Object.assign(course, effectOf(event, course, ledger));
     if (isMove(event)) {
       course.moves.push(event);

@@ -1,4 +1,5 @@
 import {
+  agreement,
   buildClaim,
   carrier,
   cost,
@@ -9,6 +10,7 @@ import {
   withHistory,
 } from '../../../../dev/samples/buildClaim';
 import { filed, inCourt } from '../../../../dev/samples/courtSteps';
+import { letterText } from '../../../../test/support/correspondence';
 import { openIn, openItems, outstanding } from '../balances';
 import { FIXED_SUM } from '../items';
 import { isPaid } from '../status';
@@ -98,4 +100,15 @@ test('removing the filing takes its interest and fee away', () => {
 
 test.each(['LOST', 'ENDED'])('a case that is %s leaves no interest or fee to collect', kind => {
   expect(outstanding(withHistory(sued, ['2027-01-10', inCourt({ kind })]))).toEqual([pounds(700)]);
+});
+
+test('a court fee that the airline agreed to pay is still chased once the case has ended', () => {
+  const settled = withHistory(
+    buildClaim(),
+    ['2026-12-01', filed({ venue: 'DE', procedure: null, fee: euros(38) })],
+    ['2026-12-10', agreement(euros(288), ['FIXED_SUM', 'COURT_FEES EUR'])],
+    ['2026-12-15', inCourt({ kind: 'ENDED' })],
+  );
+
+  expect(letterText(settled, 'CHASE_AGREED')).toContain('I am still waiting for €288.');
 });

@@ -4,8 +4,11 @@ import type { Money } from '../../money/money';
 import { courtItem, isCourtItem, type CourtBalance } from '../items';
 import { Ledger } from '../ledger';
 
-/** What a step in court does to the money. A judgment's sum takes the place of all that was open. */
-export function enterInLedger(step: CourtStep, ledger: Ledger): void {
+/**
+ * What a step in court does to the money. A judgment's sum takes the place of all that was open.
+ * Without one, interest and fees outlast the case only where the airline has `agreed` to pay them.
+ */
+export function enterInLedger(step: CourtStep, ledger: Ledger, agreed: string[] = []): void {
   const add = (balance: CourtBalance, amount: Money | null) => {
     if (amount) ledger.add(courtItem(balance, amount));
   };
@@ -29,7 +32,9 @@ export function enterInLedger(step: CourtStep, ledger: Ledger): void {
     case 'LOST':
     case 'ENDED':
       ledger.unmerge();
-      return ledger.writeOff(ledger.items().filter(isCourtItem));
+      return ledger.writeOff(
+        ledger.items().filter(item => isCourtItem(item) && !agreed.includes(item.id)),
+      );
     case 'SERVED':
     case 'MORE_TIME':
     case 'JUDGMENT_ASKED':
