@@ -52,7 +52,7 @@ describe('a family that Wizz Air UK left unpaid for months', () => {
     expect(valueFor('Interest')).toBe('£143.61');
     expect(shown()).toContain('8% a year from 14 Nov 2026, which is £0.85 a day.');
     expect(valueFor('Court fee')).toBe('£205');
-    expect(shown()).toContain('True on 8 Jan 2027. Check it before you pay.');
+    expect(shown()).toContain('True on 1 Jan 2026. Check it before you pay.');
   });
 
   test('copies particulars that fit Money Claim Online', async () => {
