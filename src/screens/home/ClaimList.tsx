@@ -49,7 +49,7 @@ function Summary({ claims }: Props) {
   ]);
   return (
     <View style={styles.summary}>
-      {totals.length > 0 && <Text color="muted">{totals.join(' · ')}</Text>}
+      {totals.length > 0 && <Text color="muted">{totals.join('\n')}</Text>}
       <HomeNotices />
       {isDenied && waiting.length > 0 && (
         <NotificationsOffNotice text={t('home.notificationsOff')} />
