@@ -91,7 +91,7 @@ function ConflictField({ incoming, ...choice }: ConflictProps) {
     const latest = timelineOf(claim, today).at(-1);
     const detail = present([
       describeSum(words, claim),
-      latest && describeEvent(words, latest),
+      latest && describeEvent(words, claim, latest),
       words.t('backup.plan.changedOn', { date: words.day(dayOf(new Date(claim.updatedAt))) }),
     ]);
     return { value, label: words.t(`backup.plan.keep.${value}`), detail: detail.join(' · ') };

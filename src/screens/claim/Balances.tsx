@@ -4,6 +4,7 @@ import type { Claim } from '../../utils/claims/claim';
 import { BALANCE_KINDS, isCourtItem } from '../../utils/claims/items';
 import { progressOf } from '../../utils/claims/progress';
 import { isOpen } from '../../utils/claims/status';
+import { wordFor } from '../../utils/terms/costs';
 import { Card } from '../components/Layout';
 import { Fact } from '../components/Row';
 
@@ -22,7 +23,7 @@ export function Balances({ claim }: { claim: Claim }) {
       {BALANCE_KINDS.filter(kind => claimedIn(claim, kind).length > 0).map(kind => (
         <Fact
           key={kind}
-          label={t(`claim.balances.${kind}`)}
+          label={t(`claim.balances.${kind}`, { context: wordFor(claim.costs) })}
           value={words.sums(claimedIn(claim, kind))}
         />
       ))}

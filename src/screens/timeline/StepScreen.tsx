@@ -60,7 +60,7 @@ export function StepScreen({ claim, navigation, route }: ClaimScreenProps<'Step'
   return (
     <Screen title={words.route(claim.journey)} message={task.message} footer={footer}>
       <Stack gap="xs">
-        <Heading variant="heading">{describeEvent(words, event)}</Heading>
+        <Heading variant="heading">{describeEvent(words, claim, event)}</Heading>
         <Text color="muted">
           {present([words.longDay(event.on), formerAirlineOf(words, claim, event)]).join(' · ')}
         </Text>

@@ -47,7 +47,7 @@ function Entry({ claim, entry }: { claim: Claim; entry: TimelineEntry }) {
   const claimId = claim.id;
   const openStep = (eventId: string) => navigation.navigate('Step', { claimId, eventId });
   const line = {
-    text: describeEvent(words, entry),
+    text: describeEvent(words, claim, entry),
     when: entry.on === today ? t('common.today') : words.nearDay(entry.on, today),
   };
 

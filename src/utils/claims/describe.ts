@@ -2,6 +2,7 @@ import { daysBetween, type CalendarDay } from '../calendar/days';
 import { describeCourtStep } from '../court/courtSteps';
 import { Words } from '../i18n/words';
 import { present } from '../present';
+import { costsCovered, wordFor } from '../terms/costs';
 import type { Deadline, Forum } from '../terms/terms';
 import { wantsRebooking } from './beforeTheDay';
 import type { Claim } from './claim';
@@ -27,7 +28,7 @@ export function lawName({ t }: Words, matter: Matter): string {
 }
 
 /** One line for the timeline and the case file's chronology. */
-export function describeEvent(words: Words, event: TimelineEntry): string {
+export function describeEvent(words: Words, claim: Claim, event: TimelineEntry): string {
   const { t } = words;
   switch (event.type) {
     case 'LETTER_SENT':
@@ -41,7 +42,10 @@ export function describeEvent(words: Words, event: TimelineEntry): string {
     case 'AGREED':
       return t('claim.events.AGREED', { sum: words.money(event.amount) });
     case 'PAYMENT':
-      return t(`claim.events.PAYMENT.${whatWasPaid(event)}`, { sum: words.money(event.amount) });
+      return t(`claim.events.PAYMENT.${whatWasPaid(event)}`, {
+        sum: words.money(event.amount),
+        context: wordFor(costsCovered(event, claim.costs)),
+      });
     case 'COURT':
       return describeCourtStep(words, event.step);
     case 'DECIDED':

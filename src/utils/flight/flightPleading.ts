@@ -1,3 +1,4 @@
+import { wordFor } from '../terms/costs';
 import type { Pleading, Writing } from '../terms/pleading';
 import { fixedSumsOf, type FlightMatter } from './flightMatter';
 import {
@@ -36,7 +37,8 @@ export function flightPleading(matter: FlightMatter, writing: Writing): Pleading
     },
     rightToCosts: answered => rightToCosts(brief, answered),
     costsInShort: costs => costsInShort(brief, costs),
-    costsUnpaid: sum => t('letters.account.open.costs', { costs: sum }),
+    costsUnpaid: sum =>
+      t('letters.account.open.costs', { costs: sum, context: wordFor(writing.openCosts) }),
 
     whyItIsNoExcuse: () => whyItIsNoExcuse(brief),
     answerToTheExcuse: () => answerToTheExcuse(brief),

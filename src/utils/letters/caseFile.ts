@@ -4,6 +4,7 @@ import { claimantOf } from '../claims/detailsForm';
 import { REPLY_KINDS } from '../claims/events';
 import { movesOf, wasWrittenElsewhere } from '../claims/moves';
 import { lines, onNewPage, paragraph, type Block, type Printable } from '../documents/document';
+import { wordFor } from '../terms/costs';
 import { journeyNames } from '../terms/journey';
 import { briefFor, type Brief, type LetterOptions } from './brief';
 import { contentsList, numberedExhibits, pagesOf, type Drawings } from './exhibits';
@@ -38,7 +39,10 @@ export function caseFile(claim: Claim, drawings: Drawings, options: LetterOption
     ]),
     ...section(t('letters.caseFile.chronology'), chronology(brief)),
     ...section(t('letters.caseFile.replies'), replies(brief)),
-    ...section(t('letters.caseFile.costs'), claim.costs.length > 0 ? itemisedCosts(brief) : []),
+    ...section(
+      t('letters.caseFile.costs', { context: wordFor(claim.costs) }),
+      claim.costs.length > 0 ? itemisedCosts(brief) : [],
+    ),
     ...section(t('attachments.print.exhibits'), contentsList(words, exhibits)),
     { type: 'footnote', text: t('letters.notice') },
     ...lettersAsSent(brief),
@@ -52,7 +56,7 @@ function replies({ claim, words, t }: Brief): Block[] {
     lines(
       t('letters.chronology.entry', {
         date: words.longDay(reply.on),
-        event: describeEvent(words, reply),
+        event: describeEvent(words, claim, reply),
       }),
       noteOf(reply) && t('letters.caseFile.note', { note: noteOf(reply) }),
     ),

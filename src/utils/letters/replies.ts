@@ -1,4 +1,4 @@
-import { coversTheFixedSum, isFixedSumOpen, outstanding } from '../claims/balances';
+import { coversTheFixedSum, isFixedSumOpen, openCosts, outstanding } from '../claims/balances';
 import { offerValue } from '../claims/describe';
 import type { EventOf, ReplyKind } from '../claims/events';
 import { lastMoveOf } from '../claims/moves';
@@ -6,6 +6,7 @@ import { progressOf } from '../claims/progress';
 import { quoteOf, refusalInForce } from '../claims/refusals';
 import { paragraph, type TextBlock } from '../documents/document';
 import { remaining } from '../money/money';
+import { wordFor } from '../terms/costs';
 import type { Brief } from './brief';
 import { unpaidCosts } from './parts/costs';
 import { brokenPromise, paidAndOpen, requestToPay, whatComesNext } from './parts/payment';
@@ -60,7 +61,7 @@ function onTheOffer(brief: Brief): TextBlock[] {
     const leavesCosts = remaining(outstanding(claim), [offer.value]).length > 0;
     return paragraph(
       t('letters.offer.accepted', offered),
-      leavesCosts && t('letters.offer.costsRemain'),
+      leavesCosts && t('letters.offer.costsRemain', { context: wordFor(openCosts(claim)) }),
     );
   }
   return paragraph(

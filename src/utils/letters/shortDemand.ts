@@ -1,9 +1,10 @@
-import { openIn, outstanding, received } from '../claims/balances';
+import { openCosts, outstanding, received } from '../claims/balances';
 import { namesOnClaim } from '../claims/detailsForm';
 import { lines, paragraph, type Letter, type TextBlock } from '../documents/document';
 import { lengthInAForm } from '../documents/toText';
 import { MILES } from '../money/money';
 import { present } from '../present';
+import { wordFor } from '../terms/costs';
 import { journeyNames } from '../terms/journey';
 import type { Brief } from './brief';
 import { enclosuresInShort } from './enclosures';
@@ -82,8 +83,9 @@ function requestWithTotals(brief: Brief): string[] {
 
 function bareRequest(brief: Brief): string[] {
   const { claim, words, t, replyBy } = brief;
+  const costs = openCosts(claim);
   return present([
-    openIn(claim, 'COSTS').length > 0 && t('letters.short.costsToFollow'),
+    costs.length > 0 && t('letters.short.costsToFollow', { context: wordFor(costs) }),
     t('letters.short.payWhatIsOpen', { date: words.longDay(replyBy) }),
   ]);
 }

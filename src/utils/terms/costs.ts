@@ -40,6 +40,18 @@ export function lossesAmong(costs: Cost[]): Cost[] {
   return costs.filter(cost => LOSS_KINDS.some(kind => kind === cost.kind));
 }
 
+/** A text's `context` for these costs, since lost wages or belongings are not "expenses". */
+export function wordFor(costs: Cost[]): 'losses' | 'mixed' | undefined {
+  const damages: CostKind[] = [...LOSS_KINDS, ...BAG_KINDS];
+  const losses = costs.filter(({ kind }) => damages.includes(kind));
+  if (losses.length === 0) return undefined;
+  return losses.length === costs.length ? 'losses' : 'mixed';
+}
+
+export function costsCovered({ covers }: { covers: string[] }, costs: Cost[]): Cost[] {
+  return costs.filter(({ id }) => covers.includes(id));
+}
+
 export function includesCare(costs: Cost[]): boolean {
   return costs.some(cost => CARE_KINDS.includes(cost.kind));
 }

@@ -13,7 +13,7 @@ export function chronology({ claim, date, words, t }: Brief): TextBlock[] {
     },
     ...[...bagEvents(claim, date), ...progressOf(claim).moves].map(move => ({
       on: move.on,
-      event: describeEvent(words, move),
+      event: describeEvent(words, claim, move),
     })),
   ]);
 

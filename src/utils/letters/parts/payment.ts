@@ -5,6 +5,8 @@ import { forumStillOpen } from '../../claims/forum';
 import { isCourtItem, openOn, whatWasPaid, type BalanceKind } from '../../claims/items';
 import { progressOf } from '../../claims/progress';
 import { paragraph, type TextBlock } from '../../documents/document';
+import { present } from '../../present';
+import { costsCovered, wordFor } from '../../terms/costs';
 import type { Brief } from '../brief';
 
 /** What has been paid and what is left. */
@@ -13,15 +15,17 @@ export function paidAndOpen({ claim, items, pleading, words, t }: Brief): TextBl
     t(`letters.account.received.${whatWasPaid(payment)}`, {
       sum: words.money(payment.amount),
       date: words.longDay(payment.on),
+      context: wordFor(costsCovered(payment, claim.costs)),
     }),
   );
   const openIn = (kind: BalanceKind) =>
     words.sums(openOn(items.filter(item => item.balance === kind)));
   const compensation = openIn('COMPENSATION');
   const costs = openIn('COSTS');
+  const context = wordFor(present(items.map(item => item.cost)));
   return paragraph(
     ...payments,
-    compensation && costs && t('letters.account.open.both', { compensation, costs }),
+    compensation && costs && t('letters.account.open.both', { compensation, costs, context }),
     compensation && !costs && t('letters.account.open.compensation', { compensation }),
     !compensation && costs && pleading.costsUnpaid(costs),
     items.some(isCourtItem) && t('courtPapers.withCourtItems', { sum: words.sums(openOn(items)) }),
