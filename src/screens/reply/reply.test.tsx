@@ -51,13 +51,13 @@ test.each([
 
 test('a reply goes on the timeline with its day and the airline’s words', async () => {
   await openClaim();
-  await tap('Record a reply', 'They refused', 'More reasons', 'You claimed too late');
+  await tap('Record a reply', 'They refused', 'More reasons', 'The claim came too late');
   await passenger.pickDay('Day it came', '2026-12-03');
   await type('Their words (optional)', 'Claims close after 14 days.');
 
   await tap('Save');
 
-  expect(shown()).toContain('You claimed too late\n3 Dec 2026\nClaims close after 14 days.');
+  expect(shown()).toContain('The claim came too late\n3 Dec 2026\nClaims close after 14 days.');
 });
 
 test('a reply that could not be saved can be saved again without retyping', async () => {

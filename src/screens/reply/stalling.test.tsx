@@ -138,7 +138,7 @@ test('an offer of the whole fixed sum is accepted, and the expenses are kept ope
 test('"our position is unchanged" after an answer leads on to the regulator', async () => {
   await openClaim(withHistory(sent, ['2027-01-05', refusal('CREW')], ['2027-01-06', 'REBUTTAL']));
 
-  await recordRefusal('Our position is unchanged');
+  await recordRefusal('The position is unchanged');
 
   expect(shown()).toContain('Hand the case over');
 });

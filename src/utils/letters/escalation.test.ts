@@ -9,6 +9,8 @@ import {
 } from '../../../dev/samples/buildClaim';
 import { FROM_LONDON, letterText, sentClaim } from '../../../test/support/correspondence';
 import { toText } from '../documents/toText';
+import { wordsFor } from '../i18n/words';
+import { GROUNDS } from '../terms/grounds';
 import { writeLetter } from './writeLetter';
 
 const DAY = '2026-12-01';
@@ -47,6 +49,18 @@ test('a complaint answers the refusal of a claim for denied boarding', () => {
   const claim = withHistory(sentClaim({ disruption: denied() }), [DAY, refusal('TOO_LATE')]);
 
   expect(letterText(claim, 'COMPLAINT')).toMatch(/relied on a time limit.*C-139\/11/);
+});
+
+test('a complaint’s chronology reports a refusal without addressing the reader', () => {
+  const claim = withHistory(sentClaim(), [DAY, refusal('NO_RECEIPTS')]);
+
+  expect(letterText(claim, 'COMPLAINT')).toContain('Airline refused: There are no receipts');
+});
+
+test('no refusal is labelled in the airline’s voice', () => {
+  const labels = GROUNDS.map(ground => wordsFor('en').t(`grounds.${ground}.label`));
+
+  expect(labels.filter(label => /\b(you|your|we|our|ours|us)\b/i.test(label))).toEqual([]);
 });
 
 test('the letter before action gives 14 days, whatever the reminder interval', () => {
