@@ -51,6 +51,34 @@ test('a complaint answers the refusal of a claim for denied boarding', () => {
   expect(letterText(claim, 'COMPLAINT')).toMatch(/relied on a time limit.*C-139\/11/);
 });
 
+describe('extraordinary circumstances', () => {
+  const refusedFor = grounds =>
+    withHistory(sentClaim(), ...grounds.map(ground => [DAY, refusal(ground)]));
+
+  test.each([[['OTHER']], [['OTHER', 'UNCHANGED']], [['TOO_LATE']]])(
+    'are left out of a complaint after refusals for %j',
+    grounds => {
+      expect(letterText(refusedFor(grounds), 'COMPLAINT')).not.toMatch(/extraordinary/i);
+    },
+  );
+
+  test.each(['FINAL_NOTICE', 'BEFORE_ACTION'])(
+    'are left out of the %s after a refusal for another reason',
+    kind => {
+      expect(letterText(refusedFor(['OTHER']), kind)).not.toMatch(/extraordinary/i);
+    },
+  );
+
+  test.each([[[]], [['NONE']], [['EXTRAORDINARY']], [['TECHNICAL', 'OTHER']]])(
+    'are for the airline to prove, says a complaint after refusals for %j',
+    grounds => {
+      expect(letterText(refusedFor(grounds), 'COMPLAINT')).toContain(
+        'only if it proves extraordinary circumstances',
+      );
+    },
+  );
+});
+
 test('a complaint’s chronology reports a refusal without addressing the reader', () => {
   const claim = withHistory(sentClaim(), [DAY, refusal('NO_RECEIPTS')]);
 

@@ -13,6 +13,16 @@ export function inGroups(grounds: Ground[]): { group: Group; grounds: Ground[] }
   })).filter(one => one.grounds.length > 0);
 }
 
+/** Whether the airline has said why it refuses, and never blamed what caused the trouble. */
+export function leavesTheCauseAside(grounds: Ground[]): boolean {
+  const stated = grounds.filter(ground => ground !== 'NONE' && ground !== 'UNCHANGED');
+  return stated.length > 0 && !stated.some(blamesTheCause);
+}
+
+function blamesTheCause(ground: Ground): boolean {
+  return groupOf(ground) === 'CAUSE' || ground === 'OPERATIONAL' || ground === 'PART_OF_DELAY';
+}
+
 function groupOf(ground: Ground): Group {
   switch (ground) {
     case 'UNCHANGED':

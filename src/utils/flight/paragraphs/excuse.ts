@@ -1,5 +1,6 @@
 import { paragraph, type TextBlock } from '../../documents/document';
 import { POINTS, type Point } from '../../law/points';
+import { leavesTheCauseAside } from '../../terms/groundGroups';
 import type { Reason } from '../../terms/grounds';
 import { causeMatters, CAUSES, excuseArticle, pointsOnTheCause } from '../rules/causes';
 import { rootCauseOf } from '../rules/facts';
@@ -21,9 +22,11 @@ export function whyItIsNoExcuse(brief: FlightBrief): TextBlock[] {
   return paragraph(reasonGiven(brief), burdenOfProof(brief), ...points.map(brief.point));
 }
 
-/** Empty where no cause could defeat what is still claimed. */
-export function pointsOnTheExcuse({ facts, rules, isFixedSumOpen }: FlightBrief): Point[] {
-  const causeCounts = isFixedSumOpen && causeMatters(facts.disruption.type);
+/** Empty where no cause could defeat what is still claimed, or the airline refuses on other grounds. */
+export function pointsOnTheExcuse(brief: FlightBrief): Point[] {
+  const { facts, rules, isFixedSumOpen, groundsGiven } = brief;
+  const causeCounts =
+    isFixedSumOpen && causeMatters(facts.disruption.type) && !leavesTheCauseAside(groundsGiven);
   return causeCounts ? pointsOnTheCause(facts, rules.regime) : [];
 }
 
