@@ -11,6 +11,7 @@ import {
 } from '../../dev/samples/buildClaim';
 import { pleadingOf } from '../../src/utils/claims/pleadingOf';
 import { whatIsStillDue } from '../../src/utils/flight/advice/explainFailure';
+import { explainFinding } from '../../src/utils/flight/advice/explainFinding';
 import { explainReplacements } from '../../src/utils/flight/advice/explainTimes';
 import { canClaimCostsOnly } from '../../src/utils/flight/rules/care';
 import { checkFlight } from '../../src/utils/flight/rules/checkFlight';
@@ -55,8 +56,33 @@ describe('a replacement timed an hour later that runs six hours late', () => {
   });
 });
 
+test.each([
+  ['TECHNICAL', 'CREW', 'STRONG'],
+  ['WEATHER', 'TECHNICAL', 'MODERATE'],
+  ['TECHNICAL', 'WEATHER', 'MODERATE'],
+  ['WEATHER', 'GROUND_HANDLING', 'MODERATE'],
+  ['WEATHER', 'ATC', 'WEAK'],
+])('two sums, for %s and then %s, make a claim that is %s', (first, second, strength) => {
+  expect(checked(twoTroubles(1440, first, second))[1].strength).toBe(strength);
+});
+
+test('a strong second sum does not lift a claim whose deadline has passed', () => {
+  const facts = flight({ ...twoTroubles(1440, 'WEATHER', 'TECHNICAL'), from: 'WAW', to: 'MAD' });
+
+  expect(checkFlight(facts, '2028-06-01').strength).toBe('WEAK');
+});
+
 describe('a flight cancelled for weather, whose replacement next day has a technical fault', () => {
   const facts = twoTroubles(1440, 'WEATHER', 'TECHNICAL');
+
+  test('is told that its second sum is strong by itself', () => {
+    const [story, verdict] = checked(facts);
+    const finding = verdict.reasons.find(({ code }) => code === 'SECOND_SUM');
+
+    expect(explainFinding(finding, story, verdict, words)).toContain(
+      '€250 each. This part is strong',
+    );
+  });
 
   test('is not given up when the airline pleads the weather', () => {
     expect(adviceOn(facts, 'WEATHER').holds).toBe('MAYBE');

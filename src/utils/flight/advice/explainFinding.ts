@@ -1,4 +1,5 @@
 import { Words } from '../../i18n/words';
+import type { Strength } from '../../law/strength';
 import { describeDelay } from '../describeDelay';
 import { rootCauseOf, type FlightFacts } from '../rules/facts';
 import { isReplaceable } from '../rules/replacement';
@@ -36,8 +37,9 @@ export function explainFinding(
         delay: words.duration(disruption.type === 'DELAY' ? delayByNewTimetable(disruption) : 0),
       });
     case 'PUT_BACK':
+      return t(`result.findings.PUT_BACK.${rating === 'STRONG' ? rating : 'MODERATE'}`);
     case 'SECOND_SUM':
-      return t(`result.findings.${code}.${rating === 'STRONG' ? rating : 'MODERATE'}`, {
+      return t(`result.findings.SECOND_SUM.${secondSumWording(rating, verdict)}`, {
         sum: verdict.secondSum && words.money(verdict.secondSum),
       });
     case 'ANSWERS_FOR_PARTNER':
@@ -50,4 +52,10 @@ export function explainFinding(
     default:
       return t(`result.findings.${code}`);
   }
+}
+
+function secondSumWording(rating: Strength, { reasons, strength }: EligibleVerdict) {
+  if (rating !== 'STRONG') return 'MODERATE';
+  const firstIsInDoubt = reasons.some(one => one.code === 'CAUSE' && one.rating !== 'STRONG');
+  return firstIsInDoubt && strength !== 'WEAK' ? 'standsAlone' : 'STRONG';
 }

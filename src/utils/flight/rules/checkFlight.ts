@@ -3,7 +3,7 @@ import { endsOf, type Ends } from '../../directory/route';
 import { coversOf, whyNotCovered, type Cover } from './cover';
 import type { FlightFacts } from './facts';
 import { failedRule } from './failedRule';
-import { findingsOf, lowestRating } from './findings';
+import { findingsOf, overallRating } from './findings';
 import { RULE_SETS } from './ruleSets';
 import { bothSums, secondSumOf } from './secondSum';
 import { bandAcrossTheEdge, bandOf, milesOwed, reductionOf } from './sums';
@@ -74,7 +74,7 @@ function checkUnder(cover: Cover, facts: FlightFacts, ends: Ends, today: Calenda
     secondSum: secondSumOf(facts, band, rules),
     miles: milesOwed(facts, band),
     reduction: reductionOf(disruption, band, rules),
-    strength: lowestRating(reasons),
+    strength: overallRating(reasons),
     reasons,
     deadline,
     askBy: limits.askBy,

@@ -42,8 +42,19 @@ export function findingsOf(
   ].filter(finding => finding !== null);
 }
 
-export function lowestRating(findings: Finding[]): Strength {
-  return STRENGTHS.find(rating => findings.some(finding => finding.rating === rating)) ?? 'STRONG';
+/** The lowest rating wins, but an excuse for one of two sums leaves the other standing. */
+export function overallRating(findings: Finding[]): Strength {
+  const hasASumWithoutExcuse = findings.filter(ratesACause).some(({ rating }) => rating !== 'WEAK');
+  const ratings = findings.map(finding =>
+    hasASumWithoutExcuse && ratesACause(finding) && finding.rating === 'WEAK'
+      ? 'MODERATE'
+      : finding.rating,
+  );
+  return STRENGTHS.find(rating => ratings.includes(rating)) ?? 'STRONG';
+}
+
+function ratesACause({ code }: Finding): boolean {
+  return code === 'CAUSE' || code === 'CAUSE_IRRELEVANT' || code === 'SECOND_SUM';
 }
 
 function entitlementFinding(disruption: Disruption, rules: RuleSet): Finding {

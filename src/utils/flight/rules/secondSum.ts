@@ -50,12 +50,10 @@ export function bothSums(facts: FlightFacts, band: Band, rules: RuleSet) {
   };
 }
 
-/** An excuse for the second trouble leaves the first sum standing, so it never makes a claim Weak. */
 export function secondSumFinding(facts: FlightFacts, band: Band, rules: RuleSet): Finding | null {
   const trouble = secondTroubleOf(facts.disruption);
   if (!trouble || !secondSumOf(facts, band, rules)) return null;
-  const rating = CAUSES[trouble.reason].rating === 'STRONG' ? 'STRONG' : 'MODERATE';
-  return { code: 'SECOND_SUM', rating, ruling: 'finnair-double' };
+  return { code: 'SECOND_SUM', rating: CAUSES[trouble.reason].rating, ruling: 'finnair-double' };
 }
 
 export function secondTroubleOf(disruption: Disruption): SecondTrouble | undefined {
