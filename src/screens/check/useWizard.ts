@@ -1,3 +1,4 @@
+import type { NavigationAction } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import * as v from 'valibot';
 import { useActions, useToday, useWords } from '../../store/hooks';
@@ -15,7 +16,7 @@ import {
 } from '../../utils/check/progress';
 import type { Claim } from '../../utils/claims/claim';
 import { useForm } from '../hooks/useForm';
-import type { ScreenProps } from '../navigation/routes';
+import type { Routes, ScreenProps } from '../navigation/routes';
 
 /** The wizard's form and its way from step to step. It is kept on the phone until the check ends. */
 export function useWizard({ navigation, route }: ScreenProps<'Check'>, claim: Claim | undefined) {
@@ -32,7 +33,7 @@ export function useWizard({ navigation, route }: ScreenProps<'Check'>, claim: Cl
   const form = useForm<Answers>({
     initialValues,
     schema: currentStepSchema(setting),
-    // A bag on a known flight is a new check, whatever was left unfinished.
+    // A bag on a known flight is a new check. The passenger has agreed to drop any other.
     keeping: {
       id: { form: 'CHECK', claimId },
       schema: bagOn ? v.never() : keptAnswersSchema(setting),
@@ -52,10 +53,11 @@ export function useWizard({ navigation, route }: ScreenProps<'Check'>, claim: Cl
   }, [cameToChange]);
 
   // Whichever screen ends the check, it does so by going back to Home or to the claim.
+  // An edit that is only swept away, on another check's way Home, stays to be finished.
   useEffect(
     () =>
-      navigation.addListener('beforeRemove', ({ data }) => {
-        if (data.action.type === 'POP_TO') dropForm({ form: 'CHECK', claimId });
+      navigation.addListener('beforeRemove', ({ data: { action } }) => {
+        if (goesBackTo(claimId ? 'Claim' : 'Home', action)) dropForm({ form: 'CHECK', claimId });
       }),
     [navigation, dropForm, claimId],
   );
@@ -85,4 +87,8 @@ export function useWizard({ navigation, route }: ScreenProps<'Check'>, claim: Cl
     goTo,
     hasNewAnswers: () => saySomethingElse(form.values, initialValues),
   };
+}
+
+function goesBackTo(screen: keyof Routes, { type, payload = {} }: NavigationAction): boolean {
+  return type === 'POP_TO' && 'name' in payload && payload.name === screen;
 }

@@ -4,10 +4,11 @@ import type { Opened } from '../../api/openIn';
 import { useActions, useToday, useWords } from '../../store/hooks';
 import type { PassSource } from '../../store/passActions';
 import type { Answers, Step } from '../../utils/check/answers';
-import { withFlights } from '../../utils/check/answersFromPasses';
+import { replacesAJourney, withFlights } from '../../utils/check/answersFromPasses';
 import { withPass } from '../../utils/check/passes';
 import { stepAfterPasses } from '../../utils/check/progress';
 import { LARGEST_ATTACHMENT_MEGABYTES } from '../../utils/claims/attachments';
+import { ReplaceCheckSheet } from '../check/ReplaceCheckSheet';
 import type { Form } from '../hooks/useForm';
 import { useTask } from '../hooks/useTask';
 import { useBackGuard } from '../navigation/useBackGuard';
@@ -29,6 +30,7 @@ export function PassScreen({ form, opened, onOpenedTaken, onClose }: Props) {
   const { readPass } = useActions();
   const task = useTask();
   const [isAddingAnother, setIsAddingAnother] = useState(false);
+  const [unconfirmed, setUnconfirmed] = useState<Answers | null>(null);
   const { passes } = form.values;
 
   const read = (source: PassSource) =>
@@ -49,8 +51,14 @@ export function PassScreen({ form, opened, onOpenedTaken, onClose }: Props) {
       setIsAddingAnother(false);
     }, t('passes.failed'));
 
-  function goOn(answers: Answers, step?: Step) {
-    form.change({ ...answers, step: step ?? stepAfterPasses(answers, { today, language }) });
+  function goOn(filledIn: Answers, step?: Step) {
+    const answers = { ...filledIn, step: step ?? stepAfterPasses(filledIn, { today, language }) };
+    if (replacesAJourney(form.values, answers)) setUnconfirmed(answers);
+    else finishWith(answers);
+  }
+
+  function finishWith(answers: Answers) {
+    form.change(answers);
     onClose();
   }
 
@@ -70,14 +78,21 @@ export function PassScreen({ form, opened, onOpenedTaken, onClose }: Props) {
     );
   }
   return (
-    <ConfirmFlights
-      key={passes.length}
-      passes={passes}
-      task={task}
-      onAdd={() => setIsAddingAnother(true)}
-      onStartAgain={() => form.change({ passes: [] })}
-      onConfirm={(flights, troubled) => goOn(withFlights(form.values, flights, troubled))}
-      onCorrect={(flights, troubled) => goOn(withFlights(form.values, flights, troubled), 'route')}
-    />
+    <>
+      <ConfirmFlights
+        key={passes.length}
+        passes={passes}
+        task={task}
+        onAdd={() => setIsAddingAnother(true)}
+        onStartAgain={() => form.change({ passes: [] })}
+        onConfirm={(flights, troubled) => goOn(withFlights(form.values, flights, troubled))}
+        onCorrect={(flights, troubled) =>
+          goOn(withFlights(form.values, flights, troubled), 'route')
+        }
+      />
+      {unconfirmed && (
+        <ReplaceCheckSheet onReplace={() => finishWith(unconfirmed)} onKeep={onClose} />
+      )}
+    </>
   );
 }

@@ -36,6 +36,13 @@ export function withFlights(answers: Answers, flights: Direction, troubled: numb
   return isOneCompany ? withOperator(filledIn, operator) : filledIn;
 }
 
+/** Whether filling in these flights drops what was answered about another journey. */
+export function replacesAJourney(before: Answers, filledIn: Answers): boolean {
+  const isReplaced = (key: 'to' | 'flightDate') =>
+    before[key] !== null && before[key] !== filledIn[key];
+  return isReplaced('to') || isReplaced('flightDate');
+}
+
 function routeOf(flights: Direction) {
   const known = (code?: string) => (code && findAirport(code)?.iata) || null;
   const changes = flights.slice(0, -1).map(leg => known(leg.to));
