@@ -8,7 +8,7 @@ import {
   withEdit,
   withHistory,
 } from '../../dev/samples/buildClaim';
-import { badge, onPhone, openClaim, shown, tap, type } from '../support/app';
+import { badge, onPhone, openClaim, shown, tap, type, valueFor } from '../support/app';
 import { sentClaim } from '../support/correspondence';
 import { changePassengers, recordAgreement, recordPayment } from '../support/pursuing';
 
@@ -111,4 +111,48 @@ test('a switch to UK law after a payment in euros asks what that payment settled
   await tap('Open the payment', IN_FULL, 'Save');
 
   expect(badge()).toBe('Paid');
+});
+
+describe('€200 accepted in full for €250, on a claim that has since doubled', () => {
+  async function startCorrecting(amount = '200') {
+    await openClaim(sentClaim());
+    await recordPayment(amount, { ticks: [IN_FULL] });
+    await changePassengers('One more passenger');
+    await tap(/200 received/, 'Correct this step');
+  }
+
+  test('still settles €250, and no more, when its amount is corrected', async () => {
+    await startCorrecting();
+
+    await type('Amount', '210');
+    await tap('Save');
+
+    expect(valueFor('Still owed')).toBe('€250');
+  });
+
+  test('still settles €250 if it came in pounds', async () => {
+    await startCorrecting('£200');
+
+    await type('Amount', '£210');
+    await tap('Save');
+
+    expect(valueFor('Still owed')).toBe('€250');
+  });
+
+  test('counts as €200 once the acceptance is taken back', async () => {
+    await startCorrecting();
+
+    await tap(IN_FULL, 'Save');
+
+    expect(valueFor('Still owed')).toBe('€300');
+  });
+
+  test('counts for all of an amount that is corrected to more than €250', async () => {
+    await startCorrecting();
+
+    await type('Amount', '400');
+    await tap('Save');
+
+    expect(valueFor('Still owed')).toBe('€100');
+  });
 });

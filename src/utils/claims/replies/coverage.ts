@@ -2,8 +2,9 @@ import type { Problem } from '../../forms/problems';
 import type { Reading } from '../../forms/reading';
 import { readMoney } from '../../forms/readMoney';
 import type { Language } from '../../i18n/languages';
-import { isSameSum, remaining, type Money } from '../../money/money';
+import { isSameSum, remaining, totalIn, type Money } from '../../money/money';
 import { present } from '../../present';
+import type { EventOf } from '../events';
 import { claimedOn, isItemOpen, openOn, UNLISTED_COSTS, type Item } from '../items';
 import { progressOf } from '../progress';
 import { claimBefore } from '../steps';
@@ -17,6 +18,8 @@ export type Coverage = {
   /** What was open on the items covered. */
   owed: Money[];
   claimed: Money[];
+  /** What the items have grown by since the payment being corrected was accepted in full. */
+  addedSince: Money[];
   /** Some of them are in another currency, so only the passenger can say what is left. */
   isInOtherCurrency: boolean;
   fallsShort: boolean;
@@ -29,6 +32,7 @@ export function coverageOf(form: ReplyForm, { claim, saved, language }: ReplySet
   const covered = items.filter(({ id }) => covers.includes(id));
   const owed = openOn(covered);
   const claimed = claimedOn(covered);
+  const addedSince = saved?.type === 'PAYMENT' ? addedSinceAccepted(saved, covered) : [];
   return {
     items,
     covers: present([
@@ -37,10 +41,23 @@ export function coverageOf(form: ReplyForm, { claim, saved, language }: ReplySet
     ]),
     owed,
     claimed,
+    addedSince,
     isInOtherCurrency:
       amount !== undefined && claimed.some(sum => sum.currency !== amount.currency),
-    fallsShort: amount !== undefined && remaining(owed, [amount]).length > 0,
+    fallsShort: amount !== undefined && remaining(owed, [amount, ...addedSince]).length > 0,
   };
+}
+
+/** In the payment's own currency nobody is asked what is left, so only accepting it settles more. */
+export function wasAcceptedShort({ amount, settledUpTo }: EventOf<'PAYMENT'>): boolean {
+  return settledUpTo !== null && settledUpTo.every(sum => sum.currency === amount.currency);
+}
+
+function addedSinceAccepted(payment: EventOf<'PAYMENT'>, covered: Item[]): Money[] {
+  const { amount, covers, settledUpTo } = payment;
+  if (!settledUpTo || !wasAcceptedShort(payment)) return [];
+  const claimed = claimedOn(covered.filter(({ id }) => covers.includes(id)));
+  return remaining([totalIn(amount.currency, claimed)], settledUpTo);
 }
 
 /** The only item there is, or the only choice of items that comes to just this amount. */

@@ -96,8 +96,8 @@ function settledByPassengersWord(
   coverage: Coverage,
   language: Language,
 ): Money[] | null {
-  const { claimed, fallsShort, isInOtherCurrency } = coverage;
-  if (form.settles && (fallsShort || isInOtherCurrency)) return claimed;
+  const { claimed, addedSince, fallsShort, isInOtherCurrency } = coverage;
+  if (form.settles && (fallsShort || isInOtherCurrency)) return remaining(claimed, addedSince);
   if (!isInOtherCurrency) return null;
   return claimed.map(sum => {
     const left = answered(readLeft(form, sum, language).value);

@@ -13,6 +13,7 @@ import { termsOf } from '../matter';
 import { progressOf } from '../progress';
 import { seenOnTheDayOf } from '../refusals';
 import { claimBefore } from '../steps';
+import { wasAcceptedShort } from './coverage';
 
 const NOT_SURE: SeenOnTheDay = { othersLeft: null, earlierSeat: null };
 
@@ -108,7 +109,7 @@ function settlementIn(
     ),
   );
   const left = remaining(claimed, settledUpTo);
-  if (left.length === 0) return { settles: true };
+  if (left.length === 0 || wasAcceptedShort(payment)) return { settles: true };
 
   const typedIn = ({ currency }: Money) => [
     currency,
