@@ -75,9 +75,9 @@ test("any other failure rejects with the picker's message", async () => {
   await expect(photos.pick('LIBRARY')).rejects.toThrow('Activity error');
 });
 
-test('refuses a GIF, which iOS hands over unscaled', async () => {
+test('hands over a GIF as it is, for the reader to redraw', async () => {
   jest.mocked(launchImageLibrary).mockResolvedValue(picture(GIF));
-  await expect(photos.pick('LIBRARY')).rejects.toThrow('neither a JPEG nor a PNG');
+  expect(await photos.pick('LIBRARY')).toEqual({ status: 'PICKED', base64: GIF });
 });
 
 test.each(['blocked', 'unavailable'])(

@@ -14,7 +14,7 @@ export type PhotoOutcome =
   | { status: 'NO_CAMERA' };
 
 export interface PhotoPicker {
-  /** One JPEG or PNG picture, scaled down to a size at which a receipt is still legible. */
+  /** One picture, scaled down to a size at which a receipt is still legible. iOS scales no GIF. */
   pick(source: PhotoSource): Promise<PhotoOutcome>;
 }
 
@@ -28,9 +28,6 @@ const OPTIONS: OptionsCommon = {
   // Turns HEIC into JPEG.
   assetRepresentationMode: 'compatible',
 };
-
-/** How the two formats begin in base64. The type that the picker reports is only a guess. */
-const JPEG_OR_PNG = /^(\/9j\/|iVBORw0KGgo)/;
 
 /** On Android the picker leaves a full-size copy in the cache, besides the one that it reports. */
 const UNREPORTED_COPY_PREFIX = 'rn_image_picker_lib_temp_';
@@ -63,7 +60,6 @@ export const photos: PhotoPicker = {
     if (!uri || !base64) throw new Error(errorMessage ?? 'The picker returned no picture.');
     // A failure is not worth losing the photo for: the phone empties these folders in time.
     await removeTemporaryCopies(uri).catch(error => errors.report('FILES', error));
-    if (!JPEG_OR_PNG.test(base64)) throw new Error('The picture is neither a JPEG nor a PNG.');
     return { status: 'PICKED', base64 };
   },
 };

@@ -14,6 +14,7 @@ import { addDocument, captionsInPdf, pdfOn, pickFile } from '../../../test/suppo
 
 const CAMERA_ORIGINAL = btoa(`\xff\xd8\xff${'x'.repeat(900_000)}`);
 const WEBP = btoa('RIFF....WEBP');
+const GIF = btoa('GIF89a');
 
 async function startAdding(claim = buildClaim()) {
   const phone = await openClaim(claim);
@@ -59,6 +60,25 @@ test.each([
   await pickFile(phone, base64);
 
   expect(await keptContent(phone)).toBe(PHOTO);
+});
+
+test('a GIF from the photo library is kept as the reader redraws it', async () => {
+  const phone = await startAdding();
+  phone.setFileContents(GIF, {});
+  phone.setNextPhoto({ status: 'PICKED', base64: GIF });
+
+  await tap('Choose a photo');
+
+  expect(await keptContent(phone)).toBe(PHOTO);
+});
+
+test('a library picture that the phone cannot draw is refused for its type', async () => {
+  const phone = await startAdding();
+  phone.setNextPhoto({ status: 'PICKED', base64: btoa('II* a TIFF') });
+
+  await tap('Choose a photo');
+
+  expect(alert()).toHaveTextContent(/isn’t .* a picture that this phone can read/);
 });
 
 test('a large picture is kept as it is when the reader does not answer', async () => {
