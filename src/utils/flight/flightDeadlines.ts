@@ -25,8 +25,11 @@ export function flightDeadlines({ flightDate }: FlightFacts, verdict: CoveredVer
 
 /** The amendment has no clause for older flights, so as its day nears we urge people to claim first. */
 export function amendmentToBeat(verdict: EligibleVerdict, today: CalendarDay): CalendarDay | null {
-  const amendedOn = RULE_SETS.EU_2027.appliesFrom;
+  const { overtakenBy } = RULE_SETS[verdict.ruleSet];
+  if (!overtakenBy) return null;
+
+  const amendedOn = RULE_SETS[overtakenBy].appliesFrom;
   const daysLeft = daysBetween(today, amendedOn);
   const isNear = daysLeft > 0 && daysLeft <= AMENDMENT_WARNING_DAYS;
-  return isNear && verdict.ruleSet === 'EU_2004' && verdict.deadline > amendedOn ? amendedOn : null;
+  return isNear && verdict.deadline > amendedOn ? amendedOn : null;
 }

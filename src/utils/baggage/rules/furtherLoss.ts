@@ -7,6 +7,7 @@ import {
   wasFlown,
   type Replaceable,
 } from '../../flight/rules/replacement';
+import { RULE_SETS } from '../../flight/rules/ruleSets';
 import type { Basis, Verdict } from '../../flight/rules/verdict';
 import { remaining, type Money } from '../../money/money';
 import { lossesAmong } from '../../terms/costs';
@@ -85,7 +86,6 @@ export function leastAfterSetOff(losses: Money[], fixedSum: Money): Money | null
   return remaining(losses, [fixedSum])[0] ?? { currency, minorUnits: 0 };
 }
 
-/** Until the amended regulation, a court may set the fixed sum off but need not. */
 export function isSetOffCompulsory({ ruleSet }: Basis): boolean {
-  return ruleSet === 'EU_2027';
+  return RULE_SETS[ruleSet].furtherLoss.isSetOffCompulsory;
 }

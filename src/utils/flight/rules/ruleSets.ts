@@ -27,6 +27,8 @@ export type RuleSet = {
   id: RuleSetId;
   regime: Regime;
   appliesFrom: CalendarDay;
+  /** A later text that says nothing of the flights before it. */
+  overtakenBy: RuleSetId | null;
   scope: { article: string; excludesGreenlandConnections: boolean; partnersAnswer: boolean };
   sums: { article: string; currency: string; byBand: Record<Band, number>; capInEurope: boolean };
   delay: {
@@ -57,6 +59,8 @@ export type RuleSet = {
   excuse: { article: string; delayArticle: string };
   downgrade: { article: string; payWithinDays: number };
   payment: { article: string; coversDowngrades: boolean };
+  /** Article 12: whether a court must set the fixed sum off against further loss, or only may. */
+  furtherLoss: { isSetOffCompulsory: boolean };
   /** Where a complaint to the airline is a step with a time limit of its own. */
   complaint: { article: string } | null;
   care: { article: string; fromWaitMinutes: Record<Band, number> };
@@ -77,6 +81,7 @@ const EU_2004: RuleSet = {
   id: 'EU_2004',
   regime: 'EU',
   appliesFrom: '2005-02-17',
+  overtakenBy: 'EU_2027',
   scope: { article: '3(1)', excludesGreenlandConnections: false, partnersAnswer: true },
   sums: {
     article: '7(1)',
@@ -109,6 +114,7 @@ const EU_2004: RuleSet = {
   excuse: { article: '5(3)', delayArticle: '5(3)' },
   downgrade: { article: '10(2)', payWithinDays: 7 },
   payment: { article: '7(3)', coversDowngrades: true },
+  furtherLoss: { isSetOffCompulsory: false },
   complaint: null,
   care: { article: '9', fromWaitMinutes: { B1: 120, B2: 180, B3: 240 } },
   refund: { article: '8(1)(a)', fromWaitMinutes: 300 },
@@ -122,6 +128,7 @@ const EU_2027: RuleSet = {
   ...EU_2004,
   id: 'EU_2027',
   appliesFrom: '2027-10-23',
+  overtakenBy: null,
   scope: { article: '3(1)', excludesGreenlandConnections: true, partnersAnswer: false },
   delay: {
     article: '6(4)',
@@ -152,6 +159,7 @@ const EU_2027: RuleSet = {
   excuse: { article: '6c(2)', delayArticle: '6c(2)' },
   downgrade: { article: '10(2)', payWithinDays: 14 },
   payment: { article: '7(7)', coversDowngrades: false },
+  furtherLoss: { isSetOffCompulsory: true },
   complaint: { article: '15a' },
   care: { article: '9', fromWaitMinutes: { B1: 120, B2: 120, B3: 120 } },
   // The amended 8(3) is about booking one's own flight, so letters cite the article as a whole.
@@ -166,6 +174,7 @@ const UK_2021: RuleSet = {
   id: 'UK_2021',
   regime: 'UK',
   appliesFrom: '2021-01-01',
+  overtakenBy: null,
   sums: {
     article: '7(1)',
     currency: 'GBP',
