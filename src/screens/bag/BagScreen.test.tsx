@@ -78,3 +78,21 @@ test('a Spanish baggage case is pointed to a court and the consumer centres, not
   expect(shown()).toMatch(/no dispute body on this route.*European Consumer Centre/s);
   expect(shown()).not.toContain('AESA');
 });
+
+describe('a complaint, which names no reply day,', () => {
+  test('shows none before it is sent', async () => {
+    await openClaim(buildBagClaim());
+
+    await tap('Read the complaint');
+
+    expect(shown()).not.toContain('To be answered by');
+  });
+
+  test('shows none on the timeline', async () => {
+    await openClaim(complained());
+
+    await tap(/^Complaint about the missing bag sent/);
+
+    expect(shown()).not.toContain('Reply by');
+  });
+});
