@@ -8,6 +8,7 @@ export type ErrorSource =
   | 'PURCHASE'
   | 'DATE_PICKER'
   | 'UNFINISHED_FORM'
+  | 'BACKUP_OFFER'
   | 'TASK'
   | 'SCREEN';
 

@@ -76,10 +76,15 @@ export function createBackupActions(core: Core) {
     return fileName(['Landed Late', format(clock.now(), 'yyyy-MM-dd HHmmss')], 'zip');
   }
 
-  const dismissBackupOffer = () => store.setState({ backupOfferedFor: null });
+  /** Never rejects: an offer that cannot be ended stays on the screen, and costs nothing. */
+  function endOffers(claimIds: string[]): Promise<void> {
+    return inTurn(() => core.endBackupOffers(claimIds)).catch(error =>
+      errors.report('BACKUP_OFFER', error),
+    );
+  }
 
   return {
-    dismissBackupOffer,
+    declineBackupOffer: (claimId: string) => endOffers([claimId]),
 
     measureClaims: () => measure([...store.getState().claims.values()]),
 
@@ -97,7 +102,7 @@ export function createBackupActions(core: Core) {
         fileNames,
       );
       await sharing.shareFile(path, 'application/zip');
-      dismissBackupOffer();
+      await endOffers(claims.map(claim => claim.id));
       return { filesLeftOut };
     },
 

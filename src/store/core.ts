@@ -24,7 +24,6 @@ export function createCore(services: Services) {
     permission: 'NOT_ASKED',
     remindersUnset: false,
     remindersRenewed: false,
-    backupOfferedFor: null,
   }));
 
   // Each write computes from what the one before it saved.
@@ -45,6 +44,7 @@ export function createCore(services: Services) {
       settings: change.settings ?? state.settings,
       entitlement: change.entitlement ?? state.entitlement,
       unfinished: change.unfinished ?? state.unfinished,
+      backupOffers: change.backupOffers ?? state.backupOffers,
       upgraded: {},
       ...(replaced.length > 0 && {
         unreadable: state.unreadable.filter(record => !replaced.includes(record)),
@@ -55,11 +55,12 @@ export function createCore(services: Services) {
   }
 
   async function removeClaim(id: string): Promise<void> {
-    // First, so that neither a form nor an upgrade still to be written outlives the claim.
+    // First, so that no form, offer or upgrade still to be written outlives the claim.
     const { unfinished, upgraded } = store.getState();
     const others = unfinished.filter(form => form.id.claimId !== id);
     if (others.length < unfinished.length || claimKey(id) in upgraded)
       await save({ unfinished: others });
+    await endBackupOffers([id]);
 
     const state = store.getState();
     await storage.remove(claimKey(id));
@@ -69,6 +70,12 @@ export function createCore(services: Services) {
     store.setState({ claims });
     await removeFilesLetGo(services, state, store.getState());
     await removeSharedFiles();
+  }
+
+  async function endBackupOffers(claimIds: string[]): Promise<void> {
+    const { backupOffers } = store.getState();
+    const others = backupOffers.filter(id => !claimIds.includes(id));
+    if (others.length < backupOffers.length) await save({ backupOffers: others });
   }
 
   /** The copies of letters and backups that were made for the share sheet. */
@@ -86,7 +93,18 @@ export function createCore(services: Services) {
     return claim;
   }
 
-  return { services, store, inTurn, save, removeClaim, removeSharedFiles, today, stamp, claimOf };
+  return {
+    services,
+    store,
+    inTurn,
+    save,
+    removeClaim,
+    endBackupOffers,
+    removeSharedFiles,
+    today,
+    stamp,
+    claimOf,
+  };
 }
 
 export type Core = ReturnType<typeof createCore>;

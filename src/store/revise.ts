@@ -14,6 +14,8 @@ type Revision = {
   finishes?: FormId;
   /** For the few changes that a full claim must still take. */
   isEssential?: boolean;
+  /** Offers a backup of the claim, in the same write. */
+  offersBackup?: boolean;
 };
 
 /** Saves one of the passenger's changes. It rejects, and changes nothing, when the write fails. */
@@ -21,7 +23,7 @@ export function revise(
   core: Core,
   id: string,
   edit: (claim: Claim, stamp: Stamp) => Claim,
-  { on, finishes, isEssential }: Revision = {},
+  { on, finishes, isEssential, offersBackup }: Revision = {},
 ): Promise<void> {
   return core.inTurn(async () => {
     const before = core.claimOf(id);
@@ -29,9 +31,11 @@ export function revise(
     const after = edit(before, stamp);
     if (!isEssential && outgrowsItsRoom(before, after)) throw new ClaimFullError();
 
+    const { unfinished, backupOffers } = core.store.getState();
     await core.save({
       claims: [withRevision(after, stamp)],
-      unfinished: finishes && withoutForm(core.store.getState().unfinished, finishes),
+      unfinished: finishes && withoutForm(unfinished, finishes),
+      backupOffers: offersBackup ? [...new Set([...backupOffers, id])] : undefined,
     });
     await syncReminders(core, id);
   });

@@ -20,6 +20,7 @@ const entitlementSchema = v.object({
 export type Entitlement = v.InferOutput<typeof entitlementSchema>;
 
 const unfinishedSchema = v.array(unfinishedFormSchema);
+const backupOffersSchema = v.array(v.string());
 
 const envelopeSchema = v.pipe(
   v.string(),
@@ -34,6 +35,8 @@ export type Saved = {
   settings: Settings;
   entitlement: Entitlement;
   unfinished: UnfinishedForm[];
+  /** The claims whose offer of a backup has not been answered. */
+  backupOffers: string[];
   unreadable: UnreadableRecord[];
   /** Records that were read in an older format, as they are to be written with the next save. */
   upgraded: Record<string, string>;
@@ -45,6 +48,7 @@ export const NOTHING_SAVED: Saved = {
   settings: DEFAULT_SETTINGS,
   entitlement: { freeClaimUsed: false, unlock: null },
   unfinished: [],
+  backupOffers: [],
   unreadable: [],
   upgraded: {},
   hasSetAside: false,
@@ -56,6 +60,7 @@ export type Change = {
   settings?: Settings;
   entitlement?: Entitlement;
   unfinished?: UnfinishedForm[];
+  backupOffers?: string[];
 };
 
 export function claimKey(id: string): string {
@@ -73,13 +78,14 @@ export function setAsideKey(key: string, uniqueId: string): string {
 
 /** Throws rather than write a record that could not be read back. */
 export function encode(change: Change): Record<string, string> {
-  const { claims = [], settings, entitlement, unfinished } = change;
+  const { claims = [], settings, entitlement, unfinished, backupOffers } = change;
   const entries: Record<string, string> = {};
   for (const claim of claims)
     entries[claimKey(claim.id)] = encodeRecord(storableClaimSchema, claim);
   if (settings) entries.settings = encodeRecord(settingsSchema, settings);
   if (entitlement) entries.entitlement = encodeRecord(entitlementSchema, entitlement);
   if (unfinished) entries.unfinished = encodeRecord(unfinishedSchema, unfinished);
+  if (backupOffers) entries.backupOffers = encodeRecord(backupOffersSchema, backupOffers);
   return entries;
 }
 
@@ -124,6 +130,7 @@ export function decode(entries: Record<string, string>): Saved {
       unlock: null,
     },
     unfinished: read('unfinished', unfinishedSchema) ?? [],
+    backupOffers: read('backupOffers', backupOffersSchema) ?? [],
     unreadable,
     upgraded,
     hasSetAside: keys.some(key => key.startsWith(SET_ASIDE_PREFIX)),

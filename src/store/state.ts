@@ -13,8 +13,6 @@ export type AppState = Saved & {
   remindersUnset: boolean;
   /** Every reminder has been set anew since the app started. */
   remindersRenewed: boolean;
-  /** The claim that has just been sent. */
-  backupOfferedFor: string | null;
 };
 
 export function appLanguage({ settings, phoneLanguage }: AppState): Language {

@@ -35,13 +35,15 @@ export function createStepActions(core: Core) {
           withAttachmentsFrom(withStep(claim, step, stamp), stamp.id, form),
           step,
         );
-      await revise(core, id, record, { on, finishes: form?.finishes, isEssential });
-
       const isFirstLetter =
-        step.type === 'LETTER_SENT' && everyLetterSent(core.claimOf(id)).length === 1;
-      if (!isFirstLetter) return;
-      core.store.setState({ backupOfferedFor: id });
-      offerReminders(core);
+        step.type === 'LETTER_SENT' && everyLetterSent(core.claimOf(id)).length === 0;
+      await revise(core, id, record, {
+        on,
+        finishes: form?.finishes,
+        isEssential,
+        offersBackup: isFirstLetter,
+      });
+      if (isFirstLetter) offerReminders(core);
     },
 
     correctStep: (id: string, eventId: string, step: ClaimStep, on: CalendarDay, form?: FromForm) =>

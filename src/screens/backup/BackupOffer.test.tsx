@@ -1,6 +1,7 @@
 import { buildClaim } from '../../../dev/samples/buildClaim';
-import { openClaim, shown, tap } from '../../../test/support/app';
+import { openClaim, restart, shown, tap } from '../../../test/support/app';
 import { passenger } from '../../../test/support/passenger';
+import { decode } from '../../store/savedFormat';
 
 const OFFER = 'Save a backup';
 
@@ -33,4 +34,31 @@ test.each([
   await tap(...taps);
 
   expect(shown()).not.toContain(OFFER);
+});
+
+test('the offer outlasts the app being stopped', async () => {
+  const phone = await sendTheFirstLetter();
+
+  await restart(phone);
+  await tap('Madrid to Frankfurt');
+
+  expect(shown()).toContain(OFFER);
+});
+
+test('a declined offer does not come back with the next launch', async () => {
+  const phone = await sendTheFirstLetter();
+  await tap('Not now');
+
+  await restart(phone);
+  await tap('Madrid to Frankfurt');
+
+  expect(shown()).not.toContain(OFFER);
+});
+
+test('a deleted claim leaves no offer behind', async () => {
+  const phone = await sendTheFirstLetter();
+
+  await tap('More actions', 'Delete claim', 'Delete');
+
+  expect(decode(await phone.services.storage.readAll()).backupOffers).toEqual([]);
 });

@@ -4,12 +4,12 @@ import { LinkButton } from '../components/Button';
 import { Spread } from '../components/Layout';
 import { Notice } from '../components/Notice';
 
-/** Made once, when a claim's first letter has gone: from then on there is a record to lose. */
+/** Stands from a claim's first letter, when there is a record to lose, until it is answered. */
 export function BackupOffer({ claimId }: { claimId: string }) {
   const { t } = useWords();
   const navigation = useNavigation();
-  const { dismissBackupOffer } = useActions();
-  const isOffered = useAppState(state => state.backupOfferedFor === claimId);
+  const { declineBackupOffer } = useActions();
+  const isOffered = useAppState(state => state.backupOffers.includes(claimId));
   if (!isOffered) return null;
 
   return (
@@ -19,7 +19,7 @@ export function BackupOffer({ claimId }: { claimId: string }) {
           label={t('backup.offer.accept')}
           onPress={() => navigation.navigate('Backup')}
         />
-        <LinkButton label={t('backup.offer.decline')} onPress={dismissBackupOffer} />
+        <LinkButton label={t('backup.offer.decline')} onPress={() => declineBackupOffer(claimId)} />
       </Spread>
     </Notice>
   );
