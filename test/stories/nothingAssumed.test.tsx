@@ -80,6 +80,18 @@ test('a replacement that left no earlier and arrived nine hours earlier is queri
   expect(control('Next')).toBeDisabled();
 });
 
+test('a declined replacement is not assumed to keep to the booked airports', async () => {
+  await reachDetails('It was cancelled');
+  await type('Days of notice', '5');
+  await tap('Yes, but I didn’t take it');
+  await type('Hours', '1');
+
+  await tap('Later', 'No');
+
+  expect(shown()).toContain('From and to the airports you booked?');
+  expect(control('Next')).toBeDisabled();
+});
+
 test('"Moved earlier" is not carried over to a diversion', async () => {
   await reachDetails('It was cancelled', { from: 'LIS', to: 'BER' });
 

@@ -8,6 +8,7 @@ const declined = (days, hours) => ({
   ...cancelled(days),
   replacement: 'DECLINED',
   replacementArrival: typedGap(hours),
+  sameAirports: true,
 });
 const volunteered = { trouble: 'DENIED', denial: 'VOLUNTEERED' };
 const bumped = { trouble: 'DENIED', denial: 'BUMPED' };
@@ -28,13 +29,28 @@ test.each([
   ['a replacement with 14 days of notice', declined('14', '1'), 'change notice replacement'],
   [
     'a replacement that lands far too late',
-    declined('3', '2'),
+    declined('3', '3'),
     'change notice replacement replacementArrival',
+  ],
+  [
+    'a declined replacement that would halve the sum',
+    declined('3', '2'),
+    'change notice replacement replacementArrival sameAirports',
+  ],
+  [
+    'a declined replacement that left too early to count',
+    { ...declined('7', '3'), leftEarlier: true, replacementDeparture: typedGap('3') },
+    'change notice replacement replacementArrival leftEarlier replacementDeparture',
+  ],
+  [
+    'an overbooking with a prompt offer',
+    { ...declined('', '1'), ...bumped },
+    'denial replacement replacementArrival sameAirports',
   ],
   [
     'a replacement that lands soon enough',
     declined('7', '2'),
-    'change notice replacement replacementArrival leftEarlier',
+    'change notice replacement replacementArrival leftEarlier sameAirports',
   ],
   [
     'a move that is too large for the notice',

@@ -1,7 +1,9 @@
 import { endsOf } from '../directory/route';
 import { isOnlyJustLate } from '../flight/rules/closeCall';
 import { MOST_MINUTES_MADE_UP, MOVED_EARLIER_LIMIT_MINUTES } from '../flight/rules/facts';
+import type { Replaceable } from '../flight/rules/replacement';
 import { noticeTierFor, type RuleSet } from '../flight/rules/ruleSets';
+import { bandOf, timesCutTheSum } from '../flight/rules/sums';
 import { present, type Optional } from '../present';
 import type { Answers } from './answers';
 import { isConnecting, legMatters } from './connections';
@@ -119,10 +121,11 @@ function aboutTheReplacement(answers: Answers, paying: RuleSet[]): Asked {
   if (rulesInPlay(tripOf(answers)).length === 0) return [];
   const wasTaken = answers.replacement === 'TAKEN';
   const wasOffered = wasTaken || answers.replacement === 'DECLINED';
+  const airportsMatter = wasTaken || (wasOffered && declinedOfferCutsTheSum(answers, paying));
   return [
     'replacement',
     ...(wasOffered && paying.length > 0 ? aboutItsTimes(answers, paying) : []),
-    ...(wasTaken && answers.diversion !== 'DIVERTED' ? aboutItsAirports(answers) : []),
+    ...(airportsMatter && answers.diversion !== 'DIVERTED' ? aboutItsAirports(answers) : []),
   ];
 }
 
@@ -155,6 +158,24 @@ function aboutItsOwnTrouble(answers: Answers, paying: RuleSet[]): Asked {
     'secondSameAirline',
     answers.secondSameAirline && answers.secondTrouble !== 'DENIED' && 'secondReason',
   ];
+}
+
+function declinedOfferCutsTheSum(answers: Answers, paying: RuleSet[]): boolean {
+  const reroute = {
+    departsEarlyMinutes: answers.leftEarlier ? -minutesLater(answers, 'replacementDeparture') : 0,
+    arrivesLateMinutes: minutesLater(answers, 'replacementArrival'),
+    taken: false,
+  };
+  const disruption: Replaceable =
+    answers.trouble === 'DENIED'
+      ? { type: 'DENIED', volunteered: false, justified: false, reroute }
+      : {
+          type: 'CANCEL',
+          noticeDays: answers.trouble === 'CANCEL' ? (readNotice(answers).value ?? 0) : 0,
+          reroute,
+        };
+  const ends = endsOf(tripOf(answers));
+  return paying.some(rules => timesCutTheSum(disruption, bandOf(disruption, ends, rules), rules));
 }
 
 function aboutItsAirports({ sameAirports }: Answers): Asked {

@@ -1,7 +1,7 @@
 import { placesOf } from '../../directory/places';
 import { present } from '../../present';
 import { airlineAtFault, type Reroute, type Times } from '../rules/facts';
-import { offerOf, wasFlown, type Replaceable } from '../rules/replacement';
+import { declinedOtherAirports, offerOf, wasFlown, type Replaceable } from '../rules/replacement';
 import { secondTroubleThatPays } from '../rules/secondSum';
 import type { FlightBrief } from './flightBrief';
 
@@ -28,19 +28,24 @@ function itsTimes(brief: FlightBrief, disruption: Replaceable, reroute: Reroute)
   const arrival = { city: words.city(journey.to), gap: gap(arrivesLateMinutes) };
   const sentences =
     `letters.facts.replacement.${wasFlown(disruption) ? 'taken' : 'offered'}` as const;
-  const landedElsewhere =
-    wasFlown(disruption) && (disruption.replacementAirports?.to ?? facts.to) !== facts.to;
+  const endsElsewhere = (disruption.replacementAirports?.to ?? facts.to) !== facts.to;
+  const landedElsewhere = wasFlown(disruption) && endsElsewhere;
+  // Nobody knows when a transfer that was never made would have ended.
+  const arrivalIsAGuess = endsElsewhere && declinedOtherAirports(disruption);
   // Of a flight moved earlier, the passenger may have told us only the departure.
   const arrivalWasGiven =
     disruption.type !== 'CANCEL' ||
     disruption.form !== 'MOVED_EARLIER' ||
     arrivalTimes !== undefined ||
     arrivesLateMinutes !== -departsEarlyMinutes;
-  return present([
+  const onTheArrival = [
     landedElsewhere && arrivesLateMinutes > 0
       ? t('letters.facts.replacement.withTransfer', arrival)
       : arrivalWasGiven && t(`${sentences}.${timing(arrivesLateMinutes)}`, arrival),
     arrivalTimes && t('letters.facts.replacement.arrivalTimes', clockTimes(brief, arrivalTimes)),
+  ];
+  return present([
+    ...(arrivalIsAGuess ? [] : onTheArrival),
     departsEarlyMinutes > 0 &&
       t('letters.facts.replacement.leftEarly', { gap: gap(departsEarlyMinutes) }),
     departureTimes &&
@@ -53,10 +58,12 @@ function timing(minutesLate: number): 'late' | 'early' | 'onTime' {
   return minutesLate > 0 ? 'late' : 'early';
 }
 
-function itsAirports({ words, t }: FlightBrief, { replacementAirports }: Replaceable) {
+function itsAirports({ words, t }: FlightBrief, disruption: Replaceable) {
+  const { replacementAirports } = disruption;
   if (!replacementAirports) return null;
   const { from, to } = placesOf({ ...replacementAirports, via: [] });
-  return t('letters.facts.replacement.airports', {
+  const sentence = declinedOtherAirports(disruption) ? 'declinedAirports' : 'airports';
+  return t(`letters.facts.replacement.${sentence}`, {
     from: words.airport(from),
     to: words.airport(to),
   });

@@ -1,9 +1,10 @@
 import { regionOf } from '../../directory/territories';
 import { paragraph, type TextBlock } from '../../documents/document';
-import { present } from '../../present';
+import { present, type Optional } from '../../present';
 import { isAlsoADelay, type Cancellation, type Delay, type DeniedBoarding } from '../rules/facts';
 import { replacementWasClose } from '../rules/failedRule';
 import { classingPoint, connectionPoints, denialPoint } from '../rules/points';
+import { declinedOtherAirports, isReplaceable } from '../rules/replacement';
 import type { FlightBrief } from './flightBrief';
 import { theSum } from './theSum';
 
@@ -13,7 +14,12 @@ export function whyItIsOwed(brief: FlightBrief): TextBlock[] {
   if (!isFixedSumOpen) return paragraph(whyTheLawApplies(brief));
   const onConnections = connectionPoints(facts, verdict).map(point);
   return [
-    ...paragraph(whyTheLawApplies(brief), ...onConnections, ...rightToPayment(brief)),
+    ...paragraph(
+      whyTheLawApplies(brief),
+      ...onConnections,
+      ...rightToPayment(brief),
+      whyTheOfferDoesNotCount(brief),
+    ),
     ...theSum(brief),
   ];
 }
@@ -56,6 +62,12 @@ function rightToPayment(brief: FlightBrief): string[] {
         brief.point('DOWNGRADE_FARE'),
       ];
   }
+}
+
+function whyTheOfferDoesNotCount({ facts: { disruption }, t }: FlightBrief): Optional<string> {
+  return (
+    isReplaceable(disruption) && declinedOtherAirports(disruption) && t('letters.law.otherAirports')
+  );
 }
 
 function rightAfterDelay({ rules, t, article, point }: FlightBrief): string {

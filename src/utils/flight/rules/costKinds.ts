@@ -2,7 +2,7 @@ import { present } from '../../present';
 import { CARE_KINDS, type CostKind } from '../../terms/costs';
 import { careOwed } from './care';
 import type { FlightFacts } from './facts';
-import { isReplaceable, offerOf, wasDivertedFar } from './replacement';
+import { declinedOtherAirports, isReplaceable, offerOf, wasDivertedFar } from './replacement';
 import { RULE_SETS, type RuleSet } from './ruleSets';
 import type { Basis } from './verdict';
 
@@ -38,7 +38,8 @@ export function claimableKinds(facts: FlightFacts, basis: Basis): CostKind[] {
 export function isTransferOwed({ disruption }: FlightFacts): boolean {
   if (disruption.type === 'DELAY') return disruption.divertedNearby === true;
   if (wasDivertedFar(disruption)) return true;
-  return isReplaceable(disruption) && disruption.replacementAirports !== undefined;
+  if (!isReplaceable(disruption) || declinedOtherAirports(disruption)) return false;
+  return disruption.replacementAirports !== undefined;
 }
 
 /** After a delay, only the amended EU text gives a right to be rerouted, and only on a connection. */

@@ -10,6 +10,7 @@ import {
   type DeniedBoarding,
   type FlightFacts,
 } from './facts';
+import { declinedOtherAirports } from './replacement';
 import { noticeTierFor, type RuleSet } from './ruleSets';
 import type { Failure } from './verdict';
 
@@ -53,7 +54,10 @@ function cancellationFailure(cancellation: Cancellation, rules: RuleSet): Failur
   const { article, enoughDays } = rules.notice;
   if (cancellation.noticeDays >= enoughDays) return { failed: 'ENOUGH_NOTICE', article };
 
-  const isExcused = replacementWasClose(cancellation, rules) && !isAlsoADelay(cancellation);
+  const isExcused =
+    replacementWasClose(cancellation, rules) &&
+    !isAlsoADelay(cancellation) &&
+    !declinedOtherAirports(cancellation);
   return isExcused ? { failed: 'CLOSE_REPLACEMENT', article } : null;
 }
 

@@ -16,8 +16,10 @@ import {
 } from './facts';
 import { delayAuthority, replacementWasClose } from './failedRule';
 import { classingPoint } from './points';
+import { declinedOtherAirports, isReplaceable } from './replacement';
 import { DEADLINE_IS_NEAR_DAYS, type Band, type RuleSet } from './ruleSets';
 import { secondSumFinding, withDecidingReason } from './secondSum';
+import { timesCutTheSum } from './sums';
 import { timetableFinding } from './timetable';
 import type { Finding } from './verdict';
 
@@ -31,6 +33,7 @@ export function findingsOf(
   return [
     entitlementFinding(facts.disruption, cover.rules),
     ownWayFinding(facts.disruption),
+    otherAirportsFinding(facts.disruption, band, cover.rules),
     timetableFinding(facts, band, cover.rules),
     lateRulingFinding(facts.disruption, cover.rules),
     causeFinding(withDecidingReason(facts, cover.rules), cover.rules),
@@ -88,6 +91,14 @@ function putBackFinding(cancellation: Cancellation, rules: RuleSet): Finding {
 function ownWayFinding(disruption: Disruption): Finding | null {
   if (disruption.type !== 'DELAY' || !disruption.madeOwnWay) return null;
   return { code: 'OWN_WAY', rating: 'MODERATE', ruling: 'laudamotion-self-rebook' };
+}
+
+/** The airline may offer another airport if it pays the transfer, so it can argue that the offer counts. */
+function otherAirportsFinding(disruption: Disruption, band: Band, rules: RuleSet): Finding | null {
+  if (!isReplaceable(disruption) || !declinedOtherAirports(disruption)) return null;
+  return timesCutTheSum(disruption, band, rules)
+    ? { code: 'OTHER_AIRPORTS', rating: 'MODERATE' }
+    : null;
 }
 
 /** A UK court may take an EU ruling from 2021 on into account, but need not follow it. */

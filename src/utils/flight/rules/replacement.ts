@@ -46,6 +46,11 @@ export function wasFlown(disruption: Replaceable): boolean {
   return offerOf(disruption) === 'TAKEN' && !isStillToCome(disruption);
 }
 
+/** The passenger turned down a replacement from or to another airport. Its times do not count. */
+export function declinedOtherAirports(disruption: Replaceable): boolean {
+  return offerOf(disruption) === 'DECLINED' && disruption.replacementAirports !== undefined;
+}
+
 /** There is no notice of a diversion or a return. */
 export function endedInTheAir({ form }: Cancellation): boolean {
   return form === 'DIVERTED' || form === 'TURNED_BACK';

@@ -7,7 +7,8 @@ import {
 import { MILES, moneyOf, percentOf, times, type Money } from '../../money/money';
 import { present } from '../../present';
 import type { Disruption, DisruptionKind, Downgrade, FlightFacts, Reroute } from './facts';
-import { failedRule } from './failedRule';
+import { failedRule, replacementWasClose } from './failedRule';
+import { declinedOtherAirports, type Replaceable } from './replacement';
 import { BAND_ENDS_KM, DOWNGRADE_PERCENT, type Band, type RuleSet } from './ruleSets';
 import type { Reduction } from './verdict';
 
@@ -63,7 +64,7 @@ export function reductionOf(disruption: Disruption, band: Band, rules: RuleSet):
   if (disruption.type === 'DELAY') return cutForAShortDelay(disruption.delayMinutes, band, rules);
 
   const { reroute } = disruption;
-  if (!reroute) return null;
+  if (!reroute || declinedOtherAirports(disruption)) return null;
   if (disruption.type === 'DENIED') return cutForArrivingPromptly(reroute, band, rules);
 
   if (disruption.form === 'MOVED_LATER')
@@ -73,6 +74,12 @@ export function reductionOf(disruption: Disruption, band: Band, rules: RuleSet):
   // Azurair: a flight that was only brought forward is not halved for when it lands.
   if (disruption.form === 'MOVED_EARLIER') return earlierCut;
   return earlierCut ?? cutForArrivingPromptly(reroute, band, rules);
+}
+
+/** Whether a replacement at these times, between the booked airports, costs all or part of the sum. */
+export function timesCutTheSum(disruption: Replaceable, band: Band, rules: RuleSet): boolean {
+  if (disruption.type === 'CANCEL' && replacementWasClose(disruption, rules)) return true;
+  return reductionOf({ ...disruption, replacementAirports: undefined }, band, rules) !== null;
 }
 
 function isCapped(disruption: DisruptionKind, { from, to }: Ends, rules: RuleSet): boolean {

@@ -21,6 +21,7 @@ const findingSchema = v.object({
     'CAUSE_IRRELEVANT',
     'PUT_BACK',
     'OWN_WAY',
+    'OTHER_AIRPORTS',
     'TIMETABLE_CHANGED',
     'SECOND_SUM',
     'RULING_DOES_NOT_BIND',
