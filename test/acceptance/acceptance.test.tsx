@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildClaim } from '../../dev/samples/buildClaim';
-import { control, launch, onPhone, openApp, shown, tap } from '../support/app';
+import { badge, control, launch, onPhone, openApp, shown, tap } from '../support/app';
 import { passenger } from '../support/passenger';
 
 test('1. a fresh install opens on the empty list with "Check a flight"', async () => {
@@ -122,7 +122,8 @@ test('10. fourteen days after sending, the reminder fires and it is time to chas
   await onPhone(() => phone.advanceDays(14));
 
   expect(phone.notifications()).toMatchObject([{ title: 'Time to chase' }]);
-  expect(shown()).toContain('Time to chase\nToday');
+  expect(badge()).toBe('Time to chase');
+  expect(shown()).toMatch(/History.*Time to chase.*Today/s);
 });
 
 test('11. offline, a claim can be made but the airline page needs a connection', async () => {

@@ -60,7 +60,8 @@ test('an import says what it will add before it writes anything', async () => {
 
   await chooseFile(phone, backupOf(claim));
 
-  expect(shown()).toContain('1 claim will be added.\nMadrid to Frankfurt · 14 Nov 2026');
+  expect(shown()).toContain('1 claim will be added.');
+  expect(shown()).toContain('Madrid to Frankfurt · 14 Nov 2026');
   expect(await phone.services.storage.readAll()).toEqual({});
   expect(await savedPhotos(phone)).toEqual([]);
 });

@@ -1,5 +1,5 @@
 /** Real situations, retold without personal details. The expected outcomes are model-labelled. */
-import { onPhone, openApp, shown, tap, type } from '../support/app';
+import { onPhone, openApp, shown, tap, type, valueFor } from '../support/app';
 import { describeMissingBag, startBagCheck } from '../support/baggage';
 import { passenger } from '../support/passenger';
 import { addExpenses } from '../support/pursuing';
@@ -29,7 +29,8 @@ describe('a suitcase that did not come off a punctual flight from Montreal', () 
 
   test('is covered by the Convention, and gets a letter today', async () => {
     await checkTheSuitcase();
-    expect(shown()).toMatch(/Complain in writing\nToday.*Up to about £1,560.*29 Sep 2026/s);
+    expect(valueFor('Complain in writing')).toBe('Today');
+    expect(shown()).toMatch(/Up to about £1,560.*29 Sep 2026/s);
 
     await passenger.createClaim();
     await tap('Read the complaint');

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { BackHandler, DeviceEventEmitter } from 'react-native';
 import { buildClaim } from '../../../dev/samples/buildClaim';
-import { onPhone, openClaim, shown, tap } from '../../../test/support/app';
+import { onPhone, openClaim, shown, tap, valueFor } from '../../../test/support/app';
 import type { WebPageProps } from '../../api/WebPage';
 
 const link = {
@@ -40,7 +40,7 @@ describe('the link', () => {
   test('is labelled for what it is, with the day it was checked', async () => {
     await openClaim(claimWith({ ...link, kind: 'CONTACT_PAGE', checkedOn: '2026-11-08' }));
 
-    expect(shown()).toContain('Airline contact page\nChecked on 8 Nov 2026');
+    expect(valueFor('Airline contact page')).toBe('Checked on 8 Nov 2026');
   });
 
   test('claims no check that was not made', async () => {

@@ -1,6 +1,6 @@
 import { buildBagClaim } from '../../../dev/samples/bags';
 import { buildClaim } from '../../../dev/samples/buildClaim';
-import { control, openApp, openClaim, shown, tap } from '../../../test/support/app';
+import { control, openApp, openClaim, shown, tap, valueFor } from '../../../test/support/app';
 import {
   describeDamagedBag,
   describeMissingBag,
@@ -28,9 +28,10 @@ test('the result leads with the day to complain by, and then gives the cap as a 
   await describeDamagedBag({ day: '2027-01-03' });
   await tap('Not yet', 'One more passenger', 'See my result');
 
-  expect(shown()).toMatch(
-    /Complain in writing by\n10 Jan.*Up to about €1,818 each\nThat is a ceiling, not a sum owed/s,
-  );
+  expect(valueFor('Complain in writing by')).toMatch(/^10 Jan/);
+  expect(shown()).toContain('Up to about €1,818 each');
+  expect(shown()).toContain('That is a ceiling, not a sum owed');
+  expect(shown()).toMatch(/Complain in writing by.*Up to about/s);
 });
 
 test('there is no result until the passenger says whether it was reported', async () => {
@@ -81,7 +82,7 @@ describe('on a route to a state that is not on our list', () => {
   test('a single ticket shows no cap and says to write today', async () => {
     await checkWith('One way');
 
-    expect(shown()).toContain('Complain in writing\nToday');
+    expect(valueFor('Complain in writing')).toBe('Today');
     expect(shown()).not.toContain('Up to about');
   });
 

@@ -112,7 +112,7 @@ describe('escalating', () => {
 
     await tap('See how to refer it');
 
-    expect(shown()).toMatch(/Spain\n.*AESA/);
+    expect(valueFor('Who takes this claim · Spain')).toContain('AESA');
   });
 
   test('Mark referred leaves the claim waiting for the outcome', async () => {

@@ -1,4 +1,4 @@
-import { onPhone, openApp, shown, tap } from '../../../test/support/app';
+import { onPhone, openApp, shown, tap, valueFor } from '../../../test/support/app';
 
 async function openGuideOffline(today) {
   const phone = await openApp({ today });
@@ -9,7 +9,9 @@ async function openGuideOffline(today) {
 test('the guide gives the wait for meals at each distance', async () => {
   await openGuideOffline();
 
-  expect(shown()).toMatch(/1,500 km\n2 h\n.*3,500 km.*\n3 h\nLonger flights\n4 h/);
+  expect(valueFor('Flights up to 1,500 km')).toBe('2 h');
+  expect(shown()).toMatch(/3,500 km.*3 h.*Longer flights/s);
+  expect(valueFor('Longer flights')).toBe('4 h');
 });
 
 test('the guide covers the choice of refund, not skipping the flight and what to keep', async () => {
@@ -30,7 +32,8 @@ test.each([
 test('once the amended law applies, it comes before the older waits', async () => {
   await openGuideOffline('2027-10-23');
 
-  expect(shown()).toMatch(/the same at any distance.*Flights up to 1,500 km\n2 h/s);
+  expect(shown()).toMatch(/the same at any distance.*Flights up to 1,500 km/s);
+  expect(valueFor('Flights up to 1,500 km')).toBe('2 h');
 });
 
 test('the guide covers other airlines, missed connections, denied boarding and diversions', async () => {

@@ -77,7 +77,8 @@ test('a part payment moves from waiting to paid', async () => {
 
   await openApp({ claims: [claim] });
 
-  expect(shown()).toContain('€150 waiting\n€100 paid');
+  expect(shown()).toContain('€150 waiting');
+  expect(shown()).toContain('€100 paid');
 });
 
 test('a closed claim is not counted as waiting', async () => {

@@ -25,7 +25,8 @@ test('what was read is shown before it is used', async () => {
 
 test('a confirmed pass leads straight to what went wrong', async () => {
   await confirmPicture();
-  expect(shown()).toContain('What went wrong?\nTP 1363 · London to Lisbon · 20 Oct 2026');
+  expect(shown()).toContain('What went wrong?');
+  expect(shown()).toContain('TP 1363 · London to Lisbon · 20 Oct 2026');
 });
 
 test('the passenger can choose another year', async () => {

@@ -1,4 +1,4 @@
-import { openApp, shown, tap, type } from '../../../test/support/app';
+import { openApp, shown, tap, type, valueFor } from '../../../test/support/app';
 import { sentClaim } from '../../../test/support/correspondence';
 import { passenger } from '../../../test/support/passenger';
 import { recordPayment, recordRefusal } from '../../../test/support/pursuing';
@@ -34,7 +34,8 @@ test('an offer of miles is shown beside what is owed', async () => {
 
   await tap('Save');
 
-  expect(shown()).toMatch(/Still owed\n€250.*Airline offered 10,000 miles/s);
+  expect(valueFor('Still owed')).toBe('€250');
+  expect(shown()).toContain('Airline offered 10,000 miles');
 });
 
 test.each([
@@ -57,7 +58,8 @@ test('a reply goes on the timeline with its day and the airline’s words', asyn
 
   await tap('Save');
 
-  expect(shown()).toContain('The claim came too late\n3 Dec 2026\nClaims close after 14 days.');
+  expect(valueFor('Airline refused: The claim came too late')).toBe('3 Dec 2026');
+  expect(shown()).toContain('Claims close after 14 days.');
 });
 
 test('a reply that could not be saved can be saved again without retyping', async () => {

@@ -1,3 +1,4 @@
+import { screen } from '@testing-library/react-native';
 import {
   agreement,
   buildClaim,
@@ -148,7 +149,11 @@ test('a refusal offers the four commonest reasons first', async () => {
 
   await tap('Record a reply', 'They refused');
 
-  expect(shown()).toContain(
-    'Technical fault\nWeather\nAir traffic control\n“Extraordinary circumstances”\nMore reasons',
-  );
+  expect(screen.getAllByRole('radio').map(choice => choice.props.accessibilityLabel)).toEqual([
+    'Technical fault',
+    'Weather',
+    'Air traffic control',
+    '“Extraordinary circumstances”',
+  ]);
+  expect(shown()).toContain('More reasons');
 });

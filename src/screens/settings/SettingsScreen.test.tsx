@@ -34,7 +34,7 @@ describe('notifications', () => {
 
     await tap('Settings', 'Notifications, Not asked yet');
 
-    expect(shown()).toContain(`Notifications\n${status}`);
+    expect(valueFor('Notifications')).toContain(status);
   });
 
   test('once answered, are changed in the phone’s settings', async () => {
