@@ -1,4 +1,4 @@
-import { allAirlines } from '../directory/airlines';
+import { findAirlineByCode } from '../directory/airlines';
 import type { Reading } from '../forms/reading';
 import { oneLine } from '../forms/text';
 
@@ -38,7 +38,7 @@ export function readFlightNumber(
 function tidied(typed: string): string {
   const text = oneLine(typed.replace(/[-\u2010-\u2015\u2212]/g, ' ')).toUpperCase();
   const [first = '', ...rest] = text.replace(/^([A-Z]) (\w) /, '$1$2 ').split(' ');
-  const startsWithACode = allAirlines().some(({ icao }) => first.startsWith(icao));
+  const startsWithACode = findAirlineByCode(first.slice(0, 3)) !== undefined;
   const start = startsWithACode ? first : first.replace(/^([A-Z]{2})O+(?=\d)/, '$1');
   return `${start} ${rest.join('')}`.trim();
 }

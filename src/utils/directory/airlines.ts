@@ -30,11 +30,14 @@ export function allAirlines(): Airline[] {
   return table as Airline[];
 }
 
+const BY_IATA = new Map(allAirlines().map(airline => [airline.iata, airline]));
+const BY_ICAO = new Map(allAirlines().map(airline => [airline.icao, airline]));
+
 export function findAirline(iata: string): Airline | undefined {
-  return allAirlines().find(airline => airline.iata === iata);
+  return BY_IATA.get(iata);
 }
 
 /** By the code that starts a flight number, which may be the IATA or the ICAO one. */
 export function findAirlineByCode(code: string): Airline | undefined {
-  return allAirlines().find(({ iata, icao }) => code === iata || code === icao);
+  return BY_IATA.get(code) ?? BY_ICAO.get(code);
 }

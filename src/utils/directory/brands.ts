@@ -16,7 +16,9 @@ type Brand = {
   feeders?: string[];
 };
 
-const BRANDS: Brand[] = table;
+const BRAND_OF = new Map<string, Brand>(
+  table.flatMap(brand => membersOf(brand).map(iata => [iata, brand])),
+);
 
 /** Every company of this airline's brand. An airline with no sisters is a brand of one. */
 export function familyOf(airline: Carrier): Carrier[] {
@@ -65,7 +67,7 @@ function ownerOf(code: string): Carrier | undefined {
 }
 
 function brandWith(airline: Carrier): Brand | undefined {
-  return airline.unlisted ? undefined : BRANDS.find(one => membersOf(one).includes(airline.iata));
+  return airline.unlisted ? undefined : BRAND_OF.get(airline.iata);
 }
 
 function membersOf({ companies, feeders = [] }: Brand): string[] {
