@@ -5,9 +5,9 @@ import { Card } from '../components/Layout';
 import { Text } from '../components/Text';
 import type { StepProps } from './StepFrame';
 
-export function Passengers({ form, hint }: StepProps & { hint: string }) {
+export function Passengers({ form: { values, change }, hint }: StepProps & { hint: string }) {
   const { t } = useWords();
-  const { passengers, stayedBehind } = form.values;
+  const { passengers, stayedBehind } = values;
   return (
     <Card gap="xs">
       <Counter
@@ -18,7 +18,7 @@ export function Passengers({ form, hint }: StepProps & { hint: string }) {
         least={1}
         most={MOST_PASSENGERS}
         onChange={count =>
-          form.change({ passengers: count, stayedBehind: Math.min(stayedBehind, count - 1) })
+          change({ passengers: count, stayedBehind: Math.min(stayedBehind, count - 1) })
         }
       />
       <Text variant="caption" color="muted">
@@ -28,9 +28,9 @@ export function Passengers({ form, hint }: StepProps & { hint: string }) {
   );
 }
 
-export function StayedBehind({ form }: StepProps) {
+export function StayedBehind({ form: { values, change } }: StepProps) {
   const { t } = useWords();
-  const { passengers, stayedBehind } = form.values;
+  const { passengers, stayedBehind } = values;
   return (
     <Card gap="xs">
       <Counter
@@ -40,7 +40,7 @@ export function StayedBehind({ form }: StepProps) {
         value={stayedBehind}
         least={0}
         most={passengers - 1}
-        onChange={count => form.change({ stayedBehind: count })}
+        onChange={count => change({ stayedBehind: count })}
       />
       <Text variant="caption" color="muted">
         {t('check.passengers.splitHint')}

@@ -45,7 +45,8 @@ export function useWizard({ navigation, route }: ScreenProps<'Check'>, claim: Cl
   const index = STEPS.indexOf(form.values.step);
   // After a change from the result, only the steps that it has reopened are gone through.
   const next = cameToChange ? firstOpenStep(form.values, setting) : STEPS[index + 1];
-  const goTo = (step: Step) => form.change({ step });
+  const { change } = form;
+  const goTo = (step: Step) => change({ step });
 
   const openChange = useEffectEvent(() => cameToChange && goTo(cameToChange.step));
   useEffect(() => {

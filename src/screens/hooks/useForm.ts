@@ -20,36 +20,36 @@ export function useForm<Values extends object>({
   onSubmit,
 }: Config<Values>) {
   const resumed = useResumedValues(keeping);
-  const formik = useFormik<Values>({
+  const { values, touched, dirty, setValues, setFieldValue, setFieldTouched } = useFormik<Values>({
     initialValues: resumed ?? initialValues,
     validateOnChange: false,
     validateOnBlur: false,
     onSubmit,
   });
   const [wasTurnedDown, setWasTurnedDown] = useState(false);
-  const problems = problemsIn(schema, formik.values);
+  const problems = problemsIn(schema, values);
   const firstProblem = Object.values(problems)[0];
-  const isChanged = formik.dirty || resumed !== undefined;
-  const discard = useKeptValues(keeping, formik.values, isChanged);
+  const isChanged = dirty || resumed !== undefined;
+  const discard = useKeptValues(keeping, values, isChanged);
 
   /** A field shows its problem once the passenger has left it, or has tried to go on. */
   function field(path: string) {
-    const isShown = wasTurnedDown || getIn(formik.touched, path);
+    const isShown = wasTurnedDown || getIn(touched, path);
     return {
       problem: isShown ? problems[path] : undefined,
-      onBlur: () => formik.setFieldTouched(path),
+      onBlur: () => setFieldTouched(path),
     };
   }
 
   /** Passing through an empty field is not yet a mistake. */
   function textField(path: string) {
     const { problem, onBlur } = field(path);
-    const value = String(getIn(formik.values, path));
+    const value = String(getIn(values, path));
     return {
       value,
       problem,
       onBlur: value === '' ? undefined : onBlur,
-      onChangeText: (text: string) => formik.setFieldValue(path, text),
+      onChangeText: (text: string) => setFieldValue(path, text),
     };
   }
 
@@ -57,13 +57,11 @@ export function useForm<Values extends object>({
   async function submit() {
     setWasTurnedDown(firstProblem !== undefined);
     if (firstProblem) return;
-    // A wizard's next step starts afresh, even if it was visited before.
-    if (Object.keys(formik.touched).length > 0) formik.setTouched({});
-    await onSubmit(formik.values);
+    await onSubmit(values);
   }
 
   return {
-    values: formik.values,
+    values,
     problems,
     firstProblem,
     wasTurnedDown,
@@ -71,7 +69,7 @@ export function useForm<Values extends object>({
     discard,
     field,
     textField,
-    change: (fields: Partial<Values>) => formik.setValues(values => ({ ...values, ...fields })),
+    change: (fields: Partial<Values>) => setValues(others => ({ ...others, ...fields })),
     submit,
   };
 }
