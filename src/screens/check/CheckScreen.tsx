@@ -1,34 +1,17 @@
-import { useState, type ComponentType } from 'react';
+import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useAppState, useWords } from '../../store/hooks';
-import { STEPS, type Step } from '../../utils/check/answers';
-import { HarmStep, ReportStep } from '../bag/BagSteps';
+import { STEPS } from '../../utils/check/answers';
 import { DiscardSheet } from '../components/AskBeforeLeaving';
 import { Button, IconButton } from '../components/Button';
 import { FooterHint } from '../components/FooterHint';
-import { Stack } from '../components/Layout';
 import { Screen } from '../components/Screen';
-import { Scroller } from '../components/Scroller';
 import type { ScreenProps } from '../navigation/routes';
 import { useBackGuard } from '../navigation/useBackGuard';
 import { PassScreen } from '../passes/PassScreen';
-import { DetailsStep } from './DetailsStep';
-import { FlightStep } from './FlightStep';
-import { ReasonStep } from './ReasonStep';
-import { RouteStep } from './RouteStep';
-import { Progress, type StepProps } from './StepFrame';
-import { TroubleStep } from './TroubleStep';
+import { Progress } from './StepFrame';
+import { Steps } from './Steps';
 import { useWizard } from './useWizard';
-
-const STEP_VIEWS: Record<Step, ComponentType<StepProps>> = {
-  route: RouteStep,
-  flight: FlightStep,
-  trouble: TroubleStep,
-  details: DetailsStep,
-  reason: ReasonStep,
-};
-
-const BAG_STEP_VIEWS = { ...STEP_VIEWS, details: HarmStep, reason: ReportStep };
 
 export function CheckScreen({ navigation, route }: ScreenProps<'Check'>) {
   const { claimId, change, readsPasses, opened } = route.params;
@@ -39,7 +22,6 @@ export function CheckScreen({ navigation, route }: ScreenProps<'Check'>) {
     claim,
   );
   const [isAskingToDiscard, setIsAskingToDiscard] = useState(false);
-  const { step } = form.values;
 
   function leave() {
     if (claimId) navigation.popTo('Claim', { claimId });
@@ -67,7 +49,6 @@ export function CheckScreen({ navigation, route }: ScreenProps<'Check'>) {
     );
   }
 
-  const StepView = (form.values.isAboutBag ? BAG_STEP_VIEWS : STEP_VIEWS)[step];
   return (
     <Screen
       scrolls={false}
@@ -85,11 +66,13 @@ export function CheckScreen({ navigation, route }: ScreenProps<'Check'>) {
       }
     >
       <Progress done={index + 1} />
-      <Scroller key={`${step} ${change?.question}`}>
-        <Stack gap="xl">
-          <StepView form={form} question={change?.question} editing={claim?.matter.kind} />
-        </Stack>
-      </Scroller>
+      <Steps
+        key={change?.question}
+        form={form}
+        next={next}
+        question={change?.question}
+        editing={claim?.matter.kind}
+      />
       {isAskingToDiscard && (
         <DiscardSheet onDiscard={leave} onClose={() => setIsAskingToDiscard(false)} />
       )}

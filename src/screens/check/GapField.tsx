@@ -19,7 +19,7 @@ export function GapField({ name, form, onDirection }: Props) {
       texts={gapTexts(name, values)}
       gap={values[name]}
       setting={gapSetting(values, name)}
-      autoFocus={name === 'delay'}
+      focusNow={name === 'delay'}
       onChange={gap => form.change({ [name]: gap })}
       onDirection={onDirection}
     />

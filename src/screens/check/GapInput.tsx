@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useWords } from '../../store/hooks';
 import { daysOf, readGap, type Gap, type GapSetting } from '../../utils/check/gap';
 import type { gapTexts } from '../../utils/check/wording';
@@ -23,7 +24,7 @@ type Props = {
   gap: Gap;
   setting: GapSetting;
   problem?: Problem;
-  autoFocus?: boolean;
+  focusNow?: boolean;
   onChange(gap: Gap): void;
   onBlur(): void;
   onDirection?(): void;
@@ -31,10 +32,11 @@ type Props = {
 
 /** Asks how early or late something was: as hours and minutes, or from two clock times. */
 export function GapInput(props: Props) {
-  const { label, hint, city, texts, gap, setting, problem, autoFocus } = props;
+  const { label, hint, city, texts, gap, setting, problem, focusNow } = props;
   const { onChange, onBlur, onDirection } = props;
   const words = useWords();
   const { t } = words;
+  const [takesTheKeyboard] = useState(focusNow && gap.hours === '' && gap.minutes === '');
   const change = (fields: Partial<Gap>) => onChange({ ...gap, ...fields });
 
   const days = daysOf(gap, setting);
@@ -70,7 +72,7 @@ export function GapInput(props: Props) {
             <NumberInput
               label={t('check.gap.hours')}
               value={gap.hours}
-              autoFocus={autoFocus && gap.hours === '' && gap.minutes === ''}
+              focusNow={takesTheKeyboard}
               onChangeText={hours => change({ hours })}
               onBlur={gap.hours ? onBlur : undefined}
             />

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useWords } from '../../store/hooks';
 import { isPaid } from '../../utils/claims/status';
+import { AfterOpening } from '../components/AfterOpening';
 import { IconButton } from '../components/Button';
 import { Screen } from '../components/Screen';
 import { Section } from '../components/Section';
@@ -40,12 +41,14 @@ export function ClaimScreen({ claim }: ClaimScreenProps<'Claim'>) {
       <Balances claim={claim} />
       <ClaimNews claim={claim} />
       <ClaimTiles claim={claim} />
-      <Section title={words.t('claim.sections.history')}>
-        <Timeline claim={claim} />
-      </Section>
-      <Section title={words.t('claim.sections.more')}>
-        <ClaimActions claim={claim} task={task} />
-      </Section>
+      <AfterOpening>
+        <Section title={words.t('claim.sections.history')}>
+          <Timeline claim={claim} />
+        </Section>
+        <Section title={words.t('claim.sections.more')}>
+          <ClaimActions claim={claim} task={task} />
+        </Section>
+      </AfterOpening>
       {isMenuOpen && <ClaimMenu claim={claim} task={task} onClose={() => setIsMenuOpen(false)} />}
     </Screen>
   );

@@ -17,6 +17,7 @@ import {
   rememberedDetails,
   type ClaimDraft,
 } from '../../utils/claims/newClaim';
+import { AfterOpening } from '../components/AfterOpening';
 import { LinkButton } from '../components/Button';
 import { YesNoField } from '../components/Choices';
 import { FormScreen } from '../components/FormScreen';
@@ -101,7 +102,9 @@ export function DetailsScreen({ navigation, route }: ScreenProps<'Details'>) {
         </Notice>
       )}
       <PassengerFields form={form} matter={checked.matter} />
-      <AddresseeFields form={form} contact={contact} />
+      <AfterOpening>
+        <AddresseeFields form={form} contact={contact} />
+      </AfterOpening>
       {doubleCheck.sheet}
     </FormScreen>
   );

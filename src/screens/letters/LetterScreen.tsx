@@ -8,6 +8,7 @@ import { FORM_LIMIT } from '../../utils/letters/shortDemand';
 import { writeVersion } from '../../utils/letters/versions';
 import { bestWayToSend } from '../../utils/letters/wayToSend';
 import { EnclosuresCard, LackingDocumentsRow } from '../attachments/Enclosures';
+import { AfterOpening } from '../components/AfterOpening';
 import { ChoiceRow } from '../components/ChoiceRow';
 import { Stack } from '../components/Layout';
 import { Notice, Point } from '../components/Notice';
@@ -66,29 +67,31 @@ export function LetterScreen({ claim, route }: ClaimScreenProps<'Letter'>) {
           <Point tone="muted" text={t('sending.emailRefused')} />
         )}
       </Section>
-      <Section title={t('sending.yourLetter')}>
-        <RowGroup>
-          <PersonalRows claim={claim} kind={kind} onEdit={question.forget} />
-          <ChoiceRow
-            icon="translate"
-            label={t('sending.language')}
-            value={letter.language}
-            options={LANGUAGE_OPTIONS}
-            onChange={letterLanguage => task.save(() => editClaim(claim.id, { letterLanguage }))}
-          />
-          <LackingDocumentsRow claim={claim} version={version} />
-        </RowGroup>
-        {kind === 'SHORT_DEMAND' && (
-          <Notice
-            tone="info"
-            text={t('sending.characters', {
-              length: words.number(lengthInAForm(letter)),
-              limit: words.number(FORM_LIMIT),
-            })}
-          />
-        )}
-        <Paper letter={letter} />
-      </Section>
+      <AfterOpening>
+        <Section title={t('sending.yourLetter')}>
+          <RowGroup>
+            <PersonalRows claim={claim} kind={kind} onEdit={question.forget} />
+            <ChoiceRow
+              icon="translate"
+              label={t('sending.language')}
+              value={letter.language}
+              options={LANGUAGE_OPTIONS}
+              onChange={letterLanguage => task.save(() => editClaim(claim.id, { letterLanguage }))}
+            />
+            <LackingDocumentsRow claim={claim} version={version} />
+          </RowGroup>
+          {kind === 'SHORT_DEMAND' && (
+            <Notice
+              tone="info"
+              text={t('sending.characters', {
+                length: words.number(lengthInAForm(letter)),
+                limit: words.number(FORM_LIMIT),
+              })}
+            />
+          )}
+          <Paper letter={letter} />
+        </Section>
+      </AfterOpening>
       {question.sheet}
     </Screen>
   );

@@ -7,6 +7,7 @@ import { explainCloseCall, explainReplacements } from '../../utils/flight/advice
 import type { ResultAnswers } from '../../utils/flight/recheck';
 import type { FlightFacts } from '../../utils/flight/rules/facts';
 import { isCovered, type Verdict } from '../../utils/flight/rules/verdict';
+import { AfterOpening } from '../components/AfterOpening';
 import { LegalNotice } from '../components/LegalNotice';
 import { Notice } from '../components/Notice';
 import { FurtherLossCard } from '../furtherLoss/FurtherLossCard';
@@ -28,7 +29,26 @@ type Props = {
   onAnswer(answers: ResultAnswers): void;
 };
 
-export function VerdictView({ facts, flightNumber, verdict, onAnswer }: Props) {
+export function VerdictView(props: Props) {
+  const { facts, verdict } = props;
+  return (
+    <>
+      {verdict.eligible ? (
+        <>
+          <SumTicket facts={facts} verdict={verdict} />
+          <StrengthCard facts={facts} verdict={verdict} />
+        </>
+      ) : (
+        <NothingDue facts={facts} verdict={verdict} />
+      )}
+      <AfterOpening>
+        <Particulars {...props} />
+      </AfterOpening>
+    </>
+  );
+}
+
+function Particulars({ facts, flightNumber, verdict, onAnswer }: Props) {
   const words = useWords();
   const { t } = words;
   const today = useToday();
@@ -55,8 +75,6 @@ export function VerdictView({ facts, flightNumber, verdict, onAnswer }: Props) {
     <>
       {verdict.eligible ? (
         <>
-          <SumTicket facts={facts} verdict={verdict} />
-          <StrengthCard facts={facts} verdict={verdict} />
           {whateverTheSum}
           <BandCard facts={facts} verdict={verdict} />
           <FlightDeadlineCard facts={facts} verdict={verdict} />
@@ -70,7 +88,6 @@ export function VerdictView({ facts, flightNumber, verdict, onAnswer }: Props) {
         </>
       ) : (
         <>
-          <NothingDue facts={facts} verdict={verdict} />
           {whateverTheSum}
           {furtherLoss}
           <AdviceCard
