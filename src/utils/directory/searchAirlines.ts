@@ -12,7 +12,10 @@ let search: Search<Airline> | undefined;
 export function searchAirlines(query: string): Airline[] {
   search ??= createSearch(
     allAirlines(),
-    ({ iata, icao, name, aliases }) => ({ codes: [iata, icao], names: [name, ...aliases] }),
+    ({ iata, icao, name, aliases }) => ({
+      codes: `${iata}|${icao}`,
+      names: [name, ...aliases].join('|'),
+    }),
     FILLER_WORDS,
   );
   const airline = airlineOfFlightNumber(query);

@@ -31,7 +31,7 @@ export function createAirportSearch(): Search<Airport> {
   const countryWords = new Map(
     Object.entries(countries).map(([code, name]) => [
       code,
-      plainWords(`${name} ${OTHER_COUNTRY_NAMES[code] ?? ''}`),
+      plainWords(`${name} ${OTHER_COUNTRY_NAMES[code] ?? ''}`).join('|'),
     ]),
   );
   const searchEveryWord = createSearch(
@@ -54,16 +54,16 @@ function droppingLastWords(searchEveryWord: Search<Airport>, query: string): Air
   return shorter.length > 0 ? droppingLastWords(searchEveryWord, shorter.join(' ')) : [];
 }
 
-function codesOf({ iata, icao, cityCode, formerCodes }: Airport): string[] {
-  const codes = [iata, icao];
-  if (cityCode) codes.push(cityCode);
-  if (formerCodes) codes.push(...formerCodes);
+function codesOf({ iata, icao, cityCode, formerCodes }: Airport): string {
+  let codes = `${iata}|${icao}`;
+  if (cityCode) codes += `|${cityCode}`;
+  if (formerCodes) codes += `|${formerCodes.join('|')}`;
   return codes;
 }
 
-function namesOf({ city, name, cityNames, aliases }: Airport): string[] {
-  const names = name === city ? [city] : [city, name];
-  if (cityNames) names.push(...Object.values(cityNames));
-  if (aliases) names.push(...aliases);
+function namesOf({ city, name, cityNames, aliases }: Airport): string {
+  let names = name === city ? city : `${city}|${name}`;
+  if (cityNames) names += `|${Object.values(cityNames).join('|')}`;
+  if (aliases) names += `|${aliases.join('|')}`;
   return names;
 }

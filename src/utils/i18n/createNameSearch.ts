@@ -9,7 +9,7 @@ export function createNameSearch(table: 'countries' | 'currencies') {
   return (query: string, language: Language): string[] => {
     const search = (searches[language] ??= createSearch(
       Object.entries(textsIn(language)[table]),
-      ([code, name]) => ({ codes: [code], names: [name] }),
+      ([code, name]) => ({ codes: code, names: name }),
     ));
     return search(query).map(([code]) => code);
   };

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { createSearch } from './createSearch';
 
 const searchOver = (names, fillerWords = []) =>
-  createSearch(names, name => ({ codes: [], names: [name] }), fillerWords);
+  createSearch(names, name => ({ codes: '', names: name }), fillerWords);
 
 it('keeps the given order among equal matches', () => {
   expect(searchOver(['Sweden', 'Spain', 'Serbia'])('s')).toEqual(['Sweden', 'Spain', 'Serbia']);
@@ -18,7 +18,7 @@ it('puts the start of a name before a later word', () => {
 
 it('puts a code before a likelier name that starts the same', () => {
   const names = { EE: 'Estonia', ES: 'Spain' };
-  const search = createSearch(['EE', 'ES'], code => ({ codes: [code], names: [names[code]] }));
+  const search = createSearch(['EE', 'ES'], code => ({ codes: code, names: names[code] }));
   expect(search('es')).toEqual(['ES', 'EE']);
 });
 

@@ -1,12 +1,13 @@
 import { withEverySpelling } from './spelling';
 
+/** Each is a list with bars between its parts, "LHR|EGLL", and holds no line break. */
 export type Description = {
   /** Matched only in full. */
-  codes: string[];
-  /** The main name first. None may hold a "|" or a line break. */
-  names: string[];
+  codes: string;
+  /** The main name first. */
+  names: string;
   /** Plain words that narrow a search but rank below any name, such as an airport's country. */
-  keywords?: string[];
+  keywords?: string;
 };
 
 /** An item as the search sees it. Each text is plain lower-case words between bars: "|lhr|egll|". */
@@ -28,9 +29,7 @@ export type Entry = {
  * Hermes only interprets, so a few long string operations beat thousands of short ones.
  */
 export function toEntries(descriptions: Description[], fillerWords: string[]): Entry[] {
-  const allNames = withEverySpelling(
-    descriptions.map(({ names }) => betweenBars(names)).join('\n'),
-  );
+  const allNames = withEverySpelling(`|${descriptions.map(({ names }) => names).join('|\n|')}|`);
   const filler = new RegExp(`([ |])(?:${fillerWords.join('|')})\\b`, 'g');
 
   const words = allNames.replace(/ /g, '|').split('\n');
@@ -38,16 +37,12 @@ export function toEntries(descriptions: Description[], fillerWords: string[]): E
   const shortNames = allNames.replace(filler, '$1').replace(/ /g, '').split('\n');
 
   return descriptions.map((description, position) => {
-    const codes = betweenBars(description.codes).toLowerCase();
+    const codes = `|${description.codes}|`.toLowerCase();
     const names = together(wholeNames[position], shortNames[position]);
     const nameWords = together(names, words[position]);
-    const keywords = betweenBars(description.keywords ?? []);
+    const keywords = `|${description.keywords ?? ''}|`;
     return { position, codes, names, nameWords, keywords, text: nameWords + codes + keywords };
   });
-}
-
-function betweenBars(words: string[]): string {
-  return `|${words.join('|')}|`;
 }
 
 /** Most names are one word with no filler, and are not worth repeating. */

@@ -16,7 +16,7 @@ const PLAIN_LETTERS: Record<string, string> = {
 const TWO_LETTER_FORMS: Record<string, string> = { ä: 'ae', ö: 'oe', ü: 'ue', ø: 'oe', å: 'aa' };
 
 /** A name, with the bar before it, that starts with "Saint" or "St" or has one of those letters. */
-const HAS_SECOND_SPELLING = /\|(?:(?:saint|st)\b|[^|äöüøå]*[äöüøå])[^|]*/g;
+const HAS_SECOND_SPELLING = /\|(?:(?:saint|st)\b|[^|]*?[äöüøå])[^|]*/g;
 
 /** Lower-case words without accents or punctuation: "Łódź–Lublinek" gives lodz and lublinek. */
 export function plainWords(text: string): string[] {
