@@ -1,5 +1,6 @@
 import type { CourtCase } from '../court/courtCase';
 import type { Money } from '../money/money';
+import { oncePer } from '../oncePer';
 import type { Claim } from './claim';
 import { enterInLedger } from './court/courtMoney';
 import { effectOf, unpaidOfAgreement } from './effects';
@@ -39,15 +40,8 @@ export type Progress = Course & {
   paymentInDoubt: EventOf<'PAYMENT'> | undefined;
 };
 
-/** A claim is never changed in place, so its progress is worked out once. */
-const known = new WeakMap<Claim, Progress>();
-
 /** Where a claim stands, from one pass over its events. No clock or setting has a say. */
-export function progressOf(claim: Claim): Progress {
-  const progress = known.get(claim) ?? readEvents(claim);
-  known.set(claim, progress);
-  return progress;
-}
+export const progressOf = oncePer(readEvents);
 
 function readEvents(claim: Claim): Progress {
   const ledger = new Ledger(itemsClaimed(claim));

@@ -1,5 +1,6 @@
 import { mixed, ValidationError, type Schema } from 'yup';
 import type problemTexts from '../../../assets/locales/en/problems.json';
+import { oncePer } from '../oncePer';
 
 /** What is wrong with a field. The message for each is in the locale files. */
 export type Problem = keyof typeof problemTexts;
@@ -7,7 +8,14 @@ export type Problem = keyof typeof problemTexts;
 /** By field path, in the order that the schema lists the fields. */
 export type Problems = Partial<Record<string, Problem>>;
 
+const problemsUnder = oncePer((schema: Schema) => oncePer(values => validate(schema, values)));
+
+/** A form's values are never changed in place, so each schema reads them once. */
 export function problemsIn(schema: Schema, values: object): Problems {
+  return problemsUnder(schema)(values);
+}
+
+function validate(schema: Schema, values: object): Problems {
   try {
     schema.validateSync(values, { abortEarly: false, strict: true, disableStackTrace: true });
     return {};
