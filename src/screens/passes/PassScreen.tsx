@@ -51,15 +51,15 @@ export function PassScreen({ form, opened, onOpenedTaken, onClose }: Props) {
       setIsAddingAnother(false);
     }, t('passes.failed'));
 
+  function finishWith(answers: Answers) {
+    form.change(answers);
+    onClose();
+  }
+
   function goOn(filledIn: Answers, step?: Step) {
     const answers = { ...filledIn, step: step ?? stepAfterPasses(filledIn, { today, language }) };
     if (replacesAJourney(form.values, answers)) setUnconfirmed(answers);
     else finishWith(answers);
-  }
-
-  function finishWith(answers: Answers) {
-    form.change(answers);
-    onClose();
   }
 
   const take = useEffectEvent((shared: Opened) => {
