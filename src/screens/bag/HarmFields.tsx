@@ -12,10 +12,10 @@ import { CheckboxField } from '../components/CheckboxField';
 import { ChoiceCard, ChoiceField } from '../components/Choices';
 import { DayField } from '../components/DayField';
 import { Stack } from '../components/Layout';
-import type { Form } from '../hooks/useForm';
+import type { Fields } from '../hooks/useFields';
 import { TicketKindField } from './TicketKindField';
 
-export type BagFieldsProps = { form: Form<BagAnswers>; trip: Trip };
+export type BagFieldsProps = { form: Fields<BagAnswers>; trip: Trip };
 
 /** What happened to the bag. */
 export function HarmFields({ form, trip }: BagFieldsProps) {

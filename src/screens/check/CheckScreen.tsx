@@ -17,7 +17,7 @@ export function CheckScreen({ navigation, route }: ScreenProps<'Check'>) {
   const { claimId, change, readsPasses, opened } = route.params;
   const { t } = useWords();
   const claim = useAppState(state => (claimId ? state.claims.get(claimId) : undefined));
-  const { form, index, previous, next, goTo, hasNewAnswers } = useWizard(
+  const { form, index, previous, next, ahead, goTo, hasNewAnswers } = useWizard(
     { navigation, route },
     claim,
   );
@@ -60,7 +60,7 @@ export function CheckScreen({ navigation, route }: ScreenProps<'Check'>) {
           <Button
             label={t(next ? 'check.next' : 'check.seeResult')}
             disabled={form.firstProblem !== undefined}
-            onPress={() => (next ? goTo(next) : form.submit())}
+            onPress={() => (ahead ? form.setValues(ahead) : form.submit())}
           />
         </>
       }
@@ -68,8 +68,10 @@ export function CheckScreen({ navigation, route }: ScreenProps<'Check'>) {
       <Progress done={index + 1} />
       <Steps
         key={change?.question}
-        form={form}
-        next={next}
+        values={form.values}
+        schema={form.schema}
+        setValues={form.setValues}
+        ahead={ahead}
         question={change?.question}
         editing={claim?.matter.kind}
       />

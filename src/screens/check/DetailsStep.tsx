@@ -11,7 +11,7 @@ import { DoubleTapShield } from '../components/DoubleTapShield';
 import { Stack } from '../components/Layout';
 import { RowGroup } from '../components/Row';
 import { useScrollToTop } from '../components/Scroller';
-import type { Form } from '../hooks/useForm';
+import type { Fields } from '../hooks/useFields';
 import { space } from '../theme/metrics';
 import { QuestionField } from './QuestionField';
 import { FlightHeading, type StepProps } from './StepFrame';
@@ -28,11 +28,11 @@ export function DetailsStep({ form, question: cameToChange }: StepProps) {
   // A typed answer can be read before it is finished, so it stays open until another is touched.
   const [inHand, setInHand] = useState(cameToChange ?? firstInHand(shown, next));
 
-  const formFor = (question: Question): Form<Answers> => ({
+  const formFor = (question: Question): Fields<Answers> => ({
     ...form,
     change(fields) {
       setInHand(question);
-      return form.change(fields);
+      form.change(fields);
     },
   });
 

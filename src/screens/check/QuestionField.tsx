@@ -17,7 +17,7 @@ import { Field } from '../components/Field';
 import { TextField } from '../components/Input';
 import { MoneyField } from '../components/MoneyField';
 import { ShortList } from '../components/ShortList';
-import type { Form } from '../hooks/useForm';
+import type { Fields } from '../hooks/useFields';
 import { AirportField } from './AirportField';
 import { GapField } from './GapField';
 import { NoticeField } from './NoticeField';
@@ -28,7 +28,7 @@ const CHIP_LABEL_LENGTH = 16;
 
 type Props<Name> = {
   question: Name;
-  form: Form<Answers>;
+  form: Fields<Answers>;
   /** The answer ended with a tap, so there is nothing more to type. */
   onPicked(): void;
 };

@@ -11,11 +11,11 @@ import { Stack } from '../components/Layout';
 import { Meter } from '../components/Meter';
 import { Heading, Text } from '../components/Text';
 import { useAnnouncement } from '../hooks/useAnnouncement';
-import type { Form } from '../hooks/useForm';
+import type { Fields } from '../hooks/useFields';
 import { space } from '../theme/metrics';
 
 export type StepProps = {
-  form: Form<Answers>;
+  form: Fields<Answers>;
   /** The kind of claim being edited. A flight's cannot become a bag's, nor the other way round. */
   editing?: Matter['kind'];
   /** The question that the passenger came back to change. */

@@ -1,9 +1,10 @@
 import { Activity, type ComponentType } from 'react';
-import type { Step } from '../../utils/check/answers';
+import type { Answers, Step } from '../../utils/check/answers';
 import { present } from '../../utils/present';
 import { HarmStep, ReportStep } from '../bag/BagSteps';
 import { Stack } from '../components/Layout';
 import { Scroller } from '../components/Scroller';
+import { useFields, type Editable } from '../hooks/useFields';
 import { useIsIdleSince } from '../hooks/useIsIdleSince';
 import { DetailsStep } from './DetailsStep';
 import { FlightStep } from './FlightStep';
@@ -22,30 +23,35 @@ const STEP_VIEWS: Record<Step, ComponentType<StepProps>> = {
 
 const BAG_STEP_VIEWS = { ...STEP_VIEWS, details: HarmStep, reason: ReportStep };
 
+type PageProps = Editable<Answers> & Omit<StepProps, 'form'>;
+
+type Props = PageProps & {
+  /** The answers as Next will leave them, once the step in hand is complete. */
+  ahead: Answers | undefined;
+};
+
 /**
  * Shows the step in hand. Once it is complete, the next is drawn out of sight, so that Next has only
  * to show it. A changed answer throws that one away, with whatever it had made of the old answers.
  */
-export function Steps({ next, ...props }: StepProps & { next: Step | undefined }) {
-  const { values, firstProblem } = props.form;
-  return present([values.step, !firstProblem && next]).map(step => (
-    <StepPage key={step} step={step} {...props} />
+export function Steps({ values, ahead, ...page }: Props) {
+  const isIdle = useIsIdleSince(ahead ?? null);
+  return present([values, isIdle && ahead]).map(answers => (
+    <Activity key={answers.step} mode={answers === values ? 'visible' : 'hidden'}>
+      <StepPage {...page} values={answers} />
+    </Activity>
   ));
 }
 
-function StepPage({ step, form, question, editing }: StepProps & { step: Step }) {
-  const isInHand = step === form.values.step;
-  const isDrawnAhead = useIsIdleSince(isInHand ? null : form.values);
-  if (!isInHand && !isDrawnAhead) return null;
-
-  const StepView = (form.values.isAboutBag ? BAG_STEP_VIEWS : STEP_VIEWS)[step];
+function StepPage({ question, editing, ...editable }: PageProps) {
+  const form = useFields(editable);
+  const { step, isAboutBag } = form.values;
+  const StepView = (isAboutBag ? BAG_STEP_VIEWS : STEP_VIEWS)[step];
   return (
-    <Activity mode={isInHand ? 'visible' : 'hidden'}>
-      <Scroller>
-        <Stack gap="xl">
-          <StepView form={form} question={question} editing={editing} />
-        </Stack>
-      </Scroller>
-    </Activity>
+    <Scroller>
+      <Stack gap="xl">
+        <StepView form={form} question={question} editing={editing} />
+      </Stack>
+    </Scroller>
   );
 }

@@ -3,10 +3,7 @@ import { useEffect, useEffectEvent } from 'react';
 import * as v from 'valibot';
 import { useActions, useToday, useWords } from '../../store/hooks';
 import { NO_ANSWERS, STEPS, type Answers, type Step } from '../../utils/check/answers';
-import { answersForBag, answersToEdit, bagFromAnswers } from '../../utils/check/bagCheck';
-import { editedFacts } from '../../utils/check/editedFacts';
-import { factsFromAnswers } from '../../utils/check/factsFromAnswers';
-import { flightNumberOf } from '../../utils/check/operator';
+import { answersForBag, answersToEdit } from '../../utils/check/bagCheck';
 import { filesOf } from '../../utils/check/passes';
 import {
   currentStepSchema,
@@ -17,14 +14,15 @@ import {
 import type { Claim } from '../../utils/claims/claim';
 import { useForm } from '../hooks/useForm';
 import type { Routes, ScreenProps } from '../navigation/routes';
+import { useShowResult } from './useShowResult';
 
 /** The wizard's form and its way from step to step. It is kept on the phone until the check ends. */
 export function useWizard({ navigation, route }: ScreenProps<'Check'>, claim: Claim | undefined) {
   const { claimId, bagOn, change: cameToChange } = route.params;
-  const { language } = useWords();
   const { dropForm } = useActions();
-  const today = useToday();
-  const setting = { today, language, claimedOn: claim?.createdOn };
+  const showResult = useShowResult(claim);
+  const setting = useSetting(claim);
+  const { language, today } = setting;
 
   const freshAnswers: Answers = bagOn
     ? { ...answersForBag(bagOn.facts, bagOn.flightNumber), step: 'details' }
@@ -39,12 +37,16 @@ export function useWizard({ navigation, route }: ScreenProps<'Check'>, claim: Cl
       schema: bagOn ? v.never() : keptAnswersSchema(setting),
       fileNamesIn: ({ passes }) => filesOf(passes).map(file => file.fileName),
     },
-    onSubmit: showResult,
+    onSubmit: answers => {
+      if (cameToChange) navigation.setParams({ change: undefined });
+      showResult(answers);
+    },
   });
 
   const index = STEPS.indexOf(form.values.step);
   // After a change from the result, only the steps that it has reopened are gone through.
   const next = cameToChange ? firstOpenStep(form.values, setting) : STEPS[index + 1];
+  const ahead = next && !form.firstProblem ? { ...form.values, step: next } : undefined;
   const { change } = form;
   const goTo = (step: Step) => change({ step });
 
@@ -63,31 +65,20 @@ export function useWizard({ navigation, route }: ScreenProps<'Check'>, claim: Cl
     [navigation, dropForm, claimId],
   );
 
-  function showResult(answers: Answers) {
-    if (cameToChange) navigation.setParams({ change: undefined });
-    const flightNumber = flightNumberOf(answers);
-    if (answers.isAboutBag) {
-      const bag = { facts: bagFromAnswers(answers), flightNumber };
-      if (claimId) navigation.navigate('EditedBagResult', { ...bag, claimId });
-      else navigation.navigate('BagResult', bag);
-    } else {
-      const facts = claim
-        ? editedFacts(claim, answers, language, today)
-        : factsFromAnswers(answers, language);
-      const flight = { facts, flightNumber };
-      if (claimId) navigation.navigate('EditedResult', { ...flight, claimId });
-      else navigation.navigate('Result', flight);
-    }
-  }
-
   return {
     form,
     index,
     previous: STEPS[index - 1],
     next,
+    ahead,
     goTo,
     hasNewAnswers: () => saySomethingElse(form.values, initialValues),
   };
+}
+
+function useSetting(claim: Claim | undefined) {
+  const { language } = useWords();
+  return { today: useToday(), language, claimedOn: claim?.createdOn };
 }
 
 function goesBackTo(screen: keyof Routes, { type, payload = {} }: NavigationAction): boolean {

@@ -1,7 +1,7 @@
-import { getIn, useFormik } from 'formik';
+import { useFormik } from 'formik';
 import { useState } from 'react';
 import type { Schema } from 'yup';
-import { problemsIn } from '../../utils/forms/problems';
+import { useFields } from './useFields';
 import { useKeptValues, useResumedValues, type Keeping } from './useUnfinished';
 
 type Config<Values> = {
@@ -20,38 +20,17 @@ export function useForm<Values extends object>({
   onSubmit,
 }: Config<Values>) {
   const resumed = useResumedValues(keeping);
-  const { values, touched, dirty, setValues, setFieldValue, setFieldTouched } = useFormik<Values>({
+  const { values, dirty, setValues } = useFormik<Values>({
     initialValues: resumed ?? initialValues,
     validateOnChange: false,
     validateOnBlur: false,
     onSubmit,
   });
   const [wasTurnedDown, setWasTurnedDown] = useState(false);
-  const problems = problemsIn(schema, values);
-  const firstProblem = Object.values(problems)[0];
+  const fields = useFields({ values, schema, setValues }, wasTurnedDown);
+  const firstProblem = Object.values(fields.problems)[0];
   const isChanged = dirty || resumed !== undefined;
   const discard = useKeptValues(keeping, values, isChanged);
-
-  /** A field shows its problem once the passenger has left it, or has tried to go on. */
-  function field(path: string) {
-    const isShown = wasTurnedDown || getIn(touched, path);
-    return {
-      problem: isShown ? problems[path] : undefined,
-      onBlur: () => setFieldTouched(path),
-    };
-  }
-
-  /** Passing through an empty field is not yet a mistake. */
-  function textField(path: string) {
-    const { problem, onBlur } = field(path);
-    const value = String(getIn(values, path));
-    return {
-      value,
-      problem,
-      onBlur: value === '' ? undefined : onBlur,
-      onChangeText: (text: string) => setFieldValue(path, text),
-    };
-  }
 
   /** Formik's own `submitForm` would draw the whole form three more times on the way out. */
   async function submit() {
@@ -61,15 +40,13 @@ export function useForm<Values extends object>({
   }
 
   return {
-    values,
-    problems,
+    ...fields,
+    schema,
+    setValues,
     firstProblem,
     wasTurnedDown,
     isChanged,
     discard,
-    field,
-    textField,
-    change: (fields: Partial<Values>) => setValues(others => ({ ...others, ...fields })),
     submit,
   };
 }
