@@ -1,4 +1,5 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { useColors, type ColorName } from '../theme/colors';
 import { BUTTON_HEIGHT, radius, space } from '../theme/metrics';
 import { usePaint } from '../theme/paint';
@@ -25,13 +26,14 @@ type Props = Action & {
 export function Button({ label, icon, look = 'primary', disabled, busy, onPress }: Props) {
   const colors = useColors();
   const paint = usePaint();
+  const press = useLatestCallback(onPress);
   const { ground, ink } = LOOKS[disabled ? 'disabled' : look];
   return (
     <Touchable
       aria-label={label}
       aria-busy={busy}
       disabled={disabled || busy}
-      onPress={onPress}
+      onPress={press}
       style={[styles.button, paint.ground[ground]]}
     >
       {busy && <ActivityIndicator color={colors[ink]} />}
@@ -44,12 +46,9 @@ export function Button({ label, icon, look = 'primary', disabled, busy, onPress 
 }
 
 export function LinkButton({ label, icon, centred, onPress }: Action & { centred?: boolean }) {
+  const press = useLatestCallback(onPress);
   return (
-    <Touchable
-      aria-label={label}
-      onPress={onPress}
-      style={[styles.link, centred && styles.centred]}
-    >
+    <Touchable aria-label={label} onPress={press} style={[styles.link, centred && styles.centred]}>
       {icon && <Icon name={icon} color="info" size={20} />}
       <Text variant="strong" color="info" centred={centred}>
         {label}
@@ -64,8 +63,9 @@ export function IconButton({
   disabled,
   onPress,
 }: Required<Action> & { disabled?: boolean }) {
+  const press = useLatestCallback(onPress);
   return (
-    <Touchable aria-label={label} disabled={disabled} onPress={onPress} style={styles.icon}>
+    <Touchable aria-label={label} disabled={disabled} onPress={press} style={styles.icon}>
       <Icon name={icon} color={disabled ? 'line' : 'text'} />
     </Touchable>
   );

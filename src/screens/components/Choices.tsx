@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { useWords } from '../../store/hooks';
 import { radius, space } from '../theme/metrics';
 import { usePaint } from '../theme/paint';
@@ -50,30 +51,40 @@ export function ChipField<const Value>({
   onChange,
   ...field
 }: Props<Value> & FieldProps) {
-  const paint = usePaint();
   return (
     <Field {...field}>
       <View role="radiogroup" aria-label={field.label} style={styles.chips}>
-        {options.map(option => {
-          const checked = option.value === value;
-          return (
-            <Touchable
-              key={option.label}
-              role="radio"
-              aria-label={option.label}
-              aria-checked={checked}
-              onPress={() => onChange(option.value)}
-              style={[styles.chip, paint.ground.card, paint.edge[checked ? 'primary' : 'line']]}
-            >
-              {checked && <Icon name="check" color="primary" size={18} />}
-              <Text variant={checked ? 'smallStrong' : 'small'} centred>
-                {option.label}
-              </Text>
-            </Touchable>
-          );
-        })}
+        {options.map(option => (
+          <Chip
+            key={option.label}
+            label={option.label}
+            checked={option.value === value}
+            onPress={() => onChange(option.value)}
+          />
+        ))}
       </View>
     </Field>
+  );
+}
+
+type ChipProps = { label: string; checked: boolean; onPress(): void };
+
+function Chip({ label, checked, onPress }: ChipProps) {
+  const paint = usePaint();
+  const press = useLatestCallback(onPress);
+  return (
+    <Touchable
+      role="radio"
+      aria-label={label}
+      aria-checked={checked}
+      onPress={press}
+      style={[styles.chip, paint.ground.card, paint.edge[checked ? 'primary' : 'line']]}
+    >
+      {checked && <Icon name="check" color="primary" size={18} />}
+      <Text variant={checked ? 'smallStrong' : 'small'} centred>
+        {label}
+      </Text>
+    </Touchable>
   );
 }
 
@@ -99,13 +110,14 @@ type CardProps = Omit<Option<unknown>, 'value'> & {
 
 export function ChoiceCard({ role, label, detail, icon, checked, onPress }: CardProps) {
   const paint = usePaint();
+  const press = useLatestCallback(onPress);
   return (
     <Touchable
       role={role}
       aria-label={label}
       accessibilityHint={detail}
       aria-checked={checked}
-      onPress={onPress}
+      onPress={press}
       style={[styles.card, paint.ground.card, paint.edge[checked ? 'primary' : 'card']]}
     >
       {icon && <Icon name={icon} size={26} />}

@@ -7,14 +7,18 @@ type Props = { filled: number; outOf: number; color: ColorName };
 
 /** A row of bars. It repeats what the words beside it say, so screen readers skip it. */
 export function Meter({ filled, outOf, color }: Props) {
-  const paint = usePaint();
   return (
     <View aria-hidden style={styles.meter}>
       {Array.from({ length: outOf }, (_, index) => (
-        <View key={index} style={[styles.bar, paint.ground[index < filled ? color : 'line']]} />
+        <Bar key={index} color={index < filled ? color : 'line'} />
       ))}
     </View>
   );
+}
+
+function Bar({ color }: { color: ColorName }) {
+  const paint = usePaint();
+  return <View style={[styles.bar, paint.ground[color]]} />;
 }
 
 const styles = StyleSheet.create({

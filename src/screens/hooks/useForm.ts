@@ -1,5 +1,6 @@
 import { useFormik } from 'formik';
 import { useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import type { Schema } from 'yup';
 import { useFields } from './useFields';
 import { useKeptValues, useResumedValues, type Keeping } from './useUnfinished';
@@ -33,11 +34,11 @@ export function useForm<Values extends object>({
   const discard = useKeptValues(keeping, values, isChanged);
 
   /** Formik's own `submitForm` would draw the whole form three more times on the way out. */
-  async function submit() {
+  const submit = useLatestCallback(async () => {
     setWasTurnedDown(firstProblem !== undefined);
     if (firstProblem) return;
     await onSubmit(values);
-  }
+  });
 
   return {
     ...fields,
