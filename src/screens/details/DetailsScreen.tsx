@@ -1,22 +1,14 @@
 import { useState } from 'react';
-import { useActions, useAppState, useServices, useWords } from '../../store/hooks';
+import { useActions, useServices, useWords } from '../../store/hooks';
 import {
-  contactToEdit,
   detailsAndCostsSchema,
-  detailsForm,
   detailsFormSchema,
   keptDetailsSchema,
   NOBODY,
   readDetailsForm,
   type DetailsForm,
 } from '../../utils/claims/detailsForm';
-import { contactOf } from '../../utils/claims/matter';
-import {
-  detailsKnownFor,
-  mayHaveCostsOnTop,
-  rememberedDetails,
-  type ClaimDraft,
-} from '../../utils/claims/newClaim';
+import { mayHaveCostsOnTop, type ClaimDraft } from '../../utils/claims/newClaim';
 import { AfterOpening } from '../components/AfterOpening';
 import { LinkButton } from '../components/Button';
 import { YesNoField } from '../components/Choices';
@@ -27,27 +19,20 @@ import { useDoubleCheck } from '../hooks/useDoubleCheck';
 import { useForm } from '../hooks/useForm';
 import { useTask } from '../hooks/useTask';
 import type { ClaimRoutes, ScreenProps } from '../navigation/routes';
-import { usePassesOfCheck } from '../passes/usePassesOfCheck';
 import { AddresseeFields, PassengerFields } from './DetailsFields';
+import { useFirstDetails } from './useFirstDetails';
 
 export function DetailsScreen({ navigation, route }: ScreenProps<'Details'>) {
   const { checked } = route.params;
-  const words = useWords();
-  const { t } = words;
+  const { t } = useWords();
   const { ids } = useServices();
   const { createClaim, isClaimedAlready } = useActions();
-  const claims = useAppState(state => state.claims);
   const doubleCheck = useDoubleCheck();
   const task = useTask();
   const [claimId] = useState(() => ids.next());
-  const contact = contactToEdit(contactOf(checked.matter), words);
-  const { attachments, ...onPasses } = usePassesOfCheck(checked);
-  const known = detailsKnownFor(checked, [...claims.values()]);
-  const remembered = rememberedDetails([...claims.values()]);
-  const hasPassNames = onPasses.passengerNames.length > 0;
-  const suggested = hasPassNames ? { ...remembered, ...onPasses } : { ...onPasses, ...remembered };
-  const [isRemembered, setIsRemembered] = useState(remembered && !known);
-
+  const first = useFirstDetails(checked);
+  const { contact, attachments } = first;
+  const [isRemembered, setIsRemembered] = useState(first.areRemembered);
   const asksForCosts = mayHaveCostsOnTop(checked);
 
   const save = (draft: ClaimDraft, { hasCosts }: DetailsForm) =>
@@ -70,16 +55,15 @@ export function DetailsScreen({ navigation, route }: ScreenProps<'Details'>) {
     return doubleCheck.unlessDoubted(doubt, () => save(draft, values));
   }
 
-  const initialValues = detailsForm(checked.matter.facts.passengers, contact, known ?? suggested);
   const form = useForm({
-    initialValues,
+    initialValues: first.values,
     schema: asksForCosts ? detailsAndCostsSchema : detailsFormSchema,
-    keeping: { id: { form: 'CHECK', part: 'DETAILS' }, schema: keptDetailsSchema(initialValues) },
+    keeping: { id: { form: 'CHECK', part: 'DETAILS' }, schema: keptDetailsSchema(first.values) },
     onSubmit: submit,
   });
 
   function forget() {
-    form.change({ ...NOBODY, claimant: onPasses.passengerNames[0] ?? '' });
+    form.change({ ...NOBODY, claimant: first.nameOnPass ?? '' });
     setIsRemembered(false);
   }
 
@@ -95,7 +79,7 @@ export function DetailsScreen({ navigation, route }: ScreenProps<'Details'>) {
         />
       )}
       <Text color="muted">{t('details.intro')}</Text>
-      {!known && hasPassNames && <Notice tone="info" text={t('passes.checkNames')} />}
+      {first.areFromPasses && <Notice tone="info" text={t('passes.checkNames')} />}
       {isRemembered && (
         <Notice tone="info" text={t('own.remembered')}>
           <LinkButton label={t('own.forget')} onPress={forget} />
