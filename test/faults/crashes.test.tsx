@@ -18,8 +18,8 @@ afterEach(() => void jest.restoreAllMocks());
 
 test('a screen that throws shows a way back', async () => {
   await openWith([buildClaim()]);
-  await tap(ROUTE);
   breakWording('longDay');
+  await tap(ROUTE);
 
   await tap('Read the letter');
   expect(shown()).toContain('This screen couldn’t be shown');

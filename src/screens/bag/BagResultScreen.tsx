@@ -1,5 +1,4 @@
-import { useAppState, useToday, useWords } from '../../store/hooks';
-import { canCreateClaim } from '../../store/state';
+import { useToday, useWords } from '../../store/hooks';
 import { baggageMatter } from '../../utils/baggage/matters';
 import { isTooLate, outlookFor } from '../../utils/baggage/outlook';
 import { bagSummaryOf } from '../../utils/check/bagSummary';
@@ -8,9 +7,9 @@ import { Button } from '../components/Button';
 import { LegalNotice } from '../components/LegalNotice';
 import { Notice } from '../components/Notice';
 import { Screen } from '../components/Screen';
-import { usePaywall } from '../hooks/usePaywall';
 import type { ClaimScreenProps, ScreenProps } from '../navigation/routes';
 import { AnswersCard } from '../result/AnswersCard';
+import { CreateClaimButton } from '../result/CreateClaimButton';
 import { SaveEditScreen } from '../result/SaveEditScreen';
 import { BagCards, type BagCardsProps } from './BagCards';
 import { OutlookTicket } from './OutlookTicket';
@@ -18,7 +17,6 @@ import { OutlookTicket } from './OutlookTicket';
 export function BagResultScreen({ navigation, route }: ScreenProps<'BagResult'>) {
   const { facts, flightNumber } = route.params;
   const { t } = useWords();
-  const ifAllowed = usePaywall(useAppState(canCreateClaim));
   const outlook = outlookFor(facts, useToday());
   const matter = baggageMatter(facts);
 
@@ -29,11 +27,9 @@ export function BagResultScreen({ navigation, route }: ScreenProps<'BagResult'>)
         outlook.kind === 'OUT_OF_TIME' ? (
           <Button label={t('common.done')} onPress={() => navigation.popTo('Home')} />
         ) : (
-          <Button
+          <CreateClaimButton
             label={t(outlook.kind === 'NOTICE_MISSED' ? 'bag.askForGoodwill' : 'result.create')}
-            onPress={() =>
-              ifAllowed(() => navigation.navigate('Details', { checked: { flightNumber, matter } }))
-            }
+            checked={{ flightNumber, matter }}
           />
         )
       }

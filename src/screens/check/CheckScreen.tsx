@@ -6,6 +6,7 @@ import { DiscardSheet } from '../components/AskBeforeLeaving';
 import { Button, IconButton } from '../components/Button';
 import { FooterHint } from '../components/FooterHint';
 import { Screen } from '../components/Screen';
+import { Preload } from '../navigation/Preload';
 import type { ScreenProps } from '../navigation/routes';
 import { useBackGuard } from '../navigation/useBackGuard';
 import { PassScreen } from '../passes/PassScreen';
@@ -17,7 +18,7 @@ export function CheckScreen({ navigation, route }: ScreenProps<'Check'>) {
   const { claimId, change, readsPasses, opened } = route.params;
   const { t } = useWords();
   const claim = useAppState(state => (claimId ? state.claims.get(claimId) : undefined));
-  const { form, index, previous, next, ahead, goTo, hasNewAnswers } = useWizard(
+  const { form, index, previous, next, ahead, result, goTo, hasNewAnswers } = useWizard(
     { navigation, route },
     claim,
   );
@@ -75,6 +76,7 @@ export function CheckScreen({ navigation, route }: ScreenProps<'Check'>) {
         question={change?.question}
         editing={claim?.matter.kind}
       />
+      {result && <Preload destination={result} />}
       {isAskingToDiscard && (
         <DiscardSheet onDiscard={leave} onClose={() => setIsAskingToDiscard(false)} />
       )}

@@ -10,17 +10,17 @@ import {
   firstOpenStep,
   keptAnswersSchema,
   saySomethingElse,
+  type Setting,
 } from '../../utils/check/progress';
 import type { Claim } from '../../utils/claims/claim';
 import { useForm } from '../hooks/useForm';
 import type { Routes, ScreenProps } from '../navigation/routes';
-import { useShowResult } from './useShowResult';
+import { resultFor } from './resultFor';
 
 /** The wizard's form and its way from step to step. It is kept on the phone until the check ends. */
 export function useWizard({ navigation, route }: ScreenProps<'Check'>, claim: Claim | undefined) {
   const { claimId, bagOn, change: cameToChange } = route.params;
   const { dropForm } = useActions();
-  const showResult = useShowResult(claim);
   const setting = useSetting(claim);
   const { language, today } = setting;
 
@@ -38,8 +38,8 @@ export function useWizard({ navigation, route }: ScreenProps<'Check'>, claim: Cl
       fileNamesIn: ({ passes }) => filesOf(passes).map(file => file.fileName),
     },
     onSubmit: answers => {
+      navigation.navigate(...resultFor(answers, claim, setting));
       if (cameToChange) navigation.setParams({ change: undefined });
-      showResult(answers);
     },
   });
 
@@ -47,6 +47,7 @@ export function useWizard({ navigation, route }: ScreenProps<'Check'>, claim: Cl
   // After a change from the result, only the steps that it has reopened are gone through.
   const next = cameToChange ? firstOpenStep(form.values, setting) : STEPS[index + 1];
   const ahead = next && !form.firstProblem ? { ...form.values, step: next } : undefined;
+  const result = next || form.firstProblem ? undefined : resultFor(form.values, claim, setting);
   const { change } = form;
   const goTo = (step: Step) => change({ step });
 
@@ -71,12 +72,13 @@ export function useWizard({ navigation, route }: ScreenProps<'Check'>, claim: Cl
     previous: STEPS[index - 1],
     next,
     ahead,
+    result,
     goTo,
     hasNewAnswers: () => saySomethingElse(form.values, initialValues),
   };
 }
 
-function useSetting(claim: Claim | undefined) {
+function useSetting(claim: Claim | undefined): Setting {
   const { language } = useWords();
   return { today: useToday(), language, claimedOn: claim?.createdOn };
 }

@@ -16,6 +16,7 @@ import { Heading, Text } from '../components/Text';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import type { Task } from '../hooks/useTask';
 import { MarkSent } from '../letters/MarkSent';
+import { Preload } from '../navigation/Preload';
 import { useStepAction } from './useStepAction';
 
 type Props = { claim: Claim; task: Task };
@@ -77,6 +78,7 @@ export function NextStepCard({ claim, task }: Props) {
         )}
         {letter && (copy || isOpeningLetter(letter)) && <MarkSent claim={claim} kind={letter} />}
       </Stack>
+      {letter && <Preload destination={['Letter', { claimId: claim.id, kind: letter }]} />}
     </Card>
   );
 }

@@ -7,7 +7,8 @@ import { SafeFrame } from '../components/Screen';
 import { Scroller } from '../components/Scroller';
 import { Heading, Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
-import type { ScreenProps } from '../navigation/routes';
+import { Preload } from '../navigation/Preload';
+import type { Destination, ScreenProps } from '../navigation/routes';
 import { radius, space } from '../theme/metrics';
 import { usePaint } from '../theme/paint';
 import { ClaimList } from './ClaimList';
@@ -15,10 +16,12 @@ import { HomeNotices } from './HomeNotices';
 import { useStateWhileInFront } from './useStateWhileInFront';
 import { Welcome } from './Welcome';
 
+const NEW_CHECK: Destination = ['Check', {}];
+
 export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
   const { t } = useWords();
   const claims = useStateWhileInFront(state => state.claims);
-  const startCheck = () => navigation.navigate('Check', {});
+  const startCheck = () => navigation.navigate(...NEW_CHECK);
 
   return (
     <SafeFrame>
@@ -36,6 +39,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
         <Scroller>
           <HomeNotices />
           <Welcome onCheck={startCheck} />
+          <Preload destination={NEW_CHECK} />
         </Scroller>
       ) : (
         <Stack fill>

@@ -1,6 +1,5 @@
 import { startTransition, useEffect, useState } from 'react';
-
-const LONGEST_WAIT_MILLISECONDS = 200;
+import { whenIdle } from './whenIdle';
 
 type Cause = object | string;
 
@@ -12,10 +11,7 @@ export function useIsIdleSince(cause: Cause | null): boolean {
   const [settled, setSettled] = useState<Cause>();
   useEffect(() => {
     if (cause === null) return;
-    const request = requestIdleCallback(() => startTransition(() => setSettled(cause)), {
-      timeout: LONGEST_WAIT_MILLISECONDS,
-    });
-    return () => cancelIdleCallback(request);
+    return whenIdle(() => startTransition(() => setSettled(cause)));
   }, [cause]);
   return settled === cause;
 }

@@ -50,8 +50,9 @@ import { StepScreen } from '../timeline/StepScreen';
 import { openFromAnotherApp } from './openFromAnotherApp';
 import { openFromReminder } from './openFromReminder';
 import type { Routes } from './routes';
-import { ScreenBoundary } from './ScreenBoundary';
+import { ScreenLayout } from './ScreenLayout';
 import { withClaim } from './withClaim';
+import { withExactPreloads } from './withExactPreloads';
 
 const Stack = createNativeStackNavigator<Routes>();
 
@@ -111,7 +112,8 @@ export function Navigation() {
     >
       <Stack.Navigator
         screenOptions={{ headerShown: false }}
-        screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
+        screenLayout={({ children }) => <ScreenLayout>{children}</ScreenLayout>}
+        UNSTABLE_router={withExactPreloads}
       >
         <Stack.Screen name="Home" component={HomeScreen} />
         <Stack.Screen name="Check" component={CheckScreen} />

@@ -76,6 +76,9 @@ export type Routes = ClaimRoutes & {
   About: { topic: 'legal' | 'privacy' | 'credits' };
 };
 
+/** A screen and what it opens on, as `navigate` takes them. */
+export type Destination = { [Name in keyof Routes]: [Name, Routes[Name]] }[keyof Routes];
+
 export type StackNavigation = NativeStackNavigationProp<Routes>;
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;

@@ -1,53 +1,52 @@
 import { useAppState, useToday, useWords } from '../../store/hooks';
-import { canCreateClaim } from '../../store/state';
 import { canClaimLossAlone } from '../../utils/baggage/rules/furtherLoss';
+import type { Checked } from '../../utils/claims/matter';
 import type { FlightMatter } from '../../utils/flight/flightMatter';
 import { canClaimCostsOnly } from '../../utils/flight/rules/care';
 import { checkFlight } from '../../utils/flight/rules/checkFlight';
+import type { FlightFacts } from '../../utils/flight/rules/facts';
 import { wishOf } from '../../utils/flight/rules/replacement';
 import { isCovered } from '../../utils/flight/rules/verdict';
 import { Button } from '../components/Button';
 import { Screen } from '../components/Screen';
-import { usePaywall } from '../hooks/usePaywall';
 import type { ScreenProps } from '../navigation/routes';
+import { CreateClaimButton } from './CreateClaimButton';
 import { useResultFacts } from './useResultFacts';
 import { VerdictView } from './VerdictView';
 
 export function ResultScreen({ navigation, route }: ScreenProps<'Result'>) {
+  const { flightNumber } = route.params;
   const { t } = useWords();
-  const ifAllowed = usePaywall(useAppState(canCreateClaim));
   const preferredLaw = useAppState(state => state.settings.preferredLaw ?? undefined);
   const [facts, answer] = useResultFacts({ ...route.params.facts, preferredLaw });
-  const today = useToday();
-  const verdict = checkFlight(facts, today);
-
-  function createClaim({ costsOnly }: Pick<FlightMatter, 'costsOnly'>) {
-    if (!isCovered(verdict)) return;
-    const matter: FlightMatter = { kind: 'FLIGHT', facts, verdict, costsOnly };
-    const checked = { flightNumber: route.params.flightNumber, matter };
-    ifAllowed(() => navigation.navigate('Details', { checked }));
-  }
-
+  const { verdict, offersCosts, offersLossAlone } = useVerdict(facts);
   const wish = wishOf(facts);
-  const offersCosts = canClaimCostsOnly(facts, verdict);
-  const offersLossAlone = canClaimLossAlone(facts, verdict, today);
+
+  const checked = (matter: Pick<FlightMatter, 'verdict' | 'costsOnly'>): Checked => ({
+    flightNumber,
+    matter: { kind: 'FLIGHT', facts, ...matter },
+  });
+
   return (
     <Screen
       title={t('result.title')}
       footer={
         <>
           {verdict.eligible && (
-            <Button label={t('result.create')} onPress={() => createClaim({ costsOnly: false })} />
+            <CreateClaimButton
+              label={t('result.create')}
+              checked={checked({ verdict, costsOnly: false })}
+            />
           )}
-          {offersCosts && (
-            <Button
+          {offersCosts && isCovered(verdict) && (
+            <CreateClaimButton
               label={t(
                 wish === 'REBOOKING' || wish === 'REFUND'
                   ? `result.demand.${wish}`
                   : 'result.costsOnly',
               )}
               look={verdict.eligible ? 'secondary' : 'primary'}
-              onPress={() => createClaim({ costsOnly: true })}
+              checked={checked({ verdict, costsOnly: true })}
             />
           )}
           {offersLossAlone && (
@@ -66,12 +65,17 @@ export function ResultScreen({ navigation, route }: ScreenProps<'Result'>) {
         </>
       }
     >
-      <VerdictView
-        facts={facts}
-        flightNumber={route.params.flightNumber}
-        verdict={verdict}
-        onAnswer={answer}
-      />
+      <VerdictView facts={facts} flightNumber={flightNumber} verdict={verdict} onAnswer={answer} />
     </Screen>
   );
+}
+
+function useVerdict(facts: FlightFacts) {
+  const today = useToday();
+  const verdict = checkFlight(facts, today);
+  return {
+    verdict,
+    offersCosts: canClaimCostsOnly(facts, verdict),
+    offersLossAlone: canClaimLossAlone(facts, verdict, today),
+  };
 }

@@ -8,7 +8,7 @@ import { answersSchema, STEPS, type Answers, type Step } from './answers';
 import { stepSchema } from './stepSchemas';
 
 /** `claimedOn` is set when editing a claim. */
-type Setting = { today: CalendarDay; language: Language; claimedOn?: CalendarDay };
+export type Setting = { today: CalendarDay; language: Language; claimedOn?: CalendarDay };
 
 export function currentStepSchema({ today, language, claimedOn }: Setting): Schema {
   return mixed().when('.', ([answers]: Answers[]) =>
