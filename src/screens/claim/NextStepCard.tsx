@@ -9,15 +9,13 @@ import { isOpeningLetter } from '../../utils/claims/letterKinds';
 import { termsOf } from '../../utils/claims/matter';
 import { isWaiting, nextStep, type NextStep } from '../../utils/claims/nextStep';
 import { isOpen } from '../../utils/claims/status';
-import { Button } from '../components/Button';
 import { Card, Stack } from '../components/Layout';
 import { Notice } from '../components/Notice';
 import { Heading, Text } from '../components/Text';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import type { Task } from '../hooks/useTask';
 import { MarkSent } from '../letters/MarkSent';
-import { Preload } from '../navigation/Preload';
-import { useStepAction } from './useStepAction';
+import { StepButton } from './StepButton';
 
 type Props = { claim: Claim; task: Task };
 
@@ -26,7 +24,6 @@ export function NextStepCard({ claim, task }: Props) {
   const { t } = words;
   const today = useToday();
   const step = nextStep(claim, today);
-  const act = useStepAction(claim, task);
   const forum = forumFor(claim);
   const { courtDeadline } = termsOf(claim);
   const day = dayNamedBy(step);
@@ -68,17 +65,9 @@ export function NextStepCard({ claim, task }: Props) {
         />
       )}
       <Stack>
-        {step.kind !== 'PAID' && (
-          <Button
-            label={t(`steps.${step.kind}.action`)}
-            look={isQuiet ? 'secondary' : 'accent'}
-            busy={task.busy}
-            onPress={() => act(step)}
-          />
-        )}
+        <StepButton claim={claim} step={step} task={task} look={isQuiet ? 'secondary' : 'accent'} />
         {letter && (copy || isOpeningLetter(letter)) && <MarkSent claim={claim} kind={letter} />}
       </Stack>
-      {letter && <Preload destination={['Letter', { claimId: claim.id, kind: letter }]} />}
     </Card>
   );
 }

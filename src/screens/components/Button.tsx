@@ -17,13 +17,13 @@ const LOOKS = {
 
 type Action = { label: string; icon?: IconName; onPress(): void };
 
-type Props = Action & {
+export type ButtonProps = Action & {
   look?: Exclude<keyof typeof LOOKS, 'disabled'>;
   disabled?: boolean;
   busy?: boolean;
 };
 
-export function Button({ label, icon, look = 'primary', disabled, busy, onPress }: Props) {
+export function Button({ label, icon, look = 'primary', disabled, busy, onPress }: ButtonProps) {
   const colors = useColors();
   const paint = usePaint();
   const press = useLatestCallback(onPress);

@@ -6,7 +6,7 @@ import { progressOf } from '../../utils/claims/progress';
 import { canSendCostsLater } from '../../utils/letters/availability';
 import { present } from '../../utils/present';
 import { totalOf, type Cost, type CostKind } from '../../utils/terms/costs';
-import { Button, LinkButton } from '../components/Button';
+import { LinkButton } from '../components/Button';
 import { EmptyState } from '../components/EmptyState';
 import type { IconName } from '../components/Icon';
 import { Stack } from '../components/Layout';
@@ -15,6 +15,7 @@ import { Row, RowGroup } from '../components/Row';
 import { Screen } from '../components/Screen';
 import { Text } from '../components/Text';
 import { useUnlockGate } from '../hooks/useUnlockGate';
+import { DestinationButton } from '../navigation/DestinationButton';
 import type { ClaimScreenProps } from '../navigation/routes';
 import { CostWarnings } from './CostWarnings';
 
@@ -63,10 +64,10 @@ export function CostsScreen({ claim, navigation }: ClaimScreenProps<'Costs'>) {
       title={t('costs.title')}
       footer={
         canAdd && (
-          <Button
+          <DestinationButton
             icon="plus"
             label={t('costs.add')}
-            onPress={() => navigation.navigate('Cost', { claimId })}
+            destination={['Cost', { claimId }]}
           />
         )
       }

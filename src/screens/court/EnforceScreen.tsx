@@ -9,7 +9,6 @@ import { isOpen } from '../../utils/claims/status';
 import type { Filing } from '../../utils/court/courtSteps';
 import { describedAs, rulesAt } from '../../utils/court/venues';
 import { canWrite } from '../../utils/letters/availability';
-import { Button } from '../components/Button';
 import { RowGroup } from '../components/Row';
 import { Screen } from '../components/Screen';
 import { Text } from '../components/Text';
@@ -17,13 +16,14 @@ import { Topic } from '../components/Topic';
 import { useTask, type Task } from '../hooks/useTask';
 import { useUnlockGate } from '../hooks/useUnlockGate';
 import { LetterRow } from '../letters/PaperRows';
+import { DestinationButton } from '../navigation/DestinationButton';
 import type { ClaimScreenProps } from '../navigation/routes';
 import { FeeFact, OfficialLink } from './CourtFacts';
 import { CourtTicket } from './CourtTicket';
 import { NotInCourt } from './NotInCourt';
 
 /** How to collect on a judgment, or on a regulator's decision that counts as one. */
-export function EnforceScreen({ claim, navigation, route }: ClaimScreenProps<'Enforce'>) {
+export function EnforceScreen({ claim, route }: ClaimScreenProps<'Enforce'>) {
   const { t } = useWords();
   const task = useTask();
   const filing = progressOf(claim).courtCase?.filing;
@@ -36,9 +36,9 @@ export function EnforceScreen({ claim, navigation, route }: ClaimScreenProps<'En
       title={t('court.enforce.title')}
       message={task.message}
       footer={
-        <Button
+        <DestinationButton
           label={t('court.enforce.started')}
-          onPress={() => navigation.navigate('CourtStep', { ...route.params, kind: 'ENFORCEMENT' })}
+          destination={['CourtStep', { ...route.params, kind: 'ENFORCEMENT' }]}
         />
       }
     >

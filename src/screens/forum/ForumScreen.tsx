@@ -5,7 +5,6 @@ import { termsOf } from '../../utils/claims/matter';
 import { matterInDispute } from '../../utils/claims/matterInDispute';
 import { wasReferred } from '../../utils/claims/moves';
 import { letterToEscalate } from '../../utils/letters/letterToEscalate';
-import { Button } from '../components/Button';
 import { Notice } from '../components/Notice';
 import { RowGroup } from '../components/Row';
 import { Screen } from '../components/Screen';
@@ -13,6 +12,7 @@ import { Section } from '../components/Section';
 import { CardIssuerNotice } from '../court/CourtNotices';
 import { useTask } from '../hooks/useTask';
 import { useUnlockGate } from '../hooks/useUnlockGate';
+import { DestinationButton } from '../navigation/DestinationButton';
 import type { ClaimScreenProps } from '../navigation/routes';
 import { CourtCard } from './CourtCard';
 import { ForumLinks } from './ForumLinks';
@@ -25,7 +25,7 @@ import { RegulatorLinks } from './RegulatorLinks';
 export function ForumScreen({ claim }: ClaimScreenProps<'Forum'>) {
   const { t } = useWords();
   const task = useTask();
-  const { openLetter } = useUnlockGate(claim);
+  const { allowsLetter } = useUnlockGate(claim);
   const today = useToday();
   const letter = letterToEscalate(claim, today);
   const forum = forumFor(claim);
@@ -38,10 +38,11 @@ export function ForumScreen({ claim }: ClaimScreenProps<'Forum'>) {
       message={task.message}
       footer={
         letter && (
-          <Button
+          <DestinationButton
             look="accent"
             label={t(`forum.actions.${letter}`)}
-            onPress={() => openLetter(letter)}
+            destination={['Letter', { claimId: claim.id, kind: letter }]}
+            isAllowed={allowsLetter(letter)}
           />
         )
       }

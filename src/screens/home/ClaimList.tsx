@@ -7,6 +7,7 @@ import { present } from '../../utils/present';
 import { NotificationsOffNotice } from '../components/NotificationsOffNotice';
 import { Heading, Text } from '../components/Text';
 import { GuideLink } from '../guide/GuideLink';
+import { Preload } from '../navigation/Preload';
 import { BUTTON_HEIGHT, space } from '../theme/metrics';
 import { ClaimCard } from './ClaimCard';
 import { HomeNotices } from './HomeNotices';
@@ -16,25 +17,30 @@ type Props = { claims: ReadonlyMap<string, Claim> };
 export function ClaimList({ claims }: Props) {
   const { t } = useWords();
   const today = useToday();
-  const rows = groupClaims([...claims.values()], today).flatMap(one => [one.group, ...one.claims]);
+  const groups = groupClaims([...claims.values()], today);
+  const firstId = groups[0]?.claims[0]?.id;
+  const rows = groups.flatMap(one => [one.group, ...one.claims]);
 
   return (
-    <FlashList
-      data={rows}
-      keyExtractor={row => (typeof row === 'string' ? `group:${row}` : row.id)}
-      getItemType={row => typeof row}
-      renderItem={({ item }) =>
-        typeof item === 'string' ? (
-          <Heading style={styles.group}>{t(`home.groups.${item}`)}</Heading>
-        ) : (
-          <ClaimCard claim={item} />
-        )
-      }
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={styles.list}
-      ListHeaderComponent={<Summary claims={claims} />}
-      ListFooterComponent={<GuideLink />}
-    />
+    <>
+      <FlashList
+        data={rows}
+        keyExtractor={row => (typeof row === 'string' ? `group:${row}` : row.id)}
+        getItemType={row => typeof row}
+        renderItem={({ item }) =>
+          typeof item === 'string' ? (
+            <Heading style={styles.group}>{t(`home.groups.${item}`)}</Heading>
+          ) : (
+            <ClaimCard claim={item} />
+          )
+        }
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.list}
+        ListHeaderComponent={<Summary claims={claims} />}
+        ListFooterComponent={<GuideLink />}
+      />
+      {firstId && <Preload destination={['Claim', { claimId: firstId }]} />}
+    </>
   );
 }
 

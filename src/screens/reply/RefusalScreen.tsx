@@ -3,13 +3,14 @@ import { lastMoveOf } from '../../utils/claims/moves';
 import { pleadingOf } from '../../utils/claims/pleadingOf';
 import { quoteOf, refusalInForce } from '../../utils/claims/refusals';
 import type { Holds } from '../../utils/terms/pleading';
-import { Button, LinkButton } from '../components/Button';
+import { LinkButton } from '../components/Button';
 import { Stack } from '../components/Layout';
 import { Notice } from '../components/Notice';
 import { Row, RowGroup } from '../components/Row';
 import { Screen } from '../components/Screen';
 import { Heading, Text } from '../components/Text';
 import { Topic } from '../components/Topic';
+import { DestinationButton } from '../navigation/DestinationButton';
 import type { ClaimScreenProps } from '../navigation/routes';
 import { Gone } from '../navigation/withClaim';
 import type { Tone } from '../theme/colors';
@@ -31,9 +32,9 @@ export function RefusalScreen({ claim, navigation }: ClaimScreenProps<'Refusal'>
     <Screen
       title={t('refusal.title')}
       footer={
-        <Button
+        <DestinationButton
           label={t('refusal.read')}
-          onPress={() => navigation.navigate('Letter', { claimId: claim.id, kind: 'REBUTTAL' })}
+          destination={['Letter', { claimId: claim.id, kind: 'REBUTTAL' }]}
         />
       }
     >
