@@ -2,6 +2,7 @@ import { CommonActions, useIsFocused, useNavigation } from '@react-navigation/na
 import { useEffect } from 'react';
 import { useAppState } from '../../store/hooks';
 import { whenIdle } from '../hooks/whenIdle';
+import { useMayPreload } from './Arrival';
 import type { Destination, StackNavigation } from './routes';
 
 /**
@@ -11,16 +12,17 @@ import type { Destination, StackNavigation } from './routes';
 export function Preload({ destination }: { destination: Destination }) {
   const navigation = useNavigation<StackNavigation>();
   const isInFront = useIsFocused();
+  const mayPreload = useMayPreload();
   const appState = useAppState(state => state);
 
   useEffect(() => {
-    if (!isInFront) return;
+    if (!isInFront || !mayPreload) return;
     const callOff = whenIdle(() => navigation.preload(...destination));
     return () => {
       callOff();
       dropPreloaded(navigation);
     };
-  }, [navigation, isInFront, destination, appState]);
+  }, [navigation, isInFront, mayPreload, destination, appState]);
 
   return null;
 }

@@ -1,5 +1,6 @@
 import { useNavigationState, useRoute } from '@react-navigation/native';
 import { Activity, type ReactNode } from 'react';
+import { Arrival } from './Arrival';
 import { ScreenBoundary } from './ScreenBoundary';
 
 /** A preloaded screen runs no effect, so it neither saves, speaks nor takes the keyboard. */
@@ -8,7 +9,9 @@ export function ScreenLayout({ children }: { children: ReactNode }) {
   const isOpen = useNavigationState(({ routes }) => routes.some(route => route.key === key));
   return (
     <Activity mode={isOpen ? 'visible' : 'hidden'}>
-      <ScreenBoundary>{children}</ScreenBoundary>
+      <Arrival>
+        <ScreenBoundary>{children}</ScreenBoundary>
+      </Arrival>
     </Activity>
   );
 }

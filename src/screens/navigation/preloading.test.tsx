@@ -1,7 +1,15 @@
-import { screen } from '@testing-library/react-native';
-import { TextInput } from 'react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Platform, TextInput } from 'react-native';
 import { buildClaim } from '../../../dev/samples/buildClaim';
-import { onPhone, openApp, openClaim, shown, spokenDuring, tap } from '../../../test/support/app';
+import {
+  onPhone,
+  openApp,
+  openClaim,
+  shown,
+  spokenDuring,
+  tap,
+  viewHandling,
+} from '../../../test/support/app';
 import { passenger } from '../../../test/support/passenger';
 import { wordsFor } from '../../utils/i18n/words';
 
@@ -109,5 +117,27 @@ describe('a screen that is drawn ahead', () => {
     await tap('Read the letter');
 
     expect(shown()).toContain('To be answered by 23 Jan 2027');
+  });
+});
+
+describe('on Android', () => {
+  let android;
+  beforeEach(() => {
+    android = jest.replaceProperty(Platform, 'OS', 'android');
+  });
+  afterEach(() => android.restore());
+
+  test('nothing is drawn ahead while a screen slides in', async () => {
+    await openClaim(buildClaim());
+
+    expect(outOfSight('You ask Iberia for')).toBe(false);
+  });
+
+  test('the next screen is drawn once this one has arrived', async () => {
+    await openClaim(buildClaim());
+
+    await fireEvent(viewHandling('onAppear', screen.getByText('Read the letter')), 'appear');
+
+    expect(outOfSight('You ask Iberia for')).toBe(true);
   });
 });
