@@ -16,13 +16,14 @@ export function StepButton({ claim, step, task, look }: Props) {
   if (step.kind === 'PAID') return null;
 
   const button = { label: t(`steps.${step.kind}.action`), look, busy: task.busy };
-  const destination = destinationOf(step, claim.id);
-  if (destination) {
-    return (
-      <DestinationButton {...button} destination={destination} isAllowed={allows(destination)} />
-    );
-  }
+  const record = (type: 'CLOSED' | 'REOPENED') => task.save(() => recordStep(claim.id, { type }));
+  if (step.kind === 'LOST_IN_COURT') return <Button {...button} onPress={() => record('CLOSED')} />;
+  if (step.kind === 'CLOSED') return <Button {...button} onPress={() => record('REOPENED')} />;
 
-  const type = step.kind === 'CLOSED' ? 'REOPENED' : 'CLOSED';
-  return <Button {...button} onPress={() => task.save(() => recordStep(claim.id, { type }))} />;
+  const destination = destinationOf(step, claim.id);
+  return (
+    destination && (
+      <DestinationButton {...button} destination={destination} isAllowed={allows(destination)} />
+    )
+  );
 }
