@@ -18,6 +18,7 @@ afterEach(() => void jest.restoreAllMocks());
 
 test('a screen that throws shows a way back', async () => {
   await openWith([buildClaim()]);
+  // Before the claim opens and draws its letter ahead.
   breakWording('longDay');
   await tap(ROUTE);
 

@@ -12,7 +12,7 @@ import { CheckboxField } from '../components/CheckboxField';
 import { ChoiceCard, ChoiceField } from '../components/Choices';
 import { DayField } from '../components/DayField';
 import { Stack } from '../components/Layout';
-import type { Fields } from '../hooks/useFields';
+import type { Fields } from '../hooks/fields';
 import { TicketKindField } from './TicketKindField';
 
 export type BagFieldsProps = { form: Fields<BagAnswers>; trip: Trip };

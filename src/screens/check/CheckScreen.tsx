@@ -18,7 +18,7 @@ export function CheckScreen({ navigation, route }: ScreenProps<'Check'>) {
   const { claimId, change, readsPasses, opened } = route.params;
   const { t } = useWords();
   const claim = useAppState(state => (claimId ? state.claims.get(claimId) : undefined));
-  const { form, index, previous, next, ahead, result, goTo, hasNewAnswers } = useWizard(
+  const { form, index, previous, next, ahead, result, goOn, goTo, hasNewAnswers } = useWizard(
     { navigation, route },
     claim,
   );
@@ -61,7 +61,7 @@ export function CheckScreen({ navigation, route }: ScreenProps<'Check'>) {
           <Button
             label={t(next ? 'check.next' : 'check.seeResult')}
             disabled={form.firstProblem !== undefined}
-            onPress={() => (ahead ? form.setValues(ahead) : form.submit())}
+            onPress={goOn}
           />
         </>
       }
@@ -69,9 +69,7 @@ export function CheckScreen({ navigation, route }: ScreenProps<'Check'>) {
       <Progress done={index + 1} />
       <Steps
         key={change?.question}
-        values={form.values}
-        schema={form.schema}
-        setValues={form.setValues}
+        form={form}
         ahead={ahead}
         question={change?.question}
         editing={claim?.matter.kind}

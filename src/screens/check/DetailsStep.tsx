@@ -11,7 +11,7 @@ import { DoubleTapShield } from '../components/DoubleTapShield';
 import { Stack } from '../components/Layout';
 import { RowGroup } from '../components/Row';
 import { useScrollToTop } from '../components/Scroller';
-import type { Fields } from '../hooks/useFields';
+import type { Fields } from '../hooks/fields';
 import { space } from '../theme/metrics';
 import { QuestionField } from './QuestionField';
 import { FlightHeading, type StepProps } from './StepFrame';

@@ -17,7 +17,7 @@ import { Field } from '../components/Field';
 import { TextField } from '../components/Input';
 import { MoneyField } from '../components/MoneyField';
 import { ShortList } from '../components/ShortList';
-import type { Fields } from '../hooks/useFields';
+import type { Fields } from '../hooks/fields';
 import { AirportField } from './AirportField';
 import { GapField } from './GapField';
 import { NoticeField } from './NoticeField';

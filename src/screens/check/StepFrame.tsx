@@ -11,7 +11,7 @@ import { Stack } from '../components/Layout';
 import { Meter } from '../components/Meter';
 import { Heading, Text } from '../components/Text';
 import { useAnnouncement } from '../hooks/useAnnouncement';
-import type { Fields } from '../hooks/useFields';
+import type { Fields } from '../hooks/fields';
 import { space } from '../theme/metrics';
 
 export type StepProps = {

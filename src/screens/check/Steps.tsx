@@ -1,10 +1,11 @@
-import { Activity, type ComponentType } from 'react';
+import { Activity, memo, type ComponentType } from 'react';
 import type { Answers, Step } from '../../utils/check/answers';
 import { present } from '../../utils/present';
 import { HarmStep, ReportStep } from '../bag/BagSteps';
 import { Stack } from '../components/Layout';
 import { Scroller } from '../components/Scroller';
-import { useFields, type Editable } from '../hooks/useFields';
+import { fieldsOf, type FormState } from '../hooks/fields';
+import type { Form } from '../hooks/useForm';
 import { useIsIdleSince } from '../hooks/useIsIdleSince';
 import { DetailsStep } from './DetailsStep';
 import { FlightStep } from './FlightStep';
@@ -23,9 +24,8 @@ const STEP_VIEWS: Record<Step, ComponentType<StepProps>> = {
 
 const BAG_STEP_VIEWS = { ...STEP_VIEWS, details: HarmStep, reason: ReportStep };
 
-type PageProps = Editable<Answers> & Omit<StepProps, 'form'>;
-
-type Props = PageProps & {
+type Props = StepProps & {
+  form: Form<Answers>;
   /** The answers as Next will leave them, once the step in hand is complete. */
   ahead: Answers | undefined;
 };
@@ -34,17 +34,20 @@ type Props = PageProps & {
  * Shows the step in hand. Once it is complete, the next is drawn out of sight, so that Next has only
  * to show it. A changed answer throws that one away, with whatever it had made of the old answers.
  */
-export function Steps({ values, ahead, ...page }: Props) {
+export function Steps({ form, ahead, question, editing }: Props) {
   const isIdle = useIsIdleSince(ahead ?? null);
-  return present([values, isIdle && ahead]).map(answers => (
-    <Activity key={answers.step} mode={answers === values ? 'visible' : 'hidden'}>
-      <StepPage {...page} values={answers} />
+  return present([form.values, isIdle && ahead]).map(answers => (
+    <Activity key={answers.step} mode={answers.step === form.values.step ? 'visible' : 'hidden'}>
+      <StepPage {...form.stateWith(answers)} question={question} editing={editing} />
     </Activity>
   ));
 }
 
-function StepPage({ question, editing, ...editable }: PageProps) {
-  const form = useFields(editable);
+type PageProps = FormState<Answers> & Omit<StepProps, 'form'>;
+
+/** Next changes none of these props, so showing a page does not draw it again. */
+const StepPage = memo(function StepPage({ question, editing, ...state }: PageProps) {
+  const form = fieldsOf(state);
   const { step, isAboutBag } = form.values;
   const StepView = (isAboutBag ? BAG_STEP_VIEWS : STEP_VIEWS)[step];
   return (
@@ -54,4 +57,4 @@ function StepPage({ question, editing, ...editable }: PageProps) {
       </Stack>
     </Scroller>
   );
-}
+});

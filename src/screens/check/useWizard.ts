@@ -39,6 +39,7 @@ export function useWizard({ navigation, route }: ScreenProps<'Check'>, claim: Cl
     },
     onSubmit: answers => {
       navigation.navigate(...resultFor(answers, claim, setting));
+      // Only now, since any other move would drop the preloaded result.
       if (cameToChange) navigation.setParams({ change: undefined });
     },
   });
@@ -50,6 +51,12 @@ export function useWizard({ navigation, route }: ScreenProps<'Check'>, claim: Cl
   const result = next || form.firstProblem ? undefined : resultFor(form.values, claim, setting);
   const { change } = form;
   const goTo = (step: Step) => change({ step });
+
+  function goOn() {
+    if (!ahead) return form.submit();
+    // A keystroke that came with the tap has not been checked, so the step stays.
+    form.update(latest => (latest === form.values ? ahead : latest));
+  }
 
   const openChange = useEffectEvent(() => cameToChange && goTo(cameToChange.step));
   useEffect(() => {
@@ -73,11 +80,13 @@ export function useWizard({ navigation, route }: ScreenProps<'Check'>, claim: Cl
     next,
     ahead,
     result,
+    goOn,
     goTo,
     hasNewAnswers: () => saySomethingElse(form.values, initialValues),
   };
 }
 
+/** A hook, so that the React Compiler keeps the schemas that are made from it. */
 function useSetting(claim: Claim | undefined): Setting {
   const { language } = useWords();
   return { today: useToday(), language, claimedOn: claim?.createdOn };

@@ -1,8 +1,9 @@
-import { useFormik } from 'formik';
+import { getIn, useFormik } from 'formik';
 import { useState } from 'react';
 import useLatestCallback from 'use-latest-callback';
 import type { Schema } from 'yup';
-import { useFields } from './useFields';
+import { problemsIn, problemsWhere } from '../../utils/forms/problems';
+import { fieldsOf, type FormState } from './fields';
 import { useKeptValues, useResumedValues, type Keeping } from './useUnfinished';
 
 type Config<Values> = {
@@ -21,14 +22,27 @@ export function useForm<Values extends object>({
   onSubmit,
 }: Config<Values>) {
   const resumed = useResumedValues(keeping);
-  const { values, dirty, setValues } = useFormik<Values>({
+  const { values, touched, dirty, setFormikState, setFieldTouched } = useFormik<Values>({
     initialValues: resumed ?? initialValues,
     validateOnChange: false,
     validateOnBlur: false,
     onSubmit,
   });
   const [wasTurnedDown, setWasTurnedDown] = useState(false);
-  const fields = useFields({ values, schema, setValues }, wasTurnedDown);
+
+  /** Autofill changes several fields before a render, and `setValues` would keep only the last. */
+  function update(change: (latest: Values) => Values) {
+    setFormikState(state => ({ ...state, values: change(state.values) }));
+  }
+
+  /** A field shows its problem once the passenger has left it, or has tried to go on. */
+  function stateWith(some: Values): FormState<Values> {
+    const problems = problemsIn(schema, some);
+    const shownProblems = problemsWhere(problems, path => wasTurnedDown || getIn(touched, path));
+    return { values: some, problems, shownProblems, update, touch: setFieldTouched };
+  }
+
+  const fields = fieldsOf(stateWith(values));
   const firstProblem = Object.values(fields.problems)[0];
   const isChanged = dirty || resumed !== undefined;
   const discard = useKeptValues(keeping, values, isChanged);
@@ -42,8 +56,8 @@ export function useForm<Values extends object>({
 
   return {
     ...fields,
-    schema,
-    setValues,
+    update,
+    stateWith,
     firstProblem,
     wasTurnedDown,
     isChanged,

@@ -1,7 +1,7 @@
-const LONGEST_WAIT_MILLISECONDS = 50;
+const TIMEOUT_MILLISECONDS = 50;
 
 /** Does the work once the phone has nothing else to do. Returns the way to call it off. */
 export function whenIdle(work: () => void): () => void {
-  const request = requestIdleCallback(work, { timeout: LONGEST_WAIT_MILLISECONDS });
+  const request = requestIdleCallback(work, { timeout: TIMEOUT_MILLISECONDS });
   return () => cancelIdleCallback(request);
 }

@@ -70,6 +70,7 @@ export function ResultScreen({ navigation, route }: ScreenProps<'Result'>) {
   );
 }
 
+/** A hook, so that the React Compiler checks the flight again only for new facts or a new day. */
 function useVerdict(facts: FlightFacts) {
   const today = useToday();
   const verdict = checkFlight(facts, today);

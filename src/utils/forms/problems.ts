@@ -15,6 +15,14 @@ export function problemsIn(schema: Schema, values: object): Problems {
   return problemsUnder(schema)(values);
 }
 
+const NO_PROBLEMS: Problems = {};
+
+/** Finding none always gives the same object, so that nothing is drawn again for it. */
+export function problemsWhere(problems: Problems, isWanted: (path: string) => boolean): Problems {
+  const wanted = Object.entries(problems).filter(([path]) => isWanted(path));
+  return wanted.length > 0 ? Object.fromEntries(wanted) : NO_PROBLEMS;
+}
+
 function validate(schema: Schema, values: object): Problems {
   try {
     schema.validateSync(values, { abortEarly: false, strict: true, disableStackTrace: true });
