@@ -7,6 +7,7 @@ import {
   giveAddress,
   recordAgreement,
   recordPayment,
+  referAndWin,
 } from '../support/pursuing';
 import { listCourts, liveIn, preparePapers } from '../support/suing';
 
@@ -196,14 +197,8 @@ describe('a passenger for whom AESA decided', () => {
     await passenger.checkDelay();
     await claimAndSend();
     await wait(phone, 31);
-    await tap(
-      'Take it further',
-      'I have handed my case over',
-      'Save',
-      'Record the outcome',
-      'I won',
-      'Save',
-    );
+    await tap('Take it further');
+    await referAndWin();
     return phone;
   }
 

@@ -7,6 +7,7 @@ import {
   giveAddress,
   recordPayment,
   recordRefusal,
+  referAndWin,
 } from '../support/pursuing';
 
 const BRITISH_AIRWAYS = { airline: 'British Airways', number: 'BA268' };
@@ -35,7 +36,7 @@ test('a refusal for "operational reasons" gets a rebuttal, then CEDR rather than
   await tap('See how to refer it', 'Open its website');
   expect(phone.browserLinks()).toEqual(['https://www.cedr.com/consumer/aviation/']);
 
-  await tap('I have handed my case over', 'Save', 'Record the outcome', 'I won', 'Save');
+  await referAndWin();
   await recordPayment('520');
   expect(shown()).toContain('British Airways paid £520');
 });
@@ -202,14 +203,8 @@ test('an airline that loses and does not pay gets 14 days, and then there is the
   await passenger.checkDelay({ from: 'MAN', to: 'TFS', airline: 'TUI Airways', number: 'BY2514' });
   await claimAndSend();
   await recordRefusal('Technical fault');
-  await tap(
-    'Take it further',
-    'I have handed my case over',
-    'Save',
-    'Record the outcome',
-    'I won',
-    'Save',
-  );
+  await tap('Take it further');
+  await referAndWin();
 
   await onPhone(() => phone.advanceDays(30));
   await tap('Read the letter');

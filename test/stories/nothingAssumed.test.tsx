@@ -7,13 +7,6 @@ async function reachDetails(trouble, flight = {}) {
   await tap(trouble, 'Next');
 }
 
-async function enterConnection(from, via, to) {
-  await passenger.enterRoute(from, to);
-  await tap('Add a connection');
-  await passenger.search('Where did you change?', via);
-  await tap('One booking', 'Next');
-}
-
 async function seeResult() {
   await tap('Next');
   await passenger.finishCheck();
@@ -133,7 +126,7 @@ test('a connection that is typed but not picked holds Next back', async () => {
 });
 
 test('after a missed connection, the flight asked for is the one that ran late', async () => {
-  await enterConnection('HAM', 'AMS', 'JFK');
+  await passenger.enterConnection('HAM', 'AMS', 'JFK');
 
   await tap('No');
 
@@ -142,7 +135,7 @@ test('after a missed connection, the flight asked for is the one that ran late',
 });
 
 test('a second leg that was moved earlier is timed at its own airport', async () => {
-  await enterConnection('HAM', 'AMS', 'JFK');
+  await passenger.enterConnection('HAM', 'AMS', 'JFK');
   await passenger.enterFlight({ airline: 'KLM', number: '641' });
 
   await tap('Next', 'It was cancelled', 'Next', 'Moved earlier', 'Amsterdam to New York');

@@ -1,13 +1,6 @@
 import { control, openApp, shown, tap, type } from '../support/app';
 import { passenger } from '../support/passenger';
 
-async function enterOneBooking(from, via, to) {
-  await passenger.enterRoute(from, to);
-  await tap('Add a connection');
-  await passenger.search('Where did you change?', via);
-  await tap('One booking', 'Next');
-}
-
 async function readTheDemand() {
   await passenger.createClaim();
   await tap('Read the letter');
@@ -50,7 +43,7 @@ test('doors opening at 00:36 on a flight due at 21:25 make 3 h 11 and €250', a
 });
 
 test('a connection missed in Lisbon is judged by the delay in Rio: £520', async () => {
-  await enterOneBooking('London City', 'Lisbon', 'GIG');
+  await passenger.enterConnection('London City', 'Lisbon', 'GIG');
   await passenger.enterFlight({ airline: 'TAP', number: 'TP1329' });
   await tap('Next', 'Next');
   expect(shown()).toContain('Delay on reaching Rio de Janeiro');
@@ -64,7 +57,7 @@ test('a connection missed in Lisbon is judged by the delay in Rio: £520', async
 });
 
 test('KLM answers for Delta’s first leg from New York: €600', async () => {
-  await enterOneBooking('JFK', 'Amsterdam', 'Hamburg');
+  await passenger.enterConnection('JFK', 'Amsterdam', 'Hamburg');
   await tap('No');
   await passenger.search('Airline, New York to Amsterdam', 'Delta');
   await passenger.search('Airline, Amsterdam to Hamburg', 'KLM');

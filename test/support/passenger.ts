@@ -28,6 +28,14 @@ export function passengerIn(language) {
     await search(t('check.route.to'), to);
   }
 
+  /** From Home to the second step, for one booking with a change of planes. */
+  async function enterConnection(from, via, to) {
+    await enterRoute(from, to);
+    await tap(t('check.route.addVia'));
+    await search(t('check.route.connection'), via);
+    await tap(t('check.route.oneBooking'), t('check.next'));
+  }
+
   /** Answers a question if the wizard asks it: with its first choice, unless one is named. */
   async function answerIfAsked(question, choice = undefined) {
     const choices = screen.queryByLabelText(question);
@@ -134,6 +142,7 @@ export function passengerIn(language) {
     search,
     pickDay,
     enterRoute,
+    enterConnection,
     enterFlight,
     startCheck,
     answerIfAsked,

@@ -38,6 +38,11 @@ export async function claimAndSend() {
   await passenger.markSent();
 }
 
+/** Starts on the screen "Take it further". */
+export function referAndWin() {
+  return tap('I have handed my case over', 'Save', 'Record the outcome', 'I won', 'Save');
+}
+
 /** Stops at the question that follows Save changes, if there is one. */
 export async function changeAirlineTo(name) {
   await tap('More actions', 'Edit the flight', 'Next', 'Airline');

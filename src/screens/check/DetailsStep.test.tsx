@@ -158,10 +158,7 @@ test.each(['Somewhere else', 'Back where it started'])(
 
 test('a downgrade on a connection is judged by the leg chosen and its fare', async () => {
   await openApp();
-  await passenger.enterRoute('Hamburg', 'JFK');
-  await tap('Add a connection');
-  await passenger.search('Where did you change?', 'FRA');
-  await tap('One booking', 'Next');
+  await passenger.enterConnection('Hamburg', 'FRA', 'JFK');
   await passenger.enterFlight({ airline: 'Lufthansa' });
 
   await tap('Next', 'I was downgraded', 'Next', 'Hamburg to Frankfurt', 'With money');
