@@ -11,15 +11,18 @@ import {
   lateBy,
   offer,
   payment,
+  pounds,
   refusal,
   withHistory,
 } from '../../../dev/samples/buildClaim';
+import { filed } from '../../../dev/samples/courtSteps';
 import {
   FROM_LONDON,
   letterText,
   sentClaim,
   UNDER_2027_LAW,
 } from '../../../test/support/correspondence';
+import { TO_FARO } from '../../../test/support/courtBrief';
 
 const DAY = '2026-12-01';
 const hotel = { costs: [cost('HOTEL', euros(80))] };
@@ -160,4 +163,16 @@ test('an offer above the losses that were listed after it is chased, not decline
   const listed = { ...offered, costs: [cost('PURCHASES', euros(30))] };
 
   expect(letterText(listed, 'CHASE_AGREED')).toContain('I am still waiting for €30.');
+});
+
+test('an answer to an offer threatens no step that has been taken', () => {
+  const claim = withHistory(
+    buildClaim(TO_FARO),
+    ['2026-12-01', filed({ fee: pounds(50) })],
+    ['2026-12-10', offer('LOWER_SUM', pounds(200))],
+  );
+
+  const text = letterText(claim, 'DECLINE_OFFER', '2027-01-08');
+
+  expect(text).toMatch(/Please pay £400.*I will go on with the court proceedings/s);
 });
