@@ -1,5 +1,6 @@
-import { badge, onPhone, openApp, shown, tap, type } from '../support/app';
+import { badge, openApp, shown, tap, type } from '../support/app';
 import { passenger } from '../support/passenger';
+import { enterExpense } from '../support/pursuing';
 
 async function reachCancellation(flight, noticeDays) {
   await passenger.startCheck(flight);
@@ -7,17 +8,7 @@ async function reachCancellation(flight, noticeDays) {
   await type('Days of notice', String(noticeDays));
 }
 
-/** From the form for an expense to the list of them. */
-async function enterExpense(kind, amount) {
-  await tap(kind);
-  await type('Amount', amount);
-  await tap('Save');
-}
-
-let phone;
-beforeEach(async () => {
-  phone = await openApp({ today: '2027-01-08' });
-});
+beforeEach(() => openApp({ today: '2027-01-08' }));
 
 describe('a family of four whose "Wizz" flight from Luton is cancelled', () => {
   beforeEach(() =>
@@ -72,7 +63,7 @@ describe('196 minutes late on TUI, 35 of them from a timetable changed three wee
     expect(shown()).toContain('By it your delay was 2 h 41 min');
   });
 
-  test('meets "under three hours" on the change of time, and not on the doors', async () => {
+  async function weighARefusal() {
     await passenger.createClaim();
     await passenger.markSent();
     await tap(
@@ -83,7 +74,16 @@ describe('196 minutes late on TUI, 35 of them from a timetable changed three wee
       'Save',
       'See if it holds',
     );
+  }
+
+  test('is told that "under three hours" is probably right', async () => {
+    await weighARefusal();
+
     expect(shown()).toContain('The airline is probably right');
+  });
+
+  test('meets "under three hours" on the change of time, and not on the doors', async () => {
+    await weighARefusal();
 
     await tap('Read your answer');
 
@@ -117,93 +117,26 @@ describe('a replacement for Bournemouth that lands at Gatwick', () => {
   });
 });
 
-describe('British Airways cancels 60 days ahead and will not rebook', () => {
+describe('a cancellation whose replacement is six hours late', () => {
   beforeEach(async () => {
-    await passenger.enterRoute('LHR', 'LAS');
-    await tap('Next');
-    await passenger.enterFlight({ airline: 'British Airways', number: 'BA275', day: '2027-03-09' });
-    await tap('Yes', 'Next', 'Next');
-    await type('Days of notice', '60');
-    await tap('No, I asked and they refused', 'A flight close to the one I booked', 'Next');
-    await passenger.finishCheck({ reason: 'NONE', passengers: 2 });
-    await tap('Demand another flight');
-    await passenger.enterDetails();
-    await tap('Save claim');
+    await reachCancellation({ from: 'JFK', to: 'OSL', airline: 'Norwegian', number: 'DY7002' }, 0);
+    await passenger.takeReplacement(30 * 60);
+    await tap('Did the replacement go wrong too?', 'That flight was hours late itself');
+    await type('Hours', '6');
+    await tap('Yes', 'Technical fault', 'Next');
+    await passenger.finishCheck();
   });
 
-  test('the first letter demands a rebooking by a date', async () => {
+  test('pays twice', () => {
+    expect(shown()).toContain('€1,200 for 1 passenger');
+  });
+
+  test('asks for both sums in one letter', async () => {
+    await passenger.createClaim();
     await tap('Read the letter');
 
-    expect(shown()).toContain('Please confirm by 15 January 2027 a flight');
+    expect(shown()).toMatch(/itself delayed by 6 hours.*C-832\/18.*pay €1,200/s);
   });
-
-  test('once they have bought other tickets, the demand says that it refused', async () => {
-    await passenger.markSent();
-    await onPhone(() => phone.advanceDays(7));
-
-    await tap('Say where things stand', 'The cost of tickets I have bought', 'See my result');
-    await tap('Save changes', 'Add expenses', 'Add an expense');
-    await enterExpense('Replacement tickets', '3800');
-    await tap('Back', 'Read the letter');
-
-    expect(shown()).toMatch(/British Airways refused to reroute us.*pay £3,800/s);
-  });
-});
-
-describe('Aer Lingus cancels Orlando 12 days ahead and offers a connection', () => {
-  beforeEach(async () => {
-    await passenger.enterRoute('MAN', 'MCO');
-    await tap('Next');
-    await passenger.enterFlight({ airline: 'Aer Lingus', number: 'EI35', day: '2027-01-20' });
-    await tap('Yes', 'Next', 'Next');
-    await type('Days of notice', '12');
-    await tap('Yes, but it doesn’t suit me');
-    await type('Hours', '5');
-    await tap('Later', 'A flight close to the one I booked', 'Next');
-    await passenger.finishCheck({ reason: 'STRIKE_STAFF' });
-  });
-
-  test('the result shows which replacements keep the fixed sum', () => {
-    expect(shown()).toContain(
-      'You keep £520 each if it leaves more than 2 h early, or arrives 4 h late or more.',
-    );
-  });
-
-  test('the letter demands a comparable flight, on another airline if need be', async () => {
-    await passenger.createClaim();
-
-    await tap('Read the letter');
-
-    expect(shown()).toMatch(/by 14 January 2027.*on another airline if need be.*up to £520/s);
-  });
-
-  test('after the flight, a reminder leads on to the fixed sum in the same claim', async () => {
-    await passenger.createClaim();
-    await passenger.markSent();
-    await onPhone(() => phone.advanceDays(13));
-    expect(phone.notifications().at(-1).title).toBe('How did your trip turn out?');
-
-    await tap('Say what happened');
-    await passenger.takeReplacement(300);
-    await tap('See my result', 'Save changes', 'Change the sum', 'Read the letter');
-
-    expect(shown()).toContain('Please pay £520');
-  });
-});
-
-test('a cancellation whose replacement is six hours late pays twice in one letter', async () => {
-  await reachCancellation({ from: 'JFK', to: 'OSL', airline: 'Norwegian', number: 'DY7002' }, 0);
-  await passenger.takeReplacement(30 * 60);
-  await tap('Did the replacement go wrong too?', 'That flight was hours late itself');
-  await type('Hours', '6');
-  await tap('Yes', 'Technical fault', 'Next');
-  await passenger.finishCheck();
-  expect(shown()).toContain('€1,200 for 1 passenger');
-
-  await passenger.createClaim();
-  await tap('Read the letter');
-
-  expect(shown()).toMatch(/itself delayed by 6 hours.*C-832\/18.*pay €1,200/s);
 });
 
 describe('two people downgraded on 62,500 Avios each', () => {

@@ -21,13 +21,19 @@ async function recordSum(reply, amount, { on, ticks = [] } = {}) {
   await tap(...ticks, 'Save');
 }
 
+/** From the form for an expense to the list of them. */
+export async function enterExpense(kind, amount) {
+  await tap(kind);
+  await type('Amount', amount);
+  await tap('Save');
+}
+
 /** Takes pairs such as ['Hotel', '€138.50']. */
 export async function addExpenses(...expenses) {
   await tap('Expenses');
   for (const [kind, amount] of expenses) {
-    await tap('Add an expense', kind);
-    await type('Amount', amount);
-    await tap('Save');
+    await tap('Add an expense');
+    await enterExpense(kind, amount);
   }
   await tap('Back');
 }
