@@ -1,3 +1,4 @@
+import { codes as currencyCodes } from 'currency-codes';
 import fc from 'fast-check';
 import {
   agreement,
@@ -18,7 +19,6 @@ import { FIXED_SUM, UNLISTED_COSTS } from '../../src/utils/claims/items';
 import { LETTER_KINDS } from '../../src/utils/claims/letterKinds';
 import { wasReferred } from '../../src/utils/claims/moves';
 import { availableLetters } from '../../src/utils/letters/availability';
-import { CURRENCY_CODES } from '../../src/utils/money/money';
 import { GROUNDS, REASONS } from '../../src/utils/terms/grounds';
 import { FROM_LONDON } from './correspondence';
 
@@ -50,7 +50,7 @@ const journey = constantFrom(
 );
 
 const money = record({
-  currency: oneof(constantFrom('EUR', 'GBP'), constantFrom(...CURRENCY_CODES)),
+  currency: oneof(constantFrom('EUR', 'GBP'), constantFrom(...currencyCodes())),
   minorUnits: oneof(integer({ min: 1, max: 20000 }), constant(99_999_999_999)),
 });
 

@@ -3,8 +3,6 @@ import * as v from 'valibot';
 
 const decimalsByCode = new Map(currencies.map(({ code, digits }) => [code, digits]));
 
-export const CURRENCY_CODES = [...decimalsByCode.keys()];
-
 /** ISO 4217's code for "no currency". Miles are counted like money, and like money never converted. */
 export const MILES = 'XXX';
 
