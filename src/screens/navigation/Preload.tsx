@@ -6,7 +6,7 @@ import { useMayPreload } from './Arrival';
 import type { Destination, StackNavigation } from './routes';
 
 /**
- * Draws the screen that the main button leads to out of sight, so that the tap has only to show it.
+ * Draws the likeliest next screen out of sight, so that the tap has only to show it.
  * Any change to the store throws that screen away, since a form reads its first values only once.
  */
 export function Preload({ destination }: { destination: Destination }) {
