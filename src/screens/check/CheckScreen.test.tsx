@@ -101,6 +101,15 @@ describe('Android’s back button', () => {
     expect(screen.getByLabelText('Flight number')).toHaveDisplayValue('IB1331');
   });
 
+  test('goes one step back while the result is drawn ahead', async () => {
+    await passenger.checkDelay();
+    await tap('Back');
+
+    await pressAndroidBack();
+
+    expect(shown()).toContain('Step 4 of 5');
+  });
+
   test('leaves an untouched check at once', async () => {
     await tap('Check a flight');
 
